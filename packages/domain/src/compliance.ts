@@ -1,0 +1,63 @@
+import * as z from "zod"
+import type { Certification } from "./certification"
+import { daysBetween, formatDate } from "./dates"
+
+const EXPIRING_WITHIN_DAYS = 30
+
+export const complianceStatusSchema = z.enum(["compliant", "expiring", "noncompliant"])
+export type ComplianceStatus = z.infer<typeof complianceStatusSchema>
+
+export interface Compliance {
+  status: ComplianceStatus
+  reasons: string[]
+}
+
+type Card = Pick<Certification, "type" | "expiresOn">
+
+export interface ComplianceFacts {
+  certifications: readonly Card[]
+  requiredCertTypes: readonly string[]
+  unsignedRamsTitles: readonly string[]
+  today: string
+}
+
+/** "First Aid", "first-aid" and "FIRSTAID" are one type of card. */
+function typeKey(type: string): string {
+  return type.toLowerCase().replace(/[\s.,_/()-]/g, "")
+}
+
+/** One card of each type: a renewal replaces the card that expires sooner. */
+export function currentCards<T extends Card>(cards: readonly T[]): T[] {
+  const bySoonest = [...cards].sort((a, b) => a.expiresOn.localeCompare(b.expiresOn))
+  return [...new Map(bySoonest.map((card) => [typeKey(card.type), card])).values()]
+}
+
+export type CardStanding = "valid" | "expiring" | "expired"
+
+/** A card is good through the whole of its expiry date. */
+export function cardStanding(expiresOn: string, today: string): CardStanding {
+  const daysLeft = daysBetween(today, expiresOn)
+  if (daysLeft < 0) return "expired"
+  return daysLeft <= EXPIRING_WITHIN_DAYS ? "expiring" : "valid"
+}
+
+export function assessCompliance(facts: ComplianceFacts): Compliance {
+  const cards = currentCards(facts.certifications)
+  const required =
+    facts.requiredCertTypes.length > 0 ? facts.requiredCertTypes : cards.map((card) => card.type)
+
+  const failings = required.flatMap((type) => {
+    const card = cards.find((held) => typeKey(held.type) === typeKey(type))
+    if (!card) return [`${type} is required but has not been added.`]
+    const expired = cardStanding(card.expiresOn, facts.today) === "expired"
+    return expired ? [`${card.type} expired on ${formatDate(card.expiresOn)}.`] : []
+  })
+  failings.push(...facts.unsignedRamsTitles.map((title) => `${title} is not signed.`))
+
+  const warnings = cards
+    .filter((card) => cardStanding(card.expiresOn, facts.today) === "expiring")
+    .map((card) => `${card.type} expires on ${formatDate(card.expiresOn)}.`)
+
+  if (failings.length > 0) return { status: "noncompliant", reasons: [...failings, ...warnings] }
+  return { status: warnings.length > 0 ? "expiring" : "compliant", reasons: warnings }
+}

@@ -1,0 +1,74 @@
+import * as z from "zod"
+
+export const MEGABYTE = 1024 * 1024
+
+export const uploadPurposeSchema = z.enum(
+  ["signature", "receipt", "certification"],
+  "The purpose must be signature, receipt or certification.",
+)
+export type UploadPurpose = z.infer<typeof uploadPurposeSchema>
+
+export const fileTypeSchema = z.enum(["image/png", "image/jpeg", "application/pdf"])
+export type FileType = z.infer<typeof fileTypeSchema>
+
+interface FileRule {
+  noun: string
+  maxBytes: number
+  types: readonly FileType[]
+}
+
+const IMAGES = ["image/jpeg", "image/png"] as const
+
+export const FILE_RULES: Record<UploadPurpose | "document", FileRule> = {
+  signature: { noun: "signature", maxBytes: MEGABYTE, types: IMAGES },
+  receipt: { noun: "receipt", maxBytes: 10 * MEGABYTE, types: [...IMAGES, "application/pdf"] },
+  certification: { noun: "certification photo", maxBytes: 10 * MEGABYTE, types: IMAGES },
+  document: { noun: "document", maxBytes: 25 * MEGABYTE, types: ["application/pdf"] },
+}
+
+const FORMATS: Record<FileType, { name: string; opensWith: string }> = {
+  "image/png": { name: "PNG", opensWith: "\x89PNG\r\n\x1a\n" },
+  "image/jpeg": { name: "JPEG", opensWith: "\xff\xd8\xff" },
+  "application/pdf": { name: "PDF", opensWith: "%PDF-" },
+}
+
+const asLatin1 = (bytes: Uint8Array): string => String.fromCharCode(...bytes)
+
+export type FileVerdict =
+  | { ok: true; type: FileType }
+  | { ok: false; cause: "empty" | "too_large" | "wrong_type" | "truncated"; message: string }
+
+/** The size rule alone, for refusing a file before it is read into memory. */
+export function oversizeMessage(purpose: keyof typeof FILE_RULES, size: number): string | null {
+  const { noun, maxBytes } = FILE_RULES[purpose]
+  return size > maxBytes ? `That ${noun} is over the ${maxBytes / MEGABYTE} MB limit.` : null
+}
+
+/** Judges a file by its content, never its name. The server also decodes what passes. */
+export function inspectFile(purpose: keyof typeof FILE_RULES, bytes: Uint8Array): FileVerdict {
+  const { noun, types } = FILE_RULES[purpose]
+  if (bytes.length === 0) return { ok: false, cause: "empty", message: `That ${noun} is empty.` }
+  const oversize = oversizeMessage(purpose, bytes.length)
+  if (oversize) return { ok: false, cause: "too_large", message: oversize }
+
+  const opening = asLatin1(bytes.subarray(0, 8))
+  const type = types.find((allowed) => opening.startsWith(FORMATS[allowed].opensWith))
+  if (!type) {
+    const names = types.map((allowed) => FORMATS[allowed].name).join(" or ")
+    return { ok: false, cause: "wrong_type", message: `That ${noun} isn't a ${names} file.` }
+  }
+  if (type === "application/pdf" && !asLatin1(bytes.subarray(-2048)).includes("%%EOF")) {
+    return { ok: false, cause: "truncated", message: "That PDF is cut short. Save it again." }
+  }
+  return { ok: true, type }
+}
+
+/** Always a path on our own server, so that a bearer token can't be led to another origin. */
+export const fileUrlSchema = z
+  .string()
+  .regex(
+    /^\/files\/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/,
+    "Give the url that the upload returned.",
+  )
+
+export const uploadResultSchema = z.object({ url: fileUrlSchema })

@@ -1,0 +1,42 @@
+import type { Reading } from "./fields"
+
+const AMOUNT_HINT = "Enter the amount in pounds, like 12.50."
+
+/** Pounds, optionally in groups of three, then optional pence after the other separator. */
+const AMOUNT_SHAPES = [
+  /^(\d*)(?:[.,](\d{0,2}))?$/,
+  /^(\d{1,3}(?:[, ]\d{3})+)(?:\.(\d{0,2}))?$/,
+  /^(\d{1,3}(?:[. ]\d{3})+),(\d{1,2})$/,
+]
+
+/** "£1,250.00" */
+export function formatPence(pence: number): string {
+  const pounds = Math.trunc(pence / 100).toLocaleString("en-GB")
+  return `£${pounds}.${String(pence % 100).padStart(2, "0")}`
+}
+
+/** Reads a typed amount of pounds as whole pence, never passing through a fraction. */
+export function readTypedAmount(typed: string): Reading<number> {
+  const text = typed
+    .normalize("NFKC")
+    .toLowerCase()
+    .replace(/£|gbp|pounds?/g, "")
+    .trim()
+  const onlyPence = /^(\d+) ?p$/.exec(typed.trim().toLowerCase())
+  if (onlyPence) return { ok: true, value: Number(onlyPence[1]) }
+
+  // "1,250" is a thousand and more to some people, and one pound twenty-five to others.
+  const [, lead, tail] = /^([1-9]\d{0,2})[.,](\d{3})$/.exec(text) ?? []
+  if (lead && tail) {
+    return {
+      ok: false,
+      message: `Did you mean ${lead}${tail}.00 or ${lead}.${tail.slice(0, 2)}? Type the one you meant.`,
+    }
+  }
+
+  const figures = text.replace(/([.,]\d\d) ?p$/, "$1")
+  const match = AMOUNT_SHAPES.map((shape) => shape.exec(figures)).find(Boolean)
+  if (!match || !/\d/.test(figures)) return { ok: false, message: AMOUNT_HINT }
+  const [, pounds = "", pence = ""] = match
+  return { ok: true, value: Number(pounds.replace(/\D/g, "") + pence.padEnd(2, "0")) }
+}

@@ -1,0 +1,47 @@
+import { isRealDate } from "./dates"
+import type { Reading } from "./fields"
+
+const MONTHS =
+  "january february march april may june july august september october november december".split(" ")
+const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/
+
+function monthNumber(word: string): number {
+  if (/^\d+$/.test(word)) return Number(word)
+  return word.length < 3 ? 0 : MONTHS.findIndex((month) => month.startsWith(word)) + 1
+}
+
+function splitDate(typed: string): string[] {
+  const text = typed.normalize("NFKC").trim().toLowerCase()
+  const unseparated = /^(\d\d)(\d\d)(\d\d|\d{4})$/.exec(text)
+  if (unseparated) return unseparated.slice(1)
+  const bare = text.replace(WEEKDAY, "").replace(/(\d)(st|nd|rd|th)\b|\bof\b/g, "$1")
+  return bare.match(/\d+|[a-z]+/g) ?? []
+}
+
+function inDayMonthYearOrder(
+  first: string,
+  second: string,
+  third: string,
+): [string, string, string] {
+  if (/^\d{4}$/.test(first)) return [third, second, first]
+  return /^[a-z]/.test(first) ? [second, first, third] : [first, second, third]
+}
+
+/** Reads a date as people in the UK write it (day first) and gives YYYY-MM-DD. */
+export function readTypedDate(typed: string): Reading<string> {
+  const [first, second, third, extra] = splitDate(typed)
+  if (!first || !second || !third || extra) {
+    return { ok: false, message: "Enter the day, month and year, like 25/03/2027." }
+  }
+  const [day, monthWord, year] = inDayMonthYearOrder(first, second, third)
+  const month = monthNumber(monthWord)
+  if (month > 12 && Number(day) <= 12) {
+    return { ok: false, message: `There is no month ${month}. Put the day first, like 25/03/2027.` }
+  }
+  const fullYear = year.length === 2 ? `20${year}` : year
+  const date = `${fullYear}-${String(month).padStart(2, "0")}-${day.padStart(2, "0")}`
+  if (!/^\d{4}-\d\d-\d\d$/.test(date) || !isRealDate(date)) {
+    return { ok: false, message: "That date doesn't exist. Check the day, month and year." }
+  }
+  return { ok: true, value: date }
+}
