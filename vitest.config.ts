@@ -16,7 +16,6 @@ export default defineConfig({
           ...serverTests,
           name: "server-pglite",
           exclude: ["**/*.postgres.test.ts"],
-          globalSetup: "apps/backend/test/support/pglite-setup.ts",
         },
       },
       {

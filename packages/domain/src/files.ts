@@ -8,6 +8,8 @@ export const uploadPurposeSchema = z.enum(
 )
 export type UploadPurpose = z.infer<typeof uploadPurposeSchema>
 
+export type FilePurpose = UploadPurpose | "document"
+
 export const fileTypeSchema = z.enum(["image/png", "image/jpeg", "application/pdf"])
 export type FileType = z.infer<typeof fileTypeSchema>
 
@@ -19,7 +21,7 @@ interface FileRule {
 
 const IMAGES = ["image/jpeg", "image/png"] as const
 
-export const FILE_RULES: Record<UploadPurpose | "document", FileRule> = {
+export const FILE_RULES: Record<FilePurpose, FileRule> = {
   signature: { noun: "signature", maxBytes: MEGABYTE, types: IMAGES },
   receipt: { noun: "receipt", maxBytes: 10 * MEGABYTE, types: [...IMAGES, "application/pdf"] },
   certification: { noun: "certification photo", maxBytes: 10 * MEGABYTE, types: IMAGES },
@@ -39,13 +41,13 @@ export type FileVerdict =
   | { ok: false; cause: "empty" | "too_large" | "wrong_type" | "truncated"; message: string }
 
 /** The size rule alone, for refusing a file before it is read into memory. */
-export function oversizeMessage(purpose: keyof typeof FILE_RULES, size: number): string | null {
+export function oversizeMessage(purpose: FilePurpose, size: number): string | null {
   const { noun, maxBytes } = FILE_RULES[purpose]
   return size > maxBytes ? `That ${noun} is over the ${maxBytes / MEGABYTE} MB limit.` : null
 }
 
 /** Judges a file by its content, never its name. The server also decodes what passes. */
-export function inspectFile(purpose: keyof typeof FILE_RULES, bytes: Uint8Array): FileVerdict {
+export function inspectFile(purpose: FilePurpose, bytes: Uint8Array): FileVerdict {
   const { noun, types } = FILE_RULES[purpose]
   if (bytes.length === 0) return { ok: false, cause: "empty", message: `That ${noun} is empty.` }
   const oversize = oversizeMessage(purpose, bytes.length)

@@ -1,0 +1,74 @@
+import { drizzle } from "drizzle-orm/node-postgres"
+import { migrate } from "drizzle-orm/node-postgres/migrator"
+import pg from "pg"
+import { type Database, type Db, DRIZZLE_OPTIONS } from "./database"
+import { DATABASE_ROLES, enterScopeSql } from "./scope"
+import { setUpDatabase } from "./setup"
+
+const SETUP_LOCK = 0x637763
+const REQUEST_CONNECTIONS = 16
+const SYSTEM_CONNECTIONS = 6
+
+async function setUpUnderLock(connectionString: string): Promise<void> {
+  const owner = new pg.Client({ connectionString })
+  await owner.connect()
+  try {
+    // Held until the connection ends, so that servers starting together take turns.
+    await owner.query("select pg_advisory_lock($1)", [SETUP_LOCK])
+    await setUpDatabase({
+      execute: (sql) => owner.query(sql),
+      migrate: (config) => migrate(drizzle(owner), config),
+    })
+  } finally {
+    await owner.end()
+  }
+}
+
+function openPool(connectionString: string, role: string, max: number): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString,
+    max,
+    connectionTimeoutMillis: 10_000,
+    onConnect: async (client) => {
+      // A dropped connection fails its own query; unheard, its event would end the process.
+      client.on("error", () => {})
+      await client.query(`set role ${role}`)
+    },
+  })
+  return pool.on("error", () => {})
+}
+
+export async function openPostgres(connectionString: string): Promise<Database> {
+  await setUpUnderLock(connectionString)
+  const systemPool = openPool(connectionString, DATABASE_ROLES.system, SYSTEM_CONNECTIONS)
+  // Outside a scope these connections are a worker with no id, who can see nothing.
+  const requestPool = openPool(connectionString, DATABASE_ROLES.worker, REQUEST_CONNECTIONS)
+  const dbByClient = new WeakMap<pg.PoolClient, Db>()
+
+  return {
+    system: drizzle(systemPool, DRIZZLE_OPTIONS),
+
+    async transact(scope, work) {
+      const client = await requestPool.connect()
+      const db = dbByClient.get(client) ?? drizzle(client, DRIZZLE_OPTIONS)
+      dbByClient.set(client, db)
+      try {
+        await client.query(["begin", ...enterScopeSql(scope)].join(";"))
+        const result = await work(db)
+        await client.query("commit")
+        client.release()
+        return result
+      } catch (error) {
+        await client.query("rollback").then(
+          () => client.release(),
+          () => client.release(true),
+        )
+        throw error
+      }
+    },
+
+    async close() {
+      await Promise.all([systemPool.end(), requestPool.end()])
+    },
+  }
+}

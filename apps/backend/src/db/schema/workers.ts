@@ -1,0 +1,91 @@
+import { sql } from "drizzle-orm"
+import type { AnyPgColumn, ForeignKeyBuilder } from "drizzle-orm/pg-core"
+import { boolean, index, pgTable, primaryKey, text, unique, uuid } from "drizzle-orm/pg-core"
+import { instant, ownedReference, workerColumns } from "../columns"
+import {
+  adminMay,
+  allow,
+  policies,
+  scopedCompany,
+  scopedSite,
+  scopedWorker,
+  workerMay,
+} from "../policies"
+import { companies } from "./companies"
+
+// Named in plain SQL because those tables' modules import this one.
+const seenAtWardenSite = sql`company_id = ${scopedCompany} and (
+  exists (select from site_workers s where s.worker_id = workers.id and s.site_id = ${scopedSite})
+  or exists (select from attendance a where a.worker_id = workers.id and a.site_id = ${scopedSite}))`
+
+export const workers = pgTable(
+  "workers",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    companyId: uuid()
+      .notNull()
+      .references(() => companies.id),
+    authSubject: text()
+      .notNull()
+      .unique()
+      .default(sql`gen_random_uuid()`),
+    email: text().notNull(),
+    fullName: text().notNull(),
+    trade: text().notNull(),
+    phoneVerified: boolean().notNull().default(false),
+    requiredCertTypes: text().array().notNull().default([]),
+    inviteTokenHash: text().notNull().unique(),
+    deactivatedAt: instant(),
+    createdAt: instant()
+      .notNull()
+      .default(sql`now()`),
+  },
+  (t) => [
+    unique().on(t.companyId, t.id),
+    unique().on(t.email, t.companyId),
+    index().on(t.companyId, t.createdAt, t.id),
+    ...policies(
+      allow("worker", sql`id = ${scopedWorker}`, "select"),
+      adminMay("select", "insert", "update", "delete"),
+      allow("warden", seenAtWardenSite, "select"),
+    ),
+  ],
+)
+
+/** Ties a row to its worker and their company. Erasing the worker takes the row with it. */
+export function belongsToWorker(
+  t: Record<"companyId" | "workerId", AnyPgColumn>,
+): ForeignKeyBuilder {
+  return ownedReference([t.companyId, t.workerId], [workers.companyId, workers.id]).onDelete(
+    "cascade",
+  )
+}
+
+/** One for each signed-in device. */
+export const workerTokens = pgTable(
+  "worker_tokens",
+  {
+    tokenHash: text().primaryKey(),
+    ...workerColumns,
+    lastUsedAt: instant()
+      .notNull()
+      .default(sql`now()`),
+  },
+  (t) => [belongsToWorker(t), index().on(t.workerId), ...policies(adminMay("select", "delete"))],
+)
+
+/** Cancelled requests stay, so that a late repeat of one does not ask again. */
+export const deletionRequests = pgTable(
+  "deletion_requests",
+  {
+    ...workerColumns,
+    clientId: uuid().notNull(),
+    requestedAt: instant().notNull(),
+    cancelledAt: instant(),
+  },
+  (t) => [
+    primaryKey({ columns: [t.workerId, t.clientId] }),
+    belongsToWorker(t),
+    ...policies(workerMay("select", "insert"), adminMay("select", "update")),
+  ],
+)

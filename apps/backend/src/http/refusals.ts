@@ -1,0 +1,37 @@
+import { WORDING } from "@cwc/domain"
+
+/** Every way that a request can be turned down. Each message is fit to show a worker. */
+const CATALOGUE = {
+  malformed: [400, "That request couldn't be read."],
+  unauthorized: [401, "Please sign in again."],
+  wrong_site: [403, WORDING.wrongSite],
+  deletion_requested: [403, WORDING.deletionStopsCheckIn],
+  not_found: [404, "That record doesn't exist."],
+  no_invitation: [404, WORDING.noInvitation],
+  already_exists: [409, "That already exists."],
+  wrong_state: [409, "That can't be done now."],
+  too_large: [413, "That is too large to send."],
+  invalid: [422, "Something in that request isn't valid."],
+  bad_file: [422, "That file couldn't be read."],
+  rate_limited: [429, "Too many tries. Wait a few minutes and try again."],
+  server_error: [500, "Something went wrong at our end. It will be tried again."],
+} as const satisfies Record<string, readonly [status: number, message: string]>
+
+export type RefusalCode = keyof typeof CATALOGUE
+
+export class Refusal extends Error {
+  readonly code: RefusalCode
+  readonly status: number
+
+  constructor(code: RefusalCode, message: string = CATALOGUE[code][1]) {
+    super(message)
+    this.code = code
+    this.status = CATALOGUE[code][0]
+  }
+}
+
+/** The first row, or a 404. Row policies hide other people's records, so those answer the same. */
+export function found<Row>([row]: Row[]): Row {
+  if (row === undefined) throw new Refusal("not_found")
+  return row
+}

@@ -1,0 +1,66 @@
+import { idSchema } from "@cwc/domain"
+import type { FastifyReply, FastifyRequest } from "fastify"
+import * as z from "zod"
+import type { Db } from "../db/database"
+import type { Services } from "../services"
+import type { Caller, CallerRole } from "./callers"
+import type { Download } from "./download"
+
+/** What a handler is given. `transact` is its only way to the database, and is already scoped. */
+export interface RouteContext<Role extends CallerRole, Params, Query, Body> {
+  caller: Caller & { role: Role }
+  transact: <T>(work: (db: Db) => Promise<T>) => Promise<T>
+  params: Params
+  query: Query
+  body: Body
+  services: Services
+  request: FastifyRequest
+  reply: FastifyReply
+}
+
+interface RouteDefinition<
+  Role extends CallerRole,
+  Params extends z.ZodType,
+  Query extends z.ZodType,
+  Body extends z.ZodType,
+  Response extends z.ZodType,
+> {
+  method: "GET" | "POST" | "PUT" | "PATCH" | "DELETE"
+  url: string
+  /** Who may call it. An empty list means anyone, with no caller and no database. */
+  callers: readonly Role[]
+  summary: string
+  params?: Params
+  query?: Query
+  body?: Body
+  /** The most bytes in a JSON body, where the default is too small. */
+  bodyLimit?: number
+  /** Makes the body multipart, with one `file` part of at most this many bytes. */
+  maxFileBytes?: number
+  /** Only the fields declared here are sent. Leave it out where the answer is always a Download. */
+  response?: Response
+  /** Leaves a page or script out of the OpenAPI document. */
+  hidden?: boolean
+  handle(
+    context: RouteContext<Role, z.output<Params>, z.output<Query>, z.output<Body>>,
+  ): Promise<z.output<Response> | Download>
+}
+
+export type Route = RouteDefinition<CallerRole, z.ZodType, z.ZodType, z.ZodType, z.ZodType>
+
+export function defineRoute<
+  Role extends CallerRole,
+  Params extends z.ZodType,
+  Query extends z.ZodType,
+  Body extends z.ZodType,
+  Response extends z.ZodType = z.ZodNever,
+>(definition: RouteDefinition<Role, Params, Query, Body, Response>): Route {
+  return definition
+}
+
+export const idParams = z.object({ id: idSchema })
+
+/** The `file` field of a multipart body. */
+export const filePartSchema = z
+  .custom<Buffer>((part) => Buffer.isBuffer(part), "Attach the file as the part named file.")
+  .meta({ type: "string", format: "binary" })

@@ -1,0 +1,27 @@
+import helmet from "@fastify/helmet"
+import type { FastifyInstance } from "fastify"
+
+/** Pages load nothing from another origin, and no answer is stored unless its route says so. */
+export async function sendSecurityHeaders(app: FastifyInstance): Promise<void> {
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        "default-src": ["'self'"],
+        "script-src": ["'self'", "'wasm-unsafe-eval'"],
+        "style-src": ["'self'", "'unsafe-inline'"],
+        "img-src": ["'self'", "data:", "blob:"],
+        "font-src": ["'self'", "data:"],
+        "connect-src": ["'self'", "data:", "blob:"],
+        "worker-src": ["'self'", "blob:"],
+        "object-src": ["'none'"],
+        "base-uri": ["'none'"],
+        "frame-ancestors": ["'none'"],
+      },
+    },
+  })
+  app.addHook("onRequest", (_request, reply, done) => {
+    reply.header("cache-control", "no-store")
+    done()
+  })
+}

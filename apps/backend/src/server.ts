@@ -1,0 +1,64 @@
+import multipart from "@fastify/multipart"
+import Fastify, { type FastifyInstance, type FastifyServerOptions, LogController } from "fastify"
+import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod"
+import type { Database } from "./db/database"
+import { healthRoute } from "./health"
+import { serveApiDocs } from "./http/api-docs"
+import { callerFinder } from "./http/callers"
+import { sendError } from "./http/error-handler"
+import { DEFAULT_BODY_LIMIT, mountRoute } from "./http/mount"
+import { Refusal } from "./http/refusals"
+import type { Route } from "./http/route"
+import { sendSecurityHeaders } from "./http/security-headers"
+import { logResponse } from "./logging"
+import type { Mailer } from "./mail/mailer"
+import { scopedRoutes } from "./routes"
+import type { Services } from "./services"
+
+export interface ServerOptions {
+  database: Database
+  mailer: Mailer
+  publicUrl: string
+  operatorKey: string
+  /** Signs sign-in state. Every server on one database needs the same one. */
+  secret: string
+  rateLimits: boolean
+  logger: FastifyServerOptions["logger"]
+  trustProxy?: FastifyServerOptions["trustProxy"]
+  /** Adds what only the demo or the stand-in has. Hooks added here see every route. */
+  extend?: (app: FastifyInstance, mount: (route: Route) => void) => Promise<void>
+}
+
+/** The whole server, not yet listening. Closing it closes its database. */
+export async function createServer(options: ServerOptions): Promise<FastifyInstance> {
+  const { database, mailer, publicUrl } = options
+  const app = Fastify({
+    logger: options.logger,
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: options.trustProxy,
+    bodyLimit: DEFAULT_BODY_LIMIT,
+    exposeHeadRoutes: false,
+    frameworkErrors: sendError,
+  })
+  app.addHook("onClose", () => database.close())
+  app.addHook("onResponse", logResponse)
+  app.decorateRequest("caller")
+  app.setValidatorCompiler(validatorCompiler)
+  app.setSerializerCompiler(serializerCompiler)
+  app.setErrorHandler(sendError)
+  app.setNotFoundHandler(() => {
+    throw new Refusal("not_found", "There is nothing at that address.")
+  })
+
+  const services: Services = { publicUrl, mailer }
+  const findCaller = callerFinder(database.system, options.operatorKey)
+  const mount = (route: Route): void => mountRoute(app, route, { database, services, findCaller })
+
+  await sendSecurityHeaders(app)
+  await app.register(multipart)
+  await options.extend?.(app, mount)
+  await serveApiDocs(app)
+  mount(healthRoute(database.system))
+  scopedRoutes.forEach(mount)
+  return app
+}
