@@ -1,5 +1,6 @@
-import { assessCompliance, londonDate, type Worker } from "@cwc/domain"
+import { assessCompliance, instantSchema, londonDate, workerSchema } from "@cwc/domain"
 import { and, eq, getTableColumns, inArray, isNull, min, notExists, sql } from "drizzle-orm"
+import * as z from "zod"
 import type { Db } from "../db/database"
 import { oneRow, type PageWindow } from "../db/paging"
 import { certifications } from "../db/schema/certifications"
@@ -14,7 +15,17 @@ import { siteRams, sites, siteWorkers } from "../db/schema/sites"
 import { deletionRequests, workers } from "../db/schema/workers"
 import { found } from "../http/refusals"
 
-export type WorkerRecord = Worker & { active: boolean; createdAt: string }
+export const workerRecordSchema = workerSchema.extend({
+  active: z.boolean(),
+  createdAt: instantSchema,
+})
+export type WorkerRecord = z.infer<typeof workerRecordSchema>
+
+/** For a query on `workers`: the deletion requests of that worker which still stand. */
+export const openDeletionRequest = and(
+  eq(deletionRequests.workerId, workers.id),
+  isNull(deletionRequests.cancelledAt),
+)
 
 function unsignedSiteRams(
   db: Db,
@@ -59,7 +70,7 @@ export async function readWorkers(db: Db, window: PageWindow): Promise<WorkerRec
   const firstOpenRequest = db
     .select({ at: min(deletionRequests.requestedAt) })
     .from(deletionRequests)
-    .where(and(eq(deletionRequests.workerId, workers.id), isNull(deletionRequests.cancelledAt)))
+    .where(openDeletionRequest)
   const rows = await db
     .select({
       ...getTableColumns(workers),

@@ -1,0 +1,38 @@
+import { and, eq, isNull, sql } from "drizzle-orm"
+import { workers, workerTokens } from "../db/schema/workers"
+import { defineRoute, idParams } from "../http/route"
+import { readWorker, workerRecordSchema } from "./records"
+
+const deactivateWorker = defineRoute({
+  method: "POST",
+  url: "/admin/workers/:id/deactivate",
+  callers: ["admin"],
+  summary: "End a worker's access on every device, and keep their records",
+  params: idParams,
+  response: workerRecordSchema,
+  handle: ({ params, transact }) =>
+    transact(async (db) => {
+      await db
+        .update(workers)
+        .set({ deactivatedAt: sql`now()` })
+        .where(and(eq(workers.id, params.id), isNull(workers.deactivatedAt)))
+      await db.delete(workerTokens).where(eq(workerTokens.workerId, params.id))
+      return readWorker(db, params.id)
+    }),
+})
+
+const reactivateWorker = defineRoute({
+  method: "POST",
+  url: "/admin/workers/:id/reactivate",
+  callers: ["admin"],
+  summary: "Let a deactivated worker sign in again",
+  params: idParams,
+  response: workerRecordSchema,
+  handle: ({ params, transact }) =>
+    transact(async (db) => {
+      await db.update(workers).set({ deactivatedAt: null }).where(eq(workers.id, params.id))
+      return readWorker(db, params.id)
+    }),
+})
+
+export const workerAccessRoutes = [deactivateWorker, reactivateWorker]
