@@ -1,0 +1,73 @@
+import { londonDate } from "@cwc/domain"
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker"
+import { endOfDay } from "date-fns/endOfDay"
+import { format } from "date-fns/format"
+import { parseISO } from "date-fns/parseISO"
+import { type ReactElement, useState } from "react"
+import { Keyboard, Modal, Platform, Pressable, Text, View } from "react-native"
+import { DATE_BUTTON_CLASSES, type DatePickerButtonProps } from "./date-picker-types"
+
+// The picker gives an instant on the phone's own calendar. In UTC, 00:30 in summer is yesterday.
+const calendarDate = (instant: Date): string => format(instant, "yyyy-MM-dd")
+
+export function DatePickerButton(props: DatePickerButtonProps): ReactElement {
+  const { label, value, max, onPick, children } = props
+  /** The day highlighted in the iOS sheet; null while it is closed. */
+  const [shown, setShown] = useState<Date | null>(null)
+  const maximumDate = max ? endOfDay(parseISO(max)) : undefined
+
+  function open(): void {
+    Keyboard.dismiss()
+    const wanted = value ?? londonDate(Date.now())
+    const start = parseISO(max && wanted > max ? max : wanted)
+    if (Platform.OS === "ios") return setShown(start)
+    DateTimePickerAndroid.open({
+      mode: "date",
+      value: start,
+      maximumDate,
+      onValueChange: (_event, date) => onPick(calendarDate(date)),
+    })
+  }
+
+  return (
+    <>
+      <Pressable role="button" aria-label={label} className={DATE_BUTTON_CLASSES} onPress={open}>
+        {children}
+      </Pressable>
+      {shown && (
+        <Modal transparent animationType="fade" onRequestClose={() => setShown(null)}>
+          <View className="flex-1 justify-end bg-scrim">
+            <Pressable
+              role="button"
+              aria-label="Cancel"
+              className="flex-1"
+              onPress={() => setShown(null)}
+            />
+            <View className="items-center gap-2 rounded-t-sheet bg-card px-4 pt-4 pb-10">
+              <DateTimePicker
+                mode="date"
+                display="inline"
+                locale="en-GB"
+                value={shown}
+                maximumDate={maximumDate}
+                onValueChange={(_event, date) => setShown(date)}
+              />
+              <Pressable
+                role="button"
+                className="min-h-14 items-center justify-center self-stretch rounded-card bg-primary active:opacity-80"
+                onPress={() => {
+                  setShown(null)
+                  onPick(calendarDate(shown))
+                }}
+              >
+                <Text className="text-base font-semibold text-primary-foreground">
+                  Use this date
+                </Text>
+              </Pressable>
+            </View>
+          </View>
+        </Modal>
+      )}
+    </>
+  )
+}

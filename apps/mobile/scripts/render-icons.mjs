@@ -1,0 +1,31 @@
+// Renders every icon from assets/mark.svg. Run `npm run icons` after changing that file.
+import { readFile } from "node:fs/promises"
+import { fileURLToPath } from "node:url"
+import sharp from "sharp"
+
+const DARK = "#171717"
+const LIGHT = "#fafafa"
+
+// Android may crop an adaptive icon to the middle 61%, and a splash icon to a circle.
+const ICONS = [
+  { name: "icon", size: 1024, share: 0.7, ink: LIGHT, ground: DARK },
+  { name: "adaptive-icon", size: 1024, share: 0.48, ink: LIGHT },
+  { name: "splash-light", size: 512, share: 0.8, ink: DARK },
+  { name: "splash-dark", size: 512, share: 0.8, ink: LIGHT },
+  { name: "favicon", size: 96, share: 0.84, ink: LIGHT, ground: DARK },
+]
+
+const asset = (name) => fileURLToPath(new URL(`../assets/${name}`, import.meta.url))
+const mark = await readFile(asset("mark.svg"), "utf8")
+
+for (const { name, size, share, ink, ground } of ICONS) {
+  const margin = Math.round((size * (1 - share)) / 2)
+  const inked = await sharp(Buffer.from(mark.replace("currentColor", ink)), { density: 1200 })
+    .resize(size - 2 * margin)
+    .toBuffer()
+  const canvas = ground ? { channels: 3, background: ground } : { channels: 4, background: "#0000" }
+  await sharp({ create: { width: size, height: size, ...canvas } })
+    .composite([{ input: inked }])
+    .png({ palette: true })
+    .toFile(asset(`${name}.png`))
+}

@@ -1,0 +1,109 @@
+import { type FileType, inspectFile, MEGABYTE, oversizeMessage } from "@cwc/domain"
+import { type DocumentPickerAsset, getDocumentAsync } from "expo-document-picker"
+import * as ImagePicker from "expo-image-picker"
+import { Platform } from "react-native"
+import { isImageCutShort } from "./image-ending"
+import { encodeAsJpeg } from "./photo-encoding"
+import { discardPickerCopy, readPickerCopy } from "./picker-cache"
+
+export interface Picked {
+  bytes: Uint8Array
+  type: FileType
+  name: string
+}
+
+/** Before compression. Decoding more than this could run a cheap phone out of memory. */
+const MAX_ORIGINAL_PHOTO_MB = 50
+
+const NOT_A_PHOTO = "That file isn't a photo that can be opened. Choose another."
+const UNREADABLE = "That file couldn't be read. Check that the phone has free space and try again."
+
+const PHOTOS_ONLY: ImagePicker.ImagePickerOptions = { mediaTypes: ["images"], quality: 1 }
+
+const failWith =
+  (message: string) =>
+  (cause: unknown): never => {
+    throw new Error(message, { cause })
+  }
+
+async function readPhoto(asset: ImagePicker.ImagePickerAsset): Promise<Picked> {
+  if ((asset.fileSize ?? 0) > MAX_ORIGINAL_PHOTO_MB * MEGABYTE) {
+    throw new Error(`That photo is over ${MAX_ORIGINAL_PHOTO_MB} MB. Choose a smaller one.`)
+  }
+  const original = await readPickerCopy(asset.uri).catch(failWith(UNREADABLE))
+  if (original.length === 0) throw new Error("That photo is empty. Choose another.")
+  if (isImageCutShort(original)) throw new Error("That photo is cut short. Take or save it again.")
+
+  const bytes = await encodeAsJpeg(asset.uri).catch(failWith(NOT_A_PHOTO))
+  const name = `${asset.fileName?.replace(/\.\w+$/, "") || "Photo"}.jpg`
+  return { bytes, type: "image/jpeg", name }
+}
+
+async function readPdf({ uri, size, name }: DocumentPickerAsset): Promise<Picked> {
+  const oversize = oversizeMessage("receipt", size ?? 0)
+  if (oversize) throw new Error(oversize)
+  const bytes = await readPickerCopy(uri).catch(failWith(UNREADABLE))
+  const verdict = inspectFile("receipt", bytes)
+  if (!verdict.ok) throw new Error(verdict.message)
+  // A photo named ".pdf" would otherwise get past with its GPS tags.
+  if (verdict.type !== "application/pdf") {
+    throw new Error("That file is a picture, not a PDF. Add it from your photos.")
+  }
+  return { bytes, type: verdict.type, name }
+}
+
+/** One at a time, to spare memory. The picker's copies go whether or not they could be read. */
+async function readEach<Asset extends { uri: string }>(
+  assets: Asset[] | null,
+  read: (asset: Asset) => Promise<Picked>,
+  limit = Infinity,
+): Promise<Picked[]> {
+  if (!assets) return []
+  try {
+    // Browsers and older Android pickers ignore the limit that they are given.
+    if (assets.length > limit) throw new Error(`Too many photos. Choose ${limit} at most.`)
+    const picked: Picked[] = []
+    for (const asset of assets) picked.push(await read(asset))
+    return picked
+  } finally {
+    for (const { uri } of assets) discardPickerCopy(uri)
+  }
+}
+
+/** Save the form first: Android may kill the app while the camera or a picker is open. */
+export async function takePhoto(): Promise<Picked | null> {
+  if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) {
+    throw new Error("The camera isn't allowed. Turn it on for this app in Settings.")
+  }
+  const { assets } = await ImagePicker.launchCameraAsync(PHOTOS_ONLY).catch(
+    failWith("The camera couldn't take that photo. Try again, or choose one from your photos."),
+  )
+  const [photo] = await readEach(assets, readPhoto)
+  return photo ?? null
+}
+
+export async function pickPhotos(limit: number): Promise<Picked[]> {
+  const { assets } = await ImagePicker.launchImageLibraryAsync({
+    ...PHOTOS_ONLY,
+    allowsMultipleSelection: limit > 1,
+    selectionLimit: limit,
+  }).catch(failWith(NOT_A_PHOTO))
+  return readEach(assets, readPhoto, limit)
+}
+
+export async function pickPdfs(): Promise<Picked[]> {
+  const { assets } = await getDocumentAsync({
+    type: "application/pdf",
+    multiple: true,
+    base64: false,
+  }).catch(failWith(UNREADABLE))
+  return readEach(assets, readPdf)
+}
+
+/** The photos chosen just before Android killed the app, handed over once. */
+export async function recoverPickedPhotos(): Promise<Picked[]> {
+  if (Platform.OS !== "android") return []
+  const result = await ImagePicker.getPendingResultAsync()
+  if (result && "code" in result) throw new Error("That photo was lost. Please add it again.")
+  return readEach(result?.assets ?? null, readPhoto)
+}

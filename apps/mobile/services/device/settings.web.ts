@@ -1,0 +1,3 @@
+import type * as Phone from "./settings"
+
+export const openAppSettings: typeof Phone.openAppSettings = null

@@ -1,0 +1,122 @@
+import { SECOND_MS, type SignInStart } from "@cwc/domain"
+import { AuthRequest, exchangeCodeAsync, TokenError } from "expo-auth-session"
+import * as z from "zod"
+import { openAuthWindow, REDIRECT_URI } from "./auth-window"
+import { newId } from "./crypto"
+import { deleteSecret, readSecret, writeSecret } from "./secrets"
+import { SERVER_URL } from "./server-address"
+import { withinTime } from "./time-limit"
+
+export interface SignedIn {
+  token: string
+  revocationEndpoint: string
+  clientId: string
+}
+
+const PENDING_KEY = "pending-sign-in"
+const EXCHANGE_TIMEOUT_MS = 30 * SECOND_MS
+const REVOKE_TIMEOUT_MS = 5 * SECOND_MS
+
+const NOT_FINISHED = "Sign-in didn't finish. Please try again."
+const NO_SIGNAL = "Sign-in couldn't reach the server. Check your signal and try again."
+
+const pendingSchema = z.object({
+  state: z.string(),
+  codeVerifier: z.string(),
+  clientId: z.string(),
+  tokenEndpoint: z.string(),
+  revocationEndpoint: z.string(),
+})
+type Pending = z.infer<typeof pendingSchema>
+
+function requireOurServer(...endpoints: string[]): void {
+  if (endpoints.every((endpoint) => endpoint.startsWith(`${SERVER_URL}/`))) return
+  throw new Error(`Sign-in was stopped because it led away from ${SERVER_URL}. Tell your employer.`)
+}
+
+/**
+ * Gives the redirect URL, or null if the browser was closed. Null isn't the end: Android reports it
+ * when the worker leaves to read their code, and the redirect then arrives as a link.
+ */
+export async function beginSignIn(start: SignInStart): Promise<string | null> {
+  const { authorizationEndpoint, tokenEndpoint, revocationEndpoint, clientId } = start
+  requireOurServer(authorizationEndpoint, tokenEndpoint, revocationEndpoint)
+
+  const request = new AuthRequest({
+    clientId,
+    scopes: start.scopes,
+    extraParams: start.authorizationParams,
+    redirectUri: REDIRECT_URI,
+    state: newId(),
+  })
+  const url = await request.makeAuthUrlAsync({ authorizationEndpoint })
+  const { state, codeVerifier } = request
+  const pending = { state, codeVerifier, clientId, tokenEndpoint, revocationEndpoint }
+  await writeSecret(PENDING_KEY, JSON.stringify(pending))
+
+  return openAuthWindow(url).catch((cause: unknown) => {
+    throw new Error("The sign-in page couldn't open. Check that this phone has a browser.", {
+      cause,
+    })
+  })
+}
+
+async function claimPending(state: string | null): Promise<Pending | null> {
+  const pending = pendingSchema.safeParse(JSON.parse((await readSecret(PENDING_KEY)) ?? "null"))
+  if (!pending.success || pending.data.state !== state) return null
+  await deleteSecret(PENDING_KEY)
+  return pending.data
+}
+
+async function exchange(redirectUrl: string): Promise<SignedIn | null> {
+  const answer = new URL(redirectUrl).searchParams
+  const pending = await claimPending(answer.get("state")).catch((cause: unknown) => {
+    throw new Error(NOT_FINISHED, { cause })
+  })
+  if (!pending) return null
+  const code = answer.get("code")
+  if (!code) throw new Error(NOT_FINISHED)
+
+  const { clientId, codeVerifier, tokenEndpoint, revocationEndpoint } = pending
+  const exchanging = exchangeCodeAsync(
+    { clientId, code, redirectUri: REDIRECT_URI, extraParams: { code_verifier: codeVerifier } },
+    { tokenEndpoint },
+  )
+  const tokens = await withinTime(EXCHANGE_TIMEOUT_MS, exchanging).catch((cause: unknown) => {
+    throw new Error(cause instanceof TokenError ? NOT_FINISHED : NO_SIGNAL, { cause })
+  })
+  if (!tokens) throw new Error(NO_SIGNAL)
+  if (!tokens.accessToken) throw new Error(NOT_FINISHED)
+  return { token: tokens.accessToken, revocationEndpoint, clientId }
+}
+
+let lastExchange: Promise<unknown> = Promise.resolve()
+
+/** Null when the URL isn't the redirect of the pending sign-in, as when it arrives a second time. */
+export async function finishSignIn(redirectUrl: string): Promise<SignedIn | null> {
+  if (redirectUrl.replace(/\/?([?#].*)?$/, "") !== REDIRECT_URI) return null
+  // One at a time: a code sent twice makes the server withdraw the token that it gave for it.
+  const outcome = lastExchange.then(() => exchange(redirectUrl))
+  lastExchange = outcome.catch(() => {})
+  return outcome
+}
+
+/** Rejects when it is worth trying again. The library's own call throws on an empty reply. */
+export async function revokeToken({
+  token,
+  revocationEndpoint,
+  clientId,
+}: SignedIn): Promise<void> {
+  requireOurServer(revocationEndpoint)
+  const form = { token, token_type_hint: "access_token", client_id: clientId }
+  const { status } = await fetch(revocationEndpoint, {
+    method: "POST",
+    headers: { "content-type": "application/x-www-form-urlencoded" },
+    body: new URLSearchParams(form).toString(),
+    redirect: "error",
+    signal: AbortSignal.timeout(REVOKE_TIMEOUT_MS),
+  })
+  if (status >= 500 || status === 408 || status === 429) {
+    throw new Error("The server couldn't sign this phone out just now.")
+  }
+}
