@@ -1,0 +1,45 @@
+import { useEffect, useEffectEvent } from "react"
+import { View } from "react-native"
+import { permissionResponse, prompt } from "./permissions"
+import { native, state } from "./state"
+import { usePhoneEvent } from "./use-phone-event"
+
+const REPEATS = 3
+
+export const Camera = {
+  getCameraPermissionsAsync: native(() => permissionResponse("camera")),
+  requestCameraPermissionsAsync: native(() => {
+    prompt("camera")
+    return permissionResponse("camera")
+  }),
+}
+
+function setTorch(on: boolean) {
+  state.torchOn = on
+}
+
+/** Reports a code several times in a row, and only with permission. */
+export function CameraView({
+  enableTorch,
+  barcodeScannerSettings,
+  onBarcodeScanned,
+  onMountError,
+}: any) {
+  function scan() {
+    const scanning = barcodeScannerSettings?.barcodeTypes.includes("qr")
+    if (!scanning || state.qrInView === null || state.permissions.camera !== "granted") return
+    const data = state.qrInView
+    state.qrInView = null
+    for (let frame = 0; frame < REPEATS; frame++) onBarcodeScanned?.({ type: "qr", data })
+  }
+  usePhoneEvent("qr", scan)
+  usePhoneEvent("camera-failure", () => onMountError?.({ message: "Camera is in use" }))
+
+  const scanAtStart = useEffectEvent(scan)
+  useEffect(() => scanAtStart(), [])
+  useEffect(() => {
+    setTorch(enableTorch)
+    return () => setTorch(false)
+  }, [enableTorch])
+  return <View testID="camera" />
+}

@@ -1,0 +1,97 @@
+import { randomUUID } from "node:crypto"
+import { extname } from "node:path"
+import { Platform } from "react-native"
+import { File, Paths } from "./file-system"
+import { host } from "./host"
+import { permissionResponse, prompt } from "./permissions"
+import { killProcess, native, state } from "./state"
+
+function cached(bytes: Uint8Array, extension: string) {
+  const copy = new File(Paths.cache, `${randomUUID()}${extension}`)
+  copy.write(bytes)
+  return copy.uri
+}
+
+/** Hands over the file as it is, HEIC and GPS tags included, in the cache that the system purges. */
+function pick() {
+  const chosen = state.nextPick
+  state.nextPick = null
+  if (!chosen) return { canceled: true, assets: null }
+  const assets = chosen.map(({ name, bytes }) => ({
+    uri: cached(bytes, extname(name)),
+    name,
+    fileName: name,
+    size: bytes.length,
+    fileSize: bytes.length,
+  }))
+  return { canceled: false, assets }
+}
+
+function pickPhotos() {
+  const result = pick()
+  if (state.killedWhilePicking) {
+    state.killedWhilePicking = false
+    if (Platform.OS === "android") state.pendingPick = result
+    killProcess()
+  }
+  return result
+}
+
+export const imagePicker = {
+  requestCameraPermissionsAsync: native(() => {
+    prompt("camera")
+    return permissionResponse("camera")
+  }),
+  launchCameraAsync: native(() => {
+    if (state.permissions.camera !== "granted") throw new Error("Missing camera permission")
+    return pickPhotos()
+  }),
+  launchImageLibraryAsync: native(pickPhotos),
+  getPendingResultAsync: native(() => {
+    const result = state.pendingPick
+    state.pendingPick = null
+    return result
+  }),
+}
+
+export const documentPicker = { getDocumentAsync: native(pick) }
+
+/** Really decodes and encodes, and like a phone's decoder it fills in a truncated picture. */
+function manipulate(uri: string) {
+  let width: number | undefined
+  const context = {
+    resize(size: { width: number }) {
+      width = size.width
+      return context
+    },
+    release() {},
+    renderAsync: native(async () => {
+      const source = host.sharp(new File(uri).bytesSync(), { failOn: "none" })
+      const { data, info } = await source
+        .rotate()
+        .resize({ width })
+        .raw()
+        .toBuffer({ resolveWithObject: true })
+      const saveAsync = native(async (options: { format: "jpeg" | "png"; compress: number }) => {
+        const image = host.sharp(data, { raw: info })
+        const quality = Math.round(options.compress * 100)
+        const bytes = await image.toFormat(options.format, { quality }).toBuffer()
+        return { uri: cached(bytes, `.${options.format}`), width: info.width, height: info.height }
+      })
+      return { width: info.width, height: info.height, saveAsync, release() {} }
+    }),
+  }
+  return context
+}
+
+export const imageManipulator = {
+  ImageManipulator: { manipulate },
+  SaveFormat: { JPEG: "jpeg", PNG: "png" },
+}
+
+export const sharing = {
+  shareAsync: native((uri: string, options: { mimeType?: string } = {}) => {
+    const file = new File(uri)
+    state.shared.push({ name: file.name, bytes: file.bytesSync(), mimeType: options.mimeType })
+  }),
+}

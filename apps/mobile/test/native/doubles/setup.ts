@@ -1,0 +1,57 @@
+import { afterAll, afterEach, jest } from "@jest/globals"
+import { fetch as phoneFetch } from "./fetch"
+import { phone } from "./phone"
+import { killProcess, state } from "./state"
+
+const asDefault = (value: unknown) => ({ __esModule: true, default: value })
+
+const DOUBLES: Record<string, () => unknown> = {
+  "@react-native-async-storage/async-storage": () => asDefault(require("./storage").asyncStorage),
+  "@react-native-community/datetimepicker": () => require("./date-picker"),
+  "expo-background-task": () => require("./tasks").backgroundTask,
+  "expo-camera": () => require("./camera"),
+  "expo-crypto": () => require("./system").crypto,
+  "expo-document-picker": () => require("./pickers").documentPicker,
+  "expo-file-system": () => require("./file-system"),
+  "expo-haptics": () => require("./system").haptics,
+  "expo-image-manipulator": () => require("./pickers").imageManipulator,
+  "expo-image-picker": () => require("./pickers").imagePicker,
+  "expo-linking": () => require("./system").linking,
+  "expo-location": () => require("./location"),
+  "expo-network": () => require("./system").network,
+  "expo-secure-store": () => require("./storage").secureStore,
+  "expo-sharing": () => require("./pickers").sharing,
+  "expo-splash-screen": () => require("./system").splashScreen,
+  "expo-task-manager": () => require("./tasks").taskManager,
+  "expo-web-browser": () => require("./system").webBrowser,
+  "expo/src/winter/fetch": () => ({ fetch: phoneFetch }),
+  "react-native-pdf": () => require("./pdf"),
+  "react-native-safe-area-context": () =>
+    require("react-native-safe-area-context/jest/mock").default,
+  "react-native-webview": () => require("./web-view"),
+  "react-native/Libraries/AppState/AppState": () => asDefault(require("./system").appState),
+}
+for (const [name, double] of Object.entries(DOUBLES)) jest.doMock(name, double)
+
+// One React for every run of the app, so that Testing Library's `screen` works after a cold start.
+const react = require("react")
+jest.doMock("react", () => react)
+
+const { installFormDataPatch } = jest.requireActual<any>("expo/src/winter/FormData")
+const PhoneFormData = require("react-native/Libraries/Network/FormData").default
+Object.assign(globalThis, { fetch: phoneFetch, FormData: installFormDataPatch(PhoneFormData) })
+
+// Timers are noted so that they die with the app.
+for (const name of ["setTimeout", "setInterval"] as const) {
+  const start = globalThis[name] as (...options: unknown[]) => unknown
+  Object.assign(globalThis, {
+    [name]: (...options: unknown[]) => {
+      const timer = start(...options)
+      state.process.timers.add(timer)
+      return timer
+    },
+  })
+}
+
+afterEach(() => phone.reset())
+afterAll(killProcess)

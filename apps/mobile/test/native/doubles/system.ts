@@ -1,0 +1,81 @@
+import { createHash, randomBytes, randomUUID } from "node:crypto"
+import { Platform } from "react-native"
+import { emit, listen, native, state } from "./state"
+
+export const appState = {
+  get currentState() {
+    return state.appState
+  },
+  addEventListener: (type: string, listener: (next: string) => void) =>
+    listen(type === "change" ? "app-state" : `app-${type}`, listener),
+}
+
+export const network = {
+  addNetworkStateListener: (listener: (event: unknown) => void) => listen("network", listener),
+}
+
+export const linking = {
+  getInitialURL: native(() => state.launchUrl),
+  addEventListener: (_type: "url", listener: (event: { url: string }) => void) =>
+    listen("link", listener),
+  openSettings: native(() => void state.settingsOpened++),
+}
+
+export const webBrowser = {
+  openAuthSessionAsync: native(
+    async (
+      url: string,
+      redirectUri: string,
+      options: { preferEphemeralSession?: boolean } = {},
+    ) => {
+      state.browserVisits.push({ url, ephemeral: options.preferEphemeralSession === true })
+      const redirect = await state.browser(url)
+      const isAndroid = Platform.OS === "android"
+      if (!redirect?.startsWith(redirectUri)) return { type: isAndroid ? "dismiss" : "cancel" }
+      // On Android the redirect is an ordinary link, so the app hears it twice.
+      if (isAndroid) emit("link", { url: redirect })
+      return { type: "success", url: redirect }
+    },
+  ),
+}
+
+export const crypto = {
+  CryptoDigestAlgorithm: { SHA256: "sha256" },
+  CryptoEncoding: { HEX: "hex", BASE64: "base64" },
+  randomUUID,
+  getRandomValues(array: Uint8Array) {
+    array.set(randomBytes(array.length))
+    return array
+  },
+  digest: native(
+    (algorithm: string, data: Uint8Array) =>
+      Uint8Array.from(createHash(algorithm).update(data).digest()).buffer,
+  ),
+  digestStringAsync: native((algorithm: string, text: string, options?: { encoding: "base64" }) =>
+    createHash(algorithm)
+      .update(text)
+      .digest(options?.encoding ?? "hex"),
+  ),
+}
+
+const vibrate = native((kind: string = "selection") => {
+  if (state.hapticsBroken) throw new Error("No vibrator")
+  state.haptics.push(kind)
+})
+
+export const haptics = {
+  NotificationFeedbackType: { Success: "success", Error: "error" },
+  selectionAsync: vibrate,
+  notificationAsync: vibrate,
+}
+
+function hide() {
+  state.splashVisible = false
+}
+
+export const splashScreen = {
+  preventAutoHideAsync: native(() => true),
+  setOptions() {},
+  hide,
+  hideAsync: native(hide),
+}
