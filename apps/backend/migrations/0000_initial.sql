@@ -90,8 +90,12 @@ CREATE TABLE "document_signatures" (
 	"document_version" integer NOT NULL,
 	"signature_file_id" uuid NOT NULL,
 	"signed_at" timestamp(3) with time zone NOT NULL,
+	"received_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
 	"stamped_file_id" uuid,
-	CONSTRAINT "document_signatures_workerId_clientId_unique" UNIQUE("worker_id","client_id")
+	"stamp_attempts" integer DEFAULT 0 NOT NULL,
+	"stamp_due_at" timestamp(3) with time zone DEFAULT 'epoch' NOT NULL,
+	CONSTRAINT "document_signatures_workerId_clientId_unique" UNIQUE("worker_id","client_id"),
+	CONSTRAINT "document_signatures_assignmentId_documentVersion_unique" UNIQUE("assignment_id","document_version")
 );
 --> statement-breakpoint
 ALTER TABLE "document_signatures" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
@@ -124,13 +128,158 @@ CREATE TABLE "files" (
 	"type" text NOT NULL,
 	"sha256" text NOT NULL,
 	"content" "bytea" NOT NULL,
+	"base_file_id" uuid,
 	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "files_id_company_id_pk" PRIMARY KEY("id","company_id"),
 	CONSTRAINT "files_workerId_id_unique" UNIQUE("worker_id","id"),
-	CONSTRAINT "files_workerId_clientId_unique" UNIQUE("worker_id","client_id")
+	CONSTRAINT "files_workerId_clientId_unique" UNIQUE("worker_id","client_id"),
+	CONSTRAINT "files_only_copies_have_a_base" CHECK (base_file_id is null or purpose = 'stamped_copy')
 );
 --> statement-breakpoint
 ALTER TABLE "files" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "claim_decisions" (
+	"company_id" uuid NOT NULL,
+	"worker_id" uuid NOT NULL,
+	"claim_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"state" text NOT NULL,
+	"at" timestamp(3) with time zone NOT NULL,
+	"admin_note" text,
+	CONSTRAINT "claim_decisions_claim_id_position_pk" PRIMARY KEY("claim_id","position")
+);
+--> statement-breakpoint
+ALTER TABLE "claim_decisions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "claim_receipts" (
+	"company_id" uuid NOT NULL,
+	"worker_id" uuid NOT NULL,
+	"claim_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"file_id" uuid NOT NULL,
+	CONSTRAINT "claim_receipts_claim_id_position_pk" PRIMARY KEY("claim_id","position")
+);
+--> statement-breakpoint
+ALTER TABLE "claim_receipts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "claims" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"worker_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"category" text NOT NULL,
+	"amount_pence" integer NOT NULL,
+	"description" text NOT NULL,
+	"submitted_at" timestamp(3) with time zone NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "claims_workerId_id_unique" UNIQUE("worker_id","id"),
+	CONSTRAINT "claims_workerId_clientId_unique" UNIQUE("worker_id","client_id")
+);
+--> statement-breakpoint
+ALTER TABLE "claims" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "hours_entries" (
+	"company_id" uuid NOT NULL,
+	"worker_id" uuid NOT NULL,
+	"period_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"date" date NOT NULL,
+	"hours" double precision NOT NULL,
+	"site_id" uuid NOT NULL,
+	CONSTRAINT "hours_entries_period_id_position_pk" PRIMARY KEY("period_id","position")
+);
+--> statement-breakpoint
+ALTER TABLE "hours_entries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "pay_periods" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"worker_id" uuid NOT NULL,
+	"start" date NOT NULL,
+	"end" date NOT NULL,
+	CONSTRAINT "pay_periods_workerId_id_unique" UNIQUE("worker_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "pay_periods" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "period_steps" (
+	"company_id" uuid NOT NULL,
+	"worker_id" uuid NOT NULL,
+	"period_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"state" text NOT NULL,
+	"revision" integer NOT NULL,
+	"at" timestamp(3) with time zone NOT NULL,
+	"client_id" uuid,
+	"dispute_reason" text,
+	"admin_note" text,
+	CONSTRAINT "period_steps_period_id_position_pk" PRIMARY KEY("period_id","position"),
+	CONSTRAINT "period_steps_workerId_clientId_state_unique" UNIQUE("worker_id","client_id","state")
+);
+--> statement-breakpoint
+ALTER TABLE "period_steps" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "rate_limit_counts" (
+	"key_hash" text PRIMARY KEY NOT NULL,
+	"used" integer NOT NULL,
+	"resets_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "rate_limit_counts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "sign_in_attempts" (
+	"id" text PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"worker_id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"email_verified" boolean DEFAULT true NOT NULL,
+	"invitee_key" text NOT NULL,
+	CONSTRAINT "sign_in_attempts_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+ALTER TABLE "sign_in_attempts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "sign_in_clients" (
+	"id" text PRIMARY KEY NOT NULL,
+	"client_id" text NOT NULL,
+	"token_endpoint_auth_method" text NOT NULL,
+	"skip_consent" boolean NOT NULL,
+	CONSTRAINT "sign_in_clients_clientId_unique" UNIQUE("client_id")
+);
+--> statement-breakpoint
+ALTER TABLE "sign_in_clients" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"id" text PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"user_id" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"identifier" text NOT NULL,
+	"value" text NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sign_in_codes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "sign_in_grants" (
+	"id" text PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"user_id" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"token" text NOT NULL,
+	"client_id" text NOT NULL,
+	"session_id" text,
+	"authorization_code_id" text,
+	"scopes" text[] NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sign_in_grants" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "sign_in_sessions" (
+	"id" text PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"user_id" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"token" text NOT NULL,
+	"ip_address" text,
+	"user_agent" text,
+	CONSTRAINT "sign_in_sessions_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+ALTER TABLE "sign_in_sessions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "gate_codes" (
 	"token_sha256" text PRIMARY KEY NOT NULL,
 	"token" text NOT NULL,
@@ -244,6 +393,23 @@ ALTER TABLE "document_versions" ADD CONSTRAINT "document_versions_document_id_fk
 ALTER TABLE "document_versions" ADD CONSTRAINT "document_versions_file_id_fk" FOREIGN KEY ("company_id","file_id") REFERENCES "public"."files"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_base_file_id_fk" FOREIGN KEY ("company_id","base_file_id") REFERENCES "public"."files"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claim_decisions" ADD CONSTRAINT "claim_decisions_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claim_decisions" ADD CONSTRAINT "claim_decisions_claim_id_fk" FOREIGN KEY ("worker_id","claim_id") REFERENCES "public"."claims"("worker_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claim_receipts" ADD CONSTRAINT "claim_receipts_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claim_receipts" ADD CONSTRAINT "claim_receipts_claim_id_fk" FOREIGN KEY ("worker_id","claim_id") REFERENCES "public"."claims"("worker_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claim_receipts" ADD CONSTRAINT "claim_receipts_file_id_fk" FOREIGN KEY ("worker_id","file_id") REFERENCES "public"."files"("worker_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hours_entries" ADD CONSTRAINT "hours_entries_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hours_entries" ADD CONSTRAINT "hours_entries_site_id_fk" FOREIGN KEY ("company_id","site_id") REFERENCES "public"."sites"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hours_entries" ADD CONSTRAINT "hours_entries_period_id_fk" FOREIGN KEY ("worker_id","period_id") REFERENCES "public"."pay_periods"("worker_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pay_periods" ADD CONSTRAINT "pay_periods_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "period_steps" ADD CONSTRAINT "period_steps_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "period_steps" ADD CONSTRAINT "period_steps_period_id_fk" FOREIGN KEY ("worker_id","period_id") REFERENCES "public"."pay_periods"("worker_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_in_attempts" ADD CONSTRAINT "sign_in_attempts_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_in_codes" ADD CONSTRAINT "sign_in_codes_user_id_sign_in_attempts_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."sign_in_attempts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_in_grants" ADD CONSTRAINT "sign_in_grants_user_id_sign_in_attempts_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."sign_in_attempts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_in_sessions" ADD CONSTRAINT "sign_in_sessions_user_id_sign_in_attempts_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."sign_in_attempts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "gate_codes" ADD CONSTRAINT "gate_codes_site_id_fk" FOREIGN KEY ("company_id","site_id") REFERENCES "public"."sites"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "roll_call_links" ADD CONSTRAINT "roll_call_links_site_id_fk" FOREIGN KEY ("company_id","site_id") REFERENCES "public"."sites"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "site_agreements" ADD CONSTRAINT "site_agreements_site_id_fk" FOREIGN KEY ("company_id","site_id") REFERENCES "public"."sites"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -260,8 +426,22 @@ CREATE INDEX "attendance_worker_id_check_in_at_index" ON "attendance" USING btre
 CREATE INDEX "attendance_site_id_check_in_at_index" ON "attendance" USING btree ("site_id","check_in_at");--> statement-breakpoint
 CREATE INDEX "attendance_site_id_check_out_at_index" ON "attendance" USING btree ("site_id","check_out_at");--> statement-breakpoint
 CREATE INDEX "certifications_company_id_created_at_id_index" ON "certifications" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "assignments_document_id_created_at_id_index" ON "assignments" USING btree ("document_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "assignments_company_id_created_at_id_index" ON "assignments" USING btree ("company_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "document_signatures_assignment_id_document_version_index" ON "document_signatures" USING btree ("assignment_id","document_version");--> statement-breakpoint
+CREATE INDEX "document_signatures_to_stamp" ON "document_signatures" USING btree ("stamp_attempts","received_at") WHERE stamped_file_id is null;--> statement-breakpoint
+CREATE INDEX "documents_company_id_created_at_id_index" ON "documents" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "files_base_file_id_index" ON "files" USING btree ("base_file_id") WHERE base_file_id is not null;--> statement-breakpoint
+CREATE INDEX "claim_decisions_worker_id_index" ON "claim_decisions" USING btree ("worker_id");--> statement-breakpoint
+CREATE INDEX "claim_receipts_worker_id_index" ON "claim_receipts" USING btree ("worker_id");--> statement-breakpoint
+CREATE INDEX "claims_company_id_created_at_id_index" ON "claims" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "hours_entries_worker_id_index" ON "hours_entries" USING btree ("worker_id");--> statement-breakpoint
+CREATE INDEX "pay_periods_company_id_start_id_index" ON "pay_periods" USING btree ("company_id","start","id");--> statement-breakpoint
+CREATE INDEX "sign_in_attempts_worker_id_index" ON "sign_in_attempts" USING btree ("worker_id");--> statement-breakpoint
+CREATE INDEX "sign_in_attempts_invitee_key_index" ON "sign_in_attempts" USING btree ("invitee_key");--> statement-breakpoint
+CREATE INDEX "sign_in_codes_identifier_index" ON "sign_in_codes" USING btree ("identifier");--> statement-breakpoint
+CREATE INDEX "sign_in_codes_user_id_index" ON "sign_in_codes" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sign_in_grants_user_id_index" ON "sign_in_grants" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sign_in_sessions_user_id_index" ON "sign_in_sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "gate_codes_site_id_index" ON "gate_codes" USING btree ("site_id") WHERE withdrawn_at is null;--> statement-breakpoint
 CREATE INDEX "roll_call_links_site_id_index" ON "roll_call_links" USING btree ("site_id");--> statement-breakpoint
 CREATE INDEX "site_workers_site_id_index" ON "site_workers" USING btree ("site_id");--> statement-breakpoint
@@ -297,7 +477,7 @@ CREATE POLICY "admin_select" ON "assignments" AS PERMISSIVE FOR SELECT TO "cwc_a
 CREATE POLICY "admin_insert" ON "assignments" AS PERMISSIVE FOR INSERT TO "cwc_admin" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "system_all" ON "document_signatures" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
 CREATE POLICY "worker_select" ON "document_signatures" AS PERMISSIVE FOR SELECT TO "cwc_worker" USING (worker_id = nullif(current_setting('cwc.worker_id', true), '')::uuid);--> statement-breakpoint
-CREATE POLICY "worker_insert" ON "document_signatures" AS PERMISSIVE FOR INSERT TO "cwc_worker" WITH CHECK (worker_id = nullif(current_setting('cwc.worker_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "worker_insert" ON "document_signatures" AS PERMISSIVE FOR INSERT TO "cwc_worker" WITH CHECK (worker_id = nullif(current_setting('cwc.worker_id', true), '')::uuid and stamped_file_id is null);--> statement-breakpoint
 CREATE POLICY "admin_select" ON "document_signatures" AS PERMISSIVE FOR SELECT TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "system_all" ON "document_versions" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
 CREATE POLICY "worker_select" ON "document_versions" AS PERMISSIVE FOR SELECT TO "cwc_worker" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
@@ -310,9 +490,45 @@ CREATE POLICY "admin_insert" ON "documents" AS PERMISSIVE FOR INSERT TO "cwc_adm
 CREATE POLICY "admin_update" ON "documents" AS PERMISSIVE FOR UPDATE TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "system_all" ON "files" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
 CREATE POLICY "worker_select" ON "files" AS PERMISSIVE FOR SELECT TO "cwc_worker" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and (worker_id = nullif(current_setting('cwc.worker_id', true), '')::uuid or worker_id is null));--> statement-breakpoint
-CREATE POLICY "worker_insert" ON "files" AS PERMISSIVE FOR INSERT TO "cwc_worker" WITH CHECK (worker_id = nullif(current_setting('cwc.worker_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "worker_insert" ON "files" AS PERMISSIVE FOR INSERT TO "cwc_worker" WITH CHECK (worker_id = nullif(current_setting('cwc.worker_id', true), '')::uuid and purpose <> 'stamped_copy');--> statement-breakpoint
 CREATE POLICY "admin_select" ON "files" AS PERMISSIVE FOR SELECT TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "admin_insert" ON "files" AS PERMISSIVE FOR INSERT TO "cwc_admin" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and worker_id is null);--> statement-breakpoint
+CREATE POLICY "system_all" ON "claim_decisions" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
+CREATE POLICY "worker_select" ON "claim_decisions" AS PERMISSIVE FOR SELECT TO "cwc_worker" USING (worker_id = nullif(current_setting('cwc.worker_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "admin_select" ON "claim_decisions" AS PERMISSIVE FOR SELECT TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "admin_insert" ON "claim_decisions" AS PERMISSIVE FOR INSERT TO "cwc_admin" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "system_all" ON "claim_receipts" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
+CREATE POLICY "worker_select" ON "claim_receipts" AS PERMISSIVE FOR SELECT TO "cwc_worker" USING (worker_id = nullif(current_setting('cwc.worker_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "worker_insert" ON "claim_receipts" AS PERMISSIVE FOR INSERT TO "cwc_worker" WITH CHECK (worker_id = nullif(current_setting('cwc.worker_id', true), '')::uuid and not exists (
+  select from claim_decisions decision where decision.claim_id = claim_receipts.claim_id));--> statement-breakpoint
+CREATE POLICY "admin_select" ON "claim_receipts" AS PERMISSIVE FOR SELECT TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "system_all" ON "claims" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
+CREATE POLICY "worker_select" ON "claims" AS PERMISSIVE FOR SELECT TO "cwc_worker" USING (worker_id = nullif(current_setting('cwc.worker_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "worker_insert" ON "claims" AS PERMISSIVE FOR INSERT TO "cwc_worker" WITH CHECK (worker_id = nullif(current_setting('cwc.worker_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "admin_select" ON "claims" AS PERMISSIVE FOR SELECT TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "system_all" ON "hours_entries" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
+CREATE POLICY "worker_select" ON "hours_entries" AS PERMISSIVE FOR SELECT TO "cwc_worker" USING (worker_id = nullif(current_setting('cwc.worker_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "admin_select" ON "hours_entries" AS PERMISSIVE FOR SELECT TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "admin_insert" ON "hours_entries" AS PERMISSIVE FOR INSERT TO "cwc_admin" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "admin_delete" ON "hours_entries" AS PERMISSIVE FOR DELETE TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "system_all" ON "pay_periods" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
+CREATE POLICY "worker_select" ON "pay_periods" AS PERMISSIVE FOR SELECT TO "cwc_worker" USING (worker_id = nullif(current_setting('cwc.worker_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "admin_select" ON "pay_periods" AS PERMISSIVE FOR SELECT TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "admin_insert" ON "pay_periods" AS PERMISSIVE FOR INSERT TO "cwc_admin" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "system_all" ON "period_steps" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
+CREATE POLICY "worker_select" ON "period_steps" AS PERMISSIVE FOR SELECT TO "cwc_worker" USING (worker_id = nullif(current_setting('cwc.worker_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "worker_insert" ON "period_steps" AS PERMISSIVE FOR INSERT TO "cwc_worker" WITH CHECK (worker_id = nullif(current_setting('cwc.worker_id', true), '')::uuid and state in ('confirmed', 'disputed')
+  and admin_note is null and exists (select from period_steps asked
+    where asked.period_id = period_steps.period_id and asked.position = period_steps.position - 1
+      and asked.state = 'awaiting' and asked.revision = period_steps.revision));--> statement-breakpoint
+CREATE POLICY "admin_select" ON "period_steps" AS PERMISSIVE FOR SELECT TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "admin_insert" ON "period_steps" AS PERMISSIVE FOR INSERT TO "cwc_admin" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and client_id is null and state <> 'confirmed');--> statement-breakpoint
+CREATE POLICY "system_all" ON "rate_limit_counts" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
+CREATE POLICY "system_all" ON "sign_in_attempts" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
+CREATE POLICY "system_all" ON "sign_in_clients" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
+CREATE POLICY "system_all" ON "sign_in_codes" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
+CREATE POLICY "system_all" ON "sign_in_grants" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
+CREATE POLICY "system_all" ON "sign_in_sessions" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
 CREATE POLICY "system_all" ON "gate_codes" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
 CREATE POLICY "worker_select" ON "gate_codes" AS PERMISSIVE FOR SELECT TO "cwc_worker" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "admin_select" ON "gate_codes" AS PERMISSIVE FOR SELECT TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint

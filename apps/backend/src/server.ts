@@ -14,6 +14,7 @@ import { logResponse } from "./logging"
 import type { Mailer } from "./mail/mailer"
 import { scopedRoutes } from "./routes"
 import type { Services } from "./services"
+import { serveSignIn } from "./sign-in/serve-sign-in"
 
 export interface ServerOptions {
   database: Database
@@ -31,7 +32,7 @@ export interface ServerOptions {
 
 /** The whole server, not yet listening. Closing it closes its database. */
 export async function createServer(options: ServerOptions): Promise<FastifyInstance> {
-  const { database, mailer, publicUrl } = options
+  const { database, mailer, publicUrl, secret, rateLimits } = options
   const app = Fastify({
     logger: options.logger,
     logController: new LogController({ disableRequestLogging: true }),
@@ -52,13 +53,22 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
 
   const services: Services = { publicUrl, mailer }
   const findCaller = callerFinder(database.system, options.operatorKey)
-  const mount = (route: Route): void => mountRoute(app, route, { database, services, findCaller })
+  const mountOn = (scope: FastifyInstance, route: Route): void =>
+    mountRoute(scope, route, { database, services, findCaller })
+  const mount = (route: Route): void => mountOn(app, route)
 
   await sendSecurityHeaders(app)
   await app.register(multipart)
   await options.extend?.(app, mount)
   await serveApiDocs(app)
   mount(healthRoute(database.system))
+  await app.register(serveSignIn, {
+    system: database.system,
+    publicUrl,
+    secret,
+    rateLimits,
+    mountOn,
+  })
   scopedRoutes.forEach(mount)
   return app
 }

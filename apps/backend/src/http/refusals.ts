@@ -13,6 +13,10 @@ const CATALOGUE = {
   too_large: [413, "That is too large to send."],
   invalid: [422, "Something in that request isn't valid."],
   bad_file: [422, "That file couldn't be read."],
+  wrong_code: [422, "That code isn't right. Check the newest e-mail and try again."],
+  code_expired: [422, "That code no longer works. Tap Send a new code."],
+  sign_in_expired: [422, "This sign-in has timed out. Go back to the app and start again."],
+  mail_failed: [503, "We couldn't send your code. Try again in a minute."],
   rate_limited: [429, "Too many tries. Wait a few minutes and try again."],
   server_error: [500, "Something went wrong at our end. It will be tried again."],
 } as const satisfies Record<string, readonly [status: number, message: string]>

@@ -1,0 +1,128 @@
+import type { ErrorBody } from "@cwc/domain"
+import type { CodeAccepted, CodeSent } from "../code-schemas"
+import { SIGN_IN_PATHS } from "../paths"
+
+const REQUEST_TIMEOUT_MS = 40_000
+const NO_SIGNAL = "Couldn't reach the server. Check your signal and try again."
+
+function element<Kind extends HTMLElement>(id: string, kind: new () => Kind): Kind {
+  const found = document.getElementById(id)
+  if (!(found instanceof kind)) throw new Error(`The page has no #${id}`)
+  return found
+}
+
+const addressStep = element("address-step", HTMLFormElement)
+const codeStep = element("code-step", HTMLFormElement)
+const employerStep = element("employer-step", HTMLElement)
+const doneStep = element("done-step", HTMLElement)
+const addressField = element("address", HTMLInputElement)
+const codeField = element("code", HTMLInputElement)
+const progress = element("progress", HTMLElement)
+
+const oauthQuery = location.search.slice(1)
+let loginHint = new URLSearchParams(location.hash.slice(1)).get("hint")
+
+class Refused extends Error {}
+
+async function post<Answer>(path: string, body: object): Promise<Answer> {
+  const timeout = new AbortController()
+  setTimeout(() => timeout.abort(), REQUEST_TIMEOUT_MS)
+  const response = await fetch(path, {
+    method: "POST",
+    headers: { "content-type": "application/json" },
+    body: JSON.stringify(body),
+    credentials: "omit",
+    signal: timeout.signal,
+  })
+  if (response.ok) return response.json()
+  const { error }: ErrorBody = await response.json()
+  // The server's own wording promises a retry, which only the app's queue makes.
+  const isOurFault = error.code === "server_error"
+  throw new Refused(isOurFault ? "Something went wrong at our end. Try again." : error.message)
+}
+
+function show(shown: HTMLElement): void {
+  for (const step of [addressStep, codeStep, employerStep, doneStep]) step.hidden = step !== shown
+  shown.querySelector<HTMLElement>("input, [tabindex]")?.focus()
+}
+
+function report(step: HTMLElement, message: string): void {
+  step.querySelector("[role=alert]")?.replaceChildren(message)
+  step.querySelector("input")?.setAttribute("aria-invalid", String(message !== ""))
+}
+
+/** Runs a step's request with its buttons off, and puts any failure beside its field. */
+async function run(step: HTMLElement, work: () => Promise<void>): Promise<void> {
+  const buttons = step.querySelectorAll("button")
+  report(step, "")
+  for (const button of buttons) button.disabled = true
+  try {
+    await work()
+  } catch (error) {
+    report(step, error instanceof Refused ? error.message : NO_SIGNAL)
+    step.querySelector("input")?.focus()
+  }
+  for (const button of buttons) button.disabled = false
+}
+
+async function sendCode(to: string | null, replace: boolean): Promise<void> {
+  progress.textContent = "Sending your code…"
+  try {
+    const sent = await post<CodeSent>(SIGN_IN_PATHS.sendCode, {
+      oauthQuery,
+      loginHint: to,
+      replace,
+    })
+    loginHint = sent.loginHint
+    // Kept in the address, so that a reload comes back to this step.
+    history.replaceState(null, "", `#${new URLSearchParams({ hint: loginHint })}`)
+    progress.textContent = `We sent ${replace ? "a new" : "a 6-digit"} code to ${sent.sentTo}`
+    if (replace) codeField.value = ""
+    show(codeStep)
+  } catch (error) {
+    progress.textContent = "If you already have a code, enter it."
+    throw error
+  }
+}
+
+function returnToApp(redirectUrl: string): void {
+  element("return", HTMLAnchorElement).href = redirectUrl
+  element("cancel", HTMLAnchorElement).hidden = true
+  show(doneStep)
+  location.replace(redirectUrl)
+}
+
+async function checkCode(): Promise<void> {
+  const request = { oauthQuery, loginHint, code: codeField.value }
+  const { redirectUrl, choice } = await post<CodeAccepted>(SIGN_IN_PATHS.checkCode, request)
+  if (!choice) return returnToApp(redirectUrl)
+
+  const buttons = choice.employers.map(({ companyId, employerName }) => {
+    const button = document.createElement("button")
+    button.className = "button secondary"
+    button.textContent = employerName
+    button.onclick = () =>
+      run(employerStep, async () => {
+        await post(SIGN_IN_PATHS.chooseEmployer, { ticket: choice.ticket, companyId })
+        returnToApp(redirectUrl)
+      })
+    return button
+  })
+  element("employers", HTMLElement).replaceChildren(...buttons)
+  show(employerStep)
+}
+
+function onSubmit(step: HTMLFormElement, work: () => Promise<void>): void {
+  step.oninput = () => report(step, "")
+  step.onsubmit = (event) => {
+    event.preventDefault()
+    void run(step, work)
+  }
+}
+
+onSubmit(addressStep, () => sendCode(addressField.value, false))
+onSubmit(codeStep, checkCode)
+element("resend", HTMLButtonElement).onclick = () => run(codeStep, () => sendCode(loginHint, true))
+
+show(loginHint ? codeStep : addressStep)
+if (loginHint) void run(codeStep, () => sendCode(loginHint, false))

@@ -1,0 +1,37 @@
+import { idSchema } from "@cwc/domain"
+import * as z from "zod"
+
+const CODE_HINT = "Enter the 6-digit code from the e-mail."
+
+const attemptSchema = z.object({
+  /** The sign-in page's query, as better-auth signed it. */
+  oauthQuery: z.string(),
+  /** A sealed hint, or an address. */
+  loginHint: z.string(),
+})
+
+export const sendCodeSchema = attemptSchema.extend({ replace: z.boolean().default(false) })
+export const codeSentSchema = z.object({ sentTo: z.string(), loginHint: z.string() })
+export type CodeSent = z.infer<typeof codeSentSchema>
+
+export const checkCodeSchema = attemptSchema.extend({
+  code: z
+    .string(CODE_HINT)
+    .overwrite((typed) => typed.normalize("NFKC").replace(/\D/g, ""))
+    .length(6, CODE_HINT),
+})
+export const codeAcceptedSchema = z.object({
+  redirectUrl: z.string(),
+  choice: z
+    .object({
+      ticket: z.string(),
+      employers: z.array(z.object({ companyId: idSchema, employerName: z.string() })),
+    })
+    .optional(),
+})
+export type CodeAccepted = z.infer<typeof codeAcceptedSchema>
+
+export const chooseEmployerSchema = z.object({
+  ticket: z.string().regex(/^\w+$/),
+  companyId: idSchema,
+})

@@ -1,0 +1,115 @@
+import { APP_NAME, APP_SCHEME, INVITE_PATH, inviteTokenIn } from "@cwc/domain"
+import * as z from "zod"
+import { browserScriptRoute } from "../http/browser-script"
+import type { Download } from "../http/download"
+import { html, type Markup, page, stylesheet } from "../http/html"
+import { defineRoute, type Route } from "../http/route"
+import { LOGO } from "./logo"
+import { SIGN_IN_PATHS } from "./paths"
+import { redirectUris } from "./provider"
+
+const style = stylesheet(new URL("page.css", import.meta.url))
+
+function noticePage(title: string, advice: string, action: Markup = html``): Download {
+  const body = html`<main>
+    ${LOGO}
+    <section>
+      <h1>${title}</h1>
+      <p class="muted">${advice}</p>
+    </section>
+    ${action}
+  </main>`
+  return page(title, body, style)
+}
+
+export function refusedRequestPage(): Download {
+  return noticePage("That sign-in link isn't valid", `Open ${APP_NAME} and sign in from there.`)
+}
+
+function signInPage(cancelUrl: string): Download {
+  const body = html`<main>
+    ${LOGO}
+    <form id="address-step" novalidate hidden>
+      <h1>Sign in</h1>
+      <p class="muted">Use the address that your employer invited.</p>
+      <label for="address">E-mail address</label>
+      <input id="address" type="email" autocomplete="email" aria-describedby="address-error" />
+      <p id="address-error" role="alert"></p>
+      <button class="button">Continue</button>
+    </form>
+    <form id="code-step" novalidate hidden>
+      <h1>Check your e-mail</h1>
+      <p id="progress" class="muted" role="status"></p>
+      <label for="code">Code</label>
+      <input
+        id="code"
+        inputmode="numeric"
+        autocomplete="one-time-code"
+        aria-describedby="code-error"
+      />
+      <p id="code-error" role="alert"></p>
+      <button class="button">Sign in</button>
+      <button id="resend" class="button secondary" type="button">Send a new code</button>
+    </form>
+    <section id="employer-step" hidden>
+      <h1 tabindex="-1">Choose your employer</h1>
+      <p class="muted">More than one has invited you. Each sees only your work for them.</p>
+      <div id="employers"></div>
+      <p role="alert"></p>
+    </section>
+    <section id="done-step" hidden>
+      <h1 tabindex="-1">Code accepted</h1>
+      <p class="muted">The app should open by itself.</p>
+      <a id="return" class="button">Return to the app</a>
+    </section>
+    <noscript><p class="notice warning">Turn JavaScript on to sign in.</p></noscript>
+    <a id="cancel" class="button quiet" href="${cancelUrl}">Cancel and go back</a>
+  </main>`
+  return page(
+    "Sign in",
+    body,
+    html`${style}
+      <script defer src="${SIGN_IN_PATHS.script}"></script>`,
+  )
+}
+
+export function pageRoutes(publicUrl: string): Route[] {
+  const showPage = defineRoute({
+    method: "GET",
+    url: SIGN_IN_PATHS.page,
+    callers: [],
+    summary: "The page where a worker enters their code",
+    hidden: true,
+    query: z.object({ redirect_uri: z.string().default(""), state: z.string().optional() }),
+    async handle({ query: { redirect_uri: client, state }, reply }) {
+      if (!redirectUris(publicUrl).includes(client)) {
+        reply.code(400)
+        return refusedRequestPage()
+      }
+      const refusal = { error: "access_denied", iss: publicUrl, ...(state && { state }) }
+      return signInPage(`${client}?${new URLSearchParams(refusal)}`)
+    },
+  })
+  const script = new URL("browser/sign-in.ts", import.meta.url)
+  return [showPage, browserScriptRoute(SIGN_IN_PATHS.script, script)]
+}
+
+/** Looks nothing up, so a mail scanner that opens it first learns nothing and spoils nothing. */
+export const inviteLandingRoute = defineRoute({
+  method: "GET",
+  url: `/${INVITE_PATH}/:token`,
+  callers: [],
+  summary: "Hands an invite link to the phone app",
+  hidden: true,
+  params: z.object({ token: z.string() }),
+  async handle({ params }) {
+    const token = inviteTokenIn(`/${INVITE_PATH}/${params.token}`)
+    const byAddress = `install ${APP_NAME} on your phone and enter your e-mail address there.`
+    if (!token) return noticePage("That link is incomplete", `You can still ${byAddress}`)
+    return noticePage(
+      "You're invited",
+      `Open the app to sign in. If nothing happens, ${byAddress}`,
+      html`<a class="button" href="${APP_SCHEME}://${INVITE_PATH}/${token}">Open the app</a>`,
+    )
+  },
+})

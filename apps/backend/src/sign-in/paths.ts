@@ -1,0 +1,12 @@
+/** Shared with the page's script. The first four are where better-auth says they are. */
+export const SIGN_IN_PATHS = {
+  discovery: "/.well-known/openid-configuration",
+  authorize: "/oauth2/authorize",
+  token: "/oauth2/token",
+  revoke: "/oauth2/revoke",
+  page: "/auth/sign-in",
+  script: "/auth/sign-in.js",
+  sendCode: "/auth/code/send",
+  checkCode: "/auth/code/check",
+  chooseEmployer: "/auth/employer",
+} as const
