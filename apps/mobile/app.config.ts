@@ -55,6 +55,7 @@ const config: ExpoConfig = {
     permissions: ["android.permission.RECEIVE_BOOT_COMPLETED"],
     blockedPermissions: [
       "android.permission.DOWNLOAD_WITHOUT_NOTIFICATION",
+      "android.permission.FOREGROUND_SERVICE",
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.SYSTEM_ALERT_WINDOW",
       "android.permission.USE_BIOMETRIC",
