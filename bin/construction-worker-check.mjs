@@ -1,0 +1,31 @@
+#!/usr/bin/env node
+import { announce, giveUp } from "../scripts/commands.mjs"
+import { ensureDependencies, isCheckout } from "../scripts/dependencies.mjs"
+import { ensureWebBuild } from "../scripts/web-build.mjs"
+
+const MODES = ["demo", "serve", "stand-in"]
+const USAGE = `Usage: construction-worker-check [demo | serve | stand-in]
+
+  demo      The default. A demo company on 127.0.0.1, kept in DATA_DIR (./.data).
+  serve     Real records. Needs PostgreSQL, mail and TLS: see docs/deployment.md.
+  stand-in  An empty server in memory, with the /stand-in routes, for tests.
+
+All three read PORT and OPERATOR_KEY from the environment.`
+
+const [mode = "demo", ...extra] = process.argv.slice(2)
+if (["help", "--help", "-h"].includes(mode)) {
+  console.log(USAGE)
+  process.exit(0)
+}
+if (!MODES.includes(mode) || extra.length > 0) giveUp(USAGE)
+
+if (isCheckout) {
+  if (mode === "demo") ensureWebBuild()
+  else ensureDependencies("server")
+}
+if (mode === "demo") announce("Starting the demo")
+
+// In this process, so that signals reach the server; and deaf to a tsconfig in the working folder.
+const { register } = await import("tsx/esm/api")
+register({ tsconfig: false })
+await import(`../apps/backend/src/modes/${mode}.ts`)
