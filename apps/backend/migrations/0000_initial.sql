@@ -4,6 +4,10 @@ CREATE TABLE "attendance" (
 	"worker_id" uuid NOT NULL,
 	"client_id" uuid NOT NULL,
 	"site_id" uuid NOT NULL,
+	"started_at" timestamp(3) with time zone NOT NULL,
+	"ended_at" timestamp(3) with time zone,
+	"end_guess" text,
+	"clock_correction_ms" double precision DEFAULT 0,
 	"check_in_at" timestamp(3) with time zone NOT NULL,
 	"check_in_lat" double precision,
 	"check_in_lng" double precision,
@@ -24,7 +28,8 @@ CREATE TABLE "attendance" (
 	"synced_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "attendance_workerId_id_unique" UNIQUE("worker_id","id"),
 	CONSTRAINT "attendance_workerId_clientId_unique" UNIQUE("worker_id","client_id"),
-	CONSTRAINT "attendance_ends_after_it_starts" CHECK (check_out_at >= check_in_at)
+	CONSTRAINT "attendance_ends_after_it_starts" CHECK (check_out_at >= check_in_at and ended_at >= started_at),
+	CONSTRAINT "attendance_ends_on_both_clocks" CHECK ((check_out_at is null) = (ended_at is null))
 );
 --> statement-breakpoint
 ALTER TABLE "attendance" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
@@ -228,8 +233,7 @@ CREATE TABLE "sign_in_attempts" (
 	"worker_id" uuid NOT NULL,
 	"email" text NOT NULL,
 	"email_verified" boolean DEFAULT true NOT NULL,
-	"invitee_key" text NOT NULL,
-	CONSTRAINT "sign_in_attempts_email_unique" UNIQUE("email")
+	"invitee_key" text NOT NULL
 );
 --> statement-breakpoint
 ALTER TABLE "sign_in_attempts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
@@ -376,7 +380,7 @@ CREATE TABLE "workers" (
 --> statement-breakpoint
 ALTER TABLE "workers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "attendance" ADD CONSTRAINT "attendance_site_id_fk" FOREIGN KEY ("company_id","site_id") REFERENCES "public"."sites"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance" ADD CONSTRAINT "attendance_site_id_fk" FOREIGN KEY ("worker_id","site_id") REFERENCES "public"."site_workers"("worker_id","site_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "declarations" ADD CONSTRAINT "declarations_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "declarations" ADD CONSTRAINT "declarations_attendance_id_fk" FOREIGN KEY ("worker_id","attendance_id") REFERENCES "public"."attendance"("worker_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "declarations" ADD CONSTRAINT "declarations_signature_file_id_fk" FOREIGN KEY ("worker_id","signature_file_id") REFERENCES "public"."files"("worker_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -422,9 +426,11 @@ ALTER TABLE "deletion_requests" ADD CONSTRAINT "deletion_requests_worker_id_fk" 
 ALTER TABLE "worker_tokens" ADD CONSTRAINT "worker_tokens_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "workers" ADD CONSTRAINT "workers_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "attendance_one_open_per_worker" ON "attendance" USING btree ("worker_id") WHERE check_out_at is null;--> statement-breakpoint
-CREATE INDEX "attendance_worker_id_check_in_at_index" ON "attendance" USING btree ("worker_id","check_in_at");--> statement-breakpoint
-CREATE INDEX "attendance_site_id_check_in_at_index" ON "attendance" USING btree ("site_id","check_in_at");--> statement-breakpoint
-CREATE INDEX "attendance_site_id_check_out_at_index" ON "attendance" USING btree ("site_id","check_out_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "attendance_worker_id_check_out_client_id_index" ON "attendance" USING btree ("worker_id","check_out_client_id") WHERE check_out_client_id is not null;--> statement-breakpoint
+CREATE INDEX "attendance_company_id_started_at_index" ON "attendance" USING btree ("company_id","started_at");--> statement-breakpoint
+CREATE INDEX "attendance_site_id_started_at_index" ON "attendance" USING btree ("site_id","started_at");--> statement-breakpoint
+CREATE INDEX "attendance_site_id_ended_at_index" ON "attendance" USING btree ("site_id","ended_at");--> statement-breakpoint
+CREATE INDEX "attendance_site_id_synced_at_index" ON "attendance" USING btree ("site_id","synced_at") WHERE end_guess = 'arrived_late';--> statement-breakpoint
 CREATE INDEX "certifications_company_id_created_at_id_index" ON "certifications" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "assignments_document_id_created_at_id_index" ON "assignments" USING btree ("document_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "assignments_company_id_created_at_id_index" ON "assignments" USING btree ("company_id","created_at","id");--> statement-breakpoint
@@ -437,6 +443,7 @@ CREATE INDEX "claims_company_id_created_at_id_index" ON "claims" USING btree ("c
 CREATE INDEX "hours_entries_worker_id_index" ON "hours_entries" USING btree ("worker_id");--> statement-breakpoint
 CREATE INDEX "pay_periods_company_id_start_id_index" ON "pay_periods" USING btree ("company_id","start","id");--> statement-breakpoint
 CREATE INDEX "sign_in_attempts_worker_id_index" ON "sign_in_attempts" USING btree ("worker_id");--> statement-breakpoint
+CREATE INDEX "sign_in_attempts_email_index" ON "sign_in_attempts" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "sign_in_attempts_invitee_key_index" ON "sign_in_attempts" USING btree ("invitee_key");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_identifier_index" ON "sign_in_codes" USING btree ("identifier");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_user_id_index" ON "sign_in_codes" USING btree ("user_id");--> statement-breakpoint
@@ -573,6 +580,5 @@ CREATE POLICY "admin_select" ON "workers" AS PERMISSIVE FOR SELECT TO "cwc_admin
 CREATE POLICY "admin_insert" ON "workers" AS PERMISSIVE FOR INSERT TO "cwc_admin" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "admin_update" ON "workers" AS PERMISSIVE FOR UPDATE TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "admin_delete" ON "workers" AS PERMISSIVE FOR DELETE TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
-CREATE POLICY "warden_select" ON "workers" AS PERMISSIVE FOR SELECT TO "cwc_warden" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and (
-  exists (select from site_workers s where s.worker_id = workers.id and s.site_id = nullif(current_setting('cwc.site_id', true), '')::uuid)
-  or exists (select from attendance a where a.worker_id = workers.id and a.site_id = nullif(current_setting('cwc.site_id', true), '')::uuid)));
+CREATE POLICY "warden_select" ON "workers" AS PERMISSIVE FOR SELECT TO "cwc_warden" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid
+  and id in (select s.worker_id from site_workers s where s.site_id = nullif(current_setting('cwc.site_id', true), '')::uuid));

@@ -1,7 +1,15 @@
+import { attendanceRoutes } from "./attendance/worker-routes"
+import { certificationRoutes } from "./certifications/routes"
 import { companyRoutes } from "./companies/routes"
+import { adminDocumentRoutes } from "./documents/admin-routes"
+import { documentRoutes } from "./documents/worker-routes"
 import { fileRoutes } from "./files/routes"
 import type { Route } from "./http/route"
+import { claimRoutes } from "./pay/claim-routes"
+import { adminPeriodRoutes } from "./pay/period-admin-routes"
+import { periodRoutes } from "./pay/period-routes"
 import { workerAccessRoutes } from "./workers/access-routes"
+import { siteRoutes } from "./sites/routes"
 import { adminWorkerRoutes } from "./workers/admin-routes"
 import { deletionRoutes } from "./workers/deletion-routes"
 import { meRoutes } from "./workers/me-routes"
@@ -14,4 +22,12 @@ export const scopedRoutes: readonly Route[] = [
   ...deletionRoutes,
   ...meRoutes,
   ...fileRoutes,
+  ...documentRoutes,
+  ...adminDocumentRoutes,
+  ...periodRoutes,
+  ...adminPeriodRoutes,
+  ...claimRoutes,
+  ...certificationRoutes,
+  ...siteRoutes,
+  ...attendanceRoutes,
 ]

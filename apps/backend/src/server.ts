@@ -15,6 +15,11 @@ import type { Mailer } from "./mail/mailer"
 import { scopedRoutes } from "./routes"
 import type { Services } from "./services"
 import { serveSignIn } from "./sign-in/serve-sign-in"
+import { startStamping } from "./stamping/service"
+
+/** Long enough for the largest upload on a weak signal. */
+const REQUEST_TIMEOUT_MS = 10 * 60_000
+const SILENCE_TIMEOUT_MS = 2 * 60_000
 
 export interface ServerOptions {
   database: Database
@@ -38,6 +43,8 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: options.trustProxy,
     bodyLimit: DEFAULT_BODY_LIMIT,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    connectionTimeout: SILENCE_TIMEOUT_MS,
     exposeHeadRoutes: false,
     frameworkErrors: sendError,
   })
@@ -51,7 +58,10 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     throw new Refusal("not_found", "There is nothing at that address.")
   })
 
-  const services: Services = { publicUrl, mailer }
+  const stamping = startStamping(database, app.log)
+  // These hooks run last to first, so stamping ends while the database is still open.
+  app.addHook("onClose", () => stamping.close())
+  const services: Services = { publicUrl, mailer, stamping }
   const findCaller = callerFinder(database.system, options.operatorKey)
   const mountOn = (scope: FastifyInstance, route: Route): void =>
     mountRoute(scope, route, { database, services, findCaller })

@@ -1,8 +1,10 @@
 import type { Mailer } from "./mail/mailer"
+import type { Stamping } from "./stamping/service"
 
 /** What any handler may use. The database is not here: a handler reaches it through its scope. */
 export interface Services {
   /** The origin that people reach this server at, with no trailing slash. */
   publicUrl: string
   mailer: Mailer
+  stamping: Stamping
 }

@@ -1,3 +1,4 @@
+import { Readable } from "node:stream"
 import { FILE_RULES, idSchema, uploadPurposeSchema, uploadResultSchema } from "@cwc/domain"
 import { and, eq, sql } from "drizzle-orm"
 import * as z from "zod"
@@ -9,6 +10,7 @@ import { found } from "../http/refusals"
 import { defineRoute, filePartSchema, idParams } from "../http/route"
 import { sha256Hex } from "../secrets"
 import { acceptFile } from "./accept"
+import { openFile } from "./open"
 import { fileUrl } from "./urls"
 
 const insertUpload = prepared((db) =>
@@ -69,15 +71,9 @@ const download = defineRoute({
   summary: "A file, for its owner or their employer",
   params: idParams,
   async handle({ params, transact }) {
-    const { type, content } = found(
-      await transact((db) =>
-        db
-          .select({ type: files.type, content: files.content })
-          .from(files)
-          .where(eq(files.id, params.id)),
-      ),
-    )
-    return new Download(type, content, {
+    const { type, size, slices } = await openFile(transact, params.id)
+    return new Download(type, Readable.from(slices, { objectMode: false }), {
+      "content-length": String(size),
       "cache-control": "private, no-store",
       "content-disposition": `attachment; filename="${params.id}.${type.split("/")[1]}"`,
       "content-security-policy": "sandbox; default-src 'none'",

@@ -2,7 +2,7 @@ import type { DocumentType } from "@cwc/domain"
 import { sql } from "drizzle-orm"
 import { index, integer, pgTable, primaryKey, text, unique, uuid } from "drizzle-orm/pg-core"
 import { companyColumns, instant, ownedReference, workerColumns } from "../columns"
-import { adminMay, policies, staffMayRead, workerMay } from "../policies"
+import { adminMay, allow, ownRows, policies, staffMayRead, workerMay } from "../policies"
 import { companies } from "./companies"
 import { citesOwnFile, files } from "./files"
 import { belongsToWorker } from "./workers"
@@ -22,6 +22,7 @@ export const documents = pgTable(
   },
   (t) => [
     unique().on(t.companyId, t.id),
+    index().on(t.companyId, t.createdAt, t.id),
     ...policies(staffMayRead(), adminMay("select", "insert", "update")),
   ],
 )
@@ -57,6 +58,7 @@ export const assignments = pgTable(
   (t) => [
     unique().on(t.workerId, t.id),
     unique().on(t.workerId, t.documentId),
+    index().on(t.documentId, t.createdAt, t.id),
     index().on(t.companyId, t.createdAt, t.id),
     belongsToWorker(t),
     ownedReference([t.companyId, t.documentId], [documents.companyId, documents.id]),
@@ -75,15 +77,30 @@ export const documentSignatures = pgTable(
     documentVersion: integer().notNull(),
     signatureFileId: uuid().notNull(),
     signedAt: instant().notNull(),
+    receivedAt: instant()
+      .notNull()
+      .default(sql`now()`),
     stampedFileId: uuid(),
+    stampAttempts: integer().notNull().default(0),
+    /** Until then, the server that last took up the stamping is left to finish it. */
+    stampDueAt: instant()
+      .notNull()
+      .default(sql`'epoch'`),
   },
   (t) => [
     unique().on(t.workerId, t.clientId),
-    index().on(t.assignmentId, t.documentVersion),
+    unique().on(t.assignmentId, t.documentVersion),
+    index("document_signatures_to_stamp")
+      .on(t.stampAttempts, t.receivedAt)
+      .where(sql`stamped_file_id is null`),
     belongsToWorker(t),
     ownedReference([t.workerId, t.assignmentId], [assignments.workerId, assignments.id]),
     citesOwnFile(t.workerId, t.signatureFileId),
     citesOwnFile(t.workerId, t.stampedFileId),
-    ...policies(workerMay("select", "insert"), adminMay("select")),
+    ...policies(
+      workerMay("select"),
+      allow("worker", sql`${ownRows} and stamped_file_id is null`, "insert"),
+      adminMay("select"),
+    ),
   ],
 )

@@ -1,9 +1,9 @@
 import type { FilePurpose, FileType } from "@cwc/domain"
 import { sql } from "drizzle-orm"
 import type { AnyPgColumn, ForeignKeyBuilder } from "drizzle-orm/pg-core"
-import { pgTable, primaryKey, text, unique, uuid } from "drizzle-orm/pg-core"
+import { check, index, pgTable, primaryKey, text, unique, uuid } from "drizzle-orm/pg-core"
 import { bytes, companyColumns, instant, ownedReference } from "../columns"
-import { adminMay, allow, companyRows, ownRows, policies, workerMay } from "../policies"
+import { adminMay, allow, companyRows, ownRows, policies } from "../policies"
 import { belongsToWorker } from "./workers"
 
 /** A file with no worker is one of the company's documents, which all its workers may read. */
@@ -19,6 +19,8 @@ export const files = pgTable(
     /** Of the bytes as they arrived, before any metadata was removed. */
     sha256: text().notNull(),
     content: bytes().notNull(),
+    /** A stamped copy is this document's bytes followed by `content`. Read it with `openFile`. */
+    baseFileId: uuid(),
     createdAt: instant()
       .notNull()
       .default(sql`now()`),
@@ -27,10 +29,15 @@ export const files = pgTable(
     primaryKey({ columns: [t.id, t.companyId] }),
     unique().on(t.workerId, t.id),
     unique().on(t.workerId, t.clientId),
+    index()
+      .on(t.baseFileId)
+      .where(sql`base_file_id is not null`),
+    check("files_only_copies_have_a_base", sql`base_file_id is null or purpose = 'stamped_copy'`),
     belongsToWorker(t),
+    ownedReference([t.companyId, t.baseFileId], [t.companyId, t.id]),
     ...policies(
       allow("worker", sql`${companyRows} and (${ownRows} or worker_id is null)`, "select"),
-      workerMay("insert"),
+      allow("worker", sql`${ownRows} and purpose <> 'stamped_copy'`, "insert"),
       adminMay("select"),
       allow("admin", sql`${companyRows} and worker_id is null`, "insert"),
     ),

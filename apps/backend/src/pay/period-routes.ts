@@ -1,0 +1,93 @@
+import {
+  canAnswerPayPeriod,
+  type ConfirmHoursRequest,
+  confirmHoursRequestSchema,
+  disputeHoursRequestSchema,
+  pageSchema,
+  type PayPeriod,
+  payPeriodSchema,
+} from "@cwc/domain"
+import { and, eq } from "drizzle-orm"
+import type { Db } from "../db/database"
+import { takeTurnOn } from "../db/locks"
+import { pageQuerySchema } from "../db/paging"
+import { periodSteps } from "../db/schema/pay"
+import { Refusal } from "../http/refusals"
+import { defineRoute, idParams } from "../http/route"
+import { addStep, holdLastStep, readPeriodPage } from "./period-steps"
+import { readPayPeriod } from "./records"
+
+type Answer = ConfirmHoursRequest & { state: "confirmed" | "disputed"; disputeReason?: string }
+
+async function answerPeriod(
+  db: Db,
+  workerId: string,
+  periodId: string,
+  answer: Answer,
+): Promise<PayPeriod> {
+  // A simultaneous repeat must find its original, or it would be refused as a second answer.
+  await takeTurnOn(db, answer.clientId)
+  const [original] = await db
+    .select({ periodId: periodSteps.periodId })
+    .from(periodSteps)
+    .where(
+      and(
+        eq(periodSteps.workerId, workerId),
+        eq(periodSteps.clientId, answer.clientId),
+        eq(periodSteps.state, answer.state),
+      ),
+    )
+  if (original) return readPayPeriod(db, original.periodId)
+
+  const last = await holdLastStep(db, periodId)
+  if (!canAnswerPayPeriod(last.state)) {
+    throw new Refusal("wrong_state", `Those hours are already ${last.state}.`)
+  }
+  if (last.revision !== answer.revision) {
+    throw new Refusal(
+      "wrong_state",
+      "Those hours have changed since you saw them. Check them again.",
+    )
+  }
+  await addStep(db, last, answer)
+  return readPayPeriod(db, periodId)
+}
+
+const listPeriods = defineRoute({
+  method: "GET",
+  url: "/pay-periods",
+  callers: ["worker"],
+  summary: "The worker's pay periods, latest first",
+  query: pageQuerySchema,
+  response: pageSchema(payPeriodSchema),
+  handle: ({ caller: { workerId }, query, transact }) =>
+    transact((db) => readPeriodPage(db, { ...query, workerId })),
+})
+
+const confirmHours = defineRoute({
+  method: "POST",
+  url: "/pay-periods/:id/confirm",
+  callers: ["worker"],
+  summary: "Confirm the hours shown, which locks them",
+  params: idParams,
+  body: confirmHoursRequestSchema,
+  response: payPeriodSchema,
+  handle: ({ caller, params, body, transact }) =>
+    transact((db) => answerPeriod(db, caller.workerId, params.id, { ...body, state: "confirmed" })),
+})
+
+const disputeHours = defineRoute({
+  method: "POST",
+  url: "/pay-periods/:id/dispute",
+  callers: ["worker"],
+  summary: "Dispute the hours shown",
+  params: idParams,
+  body: disputeHoursRequestSchema,
+  response: payPeriodSchema,
+  handle({ caller, params, body: { reason, ...body }, transact }) {
+    const answer: Answer = { ...body, state: "disputed", disputeReason: reason }
+    return transact((db) => answerPeriod(db, caller.workerId, params.id, answer))
+  },
+})
+
+export const periodRoutes = [listPeriods, confirmHours, disputeHours]
