@@ -572,6 +572,7 @@ CREATE POLICY "worker_insert" ON "deletion_requests" AS PERMISSIVE FOR INSERT TO
 CREATE POLICY "admin_select" ON "deletion_requests" AS PERMISSIVE FOR SELECT TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "admin_update" ON "deletion_requests" AS PERMISSIVE FOR UPDATE TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "system_all" ON "worker_tokens" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
+CREATE POLICY "worker_select" ON "worker_tokens" AS PERMISSIVE FOR SELECT TO "cwc_worker" USING (worker_id = nullif(current_setting('cwc.worker_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "admin_select" ON "worker_tokens" AS PERMISSIVE FOR SELECT TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "admin_delete" ON "worker_tokens" AS PERMISSIVE FOR DELETE TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "system_all" ON "workers" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint

@@ -12,6 +12,7 @@ import { workerAccessRoutes } from "./workers/access-routes"
 import { siteRoutes } from "./sites/routes"
 import { adminWorkerRoutes } from "./workers/admin-routes"
 import { deletionRoutes } from "./workers/deletion-routes"
+import { exportRoutes } from "./workers/export-routes"
 import { meRoutes } from "./workers/me-routes"
 
 /** Every route that needs a credential. None of them can reach the database unscoped. */
@@ -20,6 +21,7 @@ export const scopedRoutes: readonly Route[] = [
   ...adminWorkerRoutes,
   ...workerAccessRoutes,
   ...deletionRoutes,
+  ...exportRoutes,
   ...meRoutes,
   ...fileRoutes,
   ...documentRoutes,

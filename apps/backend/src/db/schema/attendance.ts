@@ -16,9 +16,13 @@ import {
 import { instant, ownedReference, workerColumns } from "../columns"
 import { adminMay, allow, policies, wardenSiteRows, workerMay } from "../policies"
 import { citesOwnFile } from "./files"
-import { belongsToSite } from "./sites"
+import { siteWorkers } from "./sites"
 import { belongsToWorker } from "./workers"
 
+/** Why the server closed a record itself: a newer check-in followed it, or had got here first. */
+export type EndGuess = "superseded" | "arrived_late"
+
+/** `checkInAt` and `checkOutAt` are as the phone gave them; `startedAt` and `endedAt` are true time. */
 export const attendance = pgTable(
   "attendance",
   {
@@ -26,6 +30,11 @@ export const attendance = pgTable(
     ...workerColumns,
     clientId: uuid().notNull(),
     siteId: uuid().notNull(),
+    startedAt: instant().notNull(),
+    endedAt: instant(),
+    endGuess: text().$type<EndGuess>(),
+    /** What was added to the phone's time. Null where that time was impossible and not used. */
+    clockCorrectionMs: doublePrecision().default(0),
     checkInAt: instant().notNull(),
     checkInLat: doublePrecision(),
     checkInLng: doublePrecision(),
@@ -54,12 +63,25 @@ export const attendance = pgTable(
     uniqueIndex("attendance_one_open_per_worker")
       .on(t.workerId)
       .where(sql`check_out_at is null`),
-    index().on(t.workerId, t.checkInAt),
-    index().on(t.siteId, t.checkInAt),
-    index().on(t.siteId, t.checkOutAt),
-    check("attendance_ends_after_it_starts", sql`check_out_at >= check_in_at`),
+    uniqueIndex()
+      .on(t.workerId, t.checkOutClientId)
+      .where(sql`check_out_client_id is not null`),
+    index().on(t.companyId, t.startedAt),
+    index().on(t.siteId, t.startedAt),
+    index().on(t.siteId, t.endedAt),
+    index()
+      .on(t.siteId, t.syncedAt)
+      .where(sql`end_guess = 'arrived_late'`),
+    check(
+      "attendance_ends_after_it_starts",
+      sql`check_out_at >= check_in_at and ended_at >= started_at`,
+    ),
+    check("attendance_ends_on_both_clocks", sql`(check_out_at is null) = (ended_at is null)`),
     belongsToWorker(t),
-    belongsToSite(t),
+    // The roll call finds people through their assignment, so no record may exist without one.
+    ownedReference([t.workerId, t.siteId], [siteWorkers.workerId, siteWorkers.siteId]).onDelete(
+      "cascade",
+    ),
     ...policies(
       workerMay("select", "insert", "update"),
       adminMay("select", "update"),

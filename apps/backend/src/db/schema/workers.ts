@@ -13,10 +13,10 @@ import {
 } from "../policies"
 import { companies } from "./companies"
 
-// Named in plain SQL because those tables' modules import this one.
-const seenAtWardenSite = sql`company_id = ${scopedCompany} and (
-  exists (select from site_workers s where s.worker_id = workers.id and s.site_id = ${scopedSite})
-  or exists (select from attendance a where a.worker_id = workers.id and a.site_id = ${scopedSite}))`
+// Named in plain SQL because that table's module imports this one. Withdrawn assignments stay
+// there, so this covers everyone who has ever checked in at the site.
+const seenAtWardenSite = sql`company_id = ${scopedCompany}
+  and id in (select s.worker_id from site_workers s where s.site_id = ${scopedSite})`
 
 export const workers = pgTable(
   "workers",
@@ -71,7 +71,11 @@ export const workerTokens = pgTable(
       .notNull()
       .default(sql`now()`),
   },
-  (t) => [belongsToWorker(t), index().on(t.workerId), ...policies(adminMay("select", "delete"))],
+  (t) => [
+    belongsToWorker(t),
+    index().on(t.workerId),
+    ...policies(workerMay("select"), adminMay("select", "delete")),
+  ],
 )
 
 /** Cancelled requests stay, so that a late repeat of one does not ask again. */

@@ -1,0 +1,121 @@
+import {
+  type Boundary,
+  type CheckInRequest,
+  DAY_MS,
+  isAwayFromGate,
+  type ReviewFlag,
+} from "@cwc/domain"
+import { and, eq, sql } from "drizzle-orm"
+import type { Db } from "../db/database"
+import { prepared } from "../db/prepared"
+import { attendance } from "../db/schema/attendance"
+import { documentVersions } from "../db/schema/documents"
+import { gateCodes, sites, siteWorkers } from "../db/schema/sites"
+import { deletionRequests } from "../db/schema/workers"
+import { Refusal } from "../http/refusals"
+import { sha256Hex } from "../secrets"
+import type { TrueTime } from "./clock"
+
+const WITHDRAWAL_GRACE_MS = DAY_MS
+
+/** All that bears on whether this worker may check in with this code. */
+export interface Gate {
+  siteId: string
+  siteName: string
+  boundary: Boundary
+  agreementVersion: number
+  /** When the code, the assignment or the site was first withdrawn. */
+  withdrawnAt: string | null
+  deletionRequestedAt: string | null
+  ramsExist: boolean
+  /** Read before any wait for the lock, so only a hint. */
+  seemsOnSite: boolean
+}
+
+const gateByCode = prepared((db) =>
+  db
+    .select({
+      siteId: sites.id,
+      siteName: sites.name,
+      boundary: sites.boundary,
+      agreementVersion: sites.agreementVersion,
+      withdrawnAt: sql`least(
+        ${gateCodes.withdrawnAt}, ${siteWorkers.withdrawnAt}, ${sites.deactivatedAt})`.mapWith(
+        gateCodes.withdrawnAt,
+      ),
+      deletionRequestedAt: sql`(
+        select min(${deletionRequests.requestedAt}) from ${deletionRequests}
+        where ${deletionRequests.workerId} = ${siteWorkers.workerId}
+          and ${deletionRequests.cancelledAt} is null)`.mapWith(deletionRequests.requestedAt),
+      ramsExist: sql<boolean>`not exists (
+        select from jsonb_to_recordset(${sql.placeholder("rams")}::text::jsonb)
+          as shown("documentId" uuid, version int)
+        where (select true from ${documentVersions}
+          where ${documentVersions.documentId} = shown."documentId"
+            and ${documentVersions.version} = shown.version) is null)`,
+      seemsOnSite: sql<boolean>`exists (select from ${attendance}
+        where ${attendance.workerId} = ${siteWorkers.workerId} and ${attendance.checkOutAt} is null)`,
+      lock: sql`pg_advisory_xact_lock(uuid_hash_extended(${siteWorkers.workerId}, 0))`,
+    })
+    .from(gateCodes)
+    .innerJoin(sites, eq(sites.id, gateCodes.siteId))
+    .innerJoin(siteWorkers, eq(siteWorkers.siteId, gateCodes.siteId))
+    .where(
+      and(
+        eq(gateCodes.tokenSha256, sql.placeholder("tokenSha256")),
+        eq(siteWorkers.workerId, sql.placeholder("workerId")),
+      ),
+    ),
+)
+
+/** Also makes this worker's other check-ins wait until the transaction ends. */
+export async function enterGate(
+  db: Db,
+  workerId: string,
+  { qrToken, declaration }: CheckInRequest,
+): Promise<Gate | undefined> {
+  const [gate] = await gateByCode(db).execute({
+    workerId,
+    tokenSha256: sha256Hex(qrToken),
+    rams: JSON.stringify(declaration.rams),
+  })
+  return gate
+}
+
+/** Such a person is inside. Where the phone's time is unknown, they get the benefit of the doubt. */
+function beatTheWithdrawal(withdrawnAt: string, made: TrueTime, now: number): boolean {
+  const oldestAllowed = now - WITHDRAWAL_GRACE_MS
+  const madeAt = made.correctionMs === null ? oldestAllowed : made.at
+  return madeAt >= oldestAllowed && madeAt < Date.parse(withdrawnAt)
+}
+
+export function refusalAt(
+  gate: Gate,
+  { declaration }: CheckInRequest,
+  made: TrueTime,
+  now: number,
+): Refusal | null {
+  if (gate.withdrawnAt && !beatTheWithdrawal(gate.withdrawnAt, made, now)) {
+    return new Refusal("wrong_site")
+  }
+  if (gate.deletionRequestedAt && made.at >= Date.parse(gate.deletionRequestedAt)) {
+    return new Refusal("deletion_requested")
+  }
+  if (declaration.agreementVersion > gate.agreementVersion) {
+    return new Refusal("invalid", "That version of the site's agreement doesn't exist. Scan again.")
+  }
+  return gate.ramsExist
+    ? null
+    : new Refusal("invalid", "That version of the site's RAMS doesn't exist. Scan again.")
+}
+
+/** Doubt flags a check-in and never refuses it. */
+export function doubtsAt(gate: Gate, { fix }: CheckInRequest, made: TrueTime): ReviewFlag[] {
+  const flags: ReviewFlag[] = []
+  if (!fix) flags.push("no_fix")
+  if (fix && isAwayFromGate(gate.boundary, fix)) flags.push("outside_boundary")
+  if (fix?.mocked) flags.push("mocked_location")
+  if (made.doubtful) flags.push("clock_skew")
+  if (gate.withdrawnAt) flags.push("access_withdrawn")
+  return flags
+}

@@ -1,0 +1,78 @@
+import type { Attendance, Declaration } from "@cwc/domain"
+import { eq, getTableColumns, isNotNull, isNull, type SQL, sql } from "drizzle-orm"
+import type { Db } from "../db/database"
+import type { PageWindow } from "../db/paging"
+import { attendance, declarations } from "../db/schema/attendance"
+import { sites } from "../db/schema/sites"
+import { workers } from "../db/schema/workers"
+import { fileUrl } from "../files/urls"
+
+export type AttendanceRow = typeof attendance.$inferSelect
+export type DeclarationRow = typeof declarations.$inferSelect
+
+// Plain SQL, because Drizzle leaves table names off the columns of a one-table select.
+export const recordColumns = {
+  ...getTableColumns(attendance),
+  siteName: sql<string>`(select s.name from ${sites} s where s.id = attendance.site_id)`,
+  declarationId: sql<string | null>`(
+    select d.id from ${declarations} d where d.attendance_id = attendance.id)`,
+}
+export type StoredAttendance = AttendanceRow & { siteName: string; declarationId: string | null }
+export type AttendanceRecord = StoredAttendance & Attendance
+
+export function toAttendance<Row extends StoredAttendance>(row: Row): Row & Attendance {
+  return {
+    ...row,
+    state: row.checkOutAt ? "off_site" : "on_site",
+    reviewFlags: row.declarationId ? row.reviewFlags : [...row.reviewFlags, "signature_pending"],
+  }
+}
+
+/** A phone that is offline knows its check-in only by the clientId that it gave it. */
+export function hasIdOrClientId(id: unknown): SQL {
+  return sql`(${attendance.id} = ${id} or ${attendance.clientId} = ${id})`
+}
+
+export function inState(state: Attendance["state"] | undefined): SQL | undefined {
+  return state && (state === "on_site" ? isNull : isNotNull)(attendance.checkOutAt)
+}
+
+export type NamedAttendance = AttendanceRecord & { fullName: string; trade: string }
+
+export async function readAttendance(db: Db, window: PageWindow): Promise<NamedAttendance[]> {
+  const rows = await db
+    .select({ ...recordColumns, fullName: workers.fullName, trade: workers.trade })
+    .from(attendance)
+    .innerJoin(workers, eq(workers.id, attendance.workerId))
+    .where(window.where)
+    .orderBy(...window.orderBy)
+    .limit(window.limit)
+  return rows.map(toAttendance)
+}
+
+export const answerColumns = {
+  ppe: attendance.ppe,
+  ramsAck: attendance.ramsAck,
+  fitForWork: attendance.fitForWork,
+  masterAgreementAccepted: attendance.masterAgreementAccepted,
+  agreementVersion: attendance.agreementVersion,
+  rams: attendance.rams,
+}
+
+export function toDeclaration(
+  answers: Pick<AttendanceRow, keyof typeof answerColumns>,
+  signature: DeclarationRow,
+): Declaration {
+  return { ...answers, ...signature, signatureUrl: fileUrl(signature.signatureFileId) }
+}
+
+export async function readDeclarations(db: Db, window: PageWindow): Promise<Declaration[]> {
+  const rows = await db
+    .select({ answers: answerColumns, signature: declarations })
+    .from(declarations)
+    .innerJoin(attendance, eq(attendance.id, declarations.attendanceId))
+    .where(window.where)
+    .orderBy(...window.orderBy)
+    .limit(window.limit)
+  return rows.map(({ answers, signature }) => toDeclaration(answers, signature))
+}

@@ -1,0 +1,79 @@
+import { idSchema, instantSchema, type Site, siteSchema } from "@cwc/domain"
+import { and, eq, getTableColumns, inArray, isNull, sql } from "drizzle-orm"
+import * as z from "zod"
+import type { Db } from "../db/database"
+import { oneRow, type PageWindow } from "../db/paging"
+import { documents } from "../db/schema/documents"
+import { gateCodes, siteAgreements, siteRams, sites, siteWorkers } from "../db/schema/sites"
+import { readDocuments } from "../documents/records"
+import { found } from "../http/refusals"
+
+export const adminSiteSchema = siteSchema.extend({
+  qrToken: z.string(),
+  assignedWorkerIds: z.array(idSchema),
+  createdAt: instantSchema,
+})
+type AdminSite = z.infer<typeof adminSiteSchema>
+
+type SiteRecord = Site & Pick<AdminSite, "qrToken" | "createdAt">
+
+export async function readSites(db: Db, window: PageWindow): Promise<SiteRecord[]> {
+  const ramsOfSite = db
+    .select({ id: siteRams.documentId })
+    .from(siteRams)
+    .where(eq(siteRams.siteId, sites.id))
+  const rows = await db
+    .select({
+      ...getTableColumns(sites),
+      qrToken: gateCodes.token,
+      qrTokenSha256: gateCodes.tokenSha256,
+      masterAgreementText: siteAgreements.text,
+      ramsDocIds: sql<string[]>`array(${ramsOfSite})`,
+    })
+    .from(sites)
+    .innerJoin(gateCodes, and(eq(gateCodes.siteId, sites.id), isNull(gateCodes.withdrawnAt)))
+    .innerJoin(
+      siteAgreements,
+      and(eq(siteAgreements.siteId, sites.id), eq(siteAgreements.version, sites.agreementVersion)),
+    )
+    .where(window.where)
+    .orderBy(...window.orderBy)
+    .limit(window.limit)
+
+  const ramsIds = [...new Set(rows.flatMap((row) => row.ramsDocIds))]
+  const allRams = await readDocuments(db, {
+    where: inArray(documents.id, ramsIds),
+    orderBy: [sql`${documents.createdAt}`, sql`${documents.id}`],
+    limit: ramsIds.length,
+  })
+  return rows.map((row) => {
+    const rams = allRams.filter(({ id }) => row.ramsDocIds.includes(id))
+    return { ...row, active: !row.deactivatedAt, rams, ramsDocIds: rams.map(({ id }) => id) }
+  })
+}
+
+export async function readAdminSites(db: Db, window: PageWindow): Promise<AdminSite[]> {
+  const records = await readSites(db, window)
+  const siteIds = records.map(({ id }) => id)
+  const crews = await db
+    .select({
+      siteId: siteWorkers.siteId,
+      workerIds: sql<string[]>`array_agg(${siteWorkers.workerId} order by ${siteWorkers.workerId})`,
+    })
+    .from(siteWorkers)
+    .where(and(inArray(siteWorkers.siteId, siteIds), isNull(siteWorkers.withdrawnAt)))
+    .groupBy(siteWorkers.siteId)
+  return records.map((site) => ({
+    ...site,
+    assignedWorkerIds: crews.find((crew) => crew.siteId === site.id)?.workerIds ?? [],
+  }))
+}
+
+export async function readAdminSite(db: Db, id: string): Promise<AdminSite> {
+  return found(await readAdminSites(db, oneRow(eq(sites.id, id))))
+}
+
+/** The site's name, or a 404 where the caller has no such site. */
+export async function siteNameOf(db: Db, id: string): Promise<string> {
+  return found(await db.select({ name: sites.name }).from(sites).where(eq(sites.id, id))).name
+}
