@@ -27,7 +27,7 @@ CREATE TABLE "attendance" (
 	"signature_sha256" text NOT NULL,
 	"synced_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "attendance_workerId_id_unique" UNIQUE("worker_id","id"),
-	CONSTRAINT "attendance_workerId_clientId_unique" UNIQUE("worker_id","client_id"),
+	CONSTRAINT "attendance_clientId_workerId_unique" UNIQUE("client_id","worker_id"),
 	CONSTRAINT "attendance_ends_after_it_starts" CHECK (check_out_at >= check_in_at and ended_at >= started_at),
 	CONSTRAINT "attendance_ends_on_both_clocks" CHECK ((check_out_at is null) = (ended_at is null))
 );
@@ -545,6 +545,7 @@ CREATE POLICY "system_all" ON "roll_call_links" AS PERMISSIVE FOR ALL TO "cwc_sy
 CREATE POLICY "admin_select" ON "roll_call_links" AS PERMISSIVE FOR SELECT TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "admin_insert" ON "roll_call_links" AS PERMISSIVE FOR INSERT TO "cwc_admin" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "admin_delete" ON "roll_call_links" AS PERMISSIVE FOR DELETE TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "warden_select" ON "roll_call_links" AS PERMISSIVE FOR SELECT TO "cwc_warden" USING (site_id = nullif(current_setting('cwc.site_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "system_all" ON "site_agreements" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
 CREATE POLICY "worker_select" ON "site_agreements" AS PERMISSIVE FOR SELECT TO "cwc_worker" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "admin_select" ON "site_agreements" AS PERMISSIVE FOR SELECT TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint

@@ -49,6 +49,10 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     frameworkErrors: sendError,
   })
   app.addHook("onClose", () => database.close())
+  // Otherwise closing waits for a proxy to let go of each connection that was busy at the time.
+  app.addHook("preClose", async () => {
+    app.server.keepAliveTimeout = 1
+  })
   app.addHook("onResponse", logResponse)
   app.decorateRequest("caller")
   app.setValidatorCompiler(validatorCompiler)

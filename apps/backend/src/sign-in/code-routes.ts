@@ -71,11 +71,13 @@ export function codeRoutes(signIn: SignIn): Route[] {
         await spend("mails", invitee.key, network)
         await openAttempt(system, attemptId, invitee)
         const code = await provider.issueCode(attemptId)
-        await services.mailer.send(codeMail(email, code)).catch(async (error: unknown) => {
+        try {
+          if (code) await services.mailer.send(codeMail(email, code))
+        } catch (error) {
           request.log.error({ failure: loggableError(error) }, "sign-in code not mailed")
           await closeAttempt(system, attemptId)
           throw new Refusal("mail_failed")
-        })
+        }
       }
       return { sentTo: maskAddress(email), loginHint: await sealHint(signIn, lookup) }
     },

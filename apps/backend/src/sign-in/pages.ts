@@ -104,7 +104,7 @@ export const inviteLandingRoute = defineRoute({
   params: z.object({ token: z.string() }),
   async handle({ params }) {
     const token = inviteTokenIn(`/${INVITE_PATH}/${params.token}`)
-    const byAddress = `install ${APP_NAME} on your phone and enter your e-mail address there.`
+    const byAddress = `install ${APP_NAME} on your phone and sign in there with the address that this link was sent to.`
     if (!token) return noticePage("That link is incomplete", `You can still ${byAddress}`)
     return noticePage(
       "You're invited",

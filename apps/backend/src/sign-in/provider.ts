@@ -2,6 +2,7 @@ import { oauthProvider } from "@better-auth/oauth-provider"
 import { APP_SCHEME, SIGNED_IN_PATH } from "@cwc/domain"
 import { betterAuth } from "better-auth"
 import { drizzleAdapter } from "better-auth/adapters/drizzle"
+import { isAPIError } from "better-auth/api"
 import { emailOTP } from "better-auth/plugins/email-otp"
 import type { FastifyBaseLogger } from "fastify"
 import type { Db } from "../db/database"
@@ -34,8 +35,8 @@ function attemptOf({ identifier, value }: { identifier: string; value: string })
 }
 
 export interface Provider {
-  /** Makes a code for an attempt, in place of any that it had. */
-  issueCode(attemptId: string): Promise<string>
+  /** Makes a code for an attempt, in place of any that it had, unless another request wins. */
+  issueCode(attemptId: string): Promise<string | undefined>
   hashCode(code: string): string
   /** Calls better-auth at the public address, with none of the caller's headers or cookies. */
   call(path: string, body?: URLSearchParams | Record<string, string>): Promise<Response>
@@ -120,7 +121,12 @@ export async function createProvider(options: ProviderOptions): Promise<Provider
   return {
     hashCode,
     issueCode: (attemptId) =>
-      auth.api.createVerificationOTP({ body: { email: aliasOf(attemptId), type: "sign-in" } }),
+      auth.api
+        .createVerificationOTP({ body: { email: aliasOf(attemptId), type: "sign-in" } })
+        .catch((error: unknown) => {
+          if (isAPIError(error)) return undefined
+          throw error
+        }),
     call(path, body) {
       const isJson = body && !(body instanceof URLSearchParams)
       return auth.handler(

@@ -19,11 +19,17 @@ export const signInAttempts = pgTable(
   {
     ...libraryColumns,
     ...workerColumns,
-    email: text().notNull().unique(),
+    email: text().notNull(),
     emailVerified: boolean().notNull().default(true),
     inviteeKey: text().notNull(),
   },
-  (t) => [belongsToWorker(t), index().on(t.workerId), index().on(t.inviteeKey), ...policies()],
+  (t) => [
+    belongsToWorker(t),
+    index().on(t.workerId),
+    index().on(t.email),
+    index().on(t.inviteeKey),
+    ...policies(),
+  ],
 )
 
 const attemptColumns = {

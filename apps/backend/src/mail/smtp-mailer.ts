@@ -1,0 +1,42 @@
+import { createTransport } from "nodemailer"
+import type { Mailer } from "./mailer"
+
+const LOOPBACK_HOST = /^(localhost|127(\.\d+){3}|::1)$/
+const SUBMISSION_PORT = 587
+const TLS_PORT = 465
+
+export interface Sender {
+  name: string
+  address: string
+}
+
+/** Reads the URL itself, since nodemailer's own reading would let a query string turn TLS off. */
+export function createSmtpMailer(smtpUrl: URL, from: Sender): Mailer {
+  const host = smtpUrl.hostname.replace(/^\[|\]$/g, "")
+  const secure = smtpUrl.protocol === "smtps:"
+  const staysOnMachine = LOOPBACK_HOST.test(host)
+  const transport = createTransport({
+    host,
+    port: Number(smtpUrl.port) || (secure ? TLS_PORT : SUBMISSION_PORT),
+    secure,
+    requireTLS: !staysOnMachine,
+    // A local relay's certificate is usually self-signed.
+    ignoreTLS: staysOnMachine,
+    auth: smtpUrl.username
+      ? { user: decodeURIComponent(smtpUrl.username), pass: decodeURIComponent(smtpUrl.password) }
+      : undefined,
+    // Mail services refuse a burst of connections, which is what the start of a shift would make.
+    pool: true,
+    maxConnections: 3,
+    maxRequeues: 1,
+    dnsTimeout: 5000,
+    connectionTimeout: 8000,
+    greetingTimeout: 8000,
+    socketTimeout: 15_000,
+  })
+  return {
+    async send({ to, subject, text }) {
+      await transport.sendMail({ from, to: { name: "", address: to }, subject, text })
+    },
+  }
+}

@@ -1,0 +1,59 @@
+import { expect, test } from "vitest"
+import { createSmtpMailer } from "../src/mail/smtp-mailer"
+import { serveSettings } from "../src/modes/serve-settings"
+import { startSmtpServer } from "./support/smtp"
+
+const GOOD = {
+  DATABASE_URL: "postgres://cwc@127.0.0.1/cwc",
+  PUBLIC_URL: "https://Checkin.example.com/",
+  SMTP_URL: "smtp://mail.example.com",
+  OPERATOR_KEY: "o".repeat(32),
+  AUTH_SECRET: "s".repeat(32),
+}
+
+test("by default only a proxy on the same machine can reach the server or speak for callers", () => {
+  const settings = serveSettings.parse(GOOD)
+  expect(settings).toMatchObject({ HOST: "127.0.0.1", PORT: 3000, TRUST_PROXY: ["loopback"] })
+  expect(settings.PUBLIC_URL.origin).toBe("https://checkin.example.com")
+})
+
+test.each([
+  ["TRUST_PROXY", "10.0.0.0/24, ::1", ["10.0.0.0/24", "::1"]],
+  ["TRUST_PROXY", "none", []],
+  ["MAIL_FROM", '"Site Office" <a@example.com>', { name: "Site Office", address: "a@example.com" }],
+  ["MAIL_FROM", "a@example.com", { name: "Construction Worker Check", address: "a@example.com" }],
+])("%s=%s is understood", (name, value, meaning) => {
+  expect(serveSettings.parse({ ...GOOD, [name]: value })[name]).toEqual(meaning)
+})
+
+test.each([
+  ["DATABASE_URL", "./data"],
+  ["PUBLIC_URL", "http://checkin.example.com"],
+  ["PUBLIC_URL", "checkin.example.com"],
+  ["PUBLIC_URL", "https://example.com/checkin"],
+  ["SMTP_URL", "mail.example.com:587"],
+  ["SMTP_URL", "smtp://user:100%@mail.example.com"],
+  ["MAIL_FROM", "Site Office"],
+  ["OPERATOR_KEY", "short"],
+  ["AUTH_SECRET", "short"],
+  ["PORT", "eighty"],
+  ["TRUST_PROXY", "true"],
+])("%s=%s is refused by name", (name, value) => {
+  const { error } = serveSettings.safeParse({ ...GOOD, [name]: value })
+  expect(error?.issues).toMatchObject([{ path: [name], message: expect.stringMatching(/^must /) }])
+})
+
+test("a mail host that isn't loopback gets neither login nor mail without TLS", async () => {
+  const smtp = await startSmtpServer()
+  // This address reaches the same test server, but is not a loopback name.
+  const url = new URL(`${smtp.url.replace("127.0.0.1", "0.0.0.0")}?requireTLS=false`)
+  const mailer = createSmtpMailer(url, { name: "", address: "site@example.com" })
+  await expect(mailer.send({ to: "sam@example.com", subject: "", text: "" })).rejects.toMatchObject(
+    {
+      code: "ETLS",
+    },
+  )
+  expect(smtp.state).toMatchObject({ connections: 1, logins: 0 })
+  expect(smtp.received).toEqual([])
+  await smtp.stop()
+})

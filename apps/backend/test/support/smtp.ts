@@ -1,0 +1,45 @@
+import { once } from "node:events"
+import { simpleParser } from "mailparser"
+import { SMTPServer } from "smtp-server"
+
+export const SMTP_LOGIN = { username: "site@example.com", password: "p@ss:word/1" }
+
+/** A real mail server on loopback, with no TLS, that wants a login and keeps what it is sent. */
+export async function startSmtpServer() {
+  const received: { to: string; from: string; subject: string; text: string }[] = []
+  const state = { refusing: false, connections: 0, logins: 0 }
+  const smtp = new SMTPServer({
+    disabledCommands: ["STARTTLS"],
+    disableReverseLookup: true,
+    allowInsecureAuth: true,
+    closeTimeout: 100,
+    onConnect(_session, accept) {
+      state.connections++
+      accept()
+    },
+    onAuth({ username, password }, _session, done) {
+      state.logins++
+      const known = username === SMTP_LOGIN.username && password === SMTP_LOGIN.password
+      done(known ? null : new Error("Wrong login"), { user: username })
+    },
+    onRcptTo({ address }, _session, done) {
+      done(state.refusing ? new Error(`No mailbox for ${address}`) : undefined)
+    },
+    async onData(stream, session, done) {
+      const { from, subject, text } = await simpleParser(stream)
+      received.unshift({ to: session.envelope.rcptTo[0].address, from: from.text, subject, text })
+      done()
+    },
+  })
+  // A server that is stopped drops its pooled connections.
+  smtp.on("error", () => {})
+  await once(smtp.listen(0, "127.0.0.1"), "listening")
+  const login = [SMTP_LOGIN.username, SMTP_LOGIN.password].map(encodeURIComponent).join(":")
+  return {
+    url: `smtp://${login}@127.0.0.1:${smtp.server.address().port}`,
+    state,
+    received,
+    mailTo: async (address: string) => received.filter(({ to }) => to === address),
+    stop: () => new Promise((closed) => smtp.close(closed)),
+  }
+}
