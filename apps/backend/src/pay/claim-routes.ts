@@ -21,7 +21,7 @@ import { ownUpload } from "../files/own-uploads"
 import { found, Refusal } from "../http/refusals"
 import { defineRoute, idParams } from "../http/route"
 import { readClaim, readClaims } from "./records"
-import { stepTime } from "./timeline"
+import { actedAt, stepTime } from "./timeline"
 
 async function readPage(
   db: Db,
@@ -60,11 +60,11 @@ const submit = defineRoute({
   summary: "Submit an expense claim, once its receipts are uploaded",
   body: claimRequestSchema,
   response: claimSchema,
-  handle: ({ caller, body, transact }) =>
+  handle: ({ caller, body, transact, request }) =>
     transact(async (db) => {
       const [added] = await db
         .insert(claims)
-        .values({ ...body, ...caller, submittedAt: stepTime({ reported: body.submittedAt }) })
+        .values({ ...body, ...caller, submittedAt: actedAt(body.submittedAt, request) })
         .onConflictDoNothing()
         .returning({ id: claims.id })
       if (!added) {
@@ -114,7 +114,7 @@ const decide = defineRoute({
           `A claim that is ${claim.state} can't be marked ${body.state}.`,
         )
       }
-      const at = stepTime({ after: claim.history.at(-1)?.at })
+      const at = stepTime(claim.history.at(-1)?.at)
       await db.insert(claimDecisions).values(
         states.map((state, index) => ({
           companyId,

@@ -19,7 +19,6 @@ import { defineRoute, idParams } from "../http/route"
 import { entryListSchema, replaceHours } from "./hours"
 import { addStep, holdLastStep, readPeriodPage } from "./period-steps"
 import { readPayPeriod } from "./records"
-import { stepTime } from "./timeline"
 
 const addPeriod = defineRoute({
   method: "POST",
@@ -49,7 +48,7 @@ const addPeriod = defineRoute({
         position: 0,
         state: "awaiting",
         revision: 1,
-        at: stepTime({}),
+        at: new Date().toISOString(),
       })
       return readPayPeriod(db, period.id)
     }),

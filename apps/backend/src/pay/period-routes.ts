@@ -1,6 +1,5 @@
 import {
   canAnswerPayPeriod,
-  type ConfirmHoursRequest,
   confirmHoursRequestSchema,
   disputeHoursRequestSchema,
   pageSchema,
@@ -16,8 +15,15 @@ import { Refusal } from "../http/refusals"
 import { defineRoute, idParams } from "../http/route"
 import { addStep, holdLastStep, readPeriodPage } from "./period-steps"
 import { readPayPeriod } from "./records"
+import { actedAt } from "./timeline"
 
-type Answer = ConfirmHoursRequest & { state: "confirmed" | "disputed"; disputeReason?: string }
+interface Answer {
+  state: "confirmed" | "disputed"
+  clientId: string
+  revision: number
+  at: string
+  disputeReason?: string
+}
 
 async function answerPeriod(
   db: Db,
@@ -72,8 +78,10 @@ const confirmHours = defineRoute({
   params: idParams,
   body: confirmHoursRequestSchema,
   response: payPeriodSchema,
-  handle: ({ caller, params, body, transact }) =>
-    transact((db) => answerPeriod(db, caller.workerId, params.id, { ...body, state: "confirmed" })),
+  handle({ caller, params, body: { answeredAt, ...body }, transact, request }) {
+    const answer: Answer = { ...body, state: "confirmed", at: actedAt(answeredAt, request) }
+    return transact((db) => answerPeriod(db, caller.workerId, params.id, answer))
+  },
 })
 
 const disputeHours = defineRoute({
@@ -84,8 +92,9 @@ const disputeHours = defineRoute({
   params: idParams,
   body: disputeHoursRequestSchema,
   response: payPeriodSchema,
-  handle({ caller, params, body: { reason, ...body }, transact }) {
-    const answer: Answer = { ...body, state: "disputed", disputeReason: reason }
+  handle({ caller, params, body: { answeredAt, reason, ...body }, transact, request }) {
+    const at = actedAt(answeredAt, request)
+    const answer: Answer = { ...body, state: "disputed", at, disputeReason: reason }
     return transact((db) => answerPeriod(db, caller.workerId, params.id, answer))
   },
 })

@@ -12,8 +12,8 @@ import { stepTime } from "./timeline"
 type Step = typeof periodSteps.$inferSelect
 
 export type StepChange = Partial<
-  Pick<Step, "state" | "revision" | "clientId" | "disputeReason" | "adminNote">
-> & { answeredAt?: string }
+  Pick<Step, "state" | "revision" | "clientId" | "disputeReason" | "adminNote" | "at">
+>
 
 /** Where a period stands. Nobody else can move it until this transaction ends. */
 export async function holdLastStep(db: Db, periodId: string): Promise<Step> {
@@ -31,7 +31,7 @@ export async function holdLastStep(db: Db, periodId: string): Promise<Step> {
 /** The state and revision carry over unless the change names them. */
 export async function addStep(db: Db, last: Step, change: StepChange): Promise<Step> {
   const { companyId, workerId, periodId, state, revision } = last
-  const at = stepTime({ reported: change.answeredAt, after: last.at })
+  const at = stepTime(last.at, change.at)
   const carried = { companyId, workerId, periodId, state, revision }
   return onlyRow(
     await db

@@ -1,9 +1,13 @@
-/**
- * When to say that a step happened: at the time reported, if any, but never in the future and
- * never before the step that it follows, since a phone's clock can say anything.
- */
-export function stepTime({ reported, after }: { reported?: string; after?: string }): string {
-  const now = Date.now()
-  const past = reported ? Math.min(Date.parse(reported), now) : now
-  return new Date(after ? Math.max(past, Date.parse(after)) : past).toISOString()
+import type { FastifyRequest } from "fastify"
+import { isoTime, phoneClockOf, trueTime } from "../attendance/clock"
+
+/** When the worker acted: their phone's time set right by ours, or now if they gave none. */
+export function actedAt(phoneTime: string | undefined, request: FastifyRequest): string {
+  const clock = phoneClockOf(request)
+  return isoTime(phoneTime ? trueTime(phoneTime, clock).at : clock.now)
+}
+
+/** A step is never dated before the one that it follows, whatever any clock says. */
+export function stepTime(previous: string | undefined, at = isoTime(Date.now())): string {
+  return previous && previous > at ? previous : at
 }
