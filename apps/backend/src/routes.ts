@@ -1,3 +1,4 @@
+import { adminAttendanceRoutes } from "./attendance/admin-routes"
 import { attendanceRoutes } from "./attendance/worker-routes"
 import { certificationRoutes } from "./certifications/routes"
 import { companyRoutes } from "./companies/routes"
@@ -9,6 +10,8 @@ import { claimRoutes } from "./pay/claim-routes"
 import { adminPeriodRoutes } from "./pay/period-admin-routes"
 import { periodRoutes } from "./pay/period-routes"
 import { workerAccessRoutes } from "./workers/access-routes"
+import { adminRollCallRoutes } from "./roll-call/admin-routes"
+import { wardenRoutes } from "./roll-call/warden-routes"
 import { siteRoutes } from "./sites/routes"
 import { adminWorkerRoutes } from "./workers/admin-routes"
 import { deletionRoutes } from "./workers/deletion-routes"
@@ -32,4 +35,7 @@ export const scopedRoutes: readonly Route[] = [
   ...certificationRoutes,
   ...siteRoutes,
   ...attendanceRoutes,
+  ...adminAttendanceRoutes,
+  ...adminRollCallRoutes,
+  ...wardenRoutes,
 ]

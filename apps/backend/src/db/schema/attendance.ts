@@ -59,7 +59,7 @@ export const attendance = pgTable(
   },
   (t) => [
     unique().on(t.workerId, t.id),
-    unique().on(t.workerId, t.clientId),
+    unique().on(t.clientId, t.workerId),
     uniqueIndex("attendance_one_open_per_worker")
       .on(t.workerId)
       .where(sql`check_out_at is null`),

@@ -138,6 +138,6 @@ export const rollCallLinks = pgTable(
   (t) => [
     index().on(t.siteId),
     belongsToSite(t),
-    ...policies(adminMay("select", "insert", "delete")),
+    ...policies(adminMay("select", "insert", "delete"), allow("warden", wardenSiteRows, "select")),
   ],
 )
