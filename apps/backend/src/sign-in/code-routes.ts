@@ -72,7 +72,7 @@ export function codeRoutes(signIn: SignIn): Route[] {
         await openAttempt(system, attemptId, invitee)
         const code = await provider.issueCode(attemptId)
         try {
-          if (code) await services.mailer.send(codeMail(email, code))
+          await services.mailer.send(codeMail(email, code))
         } catch (error) {
           request.log.error({ failure: loggableError(error) }, "sign-in code not mailed")
           await closeAttempt(system, attemptId)

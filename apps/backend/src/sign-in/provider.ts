@@ -1,8 +1,8 @@
+import { randomUUID } from "node:crypto"
 import { oauthProvider } from "@better-auth/oauth-provider"
 import { APP_SCHEME, SIGNED_IN_PATH } from "@cwc/domain"
 import { betterAuth } from "better-auth"
 import { drizzleAdapter } from "better-auth/adapters/drizzle"
-import { isAPIError } from "better-auth/api"
 import { emailOTP } from "better-auth/plugins/email-otp"
 import type { FastifyBaseLogger } from "fastify"
 import type { Db } from "../db/database"
@@ -35,8 +35,8 @@ function attemptOf({ identifier, value }: { identifier: string; value: string })
 }
 
 export interface Provider {
-  /** Makes a code for an attempt, in place of any that it had, unless another request wins. */
-  issueCode(attemptId: string): Promise<string | undefined>
+  /** Makes a code for an attempt, in place of any that it had. */
+  issueCode(attemptId: string): Promise<string>
   hashCode(code: string): string
   /** Calls better-auth at the public address, with none of the caller's headers or cookies. */
   call(path: string, body?: URLSearchParams | Record<string, string>): Promise<Response>
@@ -79,7 +79,11 @@ export async function createProvider(options: ProviderOptions): Promise<Provider
         oauthRefreshToken: tables.signInGrants,
       },
     }),
-    advanced: { database: { validateSchema: false }, ipAddress: { disableIpTracking: true } },
+    advanced: {
+      // Its own ids derive from the attempt, so two requests for a code at once would collide.
+      database: { validateSchema: false, generateId: () => randomUUID() },
+      ipAddress: { disableIpTracking: true },
+    },
     telemetry: { enabled: false },
     rateLimit: { enabled: false },
     session: { expiresIn: ATTEMPT_MINUTES * 60 },
@@ -121,12 +125,7 @@ export async function createProvider(options: ProviderOptions): Promise<Provider
   return {
     hashCode,
     issueCode: (attemptId) =>
-      auth.api
-        .createVerificationOTP({ body: { email: aliasOf(attemptId), type: "sign-in" } })
-        .catch((error: unknown) => {
-          if (isAPIError(error)) return undefined
-          throw error
-        }),
+      auth.api.createVerificationOTP({ body: { email: aliasOf(attemptId), type: "sign-in" } }),
     call(path, body) {
       const isJson = body && !(body instanceof URLSearchParams)
       return auth.handler(
