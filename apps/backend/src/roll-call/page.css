@@ -1,5 +1,6 @@
 html {
   scroll-padding: 160px 0 96px;
+  -webkit-tap-highlight-color: transparent;
 }
 main {
   gap: 8px;
@@ -62,18 +63,10 @@ main {
 .filters {
   display: flex;
   flex-wrap: wrap;
-  gap: 0 16px;
-}
-.filters label {
-  display: flex;
-  align-items: center;
   gap: 8px;
-  min-height: 56px;
 }
 #hide-ticked {
-  width: 28px;
-  height: 28px;
-  accent-color: var(--primary);
+  width: auto;
 }
 #search {
   flex: 1 1 8rem;
@@ -146,6 +139,13 @@ li .caution {
 #start {
   min-height: 64px;
   font-size: 1.25rem;
+}
+#hint {
+  display: grid;
+  place-items: center;
+  min-height: 64px;
+  font-weight: 600;
+  text-align: center;
 }
 dialog {
   width: min(24rem, 100% - 32px);

@@ -38,9 +38,7 @@ export const rollCallPage = page(
             autocomplete="off"
             spellcheck="false"
           />
-          <label id="hide-ticked-label"
-            ><input id="hide-ticked" type="checkbox" /> Hide ticked</label
-          >
+          <button id="hide-ticked" class="button secondary"></button>
         </div>
         <p id="no-match" class="notice screen-only" hidden></p>
         ${section("onSite", "On site", "Checked in and not checked out.")}
@@ -53,6 +51,7 @@ export const rollCallPage = page(
         <button id="end" class="button secondary screen-only">End roll call</button>
         <div id="start-bar" class="screen-only">
           <button id="start" class="button">Start roll call</button>
+          <p id="hint" class="notice">Tap each person you can see is safe.</p>
         </div>
       </div>
     </main>

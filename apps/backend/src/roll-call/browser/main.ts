@@ -3,7 +3,7 @@ import type { WardenRollCall } from "../schema"
 import { LIST_PATH, OFFLINE_SCRIPT_PATH, PAGE_PATH } from "./paths"
 import { ended, hasExpired, type Roll, started, withList, withTick } from "./roll"
 import { openStore } from "./store"
-import { element, showPeople, showProblem, showStatus } from "./view"
+import { element, showPeople, showProblem, showStatus, toggleTicked } from "./view"
 
 const REFRESH_EVERY_MS = 10 * SECOND_MS
 const GIVE_UP_AFTER_MS = 45 * SECOND_MS
@@ -53,6 +53,7 @@ async function fetchList(): Promise<void> {
     linkDead = true
     forgetLink()
   } else {
+    if (!response.ok) throw new Error(`The server answered ${response.status}`)
     save(withList(store.read() ?? shown, body, askedAt))
   }
 }
@@ -80,7 +81,11 @@ function tick({ target }: Event): void {
 }
 
 for (const list of Array.from(document.querySelectorAll("ul"))) list.onchange = tick
-element("search").oninput = element("hide-ticked").oninput = () => show(shown)
+element("search").oninput = () => show(shown)
+element("hide-ticked").onclick = () => {
+  if (shown) toggleTicked(shown)
+  show(shown)
+}
 element("print").onclick = () => print()
 element("start").onclick = () => {
   change(started)

@@ -64,11 +64,33 @@ function arrange(list: HTMLElement, wanted: HTMLElement[]): void {
   }
 }
 
+/** Hidden only on request. A row that vanished when tapped would let a double tap tick the next. */
+let putAway = new Set<string>()
+
+const isPutAway = (entry: Entry): boolean => putAway.has(entry.report.workerId)
+
+function allTickedArePutAway({ entries }: Roll): boolean {
+  return entries.some(isPutAway) && entries.every((entry) => !entry.tickedAt || isPutAway(entry))
+}
+
+export function toggleTicked(roll: Roll): void {
+  const ticked = allTickedArePutAway(roll) ? [] : roll.entries.filter((entry) => entry.tickedAt)
+  putAway = new Set(ticked.map((entry) => entry.report.workerId))
+}
+
+function showControls(roll: Roll): void {
+  const counting = roll.startedAt !== null
+  // The hint takes the button's place, so that a double tap on Start ticks nobody beneath it.
+  element("start").hidden = counting
+  element("hint").hidden = !counting
+  element("start-bar").hidden = roll.entries.some((entry) => entry.tickedAt)
+  element("end").hidden = element("hide-ticked").hidden = !counting
+  setText(element("hide-ticked"), allTickedArePutAway(roll) ? "Show ticked" : "Hide ticked")
+}
+
 export function showPeople(roll: Roll, now: number): void {
   const search = element<HTMLInputElement>("search").value.trim()
   const counting = roll.startedAt !== null
-  // A search shows ticked people too, or "is she out?" would seem to have no answer.
-  const hideTicked = element<HTMLInputElement>("hide-ticked").checked && !search
   const today = Date.parse(`${londonDate(serverTime(roll, now))}T12:00Z`)
 
   for (const group of GROUPS) {
@@ -77,8 +99,10 @@ export function showPeople(roll: Roll, now: number): void {
       const { workerId } = entry.report
       const draw = rows.get(workerId) ?? newRow(workerId)
       rows.set(workerId, draw)
+      if (!entry.tickedAt) putAway.delete(workerId)
       const row = draw(entry, counting, today)
-      const shown = matches(entry, search) && !(hideTicked && entry.tickedAt)
+      // A search finds hidden people too, or "is she out?" would seem to have no answer.
+      const shown = search ? matches(entry, search) : !isPutAway(entry)
       row.classList.toggle("filtered-out", !shown)
       return row
     })
@@ -89,8 +113,7 @@ export function showPeople(roll: Roll, now: number): void {
   }
   const nobody = search && !roll.entries.some((entry) => matches(entry, search))
   showText("no-match", nobody ? `Nobody listed matches “${search}”.` : "")
-  element("start-bar").hidden = counting
-  element("end").hidden = element("hide-ticked-label").hidden = !counting
+  showControls(roll)
 }
 
 /** Everything that changes as time passes. */

@@ -1,0 +1,167 @@
+import { expect, type Page, test } from "@playwright/test"
+import axe from "axe-core"
+import { checkIn, checkOut, hoursAgo } from "../apps/backend/test/support/check-in"
+import { spawnStandIn } from "../apps/backend/test/support/stand-in-process"
+
+let server: Awaited<ReturnType<typeof spawnStandIn>>
+test.beforeAll(async () => {
+  server = await spawnStandIn()
+})
+test.afterAll(() => server.stop())
+
+const NAMES = ["Ada Example", "Łukasz Przykład", "<i>Pat</i> Sample", "Rae Mock", "Tom Test"]
+
+/** The first three are on site, Rae has just been signed out, and Tom has not been seen. */
+async function openRollCall(page: Page) {
+  const company = await server.addCompany()
+  const crew = await Promise.all(NAMES.map((fullName) => company.addWorker({ fullName })))
+  const site = await company.addSite(crew)
+  const shifts = await Promise.all(
+    [2, 15, 1, 3].map((hours, n) => checkIn(crew[n], site, { checkInAt: hoursAgo(hours) })),
+  )
+  await checkOut(crew[3], shifts[3], { method: "auto_geofence" })
+  const links = `/admin/sites/${site.id}/roll-call-links`
+  const link = await company.admin.post(links)
+  await page.clock.install()
+  await page.goto(link.url)
+  await expect(headline(page)).toHaveText("3 on site")
+  return { crew, site, shifts, link, revoke: () => company.admin.delete(`${links}/${link.id}`) }
+}
+
+const press = (page: Page, name: string) => page.getByRole("button", { name }).tap()
+const box = (page: Page, name: string) => page.getByRole("checkbox", { name })
+const headline = (page: Page) => page.locator("#headline")
+const onSite = (page: Page) => page.getByRole("region", { name: /^On site/ }).getByRole("listitem")
+const stored = (page: Page) => page.evaluate(() => JSON.stringify(localStorage))
+
+test("the list refreshes itself, then freezes: leavers stay and arrivals are added", async ({
+  page,
+}) => {
+  const requested: string[] = []
+  page.on("request", (request) => requested.push(request.url()))
+  const { crew, site, shifts } = await openRollCall(page)
+  await expect(onSite(page)).toHaveText([/<i>Pat<\/i>/, /Ada.*Joiner · since/, /Łukasz.*Overdue/])
+  await expect(page.getByText(/This link works until/)).toBeVisible()
+
+  await checkOut(crew[2], shifts[2])
+  await page.clock.fastForward(10_000)
+  await expect(headline(page)).toHaveText("2 on site")
+
+  await press(page, "Start roll call")
+  await checkOut(crew[0], shifts[0], { method: "auto_geofence" })
+  await checkIn(crew[4], site)
+  await page.clock.fastForward(10_000)
+  await expect(onSite(page)).toHaveText([/Ada.*Signed out/, /Łukasz/, /Tom.*Added during/])
+  await expect(headline(page)).toHaveText("3 missing")
+
+  await page.getByRole("searchbox").fill("lukasz")
+  await expect(page.getByRole("listitem")).toHaveText([/Łukasz/])
+  await page.getByText("Łukasz Przykład").tap()
+  await expect(headline(page)).toHaveText("2 missing")
+  await page.emulateMedia({ media: "print" })
+  await expect(page.getByRole("listitem")).toHaveCount(5)
+  await expect(page.getByRole("button")).toHaveCount(0)
+  expect(requested.filter((url) => !url.startsWith(server.url))).toEqual([])
+})
+
+test("ticks survive lost signal and a reload with none, until the end is confirmed", async ({
+  page,
+  context,
+}) => {
+  await openRollCall(page)
+  await page.evaluate(() => navigator.serviceWorker.ready)
+  await context.setOffline(true)
+  await press(page, "Start roll call")
+  await box(page, "Ada Example").tap()
+  await page.clock.fastForward(5 * 60_000)
+  expect((await page.reload())?.fromServiceWorker()).toBe(true)
+
+  await expect(headline(page)).toHaveText("2 missing")
+  await expect(box(page, "Ada Example")).toBeChecked()
+  await box(page, "Łukasz").tap()
+  await expect(page.getByText("This list is 5 min old")).toBeInViewport()
+
+  await context.setOffline(false)
+  await expect(page.getByText(/List updated/)).toBeVisible()
+  await press(page, "End roll call")
+  await expect(page.getByRole("dialog")).toContainText("1 missing")
+  await press(page, "Keep going")
+  await expect(headline(page)).toHaveText("1 missing")
+  await press(page, "End roll call")
+  await press(page, "End and clear ticks")
+  await press(page, "Start roll call")
+  await expect(headline(page)).toHaveText("3 missing")
+})
+
+test("no double tap ticks off the wrong person", async ({ page }) => {
+  await openRollCall(page)
+  await page.getByRole("button", { name: "Start roll call" }).dblclick()
+  await expect(page.getByRole("checkbox", { checked: true })).toHaveCount(0)
+
+  await box(page, "Pat").tap()
+  await press(page, "Hide ticked")
+  await expect(onSite(page)).toHaveText([/Ada/, /Łukasz/])
+  await box(page, "Ada Example").dblclick()
+  await expect(headline(page)).toHaveText("2 missing")
+  await press(page, "Show ticked")
+  await expect(onSite(page)).toHaveCount(3)
+})
+
+test("a second tab shares the roll call and undoes no tick", async ({ page, context }) => {
+  const { link } = await openRollCall(page)
+  const second = await context.newPage()
+  await second.goto(`${link.url}.`)
+  await press(second, "Start roll call")
+  await box(second, "Ada Example").tap()
+  await box(page, "Łukasz").tap()
+  for (const tab of [page, second]) await expect(headline(tab)).toHaveText("1 missing")
+})
+
+test("a revoked link wipes the phone's copy; someone else's error page does not", async ({
+  page,
+}) => {
+  const { revoke } = await openRollCall(page)
+  await page.route("**/list", (route) => route.fulfill({ status: 401, json: { error: "Wi-Fi" } }))
+  await page.clock.fastForward(2 * 60_000)
+  await expect(page.getByText("This list is 2 min old")).toBeVisible()
+  expect(await stored(page)).toContain("Ada Example")
+
+  await revoke()
+  await page.unrouteAll({ behavior: "wait" })
+  await page.clock.fastForward(10_000)
+  await expect(page.getByText(/expired, been revoked/)).toBeVisible()
+  expect(await stored(page)).toBe("{}")
+  expect(await page.content()).not.toContain("Ada Example")
+})
+
+test("an expired link wipes the phone's copy even with no signal", async ({ page, context }) => {
+  const { link } = await openRollCall(page)
+  await context.setOffline(true)
+  await page.clock.setSystemTime(Date.parse(link.expiresAt) + 60_000)
+  await expect(page.getByText(/expired, been revoked/)).toBeVisible()
+  expect(await stored(page)).toBe("{}")
+})
+
+for (const colorScheme of ["light", "dark"] as const) {
+  test(`axe finds nothing serious in the ${colorScheme} theme`, async ({ page, context }) => {
+    async function audit() {
+      await page.evaluate(axe.source)
+      const { violations } = await page.evaluate<axe.AxeResults>("axe.run()")
+      const grave = violations.filter(({ impact }) => impact === "serious" || impact === "critical")
+      expect(grave).toEqual([])
+      expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320)
+    }
+    await page.emulateMedia({ colorScheme })
+    await page.setViewportSize({ width: 320, height: 1200 })
+    await openRollCall(page)
+    await audit()
+    await press(page, "Start roll call")
+    await box(page, "Łukasz").tap()
+    await context.setOffline(true)
+    await page.clock.fastForward(3 * 3_600_000)
+    await expect(page.getByText(/For a new alarm/)).toBeVisible()
+    await audit()
+    await press(page, "End roll call")
+    await audit()
+  })
+}
