@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto"
+import { DEVICE_TIME_HEADER, HOUR_MS, MINUTE_MS } from "@cwc/domain"
 import { afterAll, expect, test } from "vitest"
 import { apiClient } from "./support/api"
 import { startTestServer } from "./support/test-server"
@@ -64,7 +65,10 @@ test("a deletion request is listed until cancelled, and a late repeat does not a
   const worker = await company.addWorker()
   const pending = async () =>
     (await admin.get("/admin/workers?deletionRequested=true")).items.map(({ id }: any) => id)
-  const request = { clientId: randomUUID(), requestedAt: "2026-03-02T07:00:00.000Z" }
+  const request = {
+    clientId: randomUUID(),
+    requestedAt: new Date(Date.now() - HOUR_MS).toISOString(),
+  }
 
   const answers = await Promise.all([1, 2, 3].map(() => worker.api.post("/me/deletion", request)))
   for (const me of answers) expect(me.deletionRequestedAt).toBe(request.requestedAt)
@@ -78,9 +82,10 @@ test("a deletion request is listed until cancelled, and a late repeat does not a
   expect(await pending()).toEqual([worker.id])
 })
 
-test("a deletion request from a fast clock counts from now", async () => {
+test.each([-2, 2])("a deletion request is timed truly from a clock %d hours out", async (hours) => {
   const { api } = await company.addWorker()
-  const request = { clientId: randomUUID(), requestedAt: "2999-01-01T00:00:00Z" }
-  const { deletionRequestedAt } = await api.post("/me/deletion", request)
-  expect(Date.parse(deletionRequestedAt)).toBeLessThanOrEqual(Date.now())
+  const phoneTime = new Date(Date.now() + hours * HOUR_MS).toISOString()
+  const request = { clientId: randomUUID(), requestedAt: phoneTime }
+  const me = await api.post("/me/deletion", request, { [DEVICE_TIME_HEADER]: phoneTime })
+  expect(Math.abs(Date.parse(me.deletionRequestedAt) - Date.now())).toBeLessThan(5 * MINUTE_MS)
 })

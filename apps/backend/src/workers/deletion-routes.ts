@@ -1,6 +1,7 @@
 import { deletionRequestSchema, idSchema, workerSchema } from "@cwc/domain"
 import { and, eq, isNull, sql } from "drizzle-orm"
 import * as z from "zod"
+import { isoTime, phoneClockOf, trueTime } from "../attendance/clock"
 import { attendance } from "../db/schema/attendance"
 import { deletionRequests, workers } from "../db/schema/workers"
 import { found, Refusal } from "../http/refusals"
@@ -14,23 +15,18 @@ const requestDeletion = defineRoute({
   summary: "Ask the employer to delete my data; this stops further check-ins",
   body: deletionRequestSchema,
   response: workerSchema,
-  handle: ({ caller, body, transact }) =>
-    transact(async (db) => {
-      // A fast phone clock must not put off the moment when check-ins stop.
-      const askedAt = Math.min(
-        Date.now(),
-        body.requestedAt ? Date.parse(body.requestedAt) : Infinity,
-      )
+  handle({ caller, body: { clientId, requestedAt }, request, transact }) {
+    // Corrected as a check-in's time is, since the two are compared.
+    const clock = phoneClockOf(request)
+    const askedAt = requestedAt ? trueTime(requestedAt, clock).at : clock.now
+    return transact(async (db) => {
       await db
         .insert(deletionRequests)
-        .values({
-          ...caller,
-          clientId: body.clientId,
-          requestedAt: new Date(askedAt).toISOString(),
-        })
+        .values({ ...caller, clientId, requestedAt: isoTime(askedAt) })
         .onConflictDoNothing()
       return readWorker(db, caller.workerId)
-    }),
+    })
+  },
 })
 
 const cancelDeletion = defineRoute({

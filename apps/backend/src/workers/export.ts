@@ -1,0 +1,144 @@
+import {
+  assignmentSchema,
+  attendanceSchema,
+  certificationSchema,
+  claimSchema,
+  claimStateSchema,
+  declarationSchema,
+  fileTypeSchema,
+  fileUrlSchema,
+  idSchema,
+  instantSchema,
+  payPeriodSchema,
+  payPeriodStateSchema,
+} from "@cwc/domain"
+import { asc, eq, type SQLWrapper } from "drizzle-orm"
+import * as z from "zod"
+import { readAttendance, readDeclarations } from "../attendance/records"
+import { readCertifications } from "../certifications/records"
+import type { Db } from "../db/database"
+import type { PageWindow } from "../db/paging"
+import { attendance, declarations } from "../db/schema/attendance"
+import { certifications } from "../db/schema/certifications"
+import { assignments } from "../db/schema/documents"
+import { files } from "../db/schema/files"
+import { claimDecisions, claims, payPeriods, periodSteps } from "../db/schema/pay"
+import { sites, siteWorkers } from "../db/schema/sites"
+import { deletionRequests, workerTokens } from "../db/schema/workers"
+import { readAssignments } from "../documents/records"
+import { fileUrl } from "../files/urls"
+import { readClaims, readPayPeriods } from "../pay/records"
+import { readWorker, workerRecordSchema } from "./records"
+
+const optionalText = z.string().nullable()
+const answersSchema = declarationSchema.omit({
+  id: true,
+  attendanceId: true,
+  signatureUrl: true,
+  signedAt: true,
+})
+
+export const workerExportSchema = z.object({
+  exportedAt: instantSchema,
+  worker: workerRecordSchema,
+  devices: z.array(z.object({ lastUsedAt: instantSchema })),
+  deletionRequests: z.array(
+    z.object({ requestedAt: instantSchema, cancelledAt: instantSchema.nullable() }),
+  ),
+  sites: z.array(
+    z.object({ id: idSchema, name: z.string(), withdrawnAt: instantSchema.nullable() }),
+  ),
+  attendance: z.array(
+    attendanceSchema.extend({
+      ...answersSchema.shape,
+      startedAt: instantSchema.describe("checkInAt, corrected for the phone's clock."),
+      endedAt: instantSchema.nullable(),
+    }),
+  ),
+  declarations: z.array(declarationSchema),
+  assignments: z.array(assignmentSchema),
+  certifications: z.array(certificationSchema),
+  payPeriods: z.array(payPeriodSchema),
+  // A period or claim shows only its latest reason and note. These two lists have every one.
+  payPeriodSteps: z.array(
+    z.object({
+      periodId: idSchema,
+      state: payPeriodStateSchema,
+      at: instantSchema,
+      disputeReason: optionalText,
+      adminNote: optionalText,
+    }),
+  ),
+  claims: z.array(claimSchema),
+  claimDecisions: z.array(
+    z.object({
+      claimId: idSchema,
+      state: claimStateSchema,
+      at: instantSchema,
+      adminNote: optionalText,
+    }),
+  ),
+  files: z.array(
+    z.object({
+      url: fileUrlSchema,
+      purpose: z.string(),
+      type: fileTypeSchema,
+      createdAt: instantSchema,
+    }),
+  ),
+})
+
+/** All that is held on one worker, oldest first. Files are listed, to be fetched one by one. */
+export async function exportWorker(
+  db: Db,
+  workerId: string,
+): Promise<z.infer<typeof workerExportSchema>> {
+  const worker = await readWorker(db, workerId)
+  const theirs = (table: { workerId: SQLWrapper }): PageWindow["where"] =>
+    eq(table.workerId, workerId)
+  const all = (table: { workerId: SQLWrapper }, time: SQLWrapper): PageWindow => ({
+    where: theirs(table),
+    orderBy: [asc(time)],
+    limit: Number.MAX_SAFE_INTEGER,
+  })
+
+  const ownFiles = await db
+    .select({ id: files.id, purpose: files.purpose, type: files.type, createdAt: files.createdAt })
+    .from(files)
+    .where(theirs(files))
+    .orderBy(files.createdAt)
+
+  return {
+    exportedAt: new Date().toISOString(),
+    worker,
+    devices: await db.select().from(workerTokens).where(theirs(workerTokens)),
+    deletionRequests: await db
+      .select()
+      .from(deletionRequests)
+      .where(theirs(deletionRequests))
+      .orderBy(deletionRequests.requestedAt),
+    sites: await db
+      .select({ id: sites.id, name: sites.name, withdrawnAt: siteWorkers.withdrawnAt })
+      .from(siteWorkers)
+      .innerJoin(sites, eq(sites.id, siteWorkers.siteId))
+      .where(theirs(siteWorkers))
+      .orderBy(sites.createdAt),
+    attendance: await readAttendance(db, all(attendance, attendance.startedAt)),
+    declarations: await readDeclarations(db, all(declarations, declarations.signedAt)),
+    assignments: await readAssignments(db, all(assignments, assignments.createdAt)),
+    certifications: await readCertifications(db, all(certifications, certifications.createdAt)),
+    payPeriods: await readPayPeriods(db, all(payPeriods, payPeriods.start)),
+    payPeriodSteps: await db
+      .select()
+      .from(periodSteps)
+      .where(theirs(periodSteps))
+      .orderBy(periodSteps.at, periodSteps.position),
+    claims: await readClaims(db, all(claims, claims.createdAt)),
+    claimDecisions: await db
+      .select()
+      .from(claimDecisions)
+      .where(theirs(claimDecisions))
+      .orderBy(claimDecisions.at, claimDecisions.position),
+    files: ownFiles.map((file) => ({ ...file, url: fileUrl(file.id) })),
+  }
+}
