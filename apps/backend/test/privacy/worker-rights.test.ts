@@ -1,0 +1,150 @@
+import { randomUUID } from "node:crypto"
+import { inviteTokenIn } from "@cwc/domain"
+import { afterAll, expect, test } from "vitest"
+import { OPERATOR_KEY } from "../support/api"
+import { checkInBody, checkOut, hoursAgo, sha256Of } from "../support/check-in"
+import { beginSignIn, completeSignIn, latestCode, signIn } from "../support/sign-in"
+import { startTestServer } from "../support/test-server"
+import { listAppTables, readEverything, rowsOf, rowsOnlyIn } from "./catalogue"
+import { dumpOf } from "./stored-data"
+import { addPerson, idsOwnedBy, type Person, tracesIn } from "./world"
+
+const server = await startTestServer({ rateLimits: true })
+afterAll(server.stop)
+const { system } = server.database
+const company = await server.addCompany()
+const { admin } = company
+
+/** Where each table's rows are in an export, or why they are left out. */
+const IN_EXPORT: Record<string, ((data: any) => unknown[]) | string> = {
+  assignments: (data) => data.assignments,
+  attendance: (data) => data.attendance,
+  certifications: (data) => data.certifications,
+  claim_decisions: (data) => data.claimDecisions,
+  claim_receipts: (data) => data.claims.flatMap((claim: any) => claim.receipts),
+  claims: (data) => data.claims,
+  declarations: (data) => data.declarations,
+  deletion_requests: (data) => data.deletionRequests,
+  document_signatures: (data) => data.assignments.flatMap((one: any) => one.signedCopies),
+  files: (data) => data.files,
+  hours_entries: (data) => data.payPeriods.flatMap((period: any) => period.entries),
+  pay_periods: (data) => data.payPeriods,
+  period_steps: (data) => data.payPeriodSteps,
+  sign_in_attempts: "Lasts only while a sign-in is under way, and holds only keyed hashes.",
+  site_workers: (data) => data.sites,
+  worker_tokens: (data) => data.devices,
+}
+
+test("an export has every row held on the worker, and every file in it can be fetched", async () => {
+  const { worker } = await addPerson(company, "Exportson")
+  const data = await worker.api.get("/me/export")
+  const tables = (await listAppTables(system)).filter(({ columns }) =>
+    columns.includes("worker_id"),
+  )
+  expect(Object.keys(IN_EXPORT).sort()).toEqual(tables.map(({ name }) => name).sort())
+
+  for (const [table, rowsIn] of Object.entries(IN_EXPORT)) {
+    if (typeof rowsIn === "string") continue
+    const held = await rowsOf(system, `select from ${table} where worker_id = '${worker.id}'`)
+    expect(held, table).not.toEqual([])
+    expect(rowsIn(data), table).toHaveLength(held.length)
+  }
+  for (const { url, type } of data.files) {
+    expect((await worker.api.send("GET", url)).headers.get("content-type")).toBe(type)
+  }
+  const forAdmin = await admin.get(`/admin/workers/${worker.id}/export`)
+  expect({ ...forAdmin, exportedAt: data.exportedAt }).toEqual(data)
+  expect(JSON.stringify(data)).not.toContain(sha256Of(Buffer.from(worker.token)))
+})
+
+test("an export is not cut off at a page's length", async () => {
+  const worker = await company.addWorker()
+  const site = await company.addSite([worker])
+  for (let hours = 201; hours > 0; hours--) {
+    await worker.api.post("/attendance", checkInBody(site, { checkInAt: hoursAgo(hours) }))
+  }
+  expect((await worker.api.get("/me/export")).attendance).toHaveLength(201)
+})
+
+test("a deletion request stops check-ins until it is cancelled", async () => {
+  const worker = await company.addWorker()
+  const site = await company.addSite([worker])
+  await worker.api.post("/me/deletion", { clientId: randomUUID() })
+  const { body } = await worker.api.send("POST", "/attendance", checkInBody(site))
+  expect(body.error.code).toBe("deletion_requested")
+  await admin.post(`/admin/workers/${worker.id}/cancel-deletion`)
+  expect((await worker.api.post("/attendance", checkInBody(site))).state).toBe("on_site")
+})
+
+test("a worker on site can't be erased, even once deactivated", async () => {
+  const worker = await company.addWorker()
+  await worker.api.post("/attendance", checkInBody(await company.addSite([worker])))
+  await admin.post(`/admin/workers/${worker.id}/deactivate`)
+  const before = await readEverything(system)
+  const { status, body } = await admin.send("POST", `/admin/workers/${worker.id}/erase`)
+  expect([status, body.error.message]).toEqual([
+    409,
+    expect.stringContaining("Check them out first"),
+  ])
+  expect(await readEverything(system)).toEqual(before)
+})
+
+async function erase({ worker, refs }: Person) {
+  await checkOut(worker, { id: refs.attendance })
+  await admin.post(`/admin/workers/${worker.id}/erase`)
+}
+
+test("after erasure a dump holds no trace of the worker", async () => {
+  const person = await addPerson(company, "Goneaway")
+  const { id, email, api } = person.worker
+  await signIn(server, email)
+  const unfinished = await beginSignIn(server, { email })
+  await completeSignIn(unfinished.authorizationUrl, () => latestCode(server, email))
+
+  const stampedCopy: Buffer = await api.get(`/files/${person.refs.stampedCopy}`)
+  const traces = [
+    ...person.traces,
+    ...idsOwnedBy(id, await readEverything(system)),
+    email,
+    stampedCopy.subarray(-400).toString("hex"),
+  ]
+  expect(tracesIn(await dumpOf(server), traces)).toEqual(traces)
+  await erase(person)
+  expect(tracesIn(await dumpOf(server), traces)).toEqual([])
+  expect((await api.send("GET", "/me")).status).toBe(401)
+  expect((await server.anonymous.send("POST", "/auth/invite/resolve", { email })).status).toBe(404)
+})
+
+test("erasure leaves another employer's worker at the same address as they were", async () => {
+  const email = "two-jobs@example.com"
+  const here = await addPerson(company, "Firstjob", email)
+  const there = await addPerson(await server.addCompany("Second Example Ltd"), "Secondjob", email)
+  const before = await readEverything(system)
+  await erase(here)
+
+  const after = await readEverything(system)
+  expect(rowsOnlyIn(before, after).filter((row) => !row.includes(here.worker.id))).toEqual([])
+  expect(tracesIn(await dumpOf(server), here.traces)).toEqual([])
+  expect((await there.worker.api.get("/me")).id).toBe(there.worker.id)
+  expect((await (await signIn(server, email)).get("/me")).id).toBe(there.worker.id)
+})
+
+test("no token, key or code is stored as it is presented", async () => {
+  const { worker, linkSecret } = await addPerson(company, "Hashwell")
+  const { email } = worker
+  const { bearer: token } = await signIn(server, email)
+  const unfinished = await beginSignIn(server, { email })
+  let dumpWithCode = ""
+  let code = ""
+  const redirectUrl = await completeSignIn(unfinished.authorizationUrl, async () => {
+    dumpWithCode = await dumpOf(server)
+    return (code = await latestCode(server, email))
+  })
+  const authorizationCode = new URL(redirectUrl).searchParams.get("code")!
+
+  const hashed = [token, admin.bearer, linkSecret, inviteTokenIn(worker.inviteUrl)]
+  const dump = await dumpOf(server)
+  expect(tracesIn(dump, [...hashed, authorizationCode, OPERATOR_KEY])).toEqual([])
+  for (const secret of hashed) expect(dump).toContain(sha256Of(Buffer.from(secret)))
+  expect(dumpWithCode).not.toMatch(new RegExp(`(?<![\\w.])${code}(?!\\w)`))
+})
