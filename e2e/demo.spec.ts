@@ -1,0 +1,95 @@
+import { spawn } from "node:child_process"
+import { once } from "node:events"
+import { mkdtempSync, readdirSync, rmSync } from "node:fs"
+import { get } from "node:http"
+import { tmpdir } from "node:os"
+import { join } from "node:path"
+import { expect, type Page, test } from "@playwright/test"
+import { apiClient } from "../apps/backend/test/support/api"
+import { spawnServer } from "../apps/backend/test/support/stand-in-process"
+
+test.describe.configure({ mode: "serial" })
+
+let DATA_DIR: string
+let demo: Awaited<ReturnType<typeof spawnServer>>
+
+test.beforeAll(() => {
+  DATA_DIR = mkdtempSync(join(tmpdir(), "cwc-demo-test-"))
+})
+test.afterAll(async () => {
+  await demo?.stop()
+  rmSync(DATA_DIR, { recursive: true })
+})
+
+async function adminFrom(page: Page) {
+  await page.goto(`${demo.url}/demo`)
+  return apiClient(demo.url, await page.locator("#admin-key").innerText())
+}
+
+test("a start that is killed while seeding does no harm to the next", async ({ page }) => {
+  const killed = spawn(process.execPath, ["--import", "tsx", "apps/backend/src/modes/demo.ts"], {
+    env: { ...process.env, PORT: "0", DATA_DIR },
+  })
+  await expect
+    .poll(() => readdirSync(DATA_DIR, { recursive: true }).join(), { timeout: 60_000 })
+    .toContain("PG_VERSION")
+  killed.kill("SIGKILL")
+  await once(killed, "exit")
+  expect(readdirSync(DATA_DIR)).toEqual([expect.stringContaining("unfinished")])
+
+  demo = await spawnServer("demo", { DATA_DIR })
+  expect(readdirSync(DATA_DIR)).toEqual(["cwc-demo"])
+  expect((await (await adminFrom(page)).get("/admin/workers")).items).toHaveLength(8)
+})
+
+test("the main worker has something real for every screen", async ({ page }) => {
+  const admin = await adminFrom(page)
+  const { items } = await admin.get("/admin/workers")
+  const { id } = items.find(({ fullName }: any) => fullName === "Alex Demo")
+  const data = await admin.get(`/admin/workers/${id}/export`)
+  const states = (records: any[]) => [...new Set(records.map(({ state }) => state))].sort()
+
+  expect(states(data.assignments)).toEqual(["pending", "signed"])
+  expect(states(data.attendance)).toEqual(["off_site"])
+  expect(states(data.payPeriods)).toEqual(["awaiting", "confirmed", "disputed", "paid"])
+  expect(states(data.claims)).toEqual(["approved", "paid", "rejected", "submitted"])
+  expect(data.attendance.flatMap(({ reviewFlags }: any) => reviewFlags)).toEqual([])
+  expect(data.certifications).toHaveLength(3)
+})
+
+test("the demo answers only to a loopback name, and has no stand-in routes", async () => {
+  const [answer] = await once(
+    get(`${demo.url}/demo`, { headers: { host: "example.com" } }),
+    "response",
+  )
+  expect(answer.resume().statusCode).toBe(400)
+  expect((await demo.anonymous.send("GET", "/stand-in/mail")).status).toBe(404)
+})
+
+test("a port that is taken is named, with what to do", async () => {
+  const PORT = new URL(demo.url).port
+  await expect(spawnServer("demo", { DATA_DIR, PORT })).rejects.toThrow(`Port ${PORT} is in use`)
+})
+
+test("a restart on another port keeps changes, and the page's links still work", async ({
+  page,
+}) => {
+  const admin = await adminFrom(page)
+  const { items } = await admin.get("/admin/sites")
+  const wharf = items.find(({ name }: any) => name === "Example Wharf")
+  await admin.patch(`/admin/sites/${wharf.id}`, { name: "Renamed <Wharf>" })
+  await demo.stop()
+  demo = await spawnServer("demo", { DATA_DIR })
+
+  await page.goto(`${demo.url}/demo`)
+  await expect(page.getByRole("heading", { name: "Renamed <Wharf>" })).toBeVisible()
+  const [poster, rollCall] = await Promise.all(
+    ["Poster", "Roll call"].map((name) =>
+      page.getByRole("link", { name }).first().getAttribute("href"),
+    ),
+  )
+  await page.goto(demo.url + poster)
+  await expect(page.getByRole("img", { name: "The site's QR code" })).toBeVisible()
+  await page.goto(demo.url + rollCall)
+  await expect(page.locator("#onSite")).toContainText("Priya Sample")
+})
