@@ -34,7 +34,7 @@ export function hasIdOrClientId(id: unknown): SQL {
 }
 
 export function inState(state: Attendance["state"] | undefined): SQL | undefined {
-  return state && (state === "on_site" ? isNull : isNotNull)(attendance.checkOutAt)
+  return state && (state === "on_site" ? isNull : isNotNull)(attendance.endedAt)
 }
 
 export type NamedAttendance = AttendanceRecord & { fullName: string; trade: string }

@@ -1,5 +1,5 @@
 import { isOverdue, londonDate, MINUTE_MS, OVERDUE_AFTER_MS } from "@cwc/domain"
-import { and, desc, eq, gte, isNotNull, isNull, or, sql } from "drizzle-orm"
+import { and, eq, gte, isNull, or, sql } from "drizzle-orm"
 import { isoTime } from "../attendance/clock"
 import type { AttendanceRow } from "../attendance/records"
 import { startOfUkDay } from "../attendance/uk-days"
@@ -12,25 +12,24 @@ import type { RollCall } from "./schema"
 
 const JUST_LEFT_MS = 15 * MINUTE_MS
 
-const byName = new Intl.Collator("en-GB").compare
+type Person = RollCall["notSeen"][number] & { deactivated: boolean }
 
-interface Sighting extends Pick<AttendanceRow, "endedAt" | "endGuess" | "checkOutMethod"> {
-  workerId: string
-  fullName: string
-  trade: string
-  deactivated: boolean
-  attendanceId: string | null
-  startedAt: string | null
+interface Sighting extends Pick<AttendanceRow, "workerId" | "endGuess" | "checkOutMethod"> {
+  attendanceId: string
+  since: string
+  leftAt: string | null
 }
 
-/** One statement, so that somebody who checks in or out meanwhile can't fall between the lists. */
+const { compare } = new Intl.Collator("en-GB")
+
+/** Records that put someone on site, or may. An open one comes last, after any that are closed. */
 function readSightings(db: Db, siteId: string, now: number): Promise<Sighting[]> {
-  const latest = db
-    .selectDistinctOn([attendance.workerId], {
+  return db
+    .select({
       workerId: attendance.workerId,
-      id: attendance.id,
-      startedAt: attendance.startedAt,
-      endedAt: attendance.endedAt,
+      attendanceId: attendance.id,
+      since: attendance.startedAt,
+      leftAt: attendance.endedAt,
       endGuess: attendance.endGuess,
       checkOutMethod: attendance.checkOutMethod,
     })
@@ -53,34 +52,28 @@ function readSightings(db: Db, siteId: string, now: number): Promise<Sighting[]>
         ),
       ),
     )
-    // Nulls come first, so an open record outranks any closed one.
-    .orderBy(attendance.workerId, desc(attendance.endedAt))
-    .as("latest")
+    .orderBy(sql`${attendance.endedAt} nulls last`)
+}
 
-  return db
+async function readAssignedIds(db: Db, siteId: string): Promise<string[]> {
+  const rows = await db
+    .select({ id: siteWorkers.workerId })
+    .from(siteWorkers)
+    .where(and(eq(siteWorkers.siteId, siteId), isNull(siteWorkers.withdrawnAt)))
+  return rows.map(({ id }) => id)
+}
+
+async function readPeopleByName(db: Db, ids: Set<string>): Promise<Person[]> {
+  const people = await db
     .select({
       workerId: workers.id,
       fullName: workers.fullName,
       trade: workers.trade,
       deactivated: sql<boolean>`${workers.deactivatedAt} is not null`,
-      attendanceId: latest.id,
-      startedAt: latest.startedAt,
-      endedAt: latest.endedAt,
-      endGuess: latest.endGuess,
-      checkOutMethod: latest.checkOutMethod,
     })
-    .from(siteWorkers)
-    .innerJoin(workers, eq(workers.id, siteWorkers.workerId))
-    .leftJoin(latest, eq(latest.workerId, siteWorkers.workerId))
-    .where(
-      and(
-        eq(siteWorkers.siteId, siteId),
-        or(
-          isNotNull(latest.id),
-          and(isNull(siteWorkers.withdrawnAt), isNull(workers.deactivatedAt)),
-        ),
-      ),
-    )
+    .from(workers)
+    .where(sql`${workers.id} = any(${sql.param([...ids])}::uuid[])`)
+  return people.sort((a, b) => compare(a.fullName, b.fullName) || compare(a.workerId, b.workerId))
 }
 
 function reasonFor({ endGuess, checkOutMethod }: Sighting): RollCall["justLeft"][number]["reason"] {
@@ -88,22 +81,31 @@ function reasonFor({ endGuess, checkOutMethod }: Sighting): RollCall["justLeft"]
   return checkOutMethod === "auto_geofence" ? "signed_out_automatically" : "checked_out"
 }
 
+/** Joined here: in SQL it takes seconds for a company too new to be in the planner's statistics. */
 export async function readRollCall(db: Db, siteId: string): Promise<RollCall> {
   const now = Date.now()
   const siteName = await siteNameOf(db, siteId)
   const sightings = await readSightings(db, siteId, now)
-  sightings.sort((a, b) => byName(a.fullName, b.fullName) || byName(a.workerId, b.workerId))
+  const latest = new Map(sightings.map((sighting) => [sighting.workerId, sighting]))
+  const everyone = new Set([...latest.keys(), ...(await readAssignedIds(db, siteId))])
 
-  const lists: Pick<RollCall, "onSite" | "justLeft" | "notSeen"> = {
+  const roll: RollCall = {
+    siteName,
+    generatedAt: isoTime(now),
     onSite: [],
     justLeft: [],
     notSeen: [],
   }
-  for (const person of sightings) {
-    const { attendanceId, startedAt: since, endedAt: leftAt } = person
-    if (leftAt) lists.justLeft.push({ ...person, leftAt, reason: reasonFor(person) })
-    else if (!attendanceId || !since) lists.notSeen.push(person)
-    else lists.onSite.push({ ...person, attendanceId, since, overdue: isOverdue(since, now) })
+  for (const person of await readPeopleByName(db, everyone)) {
+    const seen = latest.get(person.workerId)
+    if (seen?.leftAt) {
+      roll.justLeft.push({ ...person, leftAt: seen.leftAt, reason: reasonFor(seen) })
+    } else if (seen) {
+      const { attendanceId, since } = seen
+      roll.onSite.push({ ...person, attendanceId, since, overdue: isOverdue(since, now) })
+    } else if (!person.deactivated) {
+      roll.notSeen.push(person)
+    }
   }
-  return { siteName, generatedAt: isoTime(now), ...lists }
+  return roll
 }

@@ -29,5 +29,8 @@ export const rollCallSchema = z.object({
 })
 export type RollCall = z.infer<typeof rollCallSchema>
 
-export const wardenRollCallSchema = rollCallSchema.extend({ linkExpiresAt: instantSchema })
+export const wardenRollCallSchema = rollCallSchema.extend({
+  onSite: z.array(rollCallSchema.shape.onSite.element.omit({ attendanceId: true })),
+  linkExpiresAt: instantSchema,
+})
 export type WardenRollCall = z.infer<typeof wardenRollCallSchema>

@@ -78,7 +78,7 @@ export const attendance = pgTable(
     ),
     check("attendance_ends_on_both_clocks", sql`(check_out_at is null) = (ended_at is null)`),
     belongsToWorker(t),
-    // The roll call finds people through their assignment, so no record may exist without one.
+    // A warden sees people through their assignment, so no record may exist without one.
     ownedReference([t.workerId, t.siteId], [siteWorkers.workerId, siteWorkers.siteId]).onDelete(
       "cascade",
     ),

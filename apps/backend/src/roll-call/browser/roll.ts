@@ -1,5 +1,5 @@
 import { MINUTE_MS } from "@cwc/domain"
-import type { RollCall, WardenRollCall } from "../schema"
+import type { WardenRollCall } from "../schema"
 
 /** Most likely to be inside first. */
 export const GROUPS = ["onSite", "justLeft", "notSeen"] as const
@@ -8,7 +8,7 @@ export type Group = (typeof GROUPS)[number]
 const STALE_AFTER_MS = MINUTE_MS
 
 /** What the server last said about one person. */
-export type Report = { [G in Group]: { group: G } & RollCall[G][number] }[Group]
+export type Report = { [G in Group]: { group: G } & WardenRollCall[G][number] }[Group]
 
 export interface Entry {
   report: Report
