@@ -25,7 +25,7 @@ test("copies left by a killed server are made once by the two that follow it", a
     signings.push({ ...(await giveDocument(company, worker)), request: await signRequest(worker) })
   }
   const children = ps("-o", "pid=,args=", "--ppid", String(first.pid))
-  const press = Number.parseInt(children.find((line) => line.includes("press/main.ts"))!)
+  const press = Number.parseInt(children.find((line) => line.includes("cwc-stamping"))!)
 
   // Paused, so that the server dies with one copy in hand and the rest waiting.
   process.kill(press, "SIGSTOP")

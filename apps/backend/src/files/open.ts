@@ -5,7 +5,7 @@ import { files } from "../db/schema/files"
 import { found } from "../http/refusals"
 
 // The driver decodes a value on the main thread: about a millisecond for a slice of this size.
-const SLICE_BYTES = 512 * 1024
+export const SLICE_BYTES = 512 * 1024
 
 export type Transact = <T>(work: (db: Db) => Promise<T>) => Promise<T>
 

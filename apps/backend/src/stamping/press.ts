@@ -1,13 +1,22 @@
-import { type ChildProcess, fork } from "node:child_process"
-import { createRequire } from "node:module"
-import { fileURLToPath, pathToFileURL } from "node:url"
+import { type ChildProcess, spawn } from "node:child_process"
+import { join } from "node:path"
+import { setTimeout as sleep } from "node:timers/promises"
+import { fileURLToPath } from "node:url"
 import { MINUTE_MS, SECOND_MS } from "@cwc/domain"
+import { build } from "esbuild"
 import type { PressReply, PressRequest, Stamp } from "./messages"
 
-const ENTRY = fileURLToPath(new URL("press/main.ts", import.meta.url))
-const TSX = pathToFileURL(createRequire(import.meta.url).resolve("tsx")).href
-const HEAP_LIMIT_MB = 256
+const FOLDER = fileURLToPath(new URL("press", import.meta.url))
+// One thread, since on Linux a lowered priority applies only to the thread that asked for it.
+const NODE_FLAGS = [
+  "--single-threaded",
+  "--expose-gc",
+  "--max-old-space-size=256",
+  "--max-semi-space-size=2",
+]
 const TIME_LIMIT_MS = MINUTE_MS
+// Handing over a large file is the main thread's one real share of the work, so it is spread out.
+const PAUSE_BETWEEN_SLICES_MS = 25
 const IDLE_LIMIT_MS = 30 * SECOND_MS
 
 export interface Original {
@@ -32,9 +41,22 @@ interface Running {
   heldFileId?: string
 }
 
-function start(): Running {
-  const child = fork(ENTRY, {
-    execArgv: ["--import", TSX, `--max-old-space-size=${HEAP_LIMIT_MB}`],
+/** Plain JavaScript, because loading the PDF library through tsx takes 100 MB more memory. */
+async function compile(): Promise<string> {
+  const { outputFiles } = await build({
+    entryPoints: [join(FOLDER, "main.ts")],
+    bundle: true,
+    packages: "external",
+    platform: "node",
+    format: "esm",
+    write: false,
+  })
+  return outputFiles.map((file) => file.text).join("")
+}
+
+function start(script: string): Running {
+  const child = spawn(process.execPath, [...NODE_FLAGS, "--input-type=module", "--eval", script], {
+    cwd: FOLDER,
     serialization: "advanced",
     stdio: ["ignore", "ignore", "inherit", "ipc"],
   })
@@ -56,6 +78,7 @@ async function load(running: Running, original: Original): Promise<void> {
   for await (const bytes of original.slices) {
     await send(running, { kind: "slice", offset, bytes })
     offset += bytes.length
+    if (offset < original.size) await sleep(PAUSE_BETWEEN_SLICES_MS)
   }
   running.heldFileId = original.fileId
 }
@@ -84,6 +107,7 @@ async function exchange(
 }
 
 export function createPress(): Press {
+  let script: string | undefined
   let running: Running | undefined
   let turn: Promise<unknown> = Promise.resolve()
   let idle: NodeJS.Timeout | undefined
@@ -97,9 +121,10 @@ export function createPress(): Press {
   }
 
   async function work(original: Original | null, stamp: Stamp): Promise<PressReply> {
+    script ??= await compile()
     if (closed) throw new Error("The server is closing")
     clearTimeout(idle)
-    if (!running?.child.connected) running = start()
+    if (!running?.child.connected) running = start(script)
     try {
       return await exchange(running, original, stamp)
     } finally {

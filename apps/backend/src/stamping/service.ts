@@ -1,7 +1,7 @@
 import { SECOND_MS } from "@cwc/domain"
 import type { FastifyBaseLogger } from "fastify"
 import type { Database } from "../db/database"
-import { openFile, type Transact } from "../files/open"
+import { openFile, SLICE_BYTES, type Transact } from "../files/open"
 import { Refusal } from "../http/refusals"
 import { loggableError } from "../logging"
 import { claimJob, finishJob, type Job } from "./jobs"
@@ -27,6 +27,12 @@ export interface Stamping {
   /** Says that there is a new signature, so that it need not wait for the next sweep. */
   wake(): void
   close(): Promise<void>
+}
+
+function* inSlices(bytes: Buffer): Generator<Buffer> {
+  for (let start = 0; start < bytes.length; start += SLICE_BYTES) {
+    yield bytes.subarray(start, start + SLICE_BYTES)
+  }
 }
 
 /** Makes the stamped copy of every signature that lacks one, from now until it is closed. */
@@ -75,7 +81,10 @@ export function startStamping(database: Database, log: FastifyBaseLogger): Stamp
 
   return {
     async tryOn(pdf) {
-      const reply = await press.stamp({ size: pdf.length, slices: [pdf] }, await trialStamp())
+      const reply = await press.stamp(
+        { size: pdf.length, slices: inSlices(pdf) },
+        await trialStamp(),
+      )
       if ("flaw" in reply) throw new Refusal("bad_file", FLAW_MESSAGES[reply.flaw])
     },
     wake,
