@@ -68,9 +68,9 @@ test.concurrent(
   },
 )
 
-test
-  .runIf(!superuserUrl)
-  .concurrent(
+// Only the embedded database has a folder.
+if (!superuserUrl) {
+  test.concurrent(
     "a folder in use is refused to a second server, which gets it once the first is killed",
     { timeout: 200_000 },
     async ({ expect, onTestFinished }) => {
@@ -88,3 +88,4 @@ test
       expect((await admin.get("/admin/sites")).items).toEqual([site])
     },
   )
+}
