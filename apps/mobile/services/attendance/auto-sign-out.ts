@@ -1,0 +1,112 @@
+import { geofenceFor, hasLeftSite, metresOutside, MINUTE_MS, SECOND_MS } from "@cwc/domain"
+import * as z from "zod"
+import { createStore, type StoreApi } from "zustand/vanilla"
+import { createInTurn } from "@/lib/in-turn"
+import { parseJson } from "@/lib/parse-json"
+import { armGeofence, disarmGeofence } from "@/services/device/geofence"
+import { keyValue } from "@/services/device/key-value"
+import type { AttendanceService } from "./attendance"
+import { readFreshFix } from "./fix"
+import type { Visit } from "./visit"
+
+/** Android gives the exit task 15 s in all, and the check-out must reach the disk within them. */
+const EXIT_FIX_WAIT_MS = 9 * SECOND_MS
+/** Re-arming can itself raise an exit. Without an end, that would amount to tracking. */
+const MAX_UNDECIDED_EXITS = 5
+const QUIET_SPELL_MS = 10 * MINUTE_MS
+const UNDECIDED_KEY = "undecided-exits"
+
+const undecidedSchema = z.object({
+  format: z.literal(1),
+  visit: z.string(),
+  count: z.number(),
+  lastAt: z.number(),
+})
+type Undecided = z.infer<typeof undecidedSchema>
+
+/** "manual": the worker is on site and nothing will sign them out for them. */
+export type Watch = "off" | "watching" | "manual"
+
+export interface AutoSignOut {
+  watch: StoreApi<Watch>
+  /** Registers the fence afresh: a reboot or a change of permission drops it without telling us. */
+  restore(): Promise<void>
+  handleExit(): Promise<void>
+  stop(): Promise<void>
+}
+
+async function undecidedExits(visit: Visit): Promise<Undecided> {
+  const stored = parseJson(undecidedSchema, await keyValue.get(UNDECIDED_KEY))
+  return stored?.visit === visit.clientId
+    ? stored
+    : { format: 1, visit: visit.clientId, count: 0, lastAt: 0 }
+}
+
+/** Keeps one geofence registered for exactly as long as the worker is on a site. */
+export function startAutoSignOut(attendance: AttendanceService): AutoSignOut {
+  const watch = createStore<Watch>(() => "off")
+  const inTurn = createInTurn()
+  let stopped = false
+
+  async function arm(visit: Visit): Promise<void> {
+    const site = attendance.siteOf(visit)
+    if (!site) throw new Error("The site's boundary isn't on this phone")
+    if ((await undecidedExits(visit)).count >= MAX_UNDECIDED_EXITS)
+      throw new Error("Too many undecided exits")
+    await armGeofence(geofenceFor(site.boundary))
+  }
+
+  async function register(): Promise<void> {
+    const visit = stopped ? null : attendance.openVisit()
+    const next: Watch = visit
+      ? await arm(visit).then(
+          () => "watching" as const,
+          () => "manual" as const,
+        )
+      : "off"
+    if (next !== "watching") await disarmGeofence()
+    watch.setState(next, true)
+  }
+
+  async function decide(): Promise<void> {
+    const visit = attendance.openVisit()
+    const site = visit && attendance.siteOf(visit)
+    if (stopped || !site) return
+    const undecided = await undecidedExits(visit)
+    if (undecided.count >= MAX_UNDECIDED_EXITS) return
+
+    const fix = await readFreshFix(EXIT_FIX_WAIT_MS)
+    if (fix && hasLeftSite(site.boundary, fix))
+      return attendance.checkOut(visit, "auto_geofence", fix)
+
+    // A lone false alarm, answered by a fix on the site, ends the run instead of adding to it.
+    const isOnSite = fix !== null && metresOutside(site.boundary, fix) === 0
+    const isLone = undecided.count > 0 && Date.now() - undecided.lastAt > QUIET_SPELL_MS
+    const count = isOnSite && isLone ? 0 : undecided.count + 1
+    await keyValue.set(UNDECIDED_KEY, JSON.stringify({ ...undecided, count, lastAt: Date.now() }))
+  }
+
+  function fenceKey(): string {
+    const visit = attendance.openVisit()
+    return JSON.stringify(visit && [visit.clientId, attendance.siteOf(visit)?.boundary])
+  }
+
+  let registeredFor = fenceKey()
+  const stopListening = attendance.onChange(() => {
+    const key = fenceKey()
+    if (key !== registeredFor) void inTurn(register)
+    registeredFor = key
+  })
+
+  return {
+    watch,
+    restore: () => inTurn(register),
+    handleExit: () => inTurn(() => decide().finally(register)),
+    async stop() {
+      stopped = true
+      stopListening()
+      await inTurn(register)
+      await keyValue.remove(UNDECIDED_KEY)
+    },
+  }
+}

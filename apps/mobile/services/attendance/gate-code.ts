@@ -1,0 +1,36 @@
+import { looksLikeGateCode, SECOND_MS, type Site } from "@cwc/domain"
+import { sha256Hex } from "@/services/device/crypto"
+import { withinTime } from "@/services/device/time-limit"
+import type { Records } from "@/services/records/records"
+
+/** There is a queue behind the worker, so a refresh gets only this long. */
+const REFRESH_WAIT_MS = 4 * SECOND_MS
+
+export type GateCodeMatch =
+  | { is: "site"; site: Site; qrToken: string }
+  | { is: "unknown" }
+  /** Unknown to a list that could not be refreshed. `listedAt` is null if there never was one. */
+  | { is: "unknown-offline"; listedAt: number | null }
+
+/** A known code needs no network. An unknown one may be a new site, so the list is refreshed first. */
+export async function matchGateCode(records: Records, scanned: string): Promise<GateCodeMatch> {
+  const qrToken = scanned.trim()
+  if (!looksLikeGateCode(qrToken)) return { is: "unknown" }
+  const hash = await sha256Hex(qrToken)
+  const match = (): GateCodeMatch | undefined => {
+    const site = records
+      .read("sites")
+      .find(({ active, qrTokenSha256 }) => active && qrTokenSha256 === hash)
+    return site && { is: "site", site, qrToken }
+  }
+
+  const known = match()
+  if (known) return known
+  const refresh = records.client.fetchQuery({ ...records.query("sites"), staleTime: 0 })
+  if (await withinTime(REFRESH_WAIT_MS, refresh).catch(() => null))
+    return match() ?? { is: "unknown" }
+  return {
+    is: "unknown-offline",
+    listedAt: records.client.getQueryState(["sites"])?.dataUpdatedAt || null,
+  }
+}

@@ -1,0 +1,49 @@
+import { focusManager } from "@tanstack/react-query"
+import { AppState } from "react-native"
+import { onBackgroundWake, scheduleBackgroundWake } from "@/services/device/background-wake"
+import { disarmGeofence, onGeofenceExit } from "@/services/device/geofence"
+import { onLink } from "@/services/device/links"
+import { onNetworkChange } from "@/services/device/network"
+import { revokeRetiredTokens } from "@/services/session/credentials"
+import { currentAccount, session } from "@/services/session/session"
+import { followLink } from "@/services/session/sign-in"
+
+/** Sends what is queued and puts the geofence back. */
+export async function catchUp(): Promise<void> {
+  const account = await currentAccount()
+  await Promise.all([account?.queue.sync(), account?.autoSignOut.restore(), revokeRetiredTokens()])
+}
+
+/** For the entry file: the system may start the app for one of these, with no screen. */
+export function defineBackgroundWork(): void {
+  onBackgroundWake(catchUp)
+  onGeofenceExit(async () => {
+    const account = await currentAccount()
+    await account?.autoSignOut.handleExit()
+    await account?.queue.sync()
+    if (session.getState().is === "signed-out") await disarmGeofence()
+  })
+}
+
+async function onReconnect(): Promise<void> {
+  const account = await currentAccount()
+  await Promise.all([account?.queue.sync(), revokeRetiredTokens()])
+  await account?.records.client.invalidateQueries()
+}
+
+/** For as long as there are screens. Gives a way to stop. */
+export function followPhoneEvents(): () => void {
+  const appState = AppState.addEventListener("change", (state) => {
+    focusManager.setFocused(state === "active")
+    if (state === "active") void catchUp()
+  })
+  const stops = [
+    () => appState.remove(),
+    onLink((url) => void followLink(url)),
+    onNetworkChange((connected) => void (connected && onReconnect())),
+  ]
+  void catchUp()
+  // Where the system forbids background work, the queue still sends whenever the app is open.
+  scheduleBackgroundWake().catch(() => {})
+  return () => stops.forEach((stop) => stop())
+}

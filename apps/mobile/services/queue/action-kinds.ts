@@ -1,0 +1,159 @@
+import {
+  type CertificationRequest,
+  type CheckInRequest,
+  type CheckOutRequest,
+  type ClaimRequest,
+  type ConfirmHoursRequest,
+  type DeclarationRequest,
+  type DeletionRequest,
+  type DisputeHoursRequest,
+  formatPence,
+  type SignRequest,
+  type UploadPurpose,
+} from "@cwc/domain"
+import type { ResourceName } from "@/services/records/resources"
+import type { Action, ActionKind, Attachment, PayloadOf } from "./action"
+
+/** Most urgent first. A gate signature has its own, so that it never holds up a later check-out. */
+export const LANES = ["attendance", "gate-signature", "other"] as const
+export type LaneName = (typeof LANES)[number]
+
+export type Step =
+  | { lane: LaneName; upload: Attachment; purpose: UploadPurpose }
+  | { lane: LaneName; path: string; body: object; updates: ResourceName | null }
+
+interface KindDefinition<Kind extends ActionKind> {
+  label(payload: PayloadOf<Kind>): string
+  /** Its requests, in order. `uploadedUrls` is complete by the time a step that uses it is sent. */
+  steps(action: Action<Kind>): Step[]
+}
+
+function uploads(action: Action, purpose: UploadPurpose, lane: LaneName = "other"): Step[] {
+  return action.attachments.map((upload) => ({ lane, upload, purpose }))
+}
+
+function post<Body extends object>(
+  path: string,
+  updates: ResourceName | null,
+  body: Body,
+  lane: LaneName = "other",
+): Step {
+  return { lane, path, body, updates }
+}
+
+const KINDS: { [Kind in ActionKind]: KindDefinition<Kind> } = {
+  checkIn: {
+    label: ({ siteName }) => `Check in at ${siteName}`,
+    steps(action) {
+      const {
+        clientId,
+        createdAt,
+        uploadedUrls: [signatureUrl = ""],
+      } = action
+      const { qrToken, fix, agreementVersion, rams, signatureSha256 } = action.payload
+      // Only a declaration with every item confirmed is ever queued.
+      const answers = {
+        ppe: true,
+        ramsAck: true,
+        fitForWork: true,
+        masterAgreementAccepted: true,
+      } as const
+      const declaration = { ...answers, agreementVersion, rams, signatureSha256 }
+      const checkIn: CheckInRequest = { clientId, qrToken, checkInAt: createdAt, fix, declaration }
+      const signed: DeclarationRequest = {
+        clientId,
+        attendanceId: clientId,
+        signatureUrl,
+        signedAt: createdAt,
+      }
+      return [
+        post("/attendance", "attendance", checkIn, "attendance"),
+        ...uploads(action, "signature", "gate-signature"),
+        post("/declarations", null, signed, "gate-signature"),
+      ]
+    },
+  },
+  checkOut: {
+    label: ({ siteName }) => `Check out of ${siteName}`,
+    steps({ clientId, createdAt, payload: { checkInClientId, method, fix } }) {
+      const body: CheckOutRequest = { clientId, checkOutAt: createdAt, method, fix }
+      return [post(`/attendance/${checkInClientId}/check-out`, "attendance", body, "attendance")]
+    },
+  },
+  signDocument: {
+    label: ({ title }) => `Sign ${title}`,
+    steps(action) {
+      const {
+        clientId,
+        createdAt,
+        payload,
+        uploadedUrls: [signatureUrl = ""],
+      } = action
+      const body: SignRequest = {
+        clientId,
+        documentVersion: payload.documentVersion,
+        signatureUrl,
+        signedAt: createdAt,
+      }
+      return [
+        ...uploads(action, "signature"),
+        post(`/assignments/${payload.assignmentId}/sign`, "assignments", body),
+      ]
+    },
+  },
+  confirmHours: {
+    label: ({ dates }) => `Confirm hours for ${dates}`,
+    steps({ clientId, createdAt, payload: { periodId, revision } }) {
+      const body: ConfirmHoursRequest = { clientId, revision, answeredAt: createdAt }
+      return [post(`/pay-periods/${periodId}/confirm`, "payPeriods", body)]
+    },
+  },
+  disputeHours: {
+    label: ({ dates }) => `Dispute hours for ${dates}`,
+    steps({ clientId, createdAt, payload: { periodId, revision, reason } }) {
+      const body: DisputeHoursRequest = { clientId, revision, reason, answeredAt: createdAt }
+      return [post(`/pay-periods/${periodId}/dispute`, "payPeriods", body)]
+    },
+  },
+  submitClaim: {
+    label: ({ amountPence }) => `Claim ${formatPence(amountPence)}`,
+    steps(action) {
+      const { clientId, createdAt, payload, uploadedUrls } = action
+      const body: ClaimRequest = {
+        ...payload,
+        clientId,
+        receiptUrls: uploadedUrls,
+        submittedAt: createdAt,
+      }
+      return [...uploads(action, "receipt"), post("/claims", "claims", body)]
+    },
+  },
+  addCertification: {
+    label: ({ type }) => `Add ${type}`,
+    steps(action) {
+      const {
+        clientId,
+        payload,
+        uploadedUrls: [photoUrl = ""],
+      } = action
+      const body: CertificationRequest = { ...payload, clientId, photoUrl }
+      return [...uploads(action, "certification"), post("/certifications", "certifications", body)]
+    },
+  },
+  requestDeletion: {
+    label: () => "Request data deletion",
+    steps({ clientId, createdAt }) {
+      const body: DeletionRequest = { clientId, requestedAt: createdAt }
+      return [post("/me/deletion", "me", body)]
+    },
+  },
+}
+
+export function labelOf<Kind extends ActionKind>(action: Action<Kind>): string {
+  return KINDS[action.kind].label(action.payload)
+}
+
+/** The request to send next, or undefined once all have been answered. */
+export function nextStepOf<Kind extends ActionKind>(action: Action<Kind>): Step | undefined {
+  return KINDS[action.kind].steps(action)[action.stepsDone]
+}

@@ -1,0 +1,68 @@
+import { parseJson } from "@/lib/parse-json"
+import type { Files } from "@/services/device/files-types"
+import type { KeyValue } from "@/services/device/key-value"
+import { type Action, actionSchema, type Attachment } from "./action"
+
+export interface Storage {
+  keyValue: KeyValue
+  files: Files
+}
+
+export type AttachedFile = Attachment & { bytes: Uint8Array }
+
+export interface StoredActions {
+  actions: Action[]
+  /** Entries that could not be read. They and their files stay on disk, untouched. */
+  unreadableCount: number
+}
+
+/** One worker's actions on disk: a key for each, and a folder for its files. */
+export interface ActionStore {
+  load(): Promise<StoredActions>
+  create(action: Action, attached: readonly AttachedFile[]): Promise<void>
+  update(action: Action): Promise<void>
+  remove(clientId: string): Promise<void>
+  fileName(clientId: string, attachment: Attachment): string
+}
+
+export function createActionStore({ keyValue, files }: Storage, workerId: string): ActionStore {
+  const root = `queue/${workerId}`
+  // An action's key and its folder have the same name.
+  const placeOf = (clientId: string): string => `${root}/${clientId}`
+  const fileName: ActionStore["fileName"] = (clientId, { id, type }) =>
+    `${placeOf(clientId)}/${id}.${type.split("/")[1]}`
+  const update: ActionStore["update"] = (action) =>
+    keyValue.set(placeOf(action.clientId), JSON.stringify(action))
+
+  /** A kill between writing files and writing their action, or the reverse, leaves these. */
+  async function removeOrphanedFiles(keys: string[]): Promise<void> {
+    const orphans = (await files.list(root)).filter(
+      (name) => !keys.some((key) => name.startsWith(`${key}/`)),
+    )
+    for (const name of orphans) await files.remove(name)
+  }
+
+  return {
+    fileName,
+    update,
+    async load() {
+      const keys = (await keyValue.keys()).filter((key) => key.startsWith(`${root}/`))
+      const texts = await Promise.all(keys.map((key) => keyValue.get(key)))
+      const actions = texts.flatMap((text) => parseJson(actionSchema, text) ?? [])
+      await removeOrphanedFiles(keys).catch(() => {})
+      return {
+        actions: actions.sort((a, b) => a.sequence - b.sequence),
+        unreadableCount: keys.length - actions.length,
+      }
+    },
+    async create(action, attached) {
+      // Files first: an action on disk always has everything it needs to be sent.
+      for (const file of attached) await files.write(fileName(action.clientId, file), file.bytes)
+      await update(action)
+    },
+    async remove(clientId) {
+      await keyValue.remove(placeOf(clientId))
+      await files.removeFolder(placeOf(clientId))
+    },
+  }
+}

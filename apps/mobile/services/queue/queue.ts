@@ -1,0 +1,166 @@
+import { createStore, type StoreApi } from "zustand/vanilla"
+import type { Clock } from "@/lib/clock"
+import { createInTurn } from "@/lib/in-turn"
+import { messageOf } from "@/lib/words"
+import { ApiFailure } from "@/services/api/failure"
+import { diskFull } from "@/services/disk-full"
+import { type Action, ACTION_FORMAT, type ActionKind, type PayloadOf } from "./action"
+import { type LaneName, LANES, nextStepOf } from "./action-kinds"
+import {
+  type ActionStore,
+  type AttachedFile,
+  createActionStore,
+  type Storage,
+  type StoredActions,
+} from "./action-store"
+import { createLane, type LaneState, type Turn } from "./lane"
+import { type Sender, sendStep } from "./send-step"
+
+export interface QueueOptions extends Storage, Pick<Sender, "api" | "onRecord"> {
+  workerId: string
+  clock: Clock
+  /** Runs before an action moves to "Not accepted". If it fails, the action is tried again. */
+  onRefused(action: Action, fileName: ActionStore["fileName"]): Promise<void>
+}
+
+export type NewAction = {
+  [Kind in ActionKind]: {
+    kind: Kind
+    payload: PayloadOf<Kind>
+    clientId: string
+    files?: AttachedFile[]
+  }
+}[ActionKind]
+
+export interface QueueState extends StoredActions {
+  lanes: Partial<Record<LaneName, LaneState>>
+}
+
+export interface Queue {
+  state: StoreApi<QueueState>
+  /** Resolves once the action and its files are on disk. Adding a queued clientId again does nothing. */
+  add(action: NewAction): Promise<void>
+  /** Tries every lane at once, and resolves when each has emptied or failed. */
+  sync(): Promise<void>
+  /** Forgets an action that was not accepted. */
+  dismiss(clientId: string): Promise<void>
+  fileName: ActionStore["fileName"]
+  /** Stops sending and writing. What is unsent stays on disk for its owner. */
+  close(): Promise<void>
+}
+
+export async function openQueue(options: QueueOptions): Promise<Queue> {
+  const { clock } = options
+  const store = createActionStore(options, options.workerId)
+  const stored = await store.load()
+  const state = createStore<QueueState>(() => ({ ...stored, lanes: {} }))
+  const actions = (): Action[] => state.getState().actions
+  const others = (clientId: string): Action[] =>
+    actions().filter((action) => action.clientId !== clientId)
+  const inFlight = new Map<LaneName, AbortController>()
+  const inTurn = createInTurn()
+  let closed = false
+
+  // Every request can be repeated, so progress that fails to reach the disk costs only a repeat.
+  async function recordProgress(action: Action): Promise<void> {
+    const isDone = !nextStepOf(action)
+    await (isDone ? store.remove(action.clientId) : store.update(action)).catch(() => {})
+    const updated = actions().map((held) => (held.clientId === action.clientId ? action : held))
+    state.setState({ actions: isDone ? others(action.clientId) : updated })
+  }
+
+  async function recordFailure(action: Action, error: unknown): Promise<Turn> {
+    const failed = { ...action, attempts: action.attempts + 1, lastError: messageOf(error) }
+    const isRefusal = error instanceof ApiFailure && error.kind === "refused"
+    const refused =
+      isRefusal &&
+      (await options.onRefused(failed, store.fileName).then(
+        () => true,
+        () => false,
+      ))
+    await recordProgress({ ...failed, refused })
+    return refused ? "sent" : { failed: failed.attempts }
+  }
+
+  async function takeTurn(name: LaneName): Promise<Turn> {
+    // On a weak signal, a more urgent lane gets all of it.
+    for (const urgent of lanes.slice(0, LANES.indexOf(name))) await urgent.running()
+    const action = firstIn(name, actions())
+    const step = action && nextStepOf(action)
+    if (closed || !step) return "idle"
+
+    const controller = new AbortController()
+    inFlight.set(name, controller)
+    try {
+      await recordProgress(await sendStep({ ...options, store }, action, step, controller.signal))
+      lanes[LANES.indexOf("gate-signature")]?.nudge()
+      return "sent"
+    } catch (error) {
+      return controller.signal.aborted ? "sent" : recordFailure(action, error)
+    }
+  }
+
+  const lanes = LANES.map((name) =>
+    createLane(
+      () => takeTurn(name),
+      clock,
+      (laneState) =>
+        state.setState((current) => ({ lanes: { ...current.lanes, [name]: laneState } })),
+    ),
+  )
+
+  async function settled(): Promise<void> {
+    while (lanes.some((lane) => lane.running()))
+      await Promise.all(lanes.map((lane) => lane.running()))
+  }
+
+  async function save({ files = [], ...given }: NewAction): Promise<void> {
+    if (closed) throw new Error("Not saved: you have been signed out.")
+    if (actions().some(({ clientId, refused }) => clientId === given.clientId && !refused)) return
+    const action: Action = {
+      ...given,
+      format: ACTION_FORMAT,
+      sequence: (actions().at(-1)?.sequence ?? 0) + 1,
+      createdAt: new Date(clock.now()).toISOString(),
+      attachments: files.map(({ id, type }) => ({ id, type })),
+      stepsDone: 0,
+      uploadedUrls: [],
+      attempts: 0,
+      lastError: null,
+      refused: false,
+    }
+    await store.create(action, files).catch(diskFull)
+    state.setState({ actions: [...others(action.clientId), action] })
+
+    lanes.forEach((lane) => lane.wake())
+    // A receipt part-way up would fill the link, so it starts again after the fire list is right.
+    if (nextStepOf(action)?.lane === "attendance") inFlight.get("other")?.abort()
+  }
+
+  return {
+    state,
+    fileName: store.fileName,
+    add: (action) => inTurn(() => save(action)),
+    sync() {
+      lanes.forEach((lane) => lane.wake())
+      return settled()
+    },
+    dismiss: (clientId) =>
+      inTurn(async () => {
+        if (!actions().some((action) => action.clientId === clientId && action.refused)) return
+        await store.remove(clientId)
+        state.setState({ actions: others(clientId) })
+      }),
+    async close() {
+      closed = true
+      lanes.forEach((lane) => lane.stop())
+      inFlight.forEach((controller) => controller.abort())
+      await inTurn(settled)
+    },
+  }
+}
+
+/** The action that a lane is sending, or will send next. */
+export function firstIn(lane: LaneName, actions: readonly Action[]): Action | undefined {
+  return actions.find((action) => !action.refused && nextStepOf(action)?.lane === lane)
+}

@@ -1,0 +1,62 @@
+import type { FileType } from "@cwc/domain"
+import { createInTurn } from "@/lib/in-turn"
+import type { Api } from "@/services/api/client"
+import { files } from "@/services/device/files"
+import { diskFull } from "@/services/disk-full"
+import type { CacheFolder } from "./cache-folder"
+
+export interface ServerFile {
+  url: string
+  type: FileType
+}
+
+export interface Downloads {
+  /** The name of the file on this phone, fetching it first if need be. */
+  fetch(file: ServerFile): Promise<string>
+  /** Fetches these PDFs so that they open with no signal. The first call clears out the rest. */
+  keepOffline(urls: readonly string[]): Promise<void>
+}
+
+const FOLDER = "files"
+
+// A file's url never changes its content, so a copy is good for ever.
+const nameFor = ({ url, type }: ServerFile): string =>
+  `${FOLDER}/${url.split("/").at(-1)}.${type.split("/")[1]}`
+
+export function createDownloads(api: Api, folder: CacheFolder, signedOut: AbortSignal): Downloads {
+  const underWay = new Map<string, Promise<string>>()
+  const inTurn = createInTurn()
+  let clearedOut = false
+
+  async function fetchIfAbsent(file: ServerFile): Promise<string> {
+    const name = nameFor(file)
+    if (!(await files.exists(folder.pathTo(name)))) {
+      await folder.write(name, await api.download(file.url, signedOut)).catch(diskFull)
+    }
+    return folder.pathTo(name)
+  }
+
+  function fetch(file: ServerFile): Promise<string> {
+    const fetching =
+      underWay.get(file.url) ?? fetchIfAbsent(file).finally(() => underWay.delete(file.url))
+    underWay.set(file.url, fetching)
+    return fetching
+  }
+
+  async function clearOut(wanted: ServerFile[]): Promise<void> {
+    const kept = new Set(wanted.map((file) => folder.pathTo(nameFor(file))))
+    const held = await files.list(folder.pathTo(FOLDER))
+    await Promise.all(held.filter((name) => !kept.has(name)).map((name) => files.remove(name)))
+  }
+
+  return {
+    fetch,
+    keepOffline: (urls) =>
+      inTurn(async () => {
+        const wanted = urls.map((url): ServerFile => ({ url, type: "application/pdf" }))
+        if (!clearedOut) await clearOut(wanted)
+        clearedOut = true
+        for (const file of wanted) await fetch(file)
+      }),
+  }
+}

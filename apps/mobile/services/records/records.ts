@@ -1,0 +1,81 @@
+import { type Page, pageSchema, SECOND_MS } from "@cwc/domain"
+import { QueryClient, type QueryFunctionContext } from "@tanstack/react-query"
+import * as z from "zod"
+import { parseJson } from "@/lib/parse-json"
+import type { Api } from "@/services/api/client"
+import { files } from "@/services/device/files"
+import type { CacheFolder } from "./cache-folder"
+import { fetchRecords } from "./fetch-records"
+import { type RecordOf, RESOURCE_NAMES, type ResourceName, RESOURCES } from "./resources"
+
+const FORMAT = 1
+const FRESH_FOR_MS = 15 * SECOND_MS
+
+interface RecordsQuery<Name extends ResourceName> {
+  queryKey: [Name]
+  queryFn(context: QueryFunctionContext): Promise<Page<RecordOf<Name>>>
+}
+
+/** The server's records as last seen, in react-query and on disk. Works with no screen mounted. */
+export interface Records {
+  client: QueryClient
+  query<Name extends ResourceName>(name: Name): RecordsQuery<Name>
+  read<Name extends ResourceName>(name: Name): RecordOf<Name>[]
+  /** Takes in the answer to one of our own writes. It is on disk when this resolves. */
+  accept<Name extends ResourceName>(name: Name, record: RecordOf<Name>): Promise<void>
+}
+
+export async function openRecords(api: Api, folder: CacheFolder): Promise<Records> {
+  const client = new QueryClient({
+    defaultOptions: {
+      // The system's idea of "online" is only a hint, so a request is always tried.
+      queries: { networkMode: "always", retry: false, staleTime: FRESH_FOR_MS, gcTime: Infinity },
+    },
+  })
+  const cached = <Name extends ResourceName>(name: Name): Page<RecordOf<Name>> | undefined =>
+    client.getQueryData([name])
+
+  // A cache that can't be written or read costs only a refetch, so neither is an error.
+  async function save(name: ResourceName, page: Page<unknown>): Promise<void> {
+    const text = JSON.stringify({ format: FORMAT, savedAt: Date.now(), page })
+    await folder.write(`${name}.json`, new TextEncoder().encode(text)).catch(() => {})
+  }
+
+  async function restore<Name extends ResourceName>(name: Name): Promise<void> {
+    const bytes = await files.read(folder.pathTo(`${name}.json`)).catch(() => undefined)
+    const page = pageSchema(RESOURCES[name].schema)
+    const schema = z.object({ format: z.literal(FORMAT), savedAt: z.number(), page })
+    const saved = parseJson(schema, new TextDecoder().decode(bytes))
+    if (saved) client.setQueryData([name], saved.page, { updatedAt: saved.savedAt })
+  }
+
+  await Promise.all(RESOURCE_NAMES.map(restore))
+  await client.invalidateQueries()
+
+  return {
+    client,
+    query: (name) => ({
+      queryKey: [name],
+      async queryFn({ signal }) {
+        const page = await fetchRecords(api, name, signal)
+        if (!signal.aborted) void save(name, page)
+        return page
+      },
+    }),
+    read: (name) => cached(name)?.items ?? [],
+    async accept(name, record) {
+      // A read that set off before the write would bring back the older record.
+      await client.cancelQueries({ queryKey: [name], exact: true })
+      const { items = [], nextCursor = null } = cached(name) ?? {}
+      const isKnown = items.some(({ id }) => id === record.id)
+      const merged = isKnown
+        ? items.map((item) => (item.id === record.id ? record : item))
+        : [record, ...items]
+      const page = { items: merged, nextCursor }
+      client.setQueryData([name], page)
+      await save(name, page)
+      void client.invalidateQueries({ refetchType: "none" })
+      void client.refetchQueries({ queryKey: [name], exact: true, type: "active" })
+    },
+  }
+}

@@ -1,0 +1,68 @@
+import { systemClock } from "@/lib/clock"
+import { type Api, createApi } from "@/services/api/client"
+import { type AttendanceService, createAttendanceService } from "@/services/attendance/attendance"
+import { type AutoSignOut, startAutoSignOut } from "@/services/attendance/auto-sign-out"
+import { files } from "@/services/device/files"
+import { keyValue } from "@/services/device/key-value"
+import { SERVER_URL } from "@/services/device/server-address"
+import { openQueue, type Queue } from "@/services/queue/queue"
+import { cacheFolderOf, type CacheFolder } from "@/services/records/cache-folder"
+import { createDownloads, type Downloads } from "@/services/records/downloads"
+import { openRecords, type Records } from "@/services/records/records"
+
+/** Everything that belongs to the signed-in worker. Screens and background tasks share the one. */
+export interface Account {
+  workerId: string
+  api: Api
+  cache: CacheFolder
+  records: Records
+  downloads: Downloads
+  queue: Queue
+  attendance: AttendanceService
+  autoSignOut: AutoSignOut
+  close(): Promise<void>
+}
+
+export function connect(token?: string, onSignedOut?: () => void): Api {
+  return createApi({
+    origin: SERVER_URL,
+    token,
+    onSignedOut,
+    clock: systemClock,
+    fetch: (url, init) => fetch(url, init),
+  })
+}
+
+/** Reads the disk and nothing else, so it works from a cold start with no signal. */
+export async function openAccount(workerId: string, api: Api): Promise<Account> {
+  const closing = new AbortController()
+  const cache = cacheFolderOf(workerId, closing.signal)
+  const records = await openRecords(api, cache)
+  const queue = await openQueue({
+    workerId,
+    api,
+    keyValue,
+    files,
+    clock: systemClock,
+    onRecord: records.accept,
+    onRefused: async () => {},
+  })
+  const attendance = createAttendanceService(queue, records)
+  const autoSignOut = startAutoSignOut(attendance)
+
+  return {
+    workerId,
+    api,
+    cache,
+    records,
+    downloads: createDownloads(api, cache, closing.signal),
+    queue,
+    attendance,
+    autoSignOut,
+    async close() {
+      closing.abort()
+      await Promise.allSettled([queue.close(), autoSignOut.stop()])
+      records.client.clear()
+    },
+  }
+}

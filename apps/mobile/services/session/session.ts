@@ -1,0 +1,85 @@
+import { workerSchema } from "@cwc/domain"
+import { createStore } from "zustand/vanilla"
+import { createInTurn } from "@/lib/in-turn"
+import type { SignedIn } from "@/services/device/sign-in-browser"
+import { diskFull } from "@/services/disk-full"
+import { wipeCaches } from "@/services/records/cache-folder"
+import { type Account, connect, openAccount } from "./account"
+import {
+  type Credentials,
+  forgetCredentials,
+  readCredentials,
+  retireToken,
+  revokeRetiredTokens,
+  saveCredentials,
+} from "./credentials"
+
+export type Session =
+  | { is: "opening" }
+  /** The keychain or the disk could not be read. Nothing is lost, and it is tried again. */
+  | { is: "unreadable" }
+  | { is: "signed-out"; byServer: boolean }
+  | { is: "signed-in"; account: Account; credentials: Credentials }
+
+export const session = createStore<Session>(() => ({ is: "opening" }))
+
+// Launch, a background task, a link and a 401 can all arrive together.
+const inTurn = createInTurn()
+const become = (next: Session): void => session.setState(next, true)
+
+function end(token: string, byServer: boolean): Promise<void> {
+  return inTurn(async () => {
+    const current = session.getState()
+    if (current.is !== "signed-in" || current.credentials.token !== token) return
+    // A full disk must not keep someone signed in. The forgotten token then lapses by itself.
+    await retireToken(current.credentials).catch(() => {})
+    await forgetCredentials()
+    become({ is: "signed-out", byServer })
+    await current.account.close()
+    await wipeCaches()
+    void revokeRetiredTokens()
+  })
+}
+
+async function open(credentials: Credentials): Promise<Account> {
+  const { token, workerId } = credentials
+  const account = await openAccount(
+    workerId,
+    connect(token, () => void end(token, true)),
+  )
+  become({ is: "signed-in", account, credentials })
+  return account
+}
+
+/** The signed-in worker's account, opened from disk on the first call. */
+export function currentAccount(): Promise<Account | null> {
+  return inTurn(async () => {
+    const current = session.getState()
+    if (current.is === "signed-in") return current.account
+    if (current.is === "signed-out") return null
+    try {
+      const credentials = await readCredentials()
+      if (credentials) return await open(credentials)
+      // Finishes a sign-out that was cut short.
+      await wipeCaches()
+      become({ is: "signed-out", byServer: false })
+    } catch {
+      become({ is: "unreadable" })
+    }
+    return null
+  })
+}
+
+export async function startSession(signedIn: SignedIn): Promise<void> {
+  const me = await connect(signedIn.token).get("/me", workerSchema)
+  await inTurn(async () => {
+    const account = await open(await saveCredentials(signedIn, me.id).catch(diskFull))
+    await account.records.accept("me", me)
+  })
+}
+
+/** Wipes the worker's caches and geofence. Their unsent actions and drafts wait for their return. */
+export async function signOut(): Promise<void> {
+  const current = session.getState()
+  if (current.is === "signed-in") await end(current.credentials.token, false)
+}
