@@ -2,6 +2,9 @@
 @import "uniwind";
 
 @theme {
+  /* In points, so that larger text does not also widen the gutters. */
+  --spacing: 4px;
+
   --radius-card: 14px;
   --radius-sheet: 24px;
 

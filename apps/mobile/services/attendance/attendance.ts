@@ -4,6 +4,7 @@ import { newId, sha256Hex } from "@/services/device/crypto"
 import type { PayloadOf } from "@/services/queue/action"
 import type { Queue } from "@/services/queue/queue"
 import type { Records } from "@/services/records/records"
+import { FIX_WAIT_MS, readFreshFix } from "./fix"
 import { latestVisit, type Visit, whileOnSite } from "./visit"
 
 export interface SignedDeclaration {
@@ -22,6 +23,10 @@ export interface AttendanceService {
   checkIn(declaration: SignedDeclaration): Promise<void>
   /** Does nothing if that visit has ended meanwhile. */
   checkOut(visit: Visit, method: PayloadOf<"checkOut">["method"], fix: Fix | null): Promise<void>
+}
+
+export async function checkOutByHand(attendance: AttendanceService, visit: Visit): Promise<void> {
+  await attendance.checkOut(visit, "manual", await readFreshFix(FIX_WAIT_MS))
 }
 
 export function createAttendanceService(queue: Queue, records: Records): AttendanceService {

@@ -75,6 +75,11 @@ export async function startSession(signedIn: SignedIn): Promise<void> {
   await inTurn(async () => {
     const account = await open(await saveCredentials(signedIn, me.id).catch(diskFull))
     await account.records.accept("me", me)
+    void account.queue.sync()
+    // Whatever the worker does next, the gate must work even if the signal goes straight away.
+    for (const name of ["sites", "attendance", "assignments"] as const) {
+      void account.records.client.prefetchQuery(account.records.query(name))
+    }
   })
 }
 

@@ -1,0 +1,60 @@
+import { type ReactElement, useState } from "react"
+import { View } from "react-native"
+import { SignatureCanvas } from "@/components/device/signature-canvas"
+import type { Drawing } from "@/components/device/signature-types"
+import { ActionButton } from "@/components/ui/action-button"
+import { AppText } from "@/components/ui/app-text"
+import { isSignature } from "@/lib/signature"
+
+interface SignatureBoxProps {
+  /** The picture once the mark counts as a signature; null until then, and after Clear. */
+  onChange: (png: Uint8Array | null) => void
+  /** True while a finger is down: lock the scrolling view around the box. */
+  onDrawingChange: (drawing: boolean) => void
+}
+
+export function SignatureBox({ onChange, onDrawingChange }: SignatureBoxProps): ReactElement {
+  const [sheetNumber, setSheetNumber] = useState(0)
+  const [mark, setMark] = useState<"none" | "started" | "too-small" | "signed">("none")
+
+  function judge(drawing: Drawing | null): void {
+    const png = drawing && isSignature(drawing.strokes) ? drawing.png : null
+    setMark(png ? "signed" : drawing ? "too-small" : "none")
+    onChange(png)
+  }
+
+  function clear(): void {
+    setSheetNumber(sheetNumber + 1)
+    judge(null)
+  }
+
+  function trackFinger(isDown: boolean): void {
+    if (isDown && mark === "none") setMark("started")
+    onDrawingChange(isDown)
+  }
+
+  return (
+    <View>
+      <View className="flex-row flex-wrap items-center justify-between pl-4">
+        <AppText look="caption" tone="muted">
+          Signature
+        </AppText>
+        <ActionButton
+          label="Clear"
+          glyph="rotate-ccw"
+          weight="quiet"
+          disabled={mark === "none"}
+          onPress={clear}
+        />
+      </View>
+      <View className="h-44 overflow-hidden rounded-card border border-outline bg-paper">
+        <SignatureCanvas key={sheetNumber} onChange={judge} onDrawingChange={trackFinger} />
+        <View className="pointer-events-none absolute inset-x-6 bottom-2 border-t border-pencil pt-1">
+          <AppText role="status" look="secondary" tone="onPaper" className="text-center">
+            {mark === "too-small" ? "That's too small. Sign your name." : "Sign with your finger"}
+          </AppText>
+        </View>
+      </View>
+    </View>
+  )
+}

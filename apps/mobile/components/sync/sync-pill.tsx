@@ -1,0 +1,42 @@
+import { type ReactElement, useState } from "react"
+import { Pressable } from "react-native"
+import { useStore } from "zustand"
+import { StatusTag, type StatusTagProps } from "@/components/ui/status-tag"
+import { useAccount } from "@/hooks/use-account"
+import { useActions } from "@/hooks/use-queue"
+import { countOf } from "@/lib/words"
+import { SyncSheet } from "./sync-sheet"
+
+export function SyncPill(): ReactElement {
+  const [isOpen, setIsOpen] = useState(false)
+  const actions = useActions()
+  const unreadable = useStore(useAccount().queue.state, (state) => state.unreadableCount)
+  const refused = actions.filter((action) => action.refused).length
+  const queued = actions.length - refused
+
+  const tags: StatusTagProps[] = []
+  if (queued > 0)
+    tags.push({ label: countOf(queued, "queued action"), tone: "warning", glyph: "upload-cloud" })
+  if (refused > 0)
+    tags.push({ label: `${refused} not accepted`, tone: "danger", glyph: "alert-octagon" })
+  if (unreadable > 0)
+    tags.push({ label: `${unreadable} unreadable`, tone: "danger", glyph: "help-circle" })
+  if (tags.length === 0) tags.push({ label: "All synced", tone: "success", glyph: "check" })
+
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-live="polite"
+        accessibilityHint="Shows what is waiting to be sent"
+        onPress={() => setIsOpen(true)}
+        className="min-h-12 max-w-full flex-row flex-wrap content-center justify-center gap-2 self-center active:opacity-60"
+      >
+        {tags.map((tag) => (
+          <StatusTag key={tag.glyph} {...tag} />
+        ))}
+      </Pressable>
+      {isOpen && <SyncSheet onClose={() => setIsOpen(false)} />}
+    </>
+  )
+}

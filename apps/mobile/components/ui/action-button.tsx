@@ -1,0 +1,58 @@
+import { cva } from "class-variance-authority"
+import type { ReactElement } from "react"
+import { Pressable } from "react-native"
+import { classes } from "@/lib/classes"
+import { AppText } from "./app-text"
+import { Glyph, type GlyphName } from "./glyph"
+import type { Tone } from "./tone"
+
+const surface = cva(
+  "flex-row items-center justify-center gap-2 rounded-card px-4 py-2 active:opacity-60",
+  {
+    variants: {
+      weight: {
+        main: "min-h-14 bg-primary",
+        secondary: "min-h-14 bg-muted",
+        danger: "min-h-14 bg-danger-tint",
+        quiet: "min-h-12",
+      },
+      inactive: { true: "opacity-40" },
+    },
+  },
+)
+
+const TONES = {
+  main: "onPrimary",
+  secondary: "neutral",
+  danger: "danger",
+  quiet: "neutral",
+} satisfies Record<string, Tone>
+
+export interface ActionButtonProps {
+  label: string
+  onPress: () => void
+  weight?: keyof typeof TONES
+  glyph?: GlyphName
+  disabled?: boolean
+  /** Shown in place of the label while the action is under way. */
+  busyLabel?: string | false
+  className?: string
+}
+
+export function ActionButton(props: ActionButtonProps): ReactElement {
+  const { label, onPress, weight = "main", glyph, disabled, busyLabel, className } = props
+  const inactive = Boolean(disabled || busyLabel)
+  return (
+    <Pressable
+      role="button"
+      disabled={inactive}
+      onPress={onPress}
+      className={classes(surface({ weight, inactive }), className)}
+    >
+      {glyph && <Glyph name={glyph} tone={TONES[weight]} />}
+      <AppText look="strong" tone={TONES[weight]} className="shrink text-center">
+        {busyLabel || label}
+      </AppText>
+    </Pressable>
+  )
+}

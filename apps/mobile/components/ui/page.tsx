@@ -1,0 +1,77 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs"
+import { type ReactElement, type ReactNode, type Ref, use } from "react"
+import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, View } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { AppText } from "./app-text"
+import { RoundButton } from "./round-button"
+
+interface PageProps {
+  title?: string
+  subtitle?: string
+  onBack?: () => void
+  /** Pinned under the thumb, above the keyboard. */
+  footer?: ReactNode
+  children: ReactNode
+}
+
+function PageHeader({
+  title,
+  subtitle,
+  onBack,
+}: Omit<PageProps, "footer" | "children">): ReactElement {
+  return (
+    <View className="min-h-14 flex-row items-center px-1 py-1">
+      <View className="w-12">
+        {onBack && <RoundButton label="Back" glyph="arrow-left" onPress={onBack} />}
+      </View>
+      <View className="flex-1">
+        <AppText
+          role="heading"
+          aria-level={1}
+          look="heading"
+          numberOfLines={2}
+          className="text-center leading-tight"
+        >
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText look="secondary" tone="muted" numberOfLines={2} className="text-center">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      <View className="w-12" />
+    </View>
+  )
+}
+
+/** The frame of every screen: header, content and pinned actions, clear of the system's bars. */
+export function Page({ footer, children, ...header }: PageProps): ReactElement {
+  const insets = useSafeAreaInsets()
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined
+  return (
+    <View
+      className="flex-1 bg-background"
+      style={{ paddingTop: insets.top, paddingBottom: isAboveTabBar ? 0 : insets.bottom }}
+    >
+      <KeyboardAvoidingView behavior="padding" className="flex-1">
+        {header.title ? <PageHeader {...header} /> : null}
+        <View className="flex-1">{children}</View>
+        {footer ? <View className="gap-2 px-4 py-3">{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </View>
+  )
+}
+
+/** A page's scrolling content, with the gutters and the gap between sections. */
+export function PageScroll(props: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
+  return (
+    <ScrollView
+      // Lets a keyboard scroll a page that has nothing else to focus.
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="grow gap-6 px-4 pt-2 pb-4"
+      {...props}
+    />
+  )
+}

@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from "react"
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { AppText } from "./app-text"
+import { RoundButton } from "./round-button"
+
+interface SheetProps {
+  title: string
+  onClose: () => void
+  scrollEnabled?: boolean
+  footer?: ReactNode
+  children: ReactNode
+}
+
+/** Open while it is mounted. Android's back button closes it. */
+export function Sheet({
+  title,
+  onClose,
+  scrollEnabled,
+  footer,
+  children,
+}: SheetProps): ReactElement {
+  const insets = useSafeAreaInsets()
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" className="flex-1 bg-scrim">
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          className="grow"
+          style={{ minHeight: insets.top + 24 }}
+        />
+        <View className="shrink rounded-t-sheet bg-card" style={{ paddingBottom: insets.bottom }}>
+          <View className="flex-row items-center py-2 pr-2 pl-4">
+            <AppText role="heading" aria-level={2} look="heading" className="flex-1">
+              {title}
+            </AppText>
+            <RoundButton label="Close" glyph="x" onPress={onClose} />
+          </View>
+          <ScrollView
+            tabIndex={0}
+            scrollEnabled={scrollEnabled}
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="gap-4 px-4 pb-4"
+          >
+            {children}
+          </ScrollView>
+          {footer ? <View className="gap-2 px-4 pb-3">{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  )
+}

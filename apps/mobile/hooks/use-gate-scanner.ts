@@ -1,0 +1,82 @@
+import { formatRecent, isOverdue, SECOND_MS, type Site, WORDING } from "@cwc/domain"
+import { useRef, useState } from "react"
+import { messageOf } from "@/lib/words"
+import { type GateCodeMatch, matchGateCode } from "@/services/attendance/gate-code"
+import type { Visit } from "@/services/attendance/visit"
+import { haptics } from "@/services/device/haptics"
+import { useAccount } from "./use-account"
+
+/** A camera reports the same code many times a second. A rejected one is judged again after this. */
+const REJECTION_REST_MS = 5 * SECOND_MS
+
+export interface GatePass {
+  site: Site
+  qrToken: string
+}
+
+export type ScanState =
+  | { is: "looking" }
+  | { is: "checking" }
+  | { is: "rejected"; message: string; detail?: string }
+  | { is: "already-on-site"; pass: GatePass; visit: Visit }
+
+export interface GateScanner {
+  state: ScanState
+  handleScan(text: string): void
+  reject(message: string): void
+}
+
+function offlineDetail(match: GateCodeMatch): string | undefined {
+  if (match.is !== "unknown-offline") return undefined
+  return match.listedAt
+    ? `No signal. Your site list was last updated ${formatRecent(match.listedAt, Date.now()).replace(/^(?=\d)/, "at ")}.`
+    : "No signal, and your site list hasn't been downloaded yet."
+}
+
+/** Handles one scan at a time, and keeps scanning after a rejection. */
+export function useGateScanner(
+  onPass: (pass: GatePass) => void,
+  isShowing: () => boolean,
+): GateScanner {
+  const { records, attendance } = useAccount()
+  const [state, setState] = useState<ScanState>({ is: "looking" })
+  const latched = useRef(false)
+  const lastRejected = useRef({ text: "", at: 0 })
+
+  function reject(message: string, detail?: string): void {
+    haptics.failure()
+    setState({ is: "rejected", message, detail })
+    latched.current = false
+  }
+
+  async function admit(pass: GatePass): Promise<void> {
+    const visit = attendance.openVisit()
+    // Whatever they do next, a worker at this gate is no longer on the other site.
+    if (visit && visit.siteId !== pass.site.id) await attendance.checkOut(visit, "manual", null)
+    haptics.success()
+    if (visit?.siteId === pass.site.id && !isOverdue(visit.checkInAt, Date.now())) {
+      setState({ is: "already-on-site", pass, visit })
+    } else {
+      onPass(pass)
+    }
+  }
+
+  async function judge(text: string): Promise<void> {
+    const match = await matchGateCode(records, text)
+    if (!isShowing()) return
+    if (match.is === "site") return admit({ site: match.site, qrToken: match.qrToken })
+    lastRejected.current = { text, at: Date.now() }
+    reject(WORDING.wrongSite, offlineDetail(match))
+  }
+
+  function handleScan(text: string): void {
+    const isRepeat = text === lastRejected.current.text
+    const isResting = isRepeat && Math.abs(Date.now() - lastRejected.current.at) < REJECTION_REST_MS
+    if (latched.current || isResting) return
+    latched.current = true
+    if (!isRepeat) setState({ is: "checking" })
+    judge(text).catch((error: unknown) => reject(messageOf(error)))
+  }
+
+  return { state, handleScan, reject }
+}

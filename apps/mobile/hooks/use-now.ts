@@ -1,0 +1,11 @@
+import { SECOND_MS } from "@cwc/domain"
+import { useEffect, useState } from "react"
+
+export function useNow(everyMs = 10 * SECOND_MS): number {
+  const [now, setNow] = useState(Date.now)
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), everyMs)
+    return () => clearInterval(timer)
+  }, [everyMs])
+  return now
+}

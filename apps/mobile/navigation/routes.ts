@@ -1,0 +1,26 @@
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs"
+import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native"
+import type { NativeStackScreenProps } from "@react-navigation/native-stack"
+import type { GatePass } from "@/hooks/use-gate-scanner"
+import type { ServerFile } from "@/services/records/downloads"
+
+export type TabRoutes = {
+  Home: undefined
+  Documents: undefined
+  Pay: undefined
+  Profile: undefined
+}
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined
+  LocationPrompt: undefined
+  Scan: undefined
+  Declaration: GatePass
+  File: { title: string; subtitle?: string; file: ServerFile; shareable?: boolean }
+}
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>
+export type TabProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  ScreenProps<"Tabs">
+>

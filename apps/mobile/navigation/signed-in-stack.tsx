@@ -1,0 +1,59 @@
+import { APP_NAME } from "@cwc/domain"
+import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native"
+import { createNativeStackNavigator } from "@react-navigation/native-stack"
+import type { ReactElement } from "react"
+import { useUniwind } from "uniwind"
+import { useColour } from "@/hooks/use-colour"
+import { useLocationOffer } from "@/hooks/use-location-offer"
+import { DeclarationScreen } from "@/screens/declaration"
+import { FileScreen } from "@/screens/file"
+import { LocationPromptScreen } from "@/screens/location-prompt"
+import { ScanScreen } from "@/screens/scan"
+import type { StackRoutes } from "./routes"
+import { Tabs } from "./tabs"
+
+const Stack = createNativeStackNavigator<StackRoutes>()
+
+function useNavigationTheme(): Theme {
+  const background = useColour("background")
+  const text = useColour("foreground")
+  return {
+    dark: useUniwind().theme === "dark",
+    fonts: DefaultTheme.fonts,
+    colors: {
+      background,
+      card: background,
+      text,
+      primary: text,
+      border: useColour("divider"),
+      notification: useColour("danger"),
+    },
+  }
+}
+
+export function SignedInStack(): ReactElement | null {
+  const theme = useNavigationTheme()
+  const offerLocation = useLocationOffer()
+  if (offerLocation === undefined) return null
+  const routes = [{ name: "Tabs" }, ...(offerLocation ? [{ name: "LocationPrompt" }] : [])]
+  return (
+    <NavigationContainer
+      theme={theme}
+      initialState={{ routes }}
+      documentTitle={{ formatter: () => APP_NAME }}
+    >
+      {/* A swipe back would steal the first stroke of a signature. */}
+      <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="LocationPrompt" component={LocationPromptScreen} />
+        <Stack.Screen name="Scan" component={ScanScreen} options={{ animation: "none" }} />
+        <Stack.Screen
+          name="Declaration"
+          component={DeclarationScreen}
+          options={{ animation: "none", gestureEnabled: false }}
+        />
+        <Stack.Screen name="File" component={FileScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  )
+}

@@ -1,0 +1,39 @@
+import {
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from "@react-navigation/bottom-tabs"
+import type { ReactElement } from "react"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { Glyph, type GlyphName } from "@/components/ui/glyph"
+import { useColour } from "@/hooks/use-colour"
+import { HomeScreen } from "@/screens/home"
+import type { TabRoutes } from "./routes"
+
+const Tab = createBottomTabNavigator<TabRoutes>()
+const BAR_HEIGHT = 60
+
+function withGlyph(name: GlyphName): BottomTabNavigationOptions {
+  return {
+    tabBarIcon: ({ focused }) => (
+      <Glyph name={name} size={24} tone={focused ? "neutral" : "muted"} />
+    ),
+  }
+}
+
+export function Tabs(): ReactElement {
+  const insets = useSafeAreaInsets()
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: useColour("muted-foreground"),
+        tabBarLabelPosition: "below-icon",
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: { fontSize: 12, fontWeight: "600" },
+        tabBarStyle: { height: BAR_HEIGHT + insets.bottom, elevation: 0 },
+      }}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} options={withGlyph("home")} />
+    </Tab.Navigator>
+  )
+}

@@ -1,0 +1,92 @@
+import { type ReactElement, useEffect } from "react"
+import { ActionButton } from "@/components/ui/action-button"
+import { FullState } from "@/components/ui/full-state"
+import { Page, PageScroll } from "@/components/ui/page"
+import { useAccount } from "@/hooks/use-account"
+import { LOCATION_ACCESS_QUERY, useLocationAccess } from "@/hooks/use-location-access"
+import { markLocationOffered } from "@/hooks/use-location-offer"
+import { useTask } from "@/hooks/use-task"
+import type { ScreenProps } from "@/navigation/routes"
+import { type LocationShortfall, locationShortfall } from "@/services/attendance/location-shortfall"
+import { requestBackgroundLocation, requestForegroundLocation } from "@/services/device/location"
+import { openAppSettings } from "@/services/device/settings"
+
+const PROMPTS: Record<LocationShortfall["lacks"], { title: string; sentence: string }> = {
+  foreground: {
+    title: "Confirm you're at the site",
+    sentence:
+      "Your location is read once when you check in and once when you check out. You are never tracked, and only your employer sees it.",
+  },
+  background: {
+    title: "Sign out automatically",
+    sentence:
+      "Allow location all the time, and your phone tells the app when you leave the site, even when the app is closed. Without it, you check out yourself.",
+  },
+  precision: {
+    title: "Turn on precise location",
+    sentence:
+      "Approximate location can't tell whether you are inside the site, so you would have to check out yourself.",
+  },
+  services: {
+    title: "Switch location on",
+    sentence:
+      "Location is off on this phone. You can still check in, but you would have to check out yourself.",
+  },
+}
+
+export function LocationPromptScreen({
+  navigation,
+}: ScreenProps<"LocationPrompt">): ReactElement | null {
+  const { records, autoSignOut } = useAccount()
+  const access = useLocationAccess()
+  const shortfall = access && locationShortfall(access)
+  const asking = useTask()
+
+  useEffect(() => markLocationOffered, [])
+  useEffect(() => {
+    if (shortfall === null) navigation.popTo("Tabs")
+  }, [shortfall, navigation])
+
+  if (!shortfall) return null
+  const { lacks, canAsk } = shortfall
+
+  async function ask(): Promise<void> {
+    await (lacks === "foreground" ? requestForegroundLocation() : requestBackgroundLocation())
+    const answered = locationShortfall(await records.client.fetchQuery(LOCATION_ACCESS_QUERY))
+    void autoSignOut.restore()
+    // A refusal is an answer: check-in works without location.
+    if (answered?.lacks === lacks) navigation.popTo("Tabs")
+  }
+
+  return (
+    <Page
+      footer={
+        <>
+          {canAsk && (
+            <ActionButton
+              label={lacks === "foreground" ? "Allow location" : "Allow all the time"}
+              disabled={asking.busy}
+              onPress={() => asking.run(ask)}
+            />
+          )}
+          {!canAsk && lacks !== "services" && openAppSettings && (
+            <ActionButton label="Open settings" onPress={openAppSettings} />
+          )}
+          <ActionButton
+            label="Not now"
+            weight="secondary"
+            onPress={() => navigation.popTo("Tabs")}
+          />
+        </>
+      }
+    >
+      <PageScroll>
+        <FullState
+          glyph={lacks === "background" ? "log-out" : "map-pin"}
+          tone="info"
+          {...PROMPTS[lacks]}
+        />
+      </PageScroll>
+    </Page>
+  )
+}

@@ -1,0 +1,74 @@
+import { APP_NAME, emailSchema, inviteTokenIn } from "@cwc/domain"
+import { type ReactElement, useState } from "react"
+import { View } from "react-native"
+import { useStore } from "zustand"
+import { ActionButton } from "@/components/ui/action-button"
+import { AppText } from "@/components/ui/app-text"
+import { LogoMark } from "@/components/ui/logo-mark"
+import { Notice } from "@/components/ui/notice"
+import { Page, PageScroll } from "@/components/ui/page"
+import { TextField } from "@/components/ui/text-field"
+import { useColour } from "@/hooks/use-colour"
+import { signIn, signInProgress } from "@/services/session/sign-in"
+
+export function SignInScreen({ endedByServer }: { endedByServer: boolean }): ReactElement {
+  const [typed, setTyped] = useState("")
+  const { stepsUnderWay, error } = useStore(signInProgress)
+  const logoColour = useColour("primary-foreground")
+
+  function submit(): void {
+    if (stepsUnderWay > 0) return
+    const inviteToken = inviteTokenIn(typed)
+    if (inviteToken) return void signIn({ inviteToken })
+    const email = emailSchema.safeParse(typed)
+    if (email.success) void signIn({ email: email.data })
+    else signInProgress.setState({ error: email.error.issues[0]?.message })
+  }
+
+  return (
+    <Page
+      footer={
+        <ActionButton
+          label="Continue"
+          busyLabel={stepsUnderWay > 0 && "Signing in…"}
+          onPress={submit}
+        />
+      }
+    >
+      <PageScroll>
+        <View className="grow items-center justify-center gap-3 pt-6">
+          <View className="mb-2 size-20 items-center justify-center rounded-sheet bg-primary">
+            <LogoMark size={52} color={logoColour} />
+          </View>
+          <AppText role="heading" aria-level={1} look="title" className="max-w-full text-center">
+            {APP_NAME}
+          </AppText>
+          <AppText tone="muted" className="text-center">
+            Check in at the gate, even with no signal.
+          </AppText>
+        </View>
+        {endedByServer && (
+          <Notice
+            tone="warning"
+            title="Please sign in again"
+            detail="Anything unsent is safe on this phone, and will be sent once you do."
+          />
+        )}
+        <TextField
+          label="E-mail or invite link"
+          hint="Use the address your employer invited. We'll send a code to it."
+          error={error}
+          value={typed}
+          onChangeText={setTyped}
+          onSubmitEditing={submit}
+          placeholder="name@company.co.uk"
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="go"
+        />
+      </PageScroll>
+    </Page>
+  )
+}
