@@ -8,9 +8,14 @@ export const idSchema = z.guid("That isn't a valid id.").toLowerCase()
 const INSTANT_HINT = "Give the time in ISO 8601, such as 2027-01-06T07:42:00Z."
 
 /** Wide enough for a phone whose clock was reset, narrow enough for any database or formatter. */
+function isPlausibleInstant(text: string): boolean {
+  const ms = Date.parse(text)
+  return ms >= Date.UTC(1969, 0) && ms < Date.UTC(3000, 0)
+}
+
 export const instantSchema = z.iso
   .datetime({ offset: true, error: INSTANT_HINT })
-  .refine((text) => text >= "1969" && text < "3000", INSTANT_HINT)
+  .refine(isPlausibleInstant, INSTANT_HINT)
 
 const DATE_HINT = "Give a real date as YYYY-MM-DD."
 

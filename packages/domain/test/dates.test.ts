@@ -1,5 +1,13 @@
 import { expect, test } from "vitest"
-import { daysBetween, formatElapsed, formatRecent, isOverdue, londonDate, londonTime } from "../src"
+import {
+  instantSchema,
+  daysBetween,
+  formatElapsed,
+  formatRecent,
+  isOverdue,
+  londonDate,
+  londonTime,
+} from "../src"
 
 test("today is the UK's, just after midnight in summer too", () => {
   expect(londonDate("2027-06-30T23:05:00Z")).toBe("2027-07-01")
@@ -22,4 +30,9 @@ test("field case: a shift across a clock change shows true elapsed time", () => 
 test("a shift is overdue after 14 hours", () => {
   expect(isOverdue("2027-01-05T07:00:00Z", "2027-01-05T21:00:00Z")).toBe(false)
   expect(isOverdue("2027-01-05T07:00:00Z", "2027-01-05T21:00:01Z")).toBe(true)
+})
+
+test("an instant's range is judged in UTC, as it will be stored", () => {
+  expect(instantSchema.safeParse("2999-12-31T23:00:00Z").success).toBe(true)
+  expect(instantSchema.safeParse("2999-12-31T23:00:00-05:00").success).toBe(false)
 })
