@@ -1,0 +1,43 @@
+import { formatDate, readTypedDate } from "@cwc/domain"
+import type { ReactElement } from "react"
+import { DatePickerButton } from "@/components/device/date-picker-button"
+import { Glyph } from "./glyph"
+import { TextField } from "./text-field"
+
+interface DateFieldProps {
+  label: string
+  /** As typed. The form reads it with `readTypedDate`. */
+  value: string
+  onChangeText: (typed: string) => void
+  error?: string | null
+  /** The last day that the calendar offers, as YYYY-MM-DD. */
+  max?: string
+}
+
+/** A YYYY-MM-DD date as the field shows it. */
+export const asTypedDate = (date: string): string => formatDate(date, "dd/MM/yyyy")
+
+/** Says back in words what it understood, so that a swapped day and month is seen. */
+export function DateField({ max, ...field }: DateFieldProps): ReactElement {
+  const reading = readTypedDate(field.value)
+  const date = reading.ok ? reading.value : null
+  return (
+    <TextField
+      {...field}
+      placeholder="DD/MM/YYYY"
+      keyboardType="numbers-and-punctuation"
+      autoCorrect={false}
+      hint={date ? formatDate(date, "EEEE d MMMM yyyy") : "Day, month and year"}
+      beside={
+        <DatePickerButton
+          label={`Choose ${field.label.toLowerCase()} from a calendar`}
+          value={date}
+          max={max}
+          onPick={(picked) => field.onChangeText(asTypedDate(picked))}
+        >
+          <Glyph name="calendar" size={24} />
+        </DatePickerButton>
+      }
+    />
+  )
+}
