@@ -15,7 +15,7 @@ const PROMPTS: Record<LocationShortfall["lacks"], { title: string; sentence: str
   foreground: {
     title: "Confirm you're at the site",
     sentence:
-      "Your location is read once when you check in and once when you check out. You are never tracked, and only your employer sees it.",
+      "Location is read only when you check in and check out. You are never tracked, and nobody but your employer sees it.",
   },
   background: {
     title: "Sign out automatically",

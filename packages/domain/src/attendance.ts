@@ -104,9 +104,9 @@ export const declarationSchema = z.object({
 })
 export type Declaration = z.infer<typeof declarationSchema>
 
-/** What each answer means, as the worker read it. The site record quotes these. */
+/** What each answer means. The site record quotes these, so a rewording needs a stored version. */
 export const DECLARATION_STATEMENTS = {
-  ppe: "I am wearing the PPE this site requires.",
+  ppe: "I am wearing the required PPE.",
   ramsAck: "I have read and will follow the site RAMS.",
   fitForWork: "I am well, rested and free of drink or drugs.",
   masterAgreementAccepted: "I accept the site's master safety agreement.",

@@ -43,7 +43,8 @@ body {
   background: var(--background);
   color: var(--foreground);
   font:
-    1rem/1.5 system-ui,
+    1rem/1.5 -apple-system,
+    "Segoe UI",
     Roboto,
     sans-serif;
   overflow-wrap: anywhere;

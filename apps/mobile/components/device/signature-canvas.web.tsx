@@ -27,6 +27,8 @@ export function SignatureCanvas({ onDrawingChange, onChange }: SignatureCanvasPr
       reportDrawing(false)
       reportChange(drawingFrom(pad.toData()))
     })
+    // Chromium still reads a quick stroke as a fling, and would swallow the tap on Submit after it.
+    canvas.addEventListener("touchmove", (event) => event.preventDefault(), { passive: false })
     const observer = new ResizeObserver(() => fitToLayout(canvas, pad))
     observer.observe(canvas)
     return () => {

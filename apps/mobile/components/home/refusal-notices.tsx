@@ -53,7 +53,7 @@ export function RefusalNotices({ openVisit }: { openVisit: Visit | null }): Reac
           >
             <ActionButton
               label="I understand"
-              weight="danger"
+              weight="main"
               onPress={() => dismissing.run(() => queue.dismiss(action.clientId))}
             />
           </Notice>

@@ -37,7 +37,7 @@ function statusOf(visit: Visit | null | undefined, now: number): Status {
       tone: "neutral",
       headline: "Not on site",
       glyph: "maximize",
-      note: "Scan the code at the gate to check in.",
+      note: "Scan the gate code to check in.",
     }
   }
   const { siteName, checkInAt, checkOutAt, checkOutMethod, reported } = visit

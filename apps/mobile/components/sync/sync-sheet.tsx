@@ -76,7 +76,7 @@ export function SyncSheet({ onClose }: { onClose: () => void }): ReactElement {
           detail="Nothing has been deleted. Update the app, and tell your site manager in case it was a check-in."
         />
       )}
-      {queued.length > 0 ? (
+      {queued.length > 0 && (
         <RowGroup caption="Saved on this phone">
           {queued.map((action) => (
             <Row
@@ -87,7 +87,8 @@ export function SyncSheet({ onClose }: { onClose: () => void }): ReactElement {
             />
           ))}
         </RowGroup>
-      ) : (
+      )}
+      {state.actions.length + state.unreadableCount === 0 && (
         <Notice
           tone="success"
           title="Nothing is waiting to be sent"

@@ -20,7 +20,7 @@ function PageHeader({
   onBack,
 }: Omit<PageProps, "footer" | "children">): ReactElement {
   return (
-    <View className="min-h-14 flex-row items-center px-1 py-1">
+    <View className="min-h-14 flex-row items-center px-1 pt-2 pb-1">
       <View className="w-12">
         {onBack && <RoundButton label="Back" glyph="arrow-left" onPress={onBack} />}
       </View>

@@ -2,5 +2,6 @@ import type * as Phone from "./geofence"
 
 // A browser has no geofences. `locationAccess` says so, and Home asks for a manual check-out.
 export const onGeofenceExit: typeof Phone.onGeofenceExit = () => {}
-export const armGeofence: typeof Phone.armGeofence = async () => {}
+export const armGeofence: typeof Phone.armGeofence = () =>
+  Promise.reject(new Error("A browser has no geofences."))
 export const disarmGeofence: typeof Phone.disarmGeofence = async () => {}

@@ -1,0 +1,289 @@
+import QRCode from "qrcode"
+import sharp from "sharp"
+import { boundaryAround, SITE_CENTRE } from "../apps/backend/test/support/api"
+import { samplePdf } from "../apps/backend/test/support/sample-files"
+import {
+  button,
+  checkInAt,
+  confirmEveryItem,
+  drawSignature,
+  enterMailedCode,
+  expect,
+  reachHome,
+  scan,
+  signIn,
+  siteStatus,
+  test,
+} from "./support/app"
+
+const WRONG_SITE = "This code isn't for a site you're assigned to."
+
+async function employ(server) {
+  const company = await server.addCompany()
+  const worker = await company.addWorker()
+  const rams = await company.addDocument(await samplePdf())
+  const site = await company.addSite([worker], { ramsDocIds: [rams.id] })
+  const records = async (path = "/attendance") => (await worker.api.get(path)).items
+  return { company, worker, rams, site, records }
+}
+
+test("check 1: an unmatched address finds no invitation and creates no profile", async ({
+  phone: { page },
+  server,
+}) => {
+  const { company } = await employ(server)
+  await page.goto("/")
+  await page.getByLabel("E-mail or invite link").fill("stranger@example.com")
+  await button(page, "Continue").tap()
+  await expect(page.getByRole("alert")).toHaveText(
+    "No invitation found. Ask your employer to invite you.",
+  )
+  expect((await company.admin.get("/admin/workers")).items).toHaveLength(1)
+  expect(await server.mailTo("stranger@example.com")).toEqual([])
+  const again = await server.anonymous.send("POST", "/auth/invite/resolve", {
+    email: "stranger@example.com",
+  })
+  expect(again.status).toBe(404)
+})
+
+test("check 2: a valid check-in shows On site and stores one attendance with its location", async ({
+  phone,
+  server,
+}) => {
+  const { page } = phone
+  const { company, worker, rams, site, records } = await employ(server)
+  await signIn(page, server, worker.email, `  ${worker.email.toUpperCase()} `)
+  await expect(siteStatus(page)).toContainText("Not on site")
+  await expect(page.getByText("1 pending document")).toBeVisible()
+  await checkInAt(phone, site)
+  await expect(siteStatus(page)).toContainText("On the fire roll call")
+  await expect(page.getByText("All synced")).toBeVisible()
+  await expect(page.getByText("Remember to check out when you leave")).toBeVisible()
+
+  expect(await records()).toMatchObject([
+    {
+      siteId: site.id,
+      state: "on_site",
+      checkInLat: SITE_CENTRE.lat,
+      checkInLng: SITE_CENTRE.lng,
+      checkInAccuracyM: 8,
+      reviewFlags: [],
+    },
+  ])
+  const [declaration] = await records("/declarations")
+  expect(declaration).toMatchObject({
+    ppe: true,
+    ramsAck: true,
+    fitForWork: true,
+    masterAgreementAccepted: true,
+    rams: [{ documentId: rams.id, version: 1 }],
+  })
+  const [ink] = (await sharp(await company.admin.get(declaration.signatureUrl)).stats()).channels
+  expect([ink.min < 60, ink.max]).toEqual([true, 255])
+  const { onSite } = await company.admin.get(`/admin/sites/${site.id}/roll-call`)
+  expect(onSite).toMatchObject([{ workerId: worker.id }])
+})
+
+test("check 3: an unfit worker can't submit, and the answer goes nowhere", async ({
+  phone,
+  server,
+}) => {
+  const { page } = phone
+  const { worker, site, records } = await employ(server)
+  await reachHome(page, server, worker.email)
+  const writes = []
+  page.on("request", (request) => request.method() !== "GET" && writes.push(request.url()))
+  await scan(phone, site.qrToken)
+  await expect(
+    page.getByText("Still needed: PPE, RAMS, fitness, agreement and signature"),
+  ).toBeVisible()
+  await confirmEveryItem(page)
+  await drawSignature(page)
+  await expect(button(page, "Submit")).toBeEnabled()
+
+  await page.getByRole("radio", { name: "No" }).tap()
+  await expect(page.getByRole("alert")).toContainText("Speak to the site manager before entering.")
+  await expect(button(page, "Submit")).toBeDisabled()
+  expect([writes, await records()]).toEqual([[], []])
+})
+
+test("check 4: another site's code is rejected and nothing is written", async ({
+  phone,
+  server,
+}) => {
+  const { page } = phone
+  const { company, worker, records } = await employ(server)
+  const otherSite = await company.addSite([], { name: "Someone Else's Yard" })
+  await reachHome(page, server, worker.email)
+  for (const code of [
+    otherSite.qrToken,
+    "https://example.com/menu",
+    "WIFI:T:WPA;S:Cabin;P:hunter2;;",
+    "7".repeat(1500),
+  ]) {
+    await scan(phone, code)
+    await expect(page.getByRole("alert")).toContainText(WRONG_SITE)
+    await button(page, "Close").tap()
+  }
+  await expect(siteStatus(page)).toContainText("Not on site")
+  expect(await records()).toEqual([])
+})
+
+test("a rejected code is accepted once the worker is assigned, without leaving the camera", async ({
+  phone,
+  server,
+}) => {
+  const { page } = phone
+  const { company, worker } = await employ(server)
+  const newSite = await company.addSite([], { name: "New Quay" })
+  await reachHome(page, server, worker.email)
+  await phone.context.setOffline(true)
+  await scan(phone, newSite.qrToken)
+  await expect(page.getByRole("alert")).toContainText(
+    /No signal. Your site list was last updated at \d\d:\d\d/,
+  )
+  await company.admin.patch(`/admin/sites/${newSite.id}`, { assignedWorkerIds: [worker.id] })
+  await phone.context.setOffline(false)
+  await expect(page.getByRole("heading", { name: "Safety declaration" })).toBeVisible()
+})
+
+test("an invite link signs in, and a picture of the code stands in for a camera", async ({
+  phone: { page, context },
+  server,
+}) => {
+  const { worker, site } = await employ(server)
+  await context.clearPermissions()
+  await page.goto(worker.inviteUrl)
+  await enterMailedCode(page, server, worker.email, 1)
+  await button(page, "Not now").tap()
+  await button(page, "Scan to check in").tap()
+  await expect(page.getByText("Camera access is needed")).toBeVisible()
+  const choosing = page.waitForEvent("filechooser")
+  await button(page, "Use a picture of the code").tap()
+  await (
+    await choosing
+  ).setFiles({
+    name: "gate.png",
+    mimeType: "image/png",
+    buffer: await QRCode.toBuffer(site.qrToken),
+  })
+  await confirmEveryItem(page)
+  await drawSignature(page)
+  await button(page, "Submit").tap()
+  await expect(page.getByText("All synced")).toBeVisible()
+  expect((await worker.api.get("/attendance")).items).toMatchObject([
+    { checkInLat: null, reviewFlags: ["no_fix"] },
+  ])
+})
+
+test("the form survives reading the RAMS, and a dot is not a signature", async ({
+  phone,
+  server,
+}) => {
+  const { page } = phone
+  const { worker, rams, site } = await employ(server)
+  await reachHome(page, server, worker.email)
+  await scan(phone, site.qrToken)
+  await confirmEveryItem(page)
+  await drawSignature(page, 1)
+  await expect(page.getByText("That's too small. Sign your name.")).toBeVisible()
+  await expect(button(page, "Submit")).toBeDisabled()
+  await drawSignature(page)
+
+  await button(page, "Read the full agreement").tap()
+  await expect(page.getByText(site.masterAgreementText)).toBeVisible()
+  await button(page, rams.title).tap()
+  await expect(page.getByText("Page 1 of 3")).toBeVisible()
+  await button(page, "Back").tap()
+  await expect(button(page, "Submit")).toBeEnabled()
+  await button(page, "Clear").tap()
+  await expect(page.getByText("Still needed: signature")).toBeVisible()
+})
+
+test("a repeat check-in takes six taps, a scan and a signature", async ({ phone, server }) => {
+  const { page } = phone
+  const { worker, site, records } = await employ(server)
+  await reachHome(page, server, worker.email)
+  await checkInAt(phone, site)
+  await button(page, "Check out").tap()
+  await page.getByRole("alertdialog").getByRole("button", { name: "Check out" }).tap()
+  await expect(siteStatus(page)).toContainText(
+    /Not on site.*Checked out of Example Wharf, \d\d:\d\d, after/,
+  )
+
+  await page.reload()
+  await page.evaluate(() => {
+    const inputs = (globalThis.inputs = { touchend: 0, keydown: 0 })
+    for (const type of Object.keys(inputs)) addEventListener(type, () => inputs[type]++, true)
+  })
+  await checkInAt(phone, site)
+  // The seventh touch is the signature.
+  expect(await page.evaluate(() => globalThis.inputs)).toEqual({ touchend: 7, keydown: 0 })
+  await expect
+    .poll(records)
+    .toMatchObject([
+      { state: "on_site" },
+      { state: "off_site", checkOutMethod: "manual", checkOutLat: SITE_CENTRE.lat },
+    ])
+})
+
+test("the same gate says Already on site, and another site's checks out of the first", async ({
+  phone,
+  server,
+}) => {
+  const { page } = phone
+  const { company, worker, site, records } = await employ(server)
+  const second = await company.addSite([worker], {
+    name: "Second Street",
+    boundary: boundaryAround(),
+  })
+  await reachHome(page, server, worker.email)
+  await checkInAt(phone, site)
+  await scan(phone, site.qrToken)
+  await expect(page.getByText("Already on site")).toBeVisible()
+  await expect(button(page, "Check in again")).toBeVisible()
+  await button(page, "Done").tap()
+
+  await checkInAt(phone, second)
+  await expect.poll(records).toMatchObject([
+    { siteId: second.id, state: "on_site" },
+    { siteId: site.id, checkOutMethod: "manual" },
+  ])
+})
+
+test("a check-in with the network off is saved, says so, and arrives once", async ({
+  phone,
+  server,
+}) => {
+  const { page, context } = phone
+  const { worker, site, records } = await employ(server)
+  await reachHome(page, server, worker.email)
+  await context.setOffline(true)
+  await checkInAt(phone, site)
+  await expect(siteStatus(page)).toContainText("Saved on this phone, not on the fire roll call yet")
+  await button(page, "1 queued action").tap()
+  await expect(page.getByRole("dialog")).toContainText(/Check in at Example Wharf.*Next try in/)
+  await button(page, "Close").tap()
+  expect(await records()).toEqual([])
+
+  await context.setOffline(false)
+  await expect(siteStatus(page)).toContainText("On the fire roll call")
+  await expect(page.getByText("All synced")).toBeVisible()
+  expect([(await records()).length, (await records("/declarations")).length]).toEqual([1, 1])
+})
+
+test("a refused check-in is shown on Home until it is acknowledged", async ({ phone, server }) => {
+  const { page } = phone
+  const { worker, site } = await employ(server)
+  await reachHome(page, server, worker.email)
+  await server.setFault("offline")
+  await checkInAt(phone, site)
+  await server.setFault("refuse")
+  await page.reload()
+  await expect(page.getByRole("alert")).toContainText(
+    /was not accepted.*told to refuse.*You are not on the fire roll call/,
+  )
+  await expect(siteStatus(page)).toContainText("Not on site")
+  await button(page, "I understand").tap()
+  await expect(page.getByText("All synced")).toBeVisible()
+})
