@@ -1,10 +1,7 @@
-import { readFileSync } from "node:fs"
-import { createRequire } from "node:module"
-import { expect, type Page, test } from "@playwright/test"
+import { expect, test } from "@playwright/test"
 import { beginSignIn, latestCode, otherThan } from "../apps/backend/test/support/sign-in"
 import { spawnStandIn } from "../apps/backend/test/support/stand-in-process"
-
-const AXE = createRequire(import.meta.url).resolve("axe-core/axe.min.js")
+import { auditScreen } from "./support/audit"
 
 let server: Awaited<ReturnType<typeof spawnStandIn>>
 test.beforeAll(async () => {
@@ -12,15 +9,6 @@ test.beforeAll(async () => {
   server = await spawnStandIn({ WEB_BUILD_DIR: "no-web-build" })
 })
 test.afterAll(() => server.stop())
-
-async function expectAccessible(page: Page, name: string) {
-  await page.evaluate(readFileSync(AXE, "utf8"))
-  for (const colorScheme of ["light", "dark"] as const) {
-    await page.emulateMedia({ colorScheme })
-    await page.screenshot({ path: test.info().outputPath(`${name}-${colorScheme}.png`) })
-    expect(await page.evaluate("axe.run().then((found) => found.violations)")).toEqual([])
-  }
-}
 
 test("the page mails one code, keeps it across a reload, and leads back to the app", async ({
   page,
@@ -30,7 +18,7 @@ test("the page mails one code, keeps it across a reload, and leads back to the a
   const flow = await beginSignIn(server, { email })
   await page.goto(flow.authorizationUrl)
   await expect(page.getByText("We sent a 6-digit code to s•••@example.com")).toBeVisible()
-  await expectAccessible(page, "code")
+  expect(await auditScreen(page)).toEqual([])
   const code = await latestCode(server, email)
   await page.reload()
   await expect(page.getByText("We sent a 6-digit code")).toBeVisible()
@@ -40,7 +28,7 @@ test("the page mails one code, keeps it across a reload, and leads back to the a
   await page.getByLabel("Code").fill(otherThan(code))
   await submit.click()
   await expect(page.getByRole("alert")).toContainText("That code isn't right")
-  await expectAccessible(page, "wrong-code")
+  expect(await auditScreen(page)).toEqual([])
 
   await page.getByLabel("Code").fill(`${code.slice(0, 3)}-${code.slice(3)} `)
   await context.setOffline(true)
@@ -52,7 +40,7 @@ test("the page mails one code, keeps it across a reload, and leads back to the a
   const back = await page.getByRole("link", { name: "Return to the app" }).getAttribute("href")
   expect((await flow.exchange(back!)).status).toBe(200)
   expect(await context.cookies()).toEqual([])
-  await expectAccessible(page, "done")
+  expect(await auditScreen(page)).toEqual([])
 })
 
 test("with no hint it asks for the address, and then which employer", async ({ page }) => {
@@ -66,7 +54,7 @@ test("with no hint it asks for the address, and then which employer", async ({ p
   await page.getByLabel("E-mail address").fill("two.job@example.com")
   await page.getByRole("button", { name: "Continue" }).click()
   await expect(page.getByRole("alert")).toContainText("No invitation found")
-  await expectAccessible(page, "address")
+  expect(await auditScreen(page)).toEqual([])
   await page.getByLabel("E-mail address").fill("Two.Jobs@example.com")
   await page.getByRole("button", { name: "Continue" }).click()
   await page.getByRole("button", { name: "Send a new code" }).click()
@@ -76,7 +64,7 @@ test("with no hint it asks for the address, and then which employer", async ({ p
   await page.getByRole("button", { name: "Sign in" }).click()
 
   await expect(page.getByRole("heading", { name: "Choose your employer" })).toBeVisible()
-  await expectAccessible(page, "employer")
+  expect(await auditScreen(page)).toEqual([])
   await page.getByRole("button", { name: second.name }).click()
   const back = await page.getByRole("link", { name: "Return to the app" }).getAttribute("href")
   const authorization = `Bearer ${(await flow.exchange(back!)).body.access_token}`
@@ -92,5 +80,5 @@ test("an invite link offers to open the app", async ({ page }) => {
     "href",
     inviteUrl.replace(`${server.url}/`, "constructionworkercheck://"),
   )
-  await expectAccessible(page, "invite")
+  expect(await auditScreen(page)).toEqual([])
 })

@@ -46,6 +46,7 @@ export async function openPhone(serverUrl: string, contextOptions = {}) {
     geolocation: { latitude: SITE_CENTRE.lat, longitude: SITE_CENTRE.lng, accuracy: 8 },
     ...contextOptions,
   })
+  context.setDefaultTimeout(30_000)
   const page = await context.newPage()
   const faults: string[] = []
   page.on("pageerror", (error) => faults.push(`Uncaught: ${error.message}`))

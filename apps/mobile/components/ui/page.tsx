@@ -5,6 +5,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { AppText } from "./app-text"
 import { RoundButton } from "./round-button"
 
+/** As in the systems' own bars: a pinned title that doubled would leave no room for the page. */
+const HEADER_MAX_SCALE = 1.3
+
 interface PageProps {
   title?: string
   subtitle?: string
@@ -29,13 +32,18 @@ function PageHeader({
           role="heading"
           aria-level={1}
           look="heading"
-          numberOfLines={2}
-          className="text-center leading-tight"
+          maxFontSizeMultiplier={HEADER_MAX_SCALE}
+          className="text-center leading-tight web:text-[min(1.125rem,23px)]"
         >
           {title}
         </AppText>
         {subtitle ? (
-          <AppText look="secondary" tone="muted" numberOfLines={2} className="text-center">
+          <AppText
+            look="secondary"
+            tone="muted"
+            maxFontSizeMultiplier={HEADER_MAX_SCALE}
+            className="text-center web:text-[min(0.875rem,18px)]"
+          >
             {subtitle}
           </AppText>
         ) : null}

@@ -1,0 +1,119 @@
+import { mkdtemp, rm } from "node:fs/promises"
+import { tmpdir } from "node:os"
+import { join } from "node:path"
+import { apiClient } from "../../apps/backend/test/support/api"
+import { spawnServer } from "../../apps/backend/test/support/stand-in-process"
+import {
+  button,
+  confirmEveryItem,
+  drawSignature,
+  expect,
+  openPhone,
+  type Phone,
+  scan,
+  siteStatus,
+} from "./app"
+
+export type Stop = (name: string, page: Phone["page"]) => Promise<void>
+
+interface Tour extends Phone {
+  admin: ReturnType<typeof apiClient>
+  /** Waits until these words are on the screen, then makes the stop. */
+  see(name: string, words: string | RegExp): Promise<void>
+}
+
+async function signInAsAlex({ page, see, context }: Tour, demoPage: Phone["page"]) {
+  await page.goto("/")
+  await see("sign-in", "E-mail or invite link")
+  await page.getByLabel("E-mail or invite link").fill("stranger@example.com")
+  await button(page, "Continue").tap()
+  await see("no-invitation", "No invitation found")
+  await page.getByLabel("E-mail or invite link").fill("alex.demo@example.com")
+  await button(page, "Continue").tap()
+  await expect(demoPage.locator("#code")).toHaveText(/\d{6}/)
+  await page.getByLabel("Code", { exact: true }).fill(await demoPage.locator("#code").innerText())
+  await button(page, "Sign in").tap()
+  await see("location-prompt", "Confirm you're at the site")
+  await button(page, "Not now").tap()
+  await button(page, "Scan to check in").tap()
+  await see("camera-needed", "Camera access is needed")
+  await context.grantPermissions(["camera", "geolocation"])
+  await page.reload()
+}
+
+async function checkInAndOut(tour: Tour) {
+  const { page, see, context, admin } = tour
+  const { items } = await admin.get("/admin/sites")
+  const wharf = items.find(({ name }: { name: string }) => name === "Example Wharf")
+  await see("home", "pending documents")
+  await scan(tour, null)
+  await see("scan", "Point at the code")
+  await button(page, "Close").tap()
+  await scan(tour, "https://example.com/menu")
+  await see("scan-rejected", "This code isn't for a site")
+  await button(page, "Close").tap()
+
+  await scan(tour, wharf.qrToken)
+  await see("declaration", "Still needed")
+  await page.getByRole("radio", { name: "No" }).tap()
+  await see("declaration-unfit", "Speak to the site manager")
+  await button(page, wharf.rams[0].title).tap()
+  await see("rams", "Page 1 of")
+  await button(page, "Back").tap()
+  await confirmEveryItem(page)
+  await drawSignature(page)
+  await see("declaration-signed", "Ready to check in")
+
+  await context.setOffline(true)
+  await button(page, "Submit").tap()
+  await see("home-saved", "Saved on this phone")
+  await button(page, "1 queued action").tap()
+  await see("sync", "Sync now")
+  await button(page, "Close").tap()
+  await context.setOffline(false)
+  await see("home-on-site", "All synced")
+  await scan(tour, wharf.qrToken)
+  await see("already-on-site", "Already on site")
+  await button(page, "Done").tap()
+  await button(page, "Check out").tap()
+  await see("check-out", "Leaving Example Wharf?")
+  await page.getByRole("alertdialog").getByRole("button", { name: "Check out" }).tap()
+  await expect(siteStatus(page)).toContainText(/Checked out.*after/)
+
+  await scan(tour, wharf.qrToken)
+  await confirmEveryItem(page)
+  await drawSignature(page)
+  await admin.post(`/admin/sites/${wharf.id}/rotate-qr`)
+  await button(page, "Submit").tap()
+  await see("home-refused", "was not accepted")
+  await button(page, "1 not accepted").tap()
+  await see("sync-refused", "Dismiss")
+  await button(page, "Dismiss").tap()
+  await button(page, "Close").tap()
+}
+
+/** Walks the demo's worker through every screen, calling `stop` at each. */
+export async function tourTheApp(stop: Stop, contextOptions = {}): Promise<void> {
+  const DATA_DIR = await mkdtemp(join(tmpdir(), "cwc-tour-"))
+  const demo = await spawnServer("demo", { DATA_DIR })
+  const phone = await openPhone(demo.url, { permissions: [], ...contextOptions })
+  try {
+    const demoPage = await (await phone.context.browser()!.newContext()).newPage()
+    await demoPage.goto(`${demo.url}/demo`)
+    const tour: Tour = {
+      ...phone,
+      admin: apiClient(demo.url, await demoPage.locator("#admin-key").innerText()),
+      async see(name, words) {
+        await phone.page.getByText(words).filter({ visible: true }).first().waitFor()
+        await stop(name, phone.page)
+      },
+    }
+    await signInAsAlex(tour, demoPage)
+    await checkInAndOut(tour)
+    expect(phone.faults).toEqual([])
+  } finally {
+    await phone.close()
+    await demo.stop()
+    await rm(DATA_DIR, { recursive: true })
+  }
+}
