@@ -1,0 +1,57 @@
+import { formatInstant } from "@cwc/domain"
+import type { UseQueryResult } from "@tanstack/react-query"
+import type { ReactElement } from "react"
+import { View } from "react-native"
+import { ActionButton } from "@/components/ui/action-button"
+import { AppText } from "@/components/ui/app-text"
+import { FullState } from "@/components/ui/full-state"
+import { Glyph } from "@/components/ui/glyph"
+import { LoadingRows } from "@/components/ui/loading-rows"
+import { ApiFailure } from "@/services/api/failure"
+
+export type Loading = Pick<UseQueryResult, "data" | "error" | "dataUpdatedAt" | "refetch">
+
+const isOffline = (error: Error): boolean =>
+  error instanceof ApiFailure && error.kind === "no-connection"
+
+/** Stands in for records that the phone has never had: a skeleton, or why they didn't come. */
+export function NotLoaded({ query }: { query: Loading }): ReactElement {
+  const { error, refetch } = query
+  if (!error) return <LoadingRows />
+  const state = isOffline(error)
+    ? ({
+        glyph: "cloud-off",
+        tone: "warning",
+        title: "No connection",
+        sentence: "This isn't on your phone yet. It will load when you have signal.",
+      } as const)
+    : ({
+        glyph: "alert-octagon",
+        tone: "danger",
+        title: "This didn't load",
+        sentence: error.message,
+      } as const)
+  return (
+    <View className="grow px-4">
+      <FullState {...state}>
+        <ActionButton label="Try again" weight="secondary" onPress={() => void refetch()} />
+      </FullState>
+    </View>
+  )
+}
+
+/** Says so, quietly, when a refresh failed and what is on screen may be out of date. */
+export function SavedCopyLine({ query }: { query: Loading }): ReactElement | null {
+  const { data, error, dataUpdatedAt } = query
+  if (!error) return null
+  const cause = isOffline(error) ? "No connection." : "Couldn't refresh."
+  const shown = data
+    ? `Showing what was saved on ${formatInstant(dataUpdatedAt)}.`
+    : "Showing only what is on this phone."
+  return (
+    <View role="status" className="flex-row items-center gap-2 px-4 py-2">
+      <Glyph name="cloud-off" size={16} tone="muted" />
+      <AppText look="secondary" tone="muted" className="flex-1">{`${cause} ${shown}`}</AppText>
+    </View>
+  )
+}
