@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs"
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native"
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 import type { GatePass } from "@/hooks/use-gate-scanner"
+import type { SeenHours } from "@/services/pay/hours"
 import type { ServerFile } from "@/services/records/downloads"
 
 export type TabRoutes = {
@@ -16,7 +17,14 @@ export type StackRoutes = {
   LocationPrompt: undefined
   Scan: undefined
   Declaration: GatePass
+  Period: { periodId: string }
+  Dispute: { seen: SeenHours; earlierReason: string }
+  Claim: { clientId: string }
   File: { title: string; subtitle?: string; file: ServerFile; shareable?: boolean }
+  Document: { assignmentId: string }
+  AddCertification: undefined
+  SigningHistory: undefined
+  YourData: undefined
 }
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>

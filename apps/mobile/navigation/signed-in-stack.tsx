@@ -5,10 +5,14 @@ import type { ReactElement } from "react"
 import { useUniwind } from "uniwind"
 import { useColour } from "@/hooks/use-colour"
 import { useLocationOffer } from "@/hooks/use-location-offer"
+import { AddCertificationScreen } from "@/screens/add-certification"
 import { DeclarationScreen } from "@/screens/declaration"
+import { DocumentScreen } from "@/screens/document"
 import { FileScreen } from "@/screens/file"
 import { LocationPromptScreen } from "@/screens/location-prompt"
 import { ScanScreen } from "@/screens/scan"
+import { SigningHistoryScreen } from "@/screens/signing-history"
+import { YourDataScreen } from "@/screens/your-data"
 import type { StackRoutes } from "./routes"
 import { Tabs } from "./tabs"
 
@@ -53,6 +57,10 @@ export function SignedInStack(): ReactElement | null {
           options={{ animation: "none", gestureEnabled: false }}
         />
         <Stack.Screen name="File" component={FileScreen} />
+        <Stack.Screen name="Document" component={DocumentScreen} />
+        <Stack.Screen name="AddCertification" component={AddCertificationScreen} />
+        <Stack.Screen name="SigningHistory" component={SigningHistoryScreen} />
+        <Stack.Screen name="YourData" component={YourDataScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   )

@@ -5,8 +5,11 @@ import {
 import type { ReactElement } from "react"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { Glyph, type GlyphName } from "@/components/ui/glyph"
+import { useInterruptedCardForm } from "@/hooks/use-card-form"
 import { useColour } from "@/hooks/use-colour"
+import { DocumentsScreen } from "@/screens/documents"
 import { HomeScreen } from "@/screens/home"
+import { ProfileScreen } from "@/screens/profile"
 import type { TabRoutes } from "./routes"
 
 const Tab = createBottomTabNavigator<TabRoutes>()
@@ -22,6 +25,7 @@ function withGlyph(name: GlyphName): BottomTabNavigationOptions {
 
 export function Tabs(): ReactElement {
   const insets = useSafeAreaInsets()
+  useInterruptedCardForm()
   return (
     <Tab.Navigator
       screenOptions={{
@@ -29,11 +33,13 @@ export function Tabs(): ReactElement {
         tabBarInactiveTintColor: useColour("muted-foreground"),
         tabBarLabelPosition: "below-icon",
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: { fontSize: 12, fontWeight: "600" },
+        tabBarLabelStyle: { fontFamily: "System", fontSize: 12, fontWeight: "600" },
         tabBarStyle: { height: BAR_HEIGHT + insets.bottom, elevation: 0 },
       }}
     >
       <Tab.Screen name="Home" component={HomeScreen} options={withGlyph("home")} />
+      <Tab.Screen name="Documents" component={DocumentsScreen} options={withGlyph("file-text")} />
+      <Tab.Screen name="Profile" component={ProfileScreen} options={withGlyph("user")} />
     </Tab.Navigator>
   )
 }

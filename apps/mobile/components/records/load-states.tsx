@@ -7,6 +7,7 @@ import { AppText } from "@/components/ui/app-text"
 import { FullState } from "@/components/ui/full-state"
 import { Glyph } from "@/components/ui/glyph"
 import { LoadingRows } from "@/components/ui/loading-rows"
+import { Row } from "@/components/ui/row"
 import { ApiFailure } from "@/services/api/failure"
 
 export type Loading = Pick<UseQueryResult, "data" | "error" | "dataUpdatedAt" | "refetch">
@@ -53,5 +54,18 @@ export function SavedCopyLine({ query }: { query: Loading }): ReactElement | nul
       <Glyph name="cloud-off" size={16} tone="muted" />
       <AppText look="secondary" tone="muted" className="flex-1">{`${cause} ${shown}`}</AppText>
     </View>
+  )
+}
+
+/** The same as NotLoaded, for one group of rows on a longer page. */
+export function NotLoadedRow({ query: { error, refetch } }: { query: Loading }): ReactElement {
+  if (!error) return <LoadingRows count={1} />
+  return (
+    <Row
+      glyph={isOffline(error) ? "cloud-off" : "alert-octagon"}
+      title="Not loaded. Try again"
+      detail={error.message}
+      onPress={() => void refetch()}
+    />
   )
 }

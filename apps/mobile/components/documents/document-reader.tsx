@@ -1,0 +1,85 @@
+import { DOCUMENT_TYPE_LABELS, formatInstant } from "@cwc/domain"
+import { type ReactElement, useState } from "react"
+import { View } from "react-native"
+import { ActionButton } from "@/components/ui/action-button"
+import { AppText } from "@/components/ui/app-text"
+import { Page } from "@/components/ui/page"
+import { StatusTag } from "@/components/ui/status-tag"
+import { useAnnouncement } from "@/hooks/use-announcement"
+import type { HeldAssignment } from "@/hooks/use-assignments"
+import { EarlierVersions } from "./earlier-versions"
+import { ServerFileView } from "./server-file-view"
+import { SignSteps } from "./sign-steps"
+import { stampProgress } from "./stamp"
+
+interface DocumentReaderProps {
+  assignment: HeldAssignment
+  /** This version arrived while the one before it was open. */
+  isReplacement: boolean
+  onOpenCopy: (version: number, url: string) => void
+  onBack: () => void
+}
+
+function statusOf({ signedAt }: HeldAssignment, isRead: boolean, isReplacement: boolean): string {
+  if (signedAt) return `Signed ${formatInstant(signedAt)}`
+  if (isReplacement) return "A new version has just arrived. Read it to the end to sign."
+  return isRead ? "Ready to sign" : "Read to the end to sign"
+}
+
+/** One version of a document. Key it by version, so that what was read can't carry over. */
+export function DocumentReader(props: DocumentReaderProps): ReactElement {
+  const { assignment, isReplacement, onOpenCopy, onBack } = props
+  const { state, stampedCopyUrl } = assignment
+  const { title, type, version, fileUrl } = assignment.document
+  const [isRead, setIsRead] = useState(false)
+  const [isSigning, setIsSigning] = useState(false)
+  const status = statusOf(assignment, isRead, isReplacement)
+  const progress = state === "signed" ? stampProgress(assignment) : null
+  useAnnouncement(
+    stampedCopyUrl ? "Signed. Your stamped copy is ready." : `${status} ${progress?.label ?? ""}`,
+  )
+
+  const footer = (
+    <>
+      <View role="status" className="items-center gap-2">
+        <AppText
+          look="secondary"
+          tone={state === "signed" ? "success" : "muted"}
+          className="text-center"
+        >
+          {status}
+        </AppText>
+        {progress && <StatusTag {...progress} />}
+      </View>
+      {state === "pending" && (
+        <ActionButton label="Read and sign" disabled={!isRead} onPress={() => setIsSigning(true)} />
+      )}
+      {stampedCopyUrl && (
+        <ActionButton
+          label="Stamped copy"
+          glyph="award"
+          onPress={() => onOpenCopy(version, stampedCopyUrl)}
+        />
+      )}
+    </>
+  )
+
+  return (
+    <Page
+      title={title}
+      subtitle={`${DOCUMENT_TYPE_LABELS[type]} · Version ${version}`}
+      onBack={onBack}
+      footer={footer}
+    >
+      <EarlierVersions assignment={assignment} onOpenCopy={onOpenCopy} />
+      <ServerFileView
+        file={{ url: fileUrl, type: "application/pdf" }}
+        title={title}
+        onReadChange={setIsRead}
+      />
+      {isSigning && isRead && state === "pending" && (
+        <SignSteps assignment={assignment} onClose={() => setIsSigning(false)} />
+      )}
+    </Page>
+  )
+}

@@ -1,0 +1,94 @@
+import { type ReactElement, useState } from "react"
+import { Keyboard, View } from "react-native"
+import { SourceSheet } from "@/components/attachments/source-sheet"
+import { Thumbnail } from "@/components/attachments/thumbnail"
+import { ActionButton } from "@/components/ui/action-button"
+import { ChoiceChips } from "@/components/ui/choice-chips"
+import { DateField } from "@/components/ui/date-field"
+import { Labelled, TextField } from "@/components/ui/text-field"
+import { useAccount } from "@/hooks/use-account"
+import type { CardFormState } from "@/hooks/use-card-form"
+import { useMe } from "@/hooks/use-me"
+import type { CardErrors, CardForm } from "@/services/profile/card-form"
+
+interface CardFieldsProps extends CardFormState {
+  form: CardForm
+  errors: CardErrors
+}
+
+export function CardFields(props: CardFieldsProps): ReactElement {
+  const { form, errors, recoveryError, change, beginPick, takePicked } = props
+  const { cache } = useAccount()
+  const required = useMe()?.requiredCertTypes ?? []
+  const [isChoosing, setIsChoosing] = useState(false)
+
+  return (
+    <>
+      <View className="gap-2">
+        <TextField
+          label="Type"
+          placeholder="Such as CSCS or First Aid"
+          autoCorrect={false}
+          value={form.type}
+          error={errors.type}
+          hint={required.length > 0 ? "Your employer requires:" : null}
+          onChangeText={(type) => change({ type })}
+        />
+        {required.length > 0 && (
+          <ChoiceChips
+            label="Types that your employer requires"
+            choices={required.map((type) => ({ value: type, label: type }))}
+            chosen={form.type}
+            onChoose={(type) => change({ type })}
+          />
+        )}
+      </View>
+      <TextField
+        label="Card number"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        value={form.number}
+        error={errors.number}
+        onChangeText={(number) => change({ number })}
+      />
+      <DateField
+        label="Expiry date"
+        value={form.expiry}
+        error={errors.expiry}
+        onChangeText={(expiry) => change({ expiry })}
+      />
+      <Labelled label="Photo" error={form.photo ? null : (recoveryError ?? errors.photo)}>
+        {form.photo ? (
+          <Thumbnail
+            label="Card photo"
+            type={form.photo.type}
+            fileName={cache.pathTo(form.photo.file)}
+            onRemove={() => change({ photo: null })}
+          />
+        ) : (
+          <ActionButton
+            label="Add photo"
+            glyph="camera"
+            weight="secondary"
+            onPress={() => {
+              Keyboard.dismiss()
+              setIsChoosing(true)
+            }}
+          />
+        )}
+      </Labelled>
+      {isChoosing && (
+        <SourceSheet
+          title="Photo of the card"
+          limit={1}
+          beforePick={beginPick}
+          onPicked={takePicked}
+          onClose={() => {
+            setIsChoosing(false)
+            change({ picking: false })
+          }}
+        />
+      )}
+    </>
+  )
+}

@@ -1,0 +1,58 @@
+import { formatInstant } from "@cwc/domain"
+import type { ReactElement } from "react"
+import { stampedCopyRoute, stampProgress } from "@/components/documents/stamp"
+import { NotLoadedRow } from "@/components/records/load-states"
+import { Row, RowGroup } from "@/components/ui/row"
+import { StatusTag } from "@/components/ui/status-tag"
+import { useSigningHistory } from "@/hooks/use-signing-history"
+import type { StackRoutes } from "@/navigation/routes"
+import type { Signing } from "@/services/documents/signing"
+
+const RECENT_COUNT = 3
+
+export const NOTHING_SIGNED = {
+  glyph: "edit-3",
+  title: "Nothing signed yet",
+  sentence: "Check-in declarations and documents appear here once you sign them.",
+} as const
+
+interface Opens {
+  onOpen: (file: StackRoutes["File"]) => void
+}
+
+export function SigningRow({ signing, onOpen }: Opens & { signing: Signing }): ReactElement {
+  const { kind, title, version, signedAt, stampedCopyUrl, queued } = signing
+  const isDocument = kind === "document"
+  const progress = isDocument || queued ? stampProgress(signing) : null
+  return (
+    <Row
+      glyph={isDocument ? "file-text" : "shield"}
+      title={title}
+      detail={`${isDocument ? `Version ${version}` : "Declaration"} · ${formatInstant(signedAt)}`}
+      trailing={progress && <StatusTag {...progress} />}
+      onPress={
+        stampedCopyUrl ? () => onOpen(stampedCopyRoute(title, version, stampedCopyUrl)) : undefined
+      }
+    />
+  )
+}
+
+export function RecentSignings({
+  onOpen,
+  onSeeAll,
+}: Opens & { onSeeAll: () => void }): ReactElement {
+  const { signings, query } = useSigningHistory()
+  const { glyph, title, sentence } = NOTHING_SIGNED
+  return (
+    <RowGroup caption="Signing history">
+      {signings.slice(0, RECENT_COUNT).map((signing) => (
+        <SigningRow key={signing.id} signing={signing} onOpen={onOpen} />
+      ))}
+      {!query.data && <NotLoadedRow query={query} />}
+      {query.data && signings.length === 0 && <Row glyph={glyph} title={title} detail={sentence} />}
+      {signings.length > RECENT_COUNT && (
+        <Row glyph="list" title="All signing history" onPress={onSeeAll} />
+      )}
+    </RowGroup>
+  )
+}

@@ -1,0 +1,20 @@
+import { type Compliance, londonDate, MINUTE_MS, type Worker } from "@cwc/domain"
+import type { UseQueryResult } from "@tanstack/react-query"
+import { complianceOf, type HeldCard, heldCards } from "@/services/profile/cards"
+import { useAssignments } from "./use-assignments"
+import { useNow } from "./use-now"
+import { useActions } from "./use-queue"
+import { useRecords } from "./use-records"
+
+export function useCertifications(): { cards: HeldCard[]; query: UseQueryResult; today: string } {
+  const query = useRecords("certifications")
+  const today = londonDate(useNow(MINUTE_MS))
+  return { cards: heldCards(query.data?.items ?? [], useActions(), today), query, today }
+}
+
+export function useCompliance(me: Worker): Compliance {
+  const { cards, query, today } = useCertifications()
+  const sites = useRecords("sites").data?.items
+  const assignments = useAssignments()
+  return complianceOf(me, { cards: query.data ? cards : undefined, sites, assignments, today })
+}

@@ -1,0 +1,71 @@
+import { type ReactElement, useEffect, useRef, useState } from "react"
+import { Keyboard, type ScrollView } from "react-native"
+import { CardFields } from "@/components/profile/card-fields"
+import { ActionButton } from "@/components/ui/action-button"
+import { DiscardGuard } from "@/components/ui/discard-guard"
+import { LoadingRows } from "@/components/ui/loading-rows"
+import { Notice } from "@/components/ui/notice"
+import { Page, PageScroll } from "@/components/ui/page"
+import { useAccount } from "@/hooks/use-account"
+import { useCardForm } from "@/hooks/use-card-form"
+import { useTask } from "@/hooks/use-task"
+import type { ScreenProps } from "@/navigation/routes"
+import { haptics } from "@/services/device/haptics"
+import { addCard, BLANK_CARD_FORM, readCardForm } from "@/services/profile/card-form"
+
+export function AddCertificationScreen({
+  navigation,
+}: ScreenProps<"AddCertification">): ReactElement {
+  const account = useAccount()
+  const state = useCardForm()
+  const form = state.form ?? BLANK_CARD_FORM
+  const { card, errors } = readCardForm(form)
+  const [wasTried, setWasTried] = useState(false)
+  const [isSaved, setIsSaved] = useState(false)
+  const scroller = useRef<ScrollView>(null)
+  const saving = useTask()
+
+  async function save(): Promise<void> {
+    Keyboard.dismiss()
+    setWasTried(true)
+    if (!card) {
+      if (errors.type || errors.number) scroller.current?.scrollTo({ y: 0 })
+      else scroller.current?.scrollToEnd()
+      return haptics.failure()
+    }
+    await addCard(account, card)
+    haptics.success()
+    setIsSaved(true)
+  }
+
+  // After the render that lifts the guard.
+  useEffect(() => {
+    if (isSaved) navigation.popTo("Tabs", { screen: "Profile" })
+  }, [isSaved, navigation])
+
+  const footer = (
+    <>
+      {saving.error && <Notice tone="danger" title={saving.error} />}
+      <ActionButton
+        label="Save certification"
+        disabled={isSaved || !state.form}
+        busyLabel={saving.busy && "Saving…"}
+        onPress={() => saving.run(save)}
+      />
+    </>
+  )
+  return (
+    <Page title="Add certification" onBack={navigation.goBack} footer={footer}>
+      <PageScroll ref={scroller} contentContainerClassName="gap-5 px-4 pt-2 pb-4">
+        {state.form ? (
+          <CardFields {...state} form={form} errors={wasTried ? errors : {}} />
+        ) : (
+          <LoadingRows />
+        )}
+      </PageScroll>
+      <DiscardGuard
+        active={!isSaved && Boolean(form.type || form.number || form.expiry || form.photo)}
+      />
+    </Page>
+  )
+}

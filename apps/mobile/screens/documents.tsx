@@ -1,0 +1,93 @@
+import {
+  DOCUMENT_TYPE_LABELS,
+  type DocumentType,
+  documentTypeSchema,
+  formatDate,
+  londonDate,
+} from "@cwc/domain"
+import { type ReactElement, useState } from "react"
+import { View } from "react-native"
+import { stampProgress } from "@/components/documents/stamp"
+import { RecordList } from "@/components/records/record-list"
+import { RefusedActions } from "@/components/records/refused-actions"
+import { type Choice, ChoiceChips } from "@/components/ui/choice-chips"
+import { Page } from "@/components/ui/page"
+import { Row } from "@/components/ui/row"
+import { StatusTag, type StatusTagProps } from "@/components/ui/status-tag"
+import { type HeldAssignment, useAssignments } from "@/hooks/use-assignments"
+import { useRecords } from "@/hooks/use-records"
+import { useStampWatch } from "@/hooks/use-stamp-watch"
+import type { TabProps } from "@/navigation/routes"
+import { awaitsStamp } from "@/services/documents/signing"
+
+type Filter = DocumentType | "all"
+
+const FILTERS: Choice<Filter>[] = [
+  { value: "all", label: "All" },
+  ...documentTypeSchema.options.map((value) => ({ value, label: DOCUMENT_TYPE_LABELS[value] })),
+]
+
+const NONE_AT_ALL = {
+  glyph: "file-text",
+  title: "No documents yet",
+  sentence: "RAMS and other documents appear here when your employer sends them.",
+} as const
+
+const NONE_OF_TYPE = {
+  glyph: "filter",
+  title: "None of this type",
+  sentence: "Choose All to see your other documents.",
+} as const
+
+function tagFor(assignment: HeldAssignment): StatusTagProps {
+  if (assignment.state === "signed") {
+    return stampProgress(assignment) ?? { label: "Stamped", tone: "success", glyph: "check" }
+  }
+  return { label: assignment.signedCopies.length > 0 ? "New version" : "To sign", tone: "warning" }
+}
+
+function detailOf({ document, signedAt }: HeldAssignment): string {
+  const fact = signedAt ? formatDate(londonDate(signedAt)) : `Version ${document.version}`
+  return `${DOCUMENT_TYPE_LABELS[document.type]} · ${fact}`
+}
+
+export function DocumentsScreen({ navigation }: TabProps<"Documents">): ReactElement {
+  const query = useRecords("assignments")
+  const assignments = useAssignments() ?? []
+  const [filter, setFilter] = useState<Filter>("all")
+  useStampWatch("assignments", assignments.some(awaitsStamp))
+
+  const shown = assignments.filter(({ document }) => filter === "all" || document.type === filter)
+  const signed = shown
+    .filter(({ state }) => state === "signed")
+    .sort((a, b) => (b.signedAt ?? "").localeCompare(a.signedAt ?? ""))
+
+  return (
+    <Page title="Documents">
+      {assignments.length > 0 && (
+        <ChoiceChips scrolls label="Type" choices={FILTERS} chosen={filter} onChoose={setFilter} />
+      )}
+      <RecordList
+        query={query}
+        header={
+          <View className="gap-2 px-4 pt-1">
+            <RefusedActions kind="signDocument" />
+          </View>
+        }
+        sections={[
+          { title: "Pending", data: shown.filter(({ state }) => state === "pending") },
+          { title: "Signed", data: signed },
+        ]}
+        empty={assignments.length > 0 ? NONE_OF_TYPE : NONE_AT_ALL}
+        renderRow={(assignment) => (
+          <Row
+            title={assignment.document.title}
+            detail={detailOf(assignment)}
+            trailing={<StatusTag {...tagFor(assignment)} />}
+            onPress={() => navigation.navigate("Document", { assignmentId: assignment.id })}
+          />
+        )}
+      />
+    </Page>
+  )
+}

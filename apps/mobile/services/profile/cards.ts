@@ -1,0 +1,74 @@
+import {
+  assessCompliance,
+  type Assignment,
+  type CardStanding,
+  cardStanding,
+  type Certification,
+  type Compliance,
+  currentCards,
+  type Site,
+  type Worker,
+} from "@cwc/domain"
+import { type Action, ofKind } from "@/services/queue/action"
+
+export interface HeldCard extends Pick<
+  Certification,
+  "clientId" | "type" | "number" | "expiresOn" | "verified"
+> {
+  /** Null while the card is waiting to be sent. */
+  photoUrl: string | null
+  standing: CardStanding | "replaced"
+}
+
+/** The server's cards and the queued ones: soonest to expire first, replaced ones last. */
+export function heldCards(
+  stored: readonly Certification[],
+  actions: readonly Action[],
+  today: string,
+): HeldCard[] {
+  const queued = ofKind(actions, "addCertification")
+    .filter(
+      ({ refused, clientId }) => !refused && !stored.some((card) => card.clientId === clientId),
+    )
+    .map(({ clientId, payload }) => ({ ...payload, clientId, verified: false, photoUrl: null }))
+  // Oldest first, so that of two with the same expiry date the later addition stands.
+  const cards = [...[...stored].reverse(), ...queued]
+  const current = currentCards(cards).sort((a, b) => a.expiresOn.localeCompare(b.expiresOn))
+  const replaced = cards.filter((card) => !current.includes(card)).reverse()
+  return [
+    ...current.map((card) => ({ ...card, standing: cardStanding(card.expiresOn, today) })),
+    ...replaced.map((card) => ({ ...card, standing: "replaced" as const })),
+  ]
+}
+
+interface KnownFacts {
+  cards: readonly HeldCard[] | undefined
+  sites: readonly Site[] | undefined
+  assignments: readonly Assignment[] | undefined
+  today: string
+}
+
+/** Worked out here so that it is right with no signal. Until the lists are in, the server's word. */
+export function complianceOf(
+  me: Worker,
+  { cards, sites, assignments, today }: KnownFacts,
+): Compliance {
+  if (!cards || !sites || !assignments) {
+    return { status: me.complianceStatus, reasons: me.complianceReasons }
+  }
+  const unsigned = sites
+    .flatMap((site) => (site.active ? site.rams : []))
+    .filter(
+      (rams) =>
+        !assignments.some(
+          ({ state, document }) =>
+            state === "signed" && document.id === rams.id && document.version >= rams.version,
+        ),
+    )
+  return assessCompliance({
+    certifications: cards,
+    requiredCertTypes: me.requiredCertTypes,
+    unsignedRamsTitles: [...new Set(unsigned.map((rams) => rams.title))].sort(),
+    today,
+  })
+}
