@@ -51,6 +51,15 @@ async function readFile(response: Response): Promise<Uint8Array> {
   return new Uint8Array(await response.arrayBuffer())
 }
 
+/** On Android, reading a body that is cut short never ends, even once the request is aborted. */
+function unlessAborted<T>(reading: Promise<T>, signal: AbortSignal): Promise<T> {
+  return new Promise((resolve, reject) => {
+    signal.addEventListener("abort", reject)
+    if (signal.aborted) reject(noConnection())
+    reading.then(resolve, reject)
+  })
+}
+
 export function createApi({ origin, token, clock, fetch, onSignedOut }: ApiOptions): Api {
   async function exchange<T>(call: Call, read: (response: Response) => Promise<T>): Promise<T> {
     const { path, body, signal } = call
@@ -77,8 +86,10 @@ export function createApi({ origin, token, clock, fetch, onSignedOut }: ApiOptio
       })
       cancelTimeout()
       cancelTimeout = allowTimeFor(Number(response.headers.get("content-length")))
-      if (!response.ok) throw failureFrom(response.status, await response.text())
-      return await read(response)
+      if (response.ok) return await unlessAborted(read(response), controller.signal)
+      // The status of a 413 is enough, and the connection is often cut straight after it.
+      const text = await unlessAborted(response.text(), controller.signal).catch(() => "")
+      throw failureFrom(response.status, text)
     } catch (error) {
       const failure = error instanceof ApiFailure ? error : noConnection()
       if (failure.kind === "signed-out") onSignedOut?.()

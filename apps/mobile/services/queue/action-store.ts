@@ -34,8 +34,12 @@ export function createActionStore({ keyValue, files }: Storage, workerId: string
   const update: ActionStore["update"] = (action) =>
     keyValue.set(placeOf(action.clientId), JSON.stringify(action))
 
-  /** A kill between writing files and writing their action, or the reverse, leaves these. */
-  async function removeOrphanedFiles(keys: string[]): Promise<void> {
+  const ownKeys = async (): Promise<string[]> =>
+    (await keyValue.keys()).filter((key) => key.startsWith(`${root}/`))
+
+  /** A kill or a failure between an action's key and its files leaves these. */
+  async function removeOrphanedFiles(): Promise<void> {
+    const keys = await ownKeys()
     const orphans = (await files.list(root)).filter(
       (name) => !keys.some((key) => name.startsWith(`${key}/`)),
     )
@@ -46,23 +50,30 @@ export function createActionStore({ keyValue, files }: Storage, workerId: string
     fileName,
     update,
     async load() {
-      const keys = (await keyValue.keys()).filter((key) => key.startsWith(`${root}/`))
-      const texts = await Promise.all(keys.map((key) => keyValue.get(key)))
+      const keys = await ownKeys()
+      // Android throws on a row that is too large, which must not keep the rest from being sent.
+      const texts = await Promise.all(keys.map((key) => keyValue.get(key).catch(() => null)))
       const actions = texts.flatMap((text) => parseJson(actionSchema, text) ?? [])
-      await removeOrphanedFiles(keys).catch(() => {})
+      await removeOrphanedFiles().catch(() => {})
       return {
         actions: actions.sort((a, b) => a.sequence - b.sequence),
         unreadableCount: keys.length - actions.length,
       }
     },
     async create(action, attached) {
-      // Files first: an action on disk always has everything it needs to be sent.
-      for (const file of attached) await files.write(fileName(action.clientId, file), file.bytes)
-      await update(action)
+      try {
+        // Files first: an action on disk always has everything it needs to be sent.
+        for (const file of attached) await files.write(fileName(action.clientId, file), file.bytes)
+        await update(action)
+      } catch (error) {
+        // Half a claim must not take the last of the space that a check-in needs.
+        await removeOrphanedFiles().catch(() => {})
+        throw error
+      }
     },
     async remove(clientId) {
       await keyValue.remove(placeOf(clientId))
-      await files.removeFolder(placeOf(clientId))
+      await files.removeFolder(placeOf(clientId)).catch(() => {})
     },
   }
 }

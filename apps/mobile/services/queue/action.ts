@@ -1,4 +1,4 @@
-import { claimCategorySchema, fileTypeSchema, fixSchema } from "@cwc/domain"
+import { claimCategorySchema, fileTypeSchema } from "@cwc/domain"
 import * as z from "zod"
 
 // This is the stored format. It checks shape alone: a rule that changed, or that reads the clock,
@@ -11,6 +11,15 @@ const attachmentSchema = z.object({
 })
 export type Attachment = z.infer<typeof attachmentSchema>
 
+const storedFixSchema = z
+  .object({
+    lat: z.number(),
+    lng: z.number(),
+    accuracyM: z.number(),
+    mocked: z.boolean().optional(),
+  })
+  .nullable()
+
 const hoursAnswerSchema = z.object({
   periodId: z.string(),
   revision: z.number(),
@@ -22,7 +31,7 @@ const PAYLOAD_SCHEMAS = {
     siteId: z.string(),
     siteName: z.string(),
     qrToken: z.string(),
-    fix: fixSchema.nullable(),
+    fix: storedFixSchema,
     agreementVersion: z.number(),
     rams: z.array(z.object({ documentId: z.string(), version: z.number() })),
     signatureSha256: z.string(),
@@ -31,7 +40,7 @@ const PAYLOAD_SCHEMAS = {
     checkInClientId: z.string(),
     siteName: z.string(),
     method: z.enum(["manual", "auto_geofence"]),
-    fix: fixSchema.nullable(),
+    fix: storedFixSchema,
   }),
   signDocument: z.object({
     assignmentId: z.string(),

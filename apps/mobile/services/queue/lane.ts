@@ -19,6 +19,12 @@ export interface Lane {
   stop(): void
 }
 
+/** Resolves at a moment when none of these lanes is sending. */
+export async function settled(lanes: readonly Lane[]): Promise<void> {
+  while (lanes.some((lane) => lane.running()))
+    await Promise.all(lanes.map((lane) => lane.running()))
+}
+
 /** Takes turns one at a time until there is nothing to send, backing off after each failure. */
 export function createLane(
   takeTurn: () => Promise<Turn>,

@@ -13,7 +13,7 @@ import {
   type Storage,
   type StoredActions,
 } from "./action-store"
-import { createLane, type LaneState, type Turn } from "./lane"
+import { createLane, type LaneState, settled, type Turn } from "./lane"
 import { type Sender, sendStep } from "./send-step"
 
 export interface QueueOptions extends Storage, Pick<Sender, "api" | "onRecord"> {
@@ -58,15 +58,17 @@ export async function openQueue(options: QueueOptions): Promise<Queue> {
   const others = (clientId: string): Action[] =>
     actions().filter((action) => action.clientId !== clientId)
   const inFlight = new Map<LaneName, AbortController>()
+  const abortRequests = (): void => inFlight.forEach((controller) => controller.abort())
   const inTurn = createInTurn()
+  let lastSequence = stored.actions.at(-1)?.sequence ?? 0
   let closed = false
 
   // Every request can be repeated, so progress that fails to reach the disk costs only a repeat.
   async function recordProgress(action: Action): Promise<void> {
-    const isDone = !nextStepOf(action)
-    await (isDone ? store.remove(action.clientId) : store.update(action)).catch(() => {})
+    const next = nextStepOf(action)
+    await (next ? store.update(action) : store.remove(action.clientId)).catch(() => {})
     const updated = actions().map((held) => (held.clientId === action.clientId ? action : held))
-    state.setState({ actions: isDone ? others(action.clientId) : updated })
+    state.setState({ actions: next ? updated : others(action.clientId) })
   }
 
   async function recordFailure(action: Action, error: unknown): Promise<Turn> {
@@ -84,19 +86,24 @@ export async function openQueue(options: QueueOptions): Promise<Queue> {
 
   async function takeTurn(name: LaneName): Promise<Turn> {
     // On a weak signal, a more urgent lane gets all of it.
-    for (const urgent of lanes.slice(0, LANES.indexOf(name))) await urgent.running()
+    await settled(lanes.slice(0, LANES.indexOf(name)))
     const action = firstIn(name, actions())
     const step = action && nextStepOf(action)
     if (closed || !step) return "idle"
 
+    // An upload part-way up would fill the link, so it starts again after the fire list is right.
+    if (name === "attendance") abortRequests()
     const controller = new AbortController()
     inFlight.set(name, controller)
     try {
-      await recordProgress(await sendStep({ ...options, store }, action, step, controller.signal))
-      lanes[LANES.indexOf("gate-signature")]?.nudge()
+      const advanced = await sendStep({ ...options, store }, action, step, controller.signal)
+      await recordProgress(advanced)
+      const next = nextStepOf(advanced)
+      if (next) lanes[LANES.indexOf(next.lane)]?.nudge()
       return "sent"
     } catch (error) {
-      return controller.signal.aborted ? "sent" : recordFailure(action, error)
+      // In turn, or a claim resubmitted as it is being refused would be dropped as a repeat.
+      return controller.signal.aborted ? "sent" : inTurn(() => recordFailure(action, error))
     }
   }
 
@@ -109,18 +116,13 @@ export async function openQueue(options: QueueOptions): Promise<Queue> {
     ),
   )
 
-  async function settled(): Promise<void> {
-    while (lanes.some((lane) => lane.running()))
-      await Promise.all(lanes.map((lane) => lane.running()))
-  }
-
   async function save({ files = [], ...given }: NewAction): Promise<void> {
     if (closed) throw new Error("Not saved: you have been signed out.")
     if (actions().some(({ clientId, refused }) => clientId === given.clientId && !refused)) return
     const action: Action = {
       ...given,
       format: ACTION_FORMAT,
-      sequence: (actions().at(-1)?.sequence ?? 0) + 1,
+      sequence: ++lastSequence,
       createdAt: new Date(clock.now()).toISOString(),
       attachments: files.map(({ id, type }) => ({ id, type })),
       stepsDone: 0,
@@ -131,10 +133,7 @@ export async function openQueue(options: QueueOptions): Promise<Queue> {
     }
     await store.create(action, files).catch(diskFull)
     state.setState({ actions: [...others(action.clientId), action] })
-
     lanes.forEach((lane) => lane.wake())
-    // A receipt part-way up would fill the link, so it starts again after the fire list is right.
-    if (nextStepOf(action)?.lane === "attendance") inFlight.get("other")?.abort()
   }
 
   return {
@@ -143,7 +142,7 @@ export async function openQueue(options: QueueOptions): Promise<Queue> {
     add: (action) => inTurn(() => save(action)),
     sync() {
       lanes.forEach((lane) => lane.wake())
-      return settled()
+      return settled(lanes)
     },
     dismiss: (clientId) =>
       inTurn(async () => {
@@ -154,8 +153,10 @@ export async function openQueue(options: QueueOptions): Promise<Queue> {
     async close() {
       closed = true
       lanes.forEach((lane) => lane.stop())
-      inFlight.forEach((controller) => controller.abort())
-      await inTurn(settled)
+      abortRequests()
+      await settled(lanes)
+      // A save that had begun finishes first.
+      await inTurn(async () => {})
     },
   }
 }

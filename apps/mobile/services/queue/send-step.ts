@@ -1,4 +1,4 @@
-import { declarationSchema, uploadResultSchema } from "@cwc/domain"
+import { declarationSchema, oversizeMessage, uploadResultSchema } from "@cwc/domain"
 import type { Api } from "@/services/api/client"
 import { ApiFailure } from "@/services/api/failure"
 import type { Files } from "@/services/device/files-types"
@@ -41,12 +41,11 @@ export async function sendStep(
   if (!(await files.exists(name))) {
     throw new ApiFailure("refused", `Its ${step.purpose} is no longer on this phone.`)
   }
+  const file = await files.formPart(name)
+  // A refusal that comes while a body is still going up can look like a dropped connection.
+  const oversize = oversizeMessage(step.purpose, file.size)
+  if (oversize) throw new ApiFailure("refused", oversize)
   const fields = { clientId: step.upload.id, purpose: step.purpose }
-  const { url } = await api.upload(
-    "/uploads",
-    { fields, file: await files.formPart(name) },
-    uploadResultSchema,
-    signal,
-  )
+  const { url } = await api.upload("/uploads", { fields, file }, uploadResultSchema, signal)
   return { ...advanced, uploadedUrls: [...action.uploadedUrls, url] }
 }
