@@ -19,7 +19,7 @@ export type StackRoutes = {
   Declaration: GatePass
   Period: { periodId: string }
   Dispute: { seen: SeenHours; earlierReason: string }
-  Claim: { clientId: string }
+  Claim: { clientId: string; pickError?: string | null }
   File: { title: string; subtitle?: string; file: ServerFile; shareable?: boolean }
   Document: { assignmentId: string }
   AddCertification: undefined

@@ -6,10 +6,13 @@ import { useUniwind } from "uniwind"
 import { useColour } from "@/hooks/use-colour"
 import { useLocationOffer } from "@/hooks/use-location-offer"
 import { AddCertificationScreen } from "@/screens/add-certification"
+import { ClaimScreen } from "@/screens/claim"
 import { DeclarationScreen } from "@/screens/declaration"
+import { DisputeScreen } from "@/screens/dispute"
 import { DocumentScreen } from "@/screens/document"
 import { FileScreen } from "@/screens/file"
 import { LocationPromptScreen } from "@/screens/location-prompt"
+import { PeriodScreen } from "@/screens/period"
 import { ScanScreen } from "@/screens/scan"
 import { SigningHistoryScreen } from "@/screens/signing-history"
 import { YourDataScreen } from "@/screens/your-data"
@@ -58,6 +61,9 @@ export function SignedInStack(): ReactElement | null {
         />
         <Stack.Screen name="File" component={FileScreen} />
         <Stack.Screen name="Document" component={DocumentScreen} />
+        <Stack.Screen name="Period" component={PeriodScreen} />
+        <Stack.Screen name="Dispute" component={DisputeScreen} />
+        <Stack.Screen name="Claim" component={ClaimScreen} />
         <Stack.Screen name="AddCertification" component={AddCertificationScreen} />
         <Stack.Screen name="SigningHistory" component={SigningHistoryScreen} />
         <Stack.Screen name="YourData" component={YourDataScreen} />

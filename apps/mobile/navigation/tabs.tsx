@@ -7,8 +7,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { Glyph, type GlyphName } from "@/components/ui/glyph"
 import { useInterruptedCardForm } from "@/hooks/use-card-form"
 import { useColour } from "@/hooks/use-colour"
+import { useInterruptedClaim } from "@/hooks/use-drafts"
 import { DocumentsScreen } from "@/screens/documents"
 import { HomeScreen } from "@/screens/home"
+import { PayScreen } from "@/screens/pay"
 import { ProfileScreen } from "@/screens/profile"
 import type { TabRoutes } from "./routes"
 
@@ -26,6 +28,7 @@ function withGlyph(name: GlyphName): BottomTabNavigationOptions {
 export function Tabs(): ReactElement {
   const insets = useSafeAreaInsets()
   useInterruptedCardForm()
+  useInterruptedClaim()
   return (
     <Tab.Navigator
       screenOptions={{
@@ -39,6 +42,7 @@ export function Tabs(): ReactElement {
     >
       <Tab.Screen name="Home" component={HomeScreen} options={withGlyph("home")} />
       <Tab.Screen name="Documents" component={DocumentsScreen} options={withGlyph("file-text")} />
+      <Tab.Screen name="Pay" component={PayScreen} options={withGlyph("credit-card")} />
       <Tab.Screen name="Profile" component={ProfileScreen} options={withGlyph("user")} />
     </Tab.Navigator>
   )

@@ -34,7 +34,7 @@ export function Thumbnail({ label, type, fileName, onRemove }: ThumbnailProps): 
           <Glyph name={isPdf ? "file-text" : "image"} size={28} tone="muted" />
         )}
       </View>
-      <AppText look="secondary" className="flex-1 font-medium">
+      <AppText look="secondary" className="min-w-0 flex-1 font-medium">
         {label}
       </AppText>
       {onRemove && <RoundButton label={`Remove ${label}`} glyph="x" onPress={onRemove} />}

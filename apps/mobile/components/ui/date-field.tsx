@@ -1,6 +1,7 @@
 import { formatDate, readTypedDate } from "@cwc/domain"
 import type { ReactElement } from "react"
 import { DatePickerButton } from "@/components/device/date-picker-button"
+import { asTypedDate } from "@/lib/typed-date"
 import { Glyph } from "./glyph"
 import { TextField } from "./text-field"
 
@@ -14,9 +15,6 @@ interface DateFieldProps {
   max?: string
 }
 
-/** A YYYY-MM-DD date as the field shows it. */
-export const asTypedDate = (date: string): string => formatDate(date, "dd/MM/yyyy")
-
 /** Says back in words what it understood, so that a swapped day and month is seen. */
 export function DateField({ max, ...field }: DateFieldProps): ReactElement {
   const reading = readTypedDate(field.value)
@@ -27,6 +25,7 @@ export function DateField({ max, ...field }: DateFieldProps): ReactElement {
       placeholder="DD/MM/YYYY"
       keyboardType="numbers-and-punctuation"
       autoCorrect={false}
+      maxLength={40}
       hint={date ? formatDate(date, "EEEE d MMMM yyyy") : "Day, month and year"}
       beside={
         <DatePickerButton

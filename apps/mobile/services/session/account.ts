@@ -5,6 +5,8 @@ import { type AutoSignOut, startAutoSignOut } from "@/services/attendance/auto-s
 import { files } from "@/services/device/files"
 import { keyValue } from "@/services/device/key-value"
 import { SERVER_URL } from "@/services/device/server-address"
+import { type Drafts, openDrafts } from "@/services/drafts/drafts"
+import { dropSubmittedDrafts, returnToDraft } from "@/services/drafts/hand-over"
 import { openQueue, type Queue } from "@/services/queue/queue"
 import { cacheFolderOf, type CacheFolder } from "@/services/records/cache-folder"
 import { createDownloads, type Downloads } from "@/services/records/downloads"
@@ -18,6 +20,7 @@ export interface Account {
   records: Records
   downloads: Downloads
   queue: Queue
+  drafts: Drafts
   attendance: AttendanceService
   autoSignOut: AutoSignOut
   close(): Promise<void>
@@ -38,6 +41,7 @@ export async function openAccount(workerId: string, api: Api): Promise<Account> 
   const closing = new AbortController()
   const cache = cacheFolderOf(workerId, closing.signal)
   const records = await openRecords(api, cache)
+  const drafts = await openDrafts({ keyValue, files }, workerId)
   const queue = await openQueue({
     workerId,
     api,
@@ -45,8 +49,13 @@ export async function openAccount(workerId: string, api: Api): Promise<Account> 
     files,
     clock: systemClock,
     onRecord: records.accept,
-    onRefused: async () => {},
+    async onRefused(action, fileName) {
+      if (action.kind === "submitClaim") await returnToDraft(drafts, action, fileName)
+      // A refusal often means that what the phone holds is out of date.
+      void records.client.invalidateQueries()
+    },
   })
+  await dropSubmittedDrafts(drafts, queue, records)
   const attendance = createAttendanceService(queue, records)
   const autoSignOut = startAutoSignOut(attendance)
 
@@ -57,6 +66,7 @@ export async function openAccount(workerId: string, api: Api): Promise<Account> 
     records,
     downloads: createDownloads(api, cache, closing.signal),
     queue,
+    drafts,
     attendance,
     autoSignOut,
     async close() {

@@ -1,0 +1,58 @@
+import { FILE_RULES, MAX_RECEIPTS, MEGABYTE } from "@cwc/domain"
+import { type ReactElement, useState } from "react"
+import { Keyboard } from "react-native"
+import { SourceSheet } from "@/components/attachments/source-sheet"
+import { Thumbnail } from "@/components/attachments/thumbnail"
+import { ActionButton } from "@/components/ui/action-button"
+import { Labelled } from "@/components/ui/text-field"
+import { useAccount } from "@/hooks/use-account"
+import { useTask } from "@/hooks/use-task"
+import type { Draft } from "@/services/drafts/draft"
+import { addReceipts, beginPick, endPick } from "@/services/drafts/receipt-picking"
+
+const LIMITS = `Up to ${MAX_RECEIPTS} photos or PDFs, each up to ${FILE_RULES.receipt.maxBytes / MEGABYTE} MB`
+
+export function ReceiptsField({ draft, error }: { draft: Draft; error?: string }): ReactElement {
+  const { drafts, workerId } = useAccount()
+  const [isChoosing, setIsChoosing] = useState(false)
+  const tidying = useTask()
+  const room = MAX_RECEIPTS - draft.receipts.length
+
+  return (
+    <Labelled label="Receipts" error={error ?? tidying.error} hint={LIMITS}>
+      {draft.receipts.map((receipt) => (
+        <Thumbnail
+          key={receipt.id}
+          label={receipt.name}
+          type={receipt.type}
+          fileName={drafts.fileName(draft.id, receipt)}
+          onRemove={() => tidying.run(() => drafts.removeReceipt(draft.id, receipt))}
+        />
+      ))}
+      {room > 0 && (
+        <ActionButton
+          label="Add receipt"
+          glyph="paperclip"
+          weight="secondary"
+          onPress={() => {
+            Keyboard.dismiss()
+            setIsChoosing(true)
+          }}
+        />
+      )}
+      {isChoosing && (
+        <SourceSheet
+          title="Add receipt"
+          limit={room}
+          allowPdf
+          beforePick={() => beginPick(workerId, draft.id)}
+          onPicked={(picked) => addReceipts(drafts, draft.id, picked)}
+          onClose={() => {
+            setIsChoosing(false)
+            tidying.run(() => endPick(workerId))
+          }}
+        />
+      )}
+    </Labelled>
+  )
+}

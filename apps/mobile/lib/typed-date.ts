@@ -1,0 +1,6 @@
+import { formatDate } from "@cwc/domain"
+
+/** A YYYY-MM-DD date as a date field shows it. */
+export function asTypedDate(date: string): string {
+  return formatDate(date, "dd/MM/yyyy")
+}

@@ -1,0 +1,59 @@
+import { DISPUTE_REASON_LENGTH, disputeReasonSchema } from "@cwc/domain"
+import { type ReactElement, useEffect, useState } from "react"
+import { ActionButton } from "@/components/ui/action-button"
+import { DiscardGuard } from "@/components/ui/discard-guard"
+import { Notice } from "@/components/ui/notice"
+import { Page, PageScroll } from "@/components/ui/page"
+import { TextField } from "@/components/ui/text-field"
+import { useAccount } from "@/hooks/use-account"
+import { useTask } from "@/hooks/use-task"
+import type { ScreenProps } from "@/navigation/routes"
+import { haptics } from "@/services/device/haptics"
+import { answerHours } from "@/services/pay/hours"
+
+const { min, max } = DISPUTE_REASON_LENGTH
+
+export function DisputeScreen({ navigation, route }: ScreenProps<"Dispute">): ReactElement {
+  const { seen, earlierReason } = route.params
+  const { queue } = useAccount()
+  const [typed, setTyped] = useState(earlierReason)
+  const [wasTried, setWasTried] = useState(false)
+  const [isSent, setIsSent] = useState(false)
+  const sending = useTask()
+  const reading = disputeReasonSchema.safeParse(typed)
+
+  async function send(): Promise<void> {
+    setWasTried(true)
+    if (!reading.success) return haptics.failure()
+    await answerHours(queue, seen, reading.data)
+    haptics.success()
+    setIsSent(true)
+  }
+
+  useEffect(() => {
+    if (isSent) navigation.goBack()
+  }, [isSent, navigation])
+
+  const footer = (
+    <>
+      {sending.error && <Notice tone="danger" title={sending.error} />}
+      <ActionButton label="Send dispute" disabled={isSent} onPress={() => sending.run(send)} />
+    </>
+  )
+  return (
+    <Page title="Dispute hours" subtitle={seen.dates} onBack={navigation.goBack} footer={footer}>
+      <PageScroll>
+        <TextField
+          label="Reason"
+          placeholder="Which day is wrong, and what should it be?"
+          multiline
+          value={typed}
+          onChangeText={setTyped}
+          hint={`${min} to ${max} characters. ${typed.trim().length} so far.`}
+          error={wasTried ? reading.error?.issues[0]?.message : null}
+        />
+      </PageScroll>
+      <DiscardGuard active={!isSent && typed.trim() !== earlierReason} />
+    </Page>
+  )
+}
