@@ -1,4 +1,6 @@
 #!/usr/bin/env node
+// package.json starts this with `exec`, or Debian's sh would swallow the signals that npm passes
+// on. The second half of each of those scripts is for Windows, whose shell has no `exec`.
 import { announce, giveUp } from "../scripts/commands.mjs"
 import { ensureDependencies, isCheckout } from "../scripts/dependencies.mjs"
 import { ensureWebBuild } from "../scripts/web-build.mjs"
