@@ -32,4 +32,10 @@ function project(platform) {
 // The phone is in the UK, where local midnight and UTC midnight differ in summer.
 process.env.TZ = "Europe/London"
 
-module.exports = { projects: ["ios", "android"].map(project), testTimeout: 120_000 }
+module.exports = {
+  projects: ["ios", "android"].map(project),
+  globalSetup: "<rootDir>/test/native/support/start-server.js",
+  globalTeardown: "<rootDir>/test/native/support/stop-server.js",
+  maxWorkers: 2,
+  testTimeout: 120_000,
+}

@@ -20,13 +20,24 @@ export async function fetch(url: string | URL, init: RequestInit = {}): Promise<
   const request = await encode(init)
   const connection = new AbortController()
   if (state.airplaneMode) connection.abort()
+  const sent = {
+    method: request.method ?? "GET",
+    url: String(url),
+    path: new URL(url).pathname,
+    headers: new Headers(request.headers),
+  }
+  state.sent.push(sent)
   if (!LOOPBACK.includes(new URL(url).hostname))
     throw new Error(`fetch failed: ${url} is not local`)
 
   process.requests.add(connection)
   try {
     const signal = AbortSignal.any([connection.signal, ...(init.signal ? [init.signal] : [])])
-    const response = await host.fetch(String(url), { ...request, signal })
+    signal.throwIfAborted()
+    const response = await new Promise<Response>((resolve, reject) => {
+      signal.addEventListener("abort", () => reject(signal.reason))
+      state.wire(sent, () => host.fetch(sent.url, { ...request, signal })).then(resolve, reject)
+    })
     if (!process.alive) return never
     // Parsed here, so that the objects belong to the test's realm and not to Node's.
     return Object.assign(response, { json: async () => JSON.parse(await response.text()) })

@@ -19,6 +19,7 @@
 import { jest } from "@jest/globals"
 import { act, cleanup, fireEvent, render, screen } from "@testing-library/react-native"
 import { type ComponentType, createElement } from "react"
+import { skipTime } from "./clock"
 import { emit, killProcess, newPhone, newProcess, setAppState, state } from "./state"
 
 export { host } from "./host"
@@ -128,6 +129,9 @@ const events = {
     if (on) for (const request of state.process.requests) request.abort()
     await act(async () => void emit("network", { isConnected: !on, isInternetReachable: !on }))
   },
+
+  /** Moves the phone's clock on, and fires once each timer that falls due. The server's stays. */
+  passTime: (ms: number) => act(async () => skipTime(ms)),
 
   purgeCache() {
     for (const path of state.files.keys()) if (path.startsWith("Caches/")) state.files.delete(path)

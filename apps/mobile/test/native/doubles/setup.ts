@@ -1,11 +1,14 @@
 import { afterAll, afterEach, jest } from "@jest/globals"
+import { installClock } from "./clock"
 import { fetch as phoneFetch } from "./fetch"
 import { phone } from "./phone"
-import { killProcess, state } from "./state"
+import { killProcess } from "./state"
 
 const asDefault = (value: unknown) => ({ __esModule: true, default: value })
 
 const DOUBLES: Record<string, () => unknown> = {
+  // An icon is a hidden character, which Testing Library would put in its button's name.
+  "@expo/vector-icons/Feather": () => asDefault(() => null),
   "@react-native-async-storage/async-storage": () => asDefault(require("./storage").asyncStorage),
   "@react-native-community/datetimepicker": () => require("./date-picker"),
   "expo-background-task": () => require("./tasks").backgroundTask,
@@ -30,6 +33,8 @@ const DOUBLES: Record<string, () => unknown> = {
     require("react-native-safe-area-context/jest/mock").default,
   "react-native-webview": () => require("./web-view"),
   "react-native/Libraries/AppState/AppState": () => asDefault(require("./system").appState),
+  // Only Metro compiles the stylesheet, so no colour has a value here.
+  uniwind: () => ({ ...jest.requireActual<object>("uniwind"), useCSSVariable: () => undefined }),
 }
 for (const [name, double] of Object.entries(DOUBLES)) jest.doMock(name, double)
 
@@ -41,17 +46,7 @@ const { installFormDataPatch } = jest.requireActual<any>("expo/src/winter/FormDa
 const PhoneFormData = require("react-native/Libraries/Network/FormData").default
 Object.assign(globalThis, { fetch: phoneFetch, FormData: installFormDataPatch(PhoneFormData) })
 
-// Timers are noted so that they die with the app.
-for (const name of ["setTimeout", "setInterval"] as const) {
-  const start = globalThis[name] as (...options: unknown[]) => unknown
-  Object.assign(globalThis, {
-    [name]: (...options: unknown[]) => {
-      const timer = start(...options)
-      state.process.timers.add(timer)
-      return timer
-    },
-  })
-}
+installClock()
 
 afterEach(() => phone.reset())
 afterAll(killProcess)

@@ -24,6 +24,23 @@ export interface Fence {
   notifyOnExit?: boolean
 }
 
+export interface SentRequest {
+  method: string
+  url: string
+  path: string
+  headers: Headers
+}
+
+/** What lies between the phone and the server. `deliver` passes the request on. */
+export type Wire = (request: SentRequest, deliver: () => Promise<Response>) => Promise<Response>
+
+export const clearWire: Wire = (_request, deliver) => deliver()
+
+interface Timer {
+  dueAt: number
+  fire(): void
+}
+
 type Listener = (...event: any[]) => void
 
 /** What is lost when the app is killed. */
@@ -33,7 +50,7 @@ export function newProcess() {
     started: false,
     listeners: new Map<string, Set<Listener>>(),
     tasks: new Map<string, (body: any) => Promise<unknown>>(),
-    timers: new Set<any>(),
+    timers: new Map<any, Timer>(),
     requests: new Set<AbortController>(),
   }
 }
@@ -67,7 +84,12 @@ export function newPhone() {
     fence: null as (Fence & { task: string; spent: boolean }) | null,
     wakeTask: null as string | null,
 
+    /** How far the phone's clock is ahead of the server's. It moves `Date` in the test too. */
+    clockOffsetMs: 0,
     airplaneMode: false,
+    wire: clearWire,
+    /** Every request that the app tried to send, in order. */
+    sent: [] as SentRequest[],
     locked: false,
     diskFull: false,
     keychainBroken: false,
@@ -147,7 +169,7 @@ export function setAppState(next: PhoneState["appState"]) {
 export function killProcess() {
   const { process } = state
   process.alive = false
-  for (const timer of process.timers) clearTimeout(timer)
+  for (const timer of process.timers.keys()) clearTimeout(timer)
   for (const request of process.requests) request.abort()
   process.listeners.clear()
 }
