@@ -29,7 +29,7 @@ export function useHistory<Name extends ResourceName>(
   const { api } = useAccount()
   const query = useRecords(name, refetchInterval)
   const firstCursor = query.data?.nextCursor ?? undefined
-  const { data, error, isFetchNextPageError, isFetchingNextPage, fetchNextPage, refetch } =
+  const { data, error, isFetchNextPageError, isFetching, dataUpdatedAt, fetchNextPage, refetch } =
     useInfiniteQuery({
       queryKey: [name, "older"],
       queryFn: ({ pageParam, signal }) => fetchRecords(api, name, signal, pageParam || firstCursor),
@@ -39,7 +39,7 @@ export function useHistory<Name extends ResourceName>(
     })
 
   // A new record pushes one off the first page, so the older pages follow each refresh of it.
-  const refreshedAt = data && query.isFetchedAfterMount ? query.dataUpdatedAt : 0
+  const refreshedAt = data && query.dataUpdatedAt > dataUpdatedAt ? query.dataUpdatedAt : 0
   useEffect(() => {
     if (refreshedAt) void refetch({ cancelRefetch: false })
   }, [refreshedAt, refetch])
@@ -47,8 +47,8 @@ export function useHistory<Name extends ResourceName>(
   const pages = query.data && [query.data, ...(data?.pages ?? [])]
   const all = pages?.flatMap((page) => page.items)
   const older = {
-    busy: isFetchingNextPage,
-    error: isFetchNextPageError && !isFetchingNextPage ? error.message : null,
+    busy: isFetching,
+    error: isFetchNextPageError && !isFetching ? error.message : null,
     show: () => void fetchNextPage(),
   }
   return {

@@ -1,6 +1,7 @@
 import { DOCUMENT_TYPE_LABELS, formatInstant } from "@cwc/domain"
 import { type ReactElement, useState } from "react"
 import { View } from "react-native"
+import { RefusedActions } from "@/components/records/refused-actions"
 import { ActionButton } from "@/components/ui/action-button"
 import { AppText } from "@/components/ui/app-text"
 import { Page } from "@/components/ui/page"
@@ -22,8 +23,8 @@ interface DocumentReaderProps {
 
 function statusOf({ signedAt }: HeldAssignment, isRead: boolean, isReplacement: boolean): string {
   if (signedAt) return `Signed ${formatInstant(signedAt)}`
-  if (isReplacement) return "A new version has just arrived. Read it to the end to sign."
-  return isRead ? "Ready to sign" : "Read to the end to sign"
+  const next = isRead ? "Ready to sign" : "Read to the end to sign"
+  return isReplacement ? `A new version has just arrived. ${next}.` : next
 }
 
 /** One version of a document. Key it by version, so that what was read can't carry over. */
@@ -41,6 +42,12 @@ export function DocumentReader(props: DocumentReaderProps): ReactElement {
 
   const footer = (
     <>
+      {state === "pending" && (
+        <RefusedActions
+          kind="signDocument"
+          only={({ payload }) => payload.assignmentId === assignment.id}
+        />
+      )}
       <View role="status" className="items-center gap-2">
         <AppText
           look="secondary"
@@ -72,11 +79,13 @@ export function DocumentReader(props: DocumentReaderProps): ReactElement {
       footer={footer}
     >
       <EarlierVersions assignment={assignment} onOpenCopy={onOpenCopy} />
-      <ServerFileView
-        file={{ url: fileUrl, type: "application/pdf" }}
-        title={title}
-        onReadChange={setIsRead}
-      />
+      <View className="flex-1 border-y border-divider">
+        <ServerFileView
+          file={{ url: fileUrl, type: "application/pdf" }}
+          title={title}
+          onReadChange={setIsRead}
+        />
+      </View>
       {isSigning && isRead && state === "pending" && (
         <SignSteps assignment={assignment} onClose={() => setIsSigning(false)} />
       )}

@@ -27,7 +27,7 @@ export function CardFields(props: CardFieldsProps): ReactElement {
       <View className="gap-2">
         <TextField
           label="Type"
-          placeholder="Such as CSCS or First Aid"
+          placeholder="Such as CSCS"
           autoCorrect={false}
           value={form.type}
           error={errors.type}

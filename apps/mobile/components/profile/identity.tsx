@@ -34,7 +34,7 @@ export function Identity({ me }: { me: Worker }): ReactElement {
             {initialsOf(me.fullName)}
           </AppText>
         </View>
-        <View className="shrink grow basis-52">
+        <View className="shrink grow basis-[12rem]">
           <AppText role="heading" aria-level={2} look="heading">
             {me.fullName}
           </AppText>

@@ -54,7 +54,9 @@ export function Settings({ onOpenYourData }: { onOpenYourData: () => void }): Re
   const [asking, setAsking] = useState<"sign-out" | "deletion" | null>(null)
   const close = (): void => setAsking(null)
   return (
-    <View className="gap-3">
+    <View className="gap-6">
+      <RefusedActions kind="requestDeletion" />
+      {me?.deletionRequestedAt && <DeletionPending requestedAt={me.deletionRequestedAt} />}
       <RowGroup caption="Settings">
         <Row
           glyph="lock"
@@ -77,8 +79,6 @@ export function Settings({ onOpenYourData }: { onOpenYourData: () => void }): Re
           />
         )}
       </RowGroup>
-      <RefusedActions kind="requestDeletion" />
-      {me?.deletionRequestedAt && <DeletionPending requestedAt={me.deletionRequestedAt} />}
       {asking === "sign-out" && <SignOutDialog onClose={close} />}
       {asking === "deletion" && <DeletionDialog onClose={close} />}
     </View>

@@ -4,15 +4,23 @@ import { Notice } from "@/components/ui/notice"
 import { useAccount } from "@/hooks/use-account"
 import { useActions } from "@/hooks/use-queue"
 import { useTask } from "@/hooks/use-task"
-import { type ActionKind, ofKind } from "@/services/queue/action"
+import { type Action, type ActionKind, ofKind } from "@/services/queue/action"
 import { labelOf } from "@/services/queue/action-kinds"
 
+interface RefusedActionsProps<Kind extends ActionKind> {
+  kind: Kind
+  only?: (action: Action<Kind>) => boolean
+}
+
 /** Explains, where it was made, why something that looked done has been undone. */
-export function RefusedActions({ kind }: { kind: ActionKind }): ReactElement[] {
+export function RefusedActions<Kind extends ActionKind>({
+  kind,
+  only,
+}: RefusedActionsProps<Kind>): ReactElement[] {
   const { queue } = useAccount()
   const dismissing = useTask()
   return ofKind(useActions(), kind)
-    .filter((action) => action.refused)
+    .filter((action) => action.refused && (only?.(action) ?? true))
     .map((action) => (
       <Notice
         key={action.clientId}

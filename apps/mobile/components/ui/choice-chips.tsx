@@ -54,8 +54,11 @@ export function ChoiceChips<Value extends string>(props: ChoiceChipsProps<Value>
   )
   if (!scrolls) return chips
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} className="shrink-0 grow-0">
-      {chips}
-    </ScrollView>
+    // The View stops the scroller from growing or shrinking with its neighbours.
+    <View>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        {chips}
+      </ScrollView>
+    </View>
   )
 }

@@ -1,0 +1,133 @@
+import { expect, test } from "@jest/globals"
+import { fireEvent, screen } from "@testing-library/react-native"
+import {
+  button,
+  dropReply,
+  dropRequest,
+  eventually,
+  form,
+  intercept,
+  listOn,
+  mendWire,
+  openTab,
+  phone,
+  press,
+  reachHome,
+  refuse,
+  restart,
+  sampleFiles,
+  see,
+} from "./support/app"
+import {
+  downloaded,
+  openRams,
+  RAMS_TITLE,
+  readAndDraw,
+  seedWithRams,
+  signRams,
+} from "./support/documents"
+
+test("a RAMS is signed only from its end, a full disk loses nothing, and the stamped copy is shared", async () => {
+  const { worker } = await seedWithRams()
+  await reachHome(worker)
+  await openTab("Documents")
+  await fireEvent.press(await screen.findByRole("radio", { name: "Policy" }))
+  await see("None of this type")
+  await fireEvent.press(screen.getByRole("radio", { name: "RAMS" }))
+  await openRams()
+  await see("Page 1 of 3")
+  await phone.scrollPdf(2)
+  expect(button("Read and sign")).toBeDisabled()
+  await phone.scrollPdf(1)
+  await readAndDraw()
+
+  phone.diskFull = true
+  await press("Confirm and sign")
+  await see(/storage is full/)
+  expect(await listOn(worker, "/signing-history")).toEqual([])
+  phone.diskFull = false
+  await press("Confirm and sign")
+
+  await press("Stamped copy")
+  await see("Page 1 of 4")
+  await press("Save or share")
+  await eventually(() => expect(phone.shared).toHaveLength(1))
+  const [{ stampedCopyUrl }] = await listOn(worker, "/assignments")
+  expect(Buffer.from(phone.shared[0]!.bytes).equals(await worker.api.get(stampedCopyUrl))).toBe(
+    true,
+  )
+})
+
+test("a signature made after a cold start with no signal outlives a kill and a lost reply", async () => {
+  const { worker, rams } = await seedWithRams()
+  await reachHome(worker)
+  await downloaded(rams.fileUrl)
+  await phone.setAirplaneMode(true)
+  await restart()
+  await signRams()
+  await restart()
+  await openTab("Documents")
+  await see("Waiting to send")
+  await see(/^No connection. Showing what was saved/)
+
+  intercept(/^POST .*\/sign$/, dropReply)
+  await phone.setAirplaneMode(false)
+  await eventually(async () => expect(await listOn(worker, "/signing-history")).toHaveLength(1))
+  mendWire()
+  await restart()
+  await see("All synced")
+  await openTab("Documents")
+  await see("Stamped")
+  expect(await listOn(worker, "/signing-history")).toHaveLength(1)
+})
+
+test("a new version must be read afresh, and the copy signed earlier stays available", async () => {
+  const { company, worker, rams } = await seedWithRams()
+  async function reissue(pages: number) {
+    const file = await sampleFiles().samplePdf(pages)
+    await company.admin.post(
+      `/admin/documents/${rams.id}/versions`,
+      form({ type: "rams", title: RAMS_TITLE }, file),
+    )
+    await phone.setAirplaneMode(true)
+    await phone.setAirplaneMode(false)
+    await see(`Page 1 of ${pages}`)
+    expect(button("Read and sign")).toBeDisabled()
+  }
+  await reachHome(worker)
+  await signRams()
+  await eventually(() => button("Stamped copy"))
+  await reissue(5)
+  await readAndDraw()
+  await reissue(6)
+  expect(screen.queryByText("Confirm and sign")).toBeNull()
+  expect(await listOn(worker, "/signing-history")).toMatchObject([{ version: 1 }])
+
+  await press("Earlier versions")
+  await press(/^Version 1/)
+  await see("Stamped copy of version 1")
+  await see("Page 1 of 4")
+})
+
+test("a file that is missing or damaged can't be signed, and a refused signature says why", async () => {
+  const { worker, rams } = await seedWithRams()
+  intercept(/^GET \/files/, dropRequest)
+  await reachHome(worker)
+  await openRams()
+  await see("Not on this phone yet")
+  expect(button("Read and sign")).toBeDisabled()
+
+  mendWire()
+  intercept(/^POST .*\/sign$/, refuse(422, "That signature is blank."))
+  await press("Try again")
+  await readAndDraw()
+  await press("Confirm and sign")
+  await see("That signature is blank.")
+  expect(button("Read and sign")).toBeEnabled()
+
+  phone.files.set(await downloaded(rams.fileUrl), Buffer.from("%PDF-1.7 damaged"))
+  await restart()
+  await openRams()
+  await see("This PDF won't open")
+  expect(button("Read and sign")).toBeDisabled()
+})
