@@ -26,7 +26,8 @@ export interface AttendanceService {
 }
 
 export async function checkOutByHand(attendance: AttendanceService, visit: Visit): Promise<void> {
-  await attendance.checkOut(visit, "manual", await readFreshFix(FIX_WAIT_MS))
+  const timed = await readFreshFix(FIX_WAIT_MS)
+  await attendance.checkOut(visit, "manual", timed?.fix ?? null)
 }
 
 export function createAttendanceService(queue: Queue, records: Records): AttendanceService {

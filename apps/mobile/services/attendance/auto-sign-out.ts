@@ -1,10 +1,19 @@
-import { geofenceFor, hasLeftSite, metresOutside, MINUTE_MS, SECOND_MS } from "@cwc/domain"
+import {
+  type Boundary,
+  geofenceFor,
+  hasLeftSite,
+  isAwayFromGate,
+  metresOutside,
+  MINUTE_MS,
+  SECOND_MS,
+} from "@cwc/domain"
 import * as z from "zod"
 import { createStore, type StoreApi } from "zustand/vanilla"
 import { createInTurn } from "@/lib/in-turn"
 import { parseJson } from "@/lib/parse-json"
 import { armGeofence, disarmGeofence } from "@/services/device/geofence"
 import { keyValue } from "@/services/device/key-value"
+import type { TimedFix } from "@/services/device/location"
 import type { AttendanceService } from "./attendance"
 import { readFreshFix } from "./fix"
 import type { Visit } from "./visit"
@@ -14,6 +23,8 @@ const EXIT_FIX_WAIT_MS = 9 * SECOND_MS
 /** Re-arming can itself raise an exit. Without an end, that would amount to tracking. */
 const MAX_UNDECIDED_EXITS = 5
 const QUIET_SPELL_MS = 10 * MINUTE_MS
+/** How long after Submit a worker may still be standing at the gate. */
+const WALKING_IN_MS = 2 * MINUTE_MS
 const UNDECIDED_KEY = "undecided-exits"
 
 const undecidedSchema = z.object({
@@ -31,6 +42,7 @@ export interface AutoSignOut {
   watch: StoreApi<Watch>
   /** Registers the fence afresh: a reboot or a change of permission drops it without telling us. */
   restore(): Promise<void>
+  /** Never throws. */
   handleExit(): Promise<void>
   stop(): Promise<void>
 }
@@ -40,6 +52,17 @@ async function undecidedExits(visit: Visit): Promise<Undecided> {
   return stored?.visit === visit.clientId
     ? stored
     : { format: 1, visit: visit.clientId, count: 0, lastAt: 0 }
+}
+
+function saveUndecided(undecided: Undecided, count: number): Promise<void> {
+  return keyValue.set(UNDECIDED_KEY, JSON.stringify({ ...undecided, count, lastAt: Date.now() }))
+}
+
+function provesLeaving(visit: Visit, boundary: Boundary, { fix, takenAt }: TimedFix): boolean {
+  const checkInAt = Date.parse(visit.checkInAt)
+  if (Math.abs(Date.now() - checkInAt) > WALKING_IN_MS) return hasLeftSite(boundary, fix)
+  // Registering the fence can raise an exit, and the system may answer with a fix from the way in.
+  return takenAt >= checkInAt && isAwayFromGate(boundary, fix)
 }
 
 /** Keeps one geofence registered for exactly as long as the worker is on a site. */
@@ -75,15 +98,23 @@ export function startAutoSignOut(attendance: AttendanceService): AutoSignOut {
     const undecided = await undecidedExits(visit)
     if (undecided.count >= MAX_UNDECIDED_EXITS) return
 
-    const fix = await readFreshFix(EXIT_FIX_WAIT_MS)
-    if (fix && hasLeftSite(site.boundary, fix))
-      return attendance.checkOut(visit, "auto_geofence", fix)
+    // Counted before the read, so that neither a kill nor a full disk can make the reads endless.
+    await saveUndecided(undecided, undecided.count + 1)
+    const timed = await readFreshFix(EXIT_FIX_WAIT_MS)
+    if (!timed) return
+    if (provesLeaving(visit, site.boundary, timed))
+      return attendance.checkOut(visit, "auto_geofence", timed.fix)
 
     // A lone false alarm, answered by a fix on the site, ends the run instead of adding to it.
-    const isOnSite = fix !== null && metresOutside(site.boundary, fix) === 0
-    const isLone = undecided.count > 0 && Date.now() - undecided.lastAt > QUIET_SPELL_MS
-    const count = isOnSite && isLone ? 0 : undecided.count + 1
-    await keyValue.set(UNDECIDED_KEY, JSON.stringify({ ...undecided, count, lastAt: Date.now() }))
+    const isLone = Date.now() - undecided.lastAt > QUIET_SPELL_MS
+    if (undecided.count > 0 && isLone && metresOutside(site.boundary, timed.fix) === 0)
+      await saveUndecided(undecided, 0)
+  }
+
+  /** An exit that couldn't be saved would only be raised again. The next `restore` retries. */
+  async function giveUp(): Promise<void> {
+    await disarmGeofence()
+    watch.setState("manual", true)
   }
 
   function fenceKey(): string {
@@ -101,7 +132,7 @@ export function startAutoSignOut(attendance: AttendanceService): AutoSignOut {
   return {
     watch,
     restore: () => inTurn(register),
-    handleExit: () => inTurn(() => decide().finally(register)),
+    handleExit: () => inTurn(() => decide().then(register, giveUp)),
     async stop() {
       stopped = true
       stopListening()
