@@ -1,11 +1,11 @@
 import { focusManager } from "@tanstack/react-query"
 import { AppState } from "react-native"
 import { onBackgroundWake, scheduleBackgroundWake } from "@/services/device/background-wake"
-import { disarmGeofence, onGeofenceExit } from "@/services/device/geofence"
+import { onGeofenceExit } from "@/services/device/geofence"
 import { onLink } from "@/services/device/links"
 import { onNetworkChange } from "@/services/device/network"
 import { revokeRetiredTokens } from "@/services/session/credentials"
-import { currentAccount, session } from "@/services/session/session"
+import { currentAccount } from "@/services/session/session"
 import { followLink } from "@/services/session/sign-in"
 
 /** Sends what is queued and puts the geofence back. */
@@ -21,7 +21,6 @@ export function defineBackgroundWork(): void {
     const account = await currentAccount()
     await account?.autoSignOut.handleExit()
     await account?.queue.sync()
-    if (session.getState().is === "signed-out") await disarmGeofence()
   })
 }
 
@@ -33,6 +32,8 @@ async function onReconnect(): Promise<void> {
 
 /** For as long as there are screens. Gives a way to stop. */
 export function followPhoneEvents(): () => void {
+  // Android can give new screens to an app that last heard it was in the background.
+  focusManager.setFocused(AppState.currentState !== "background")
   const appState = AppState.addEventListener("change", (state) => {
     focusManager.setFocused(state === "active")
     if (state === "active") void catchUp()

@@ -17,6 +17,7 @@ const PENDING_KEY = "pending-sign-in"
 const EXCHANGE_TIMEOUT_MS = 30 * SECOND_MS
 const REVOKE_TIMEOUT_MS = 5 * SECOND_MS
 
+const CANCELLED = "access_denied"
 const NOT_FINISHED = "Sign-in didn't finish. Please try again."
 const NO_SIGNAL = "Sign-in couldn't reach the server. Check your signal and try again."
 
@@ -73,7 +74,7 @@ async function exchange(redirectUrl: string): Promise<SignedIn | null> {
   const pending = await claimPending(answer.get("state")).catch((cause: unknown) => {
     throw new Error(NOT_FINISHED, { cause })
   })
-  if (!pending) return null
+  if (!pending || answer.get("error") === CANCELLED) return null
   const code = answer.get("code")
   if (!code) throw new Error(NOT_FINISHED)
 
@@ -92,7 +93,7 @@ async function exchange(redirectUrl: string): Promise<SignedIn | null> {
 
 let lastExchange: Promise<unknown> = Promise.resolve()
 
-/** Null when the URL isn't the redirect of the pending sign-in, as when it arrives a second time. */
+/** Null if the worker cancelled, or the URL isn't the pending sign-in's, as when it arrives twice. */
 export async function finishSignIn(redirectUrl: string): Promise<SignedIn | null> {
   if (redirectUrl.replace(/\/?([?#].*)?$/, "") !== REDIRECT_URI) return null
   // One at a time: a code sent twice makes the server withdraw the token that it gave for it.
@@ -109,14 +110,16 @@ export async function revokeToken({
 }: SignedIn): Promise<void> {
   requireOurServer(revocationEndpoint)
   const form = { token, token_type_hint: "access_token", client_id: clientId }
-  const { status } = await fetch(revocationEndpoint, {
+  const { status, headers } = await fetch(revocationEndpoint, {
     method: "POST",
     headers: { "content-type": "application/x-www-form-urlencoded" },
     body: new URLSearchParams(form).toString(),
     redirect: "error",
     signal: AbortSignal.timeout(REVOKE_TIMEOUT_MS),
   })
-  if (status >= 500 || status === 408 || status === 429) {
+  // Our server never answers this with a page. A Wi-Fi login does.
+  const isPage = headers.get("content-type")?.includes("text/html")
+  if (isPage || status >= 500 || status === 408 || status === 429) {
     throw new Error("The server couldn't sign this phone out just now.")
   }
 }

@@ -1,6 +1,7 @@
 import { workerSchema } from "@cwc/domain"
 import { createStore } from "zustand/vanilla"
 import { createInTurn } from "@/lib/in-turn"
+import { disarmGeofence } from "@/services/device/geofence"
 import type { SignedIn } from "@/services/device/sign-in-browser"
 import { diskFull } from "@/services/disk-full"
 import { wipeCaches } from "@/services/records/cache-folder"
@@ -45,7 +46,8 @@ async function open(credentials: Credentials): Promise<Account> {
   const { token, workerId } = credentials
   const account = await openAccount(
     workerId,
-    connect(token, () => void end(token, true)),
+    // If the keychain won't let go of the token now, the next 401 tries again.
+    connect(token, () => void end(token, true).catch(() => {})),
   )
   become({ is: "signed-in", account, credentials })
   return account
@@ -61,6 +63,7 @@ export function currentAccount(): Promise<Account | null> {
       const credentials = await readCredentials()
       if (credentials) return await open(credentials)
       // Finishes a sign-out that was cut short.
+      await disarmGeofence()
       await wipeCaches()
       become({ is: "signed-out", byServer: false })
     } catch {

@@ -3,7 +3,7 @@ import { createStore } from "zustand/vanilla"
 import { messageOf } from "@/lib/words"
 import { beginSignIn, finishSignIn } from "@/services/device/sign-in-browser"
 import { connect } from "./account"
-import { currentAccount, startSession } from "./session"
+import { currentAccount, session, startSession } from "./session"
 
 interface SignInProgress {
   /** A count, because the redirect can arrive as a link while the browser's own answer is awaited. */
@@ -46,7 +46,7 @@ export async function followLink(url: string): Promise<void> {
   const inviteToken = inviteTokenIn(url)
   if (await currentAccount()) {
     if (inviteToken) signInProgress.setState({ inviteIgnored: true })
-  } else {
+  } else if (session.getState().is === "signed-out") {
     await (inviteToken ? signIn({ inviteToken }) : showingProgress(() => finish(url)))
   }
 }
