@@ -52,7 +52,7 @@ export const requestBackgroundPermissionsAsync = native(() => {
 })
 
 export const getCurrentPositionAsync = native(
-  (options: { mayShowUserSettingsDialog?: boolean } = {}) => {
+  async (options: { mayShowUserSettingsDialog?: boolean } = {}) => {
     state.locationReads++
     if (state.permissions.location !== "granted") throw new Error("Location permission is required")
     if (!state.locationServicesOn) {
@@ -60,6 +60,7 @@ export const getCurrentPositionAsync = native(
         state.prompts.push("turn-on-location")
       throw new Error("Location services are disabled")
     }
+    await state.fixDelay
     const { position } = state
     if (position === "hangs") return never
     if (position === "unavailable") throw new Error("Current location is unavailable")

@@ -80,6 +80,8 @@ export function newPhone() {
     allowedOnce: false,
     locationServicesOn: true,
     position: "unavailable" as Position | "unavailable" | "hangs",
+    /** The system answers a read only once this has settled. */
+    fixDelay: null as Promise<void> | null,
     locationReads: 0,
     fence: null as (Fence & { task: string; spent: boolean }) | null,
     wakeTask: null as string | null,

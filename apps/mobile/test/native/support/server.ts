@@ -1,11 +1,12 @@
+import type * as Api from "../../../../backend/test/support/api"
+import type * as SignIn from "../../../../backend/test/support/sign-in"
 import { host } from "../doubles/host"
 
 /** The server's test helpers keep the `fetch` that they find as they load: give them the host's. */
 function loadWithHostNetwork() {
   const phones = { fetch, FormData, Blob }
   Object.assign(globalThis, { fetch: host.fetch, FormData: host.FormData, Blob: host.Blob })
-  const helpers: typeof import("../../../../backend/test/support/api") &
-    typeof import("../../../../backend/test/support/sign-in") = {
+  const helpers: typeof Api & typeof SignIn = {
     ...require("../../../../backend/test/support/api"),
     ...require("../../../../backend/test/support/sign-in"),
   }
