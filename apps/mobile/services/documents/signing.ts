@@ -4,14 +4,19 @@ import { type Action, ofKind } from "@/services/queue/action"
 import type { Queue } from "@/services/queue/queue"
 
 /** `read` is the assignment as it was on screen, so the signature is for that version alone. */
-export function signDocument(queue: Queue, read: Assignment, png: Uint8Array): Promise<void> {
+export async function signDocument(queue: Queue, read: Assignment, png: Uint8Array): Promise<void> {
   const { title, version } = read.document
-  return queue.add({
+  await queue.add({
     kind: "signDocument",
     clientId: newId(),
     payload: { assignmentId: read.id, title, documentVersion: version },
     files: [{ id: newId(), type: "image/png", bytes: png }],
   })
+  // This one answers any refused before it. A notice that stays can still be dismissed by hand.
+  const answered = ofKind(queue.state.getState().actions, "signDocument").filter(
+    ({ refused, payload }) => refused && payload.assignmentId === read.id,
+  )
+  await Promise.allSettled(answered.map(({ clientId }) => queue.dismiss(clientId)))
 }
 
 export function awaitsStamp({ signedCopies }: Assignment): boolean {
