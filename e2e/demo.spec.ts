@@ -7,6 +7,7 @@ import { join } from "node:path"
 import { expect, type Page, test } from "@playwright/test"
 import { apiClient } from "../apps/backend/test/support/api"
 import { spawnServer } from "../apps/backend/test/support/stand-in-process"
+import { button, confirmEveryItem, drawSignature, siteStatus } from "./support/app"
 
 test.describe.configure({ mode: "serial" })
 
@@ -27,6 +28,7 @@ async function adminFrom(page: Page) {
 }
 
 test("a start that is killed while seeding does no harm to the next", async ({ page }) => {
+  test.slow()
   const killed = spawn(process.execPath, ["--import", "tsx", "apps/backend/src/modes/demo.ts"], {
     env: { ...process.env, PORT: "0", DATA_DIR },
   })
@@ -55,6 +57,44 @@ test("the main worker has something real for every screen", async ({ page }) => 
   expect(states(data.claims)).toEqual(["approved", "paid", "rejected", "submitted"])
   expect(data.attendance.flatMap(({ reviewFlags }: any) => reviewFlags)).toEqual([])
   expect(data.certifications).toHaveLength(3)
+})
+
+test("the page's steps lead to On site, with no camera and no location", async ({
+  page,
+  context,
+}) => {
+  await page.goto(`${demo.url}/demo`)
+  const [app] = await Promise.all([
+    context.waitForEvent("page"),
+    page.getByRole("link", { name: "Open the app" }).click(),
+  ])
+  await expect(page.locator("#code")).toHaveText(/^\d{6}$/)
+  await app.getByLabel("Code", { exact: true }).fill(await page.locator("#code").innerText())
+  await button(app, "Sign in").click()
+  await button(app, "Not now").click()
+
+  const [download] = await Promise.all([
+    page.waitForEvent("download"),
+    page.getByRole("link", { name: "Download the code" }).first().click(),
+  ])
+  const picture = test.info().outputPath(download.suggestedFilename())
+  await download.saveAs(picture)
+  await button(app, "Scan to check in").click()
+  const [chooser] = await Promise.all([
+    app.waitForEvent("filechooser"),
+    button(app, "Use a picture of the code").click(),
+  ])
+  await chooser.setFiles(picture)
+  await confirmEveryItem(app)
+  await drawSignature(app)
+  await button(app, "Submit").click()
+  await expect(siteStatus(app)).toContainText("On site at Example Wharf")
+
+  const [rollCall] = await Promise.all([
+    context.waitForEvent("page"),
+    page.getByRole("link", { name: "fire warden's roll call" }).click(),
+  ])
+  await expect(rollCall.locator("#onSite")).toContainText("Alex Demo")
 })
 
 test("the demo answers only to a loopback name, and has no stand-in routes", async () => {

@@ -1,16 +1,21 @@
-import { announce, succeeds } from "./commands.mjs"
+import { execSync } from "node:child_process"
+import { basename } from "node:path"
+import { announce, ROOT, succeeds } from "./commands.mjs"
 import { ensureWebBuild } from "./web-build.mjs"
 
-/** @type {Record<string, { tests: string, vitestFlag: string }>} */
+/** @type {Record<string, string>} */
 const SKIPPED_WITHOUT = {
-  postgresql: {
-    tests: "The server tests on PostgreSQL",
-    vitestFlag: '--project "!server-postgres"',
-  },
-  "poppler-utils": {
-    tests: "The tests of stamped copies",
-    vitestFlag: '--exclude "**/stamp*.test.ts"',
-  },
+  postgresql: "The server tests on PostgreSQL",
+  "poppler-utils": "The stamping tests, and the document tests in Chromium",
+}
+
+/** Vitest's --exclude does not reach into projects, so the files to keep are named instead. */
+function allButStampingTests() {
+  const listing = execSync("npx vitest list --filesOnly --json", { cwd: ROOT, encoding: "utf8" })
+  /** @type {{ file: string }[]} */
+  const tests = JSON.parse(listing)
+  const names = new Set(tests.map(({ file }) => basename(file)))
+  return [...names].filter((name) => !name.startsWith("stamping")).join(" ")
 }
 
 ensureWebBuild()
@@ -19,15 +24,19 @@ const { register } = await import("tsx/esm/api")
 register()
 const { ensureTestTools } = await import("./test-tools.mjs")
 const unavailable = ensureTestTools()
-const skipped = Object.entries(SKIPPED_WITHOUT).filter(([name]) => unavailable.includes(name))
+
+let vitest = "npx vitest run"
+let playwright = "npx playwright test"
+if (unavailable.includes("poppler-utils")) {
+  vitest += ` ${allButStampingTests()}`
+  playwright += " --grep-invert documents.spec"
+}
+if (unavailable.includes("postgresql")) vitest += ' --project "!server-postgres"'
 
 const suites = {
-  "Rules, server and app logic": [
-    "npx vitest run",
-    ...skipped.map(([, skip]) => skip.vitestFlag),
-  ].join(" "),
+  "Rules, server and app logic": vitest,
   "The app under the iOS and Android presets": "npm run test:native -w apps/mobile",
-  "The app and pages in Chromium": "npx playwright test",
+  "The app and pages in Chromium": playwright,
 }
 const results = Object.entries(suites).map(([name, command]) => {
   announce(name)
@@ -36,6 +45,6 @@ const results = Object.entries(suites).map(([name, command]) => {
 
 announce("Results")
 for (const { name, passed } of results) console.log(`${passed ? "passed " : "FAILED "} ${name}`)
-for (const [name, { tests }] of skipped)
-  console.log(`SKIPPED ${tests}: install ${name} to run them`)
+for (const name of unavailable)
+  console.log(`SKIPPED ${SKIPPED_WITHOUT[name]}: install ${name} to run them`)
 process.exitCode = results.every(({ passed }) => passed) ? 0 : 1
