@@ -5,6 +5,7 @@ import { samplePdf } from "../apps/backend/test/support/sample-files"
 import {
   button,
   checkInAt,
+  checkOutByHand,
   confirmEveryItem,
   drawSignature,
   enterMailedCode,
@@ -205,8 +206,7 @@ test("a repeat check-in takes six taps, a scan and a signature", async ({ phone,
   const { worker, site, records } = await employ(server)
   await reachHome(page, server, worker.email)
   await checkInAt(phone, site)
-  await button(page, "Check out").tap()
-  await page.getByRole("alertdialog").getByRole("button", { name: "Check out" }).tap()
+  await checkOutByHand(page)
   await expect(siteStatus(page)).toContainText(
     /Not on site.*Checked out of Example Wharf, \d\d:\d\d, after/,
   )

@@ -232,7 +232,7 @@ test("a bad receipt names its cause, and the draft is kept", async ({
     [{ "a.pdf": Buffer.alloc(0) }, "That receipt is empty."],
     [{ "a.pdf": Buffer.alloc(10 * MEGABYTE + 1) }, "over the 10 MB limit"],
     [{ "a.pdf": pdf.subarray(0, 200) }, "That PDF is cut short."],
-    [{ "a.pdf": Buffer.from("Just some words") }, "isn't a JPEG or PNG or PDF"],
+    [{ "a.pdf": Buffer.from("Just some words") }, "isn't a JPEG, PNG or PDF"],
     [{ "a.pdf": photo }, "a picture, not a PDF"],
     [copies(5), "at most 5 receipts"],
   ] as const) {

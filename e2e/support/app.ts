@@ -146,7 +146,6 @@ export async function drawSignature(page: Page, points = 30) {
     })
   }
   await touch.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] })
-  await touch.detach()
 }
 
 export async function scan({ page, pointCameraAt }: Phone, text: string | null) {
@@ -161,10 +160,20 @@ export async function confirmEveryItem(page: Page) {
   await page.getByRole("switch", { name: "Master safety agreement" }).tap()
 }
 
-export async function checkInAt(phone: Phone, site: { name: string; qrToken: string }) {
+export async function fillDeclaration(phone: Phone, site: { qrToken: string }) {
   await scan(phone, site.qrToken)
   await confirmEveryItem(phone.page)
   await drawSignature(phone.page)
+}
+
+export async function checkOutByHand(page: Page) {
+  await button(page, "Check out").tap()
+  await page.getByRole("alertdialog").getByRole("button", { name: "Check out" }).tap()
+  await expect(siteStatus(page)).toContainText("Not on site")
+}
+
+export async function checkInAt(phone: Phone, site: { name: string; qrToken: string }) {
+  await fillDeclaration(phone, site)
   await button(phone.page, "Submit").tap()
   await expect(siteStatus(phone.page)).toContainText(`On site at ${site.name} since`)
 }

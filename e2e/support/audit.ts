@@ -21,7 +21,10 @@ export async function graveViolations(page: Page): Promise<string[]> {
 
 /** Waits for layout, and for any pressed look or fade to finish. */
 export async function settle(page: Page): Promise<void> {
-  await page.waitForFunction(() => !document.querySelector(":active"))
+  await page.waitForFunction(
+    () =>
+      !document.querySelector(":is(button, [role=radio], [role=switch]):active")?.checkVisibility(),
+  )
   await page.evaluate(async () => {
     await new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done)))
     await Promise.allSettled(document.getAnimations().map((animation) => animation.finished))

@@ -8,11 +8,14 @@ import {
   confirmEveryItem,
   drawSignature,
   expect,
+  fillDeclaration,
+  openTab,
   openPhone,
   type Phone,
   scan,
   siteStatus,
 } from "./app"
+import { scrollToEnd } from "./documents"
 
 export type Stop = (name: string, page: Phone["page"]) => Promise<void>
 
@@ -80,9 +83,7 @@ async function checkInAndOut(tour: Tour) {
   await page.getByRole("alertdialog").getByRole("button", { name: "Check out" }).tap()
   await expect(siteStatus(page)).toContainText(/Checked out.*after/)
 
-  await scan(tour, wharf.qrToken)
-  await confirmEveryItem(page)
-  await drawSignature(page)
+  await fillDeclaration(tour, wharf)
   await admin.post(`/admin/sites/${wharf.id}/rotate-qr`)
   await button(page, "Submit").tap()
   await see("home-refused", "was not accepted")
@@ -90,6 +91,69 @@ async function checkInAndOut(tour: Tour) {
   await see("sync-refused", "Dismiss")
   await button(page, "Dismiss").tap()
   await button(page, "Close").tap()
+}
+
+async function signADocument({ page, see }: Tour) {
+  await openTab(page, "Documents")
+  await see("documents", "To sign")
+  await button(page, /To sign/)
+    .first()
+    .tap()
+  await see("document", "Page 1 of")
+  await scrollToEnd(page)
+  await button(page, "Read and sign").tap()
+  await drawSignature(page)
+  await see("document-signature", "Continue")
+  await button(page, "Continue").tap()
+  await see("document-confirm", "Confirm and sign")
+  await button(page, "Confirm and sign").tap()
+  await see("document-signed", /stamped copy/i)
+  await button(page, "Back").tap()
+}
+
+async function reviewPay({ page, see }: Tour) {
+  await openTab(page, "Pay")
+  await see("hours", "Awaiting")
+  await button(page, /Awaiting/)
+    .first()
+    .tap()
+  await see("period", "Dispute")
+  await button(page, "Dispute").tap()
+  await button(page, "Send dispute").tap()
+  await see("dispute", "Enter the reason")
+  await button(page, "Back").tap()
+  await button(page, "Back").tap()
+  await openTab(page, "Expenses")
+  await see("expenses", "Approved")
+  await button(page, /Approved/)
+    .first()
+    .tap()
+  await see("claim", "Submitted")
+  await button(page, "Back").tap()
+  await button(page, "New claim").tap()
+  await see("claim-form", "Category")
+  await button(page, "Submit claim").tap()
+  await see("claim-form-errors", "Add at least one receipt")
+  await button(page, "Add receipt").tap()
+  await see("receipt-source", "Choose a PDF")
+  await button(page, "Close").tap()
+  await button(page, "Back").tap()
+}
+
+async function reviewProfile({ page, see }: Tour) {
+  await openTab(page, "Profile")
+  await see("profile", "All signing history")
+  for (const [name, opener, words, closer] of [
+    ["certification-form", "Add certification", "Save certification", "Back"],
+    ["signing-history", "All signing history", /Example Wharf/, "Back"],
+    ["your-data", /^Your data/, "Download my data", "Back"],
+    ["deletion", "Request data deletion", /keep some records by law/, "Cancel"],
+    ["sign-out", /^Sign out/, "Sign out?", "Stay signed in"],
+  ] as const) {
+    await button(page, opener).tap()
+    await see(name, words)
+    await button(page, closer).tap()
+  }
 }
 
 /** Walks the demo's worker through every screen, calling `stop` at each. */
@@ -109,7 +173,7 @@ export async function tourTheApp(stop: Stop, contextOptions = {}): Promise<void>
       },
     }
     await signInAsAlex(tour, demoPage)
-    await checkInAndOut(tour)
+    for (const leg of [checkInAndOut, signADocument, reviewPay, reviewProfile]) await leg(tour)
     expect(phone.faults).toEqual([])
   } finally {
     await phone.close()

@@ -55,6 +55,12 @@ describe("with a right clock", () => {
     expect(tuesday.declaration.id).not.toBe(monday.declaration.id)
   })
 
+  test("a check-out made next day, away from the site, is flagged as missed", async () => {
+    const { wharf, enter, leave } = await arrange()
+    const monday = await enter(wharf, hoursAgo(24))
+    expect(await leave(monday, hoursAgo(0))).toMatchObject({ reviewFlags: ["missed_check_out"] })
+  })
+
   test("an old check-in arriving late is stored closed, until its check-out corrects that", async () => {
     const { wharf, yard, enter, leave, first } = await arrange()
     const today = await enter(wharf, hoursAgo(1))

@@ -56,7 +56,10 @@ export function inspectFile(purpose: FilePurpose, bytes: Uint8Array): FileVerdic
   const opening = asLatin1(bytes.subarray(0, 8))
   const type = types.find((allowed) => opening.startsWith(FORMATS[allowed].opensWith))
   if (!type) {
-    const names = types.map((allowed) => FORMATS[allowed].name).join(" or ")
+    const names = types
+      .map((allowed) => FORMATS[allowed].name)
+      .join(", ")
+      .replace(/, (?=\w+$)/, " or ")
     return { ok: false, cause: "wrong_type", message: `That ${noun} isn't a ${names} file.` }
   }
   if (type === "application/pdf" && !asLatin1(bytes.subarray(-2048)).includes("%%EOF")) {

@@ -1,10 +1,11 @@
 import { type Attendance, type CheckOutRequest, formatInstant } from "@cwc/domain"
 import { and, eq, or, sql } from "drizzle-orm"
+import { CLOCK_TOLERANCE_MS, type PhoneClock, unknownTime } from "../clock"
 import type { Db } from "../db/database"
 import { prepared } from "../db/prepared"
 import { attendance } from "../db/schema/attendance"
 import { found, Refusal } from "../http/refusals"
-import { CLOCK_TOLERANCE_MS, type PhoneClock, trueTimeAfter, unknownTime } from "./clock"
+import { trueTimeAfter } from "./after-check-in"
 import { ending, missedIfOverdue, storeEnding } from "./endings"
 import { type AttendanceRow, hasIdOrClientId, recordColumns, toAttendance } from "./records"
 
@@ -45,12 +46,10 @@ export async function checkOut(
   if (!acceptsCheckOut(record, at)) return toAttendance(record)
 
   const setBack = Date.parse(record.checkInAt) - Date.parse(request.checkOutAt) > CLOCK_TOLERANCE_MS
-  const end = ending(record, {
-    at,
-    method: request.method,
-    flags: doubtful || setBack ? ["clock_skew"] : [],
-    fromPhone: request,
-  })
+  // Made next day at home or at another gate, so it is not when they really left.
+  const flags = request.fix ? [] : missedIfOverdue(record, at)
+  if (doubtful || setBack) flags.push("clock_skew")
+  const end = ending(record, { at, method: request.method, flags, fromPhone: request })
   await storeEnding(db, record.id, end)
   return toAttendance({ ...record, ...end })
 }

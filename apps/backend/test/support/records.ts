@@ -3,13 +3,13 @@ import { setTimeout as sleep } from "node:timers/promises"
 import { photoJpeg, samplePdf, signaturePng } from "./sample-files"
 
 /** Adds a document, assigns it to one worker, and gives their assignment. */
-export async function giveDocument(company, worker, file?: Uint8Array, details = {}) {
+export async function giveDocument(company: any, worker: any, file?: Uint8Array, details = {}) {
   const { id } = await company.addDocument(file ?? (await samplePdf()), details)
   await company.admin.post("/admin/assignments", { documentId: id, workerIds: [worker.id] })
   return (await company.admin.get(`/admin/assignments?documentId=${id}`)).items[0]
 }
 
-export async function signRequest(worker, details = {}) {
+export async function signRequest(worker: any, details = {}) {
   return {
     clientId: randomUUID(),
     documentVersion: 1,
@@ -19,22 +19,22 @@ export async function signRequest(worker, details = {}) {
   }
 }
 
-export async function sign(worker, assignment, details = {}) {
+export async function sign(worker: any, assignment: any, details = {}) {
   return worker.api.post(`/assignments/${assignment.id}/sign`, await signRequest(worker, details))
 }
 
 /** Waits for the stamped copy of the latest version signed. */
-export async function stampedCopyUrl(worker, assignment): Promise<string> {
+export async function stampedCopyUrl(worker: any, assignment: any): Promise<string> {
   for (let tries = 0; tries < 500; tries++) {
     const { items } = await worker.api.get("/assignments")
-    const url = items.find(({ id }) => id === assignment.id).signedCopies[0].stampedCopyUrl
+    const url = items.find(({ id }: any) => id === assignment.id).signedCopies[0].stampedCopyUrl
     if (url) return url
     await sleep(100)
   }
   throw new Error("The stamped copy never came")
 }
 
-export async function claimRequest(worker, details = {}) {
+export async function claimRequest(worker: any, details = {}) {
   return {
     clientId: randomUUID(),
     date: "2026-03-02",
@@ -46,7 +46,7 @@ export async function claimRequest(worker, details = {}) {
   }
 }
 
-export async function certificationRequest(worker, details = {}) {
+export async function certificationRequest(worker: any, details = {}) {
   return {
     clientId: randomUUID(),
     type: "CSCS",
@@ -58,7 +58,7 @@ export async function certificationRequest(worker, details = {}) {
 }
 
 /** The week in which UK clocks went forward in 2026. */
-export function periodRequest(worker, site, details = {}) {
+export function periodRequest(worker: any, site: any, details = {}) {
   return {
     workerId: worker.id,
     start: "2026-03-23",

@@ -15,7 +15,7 @@ interface SignatureBoxProps {
 
 export function SignatureBox({ onChange, onDrawingChange }: SignatureBoxProps): ReactElement {
   const [sheetNumber, setSheetNumber] = useState(0)
-  const [mark, setMark] = useState<"none" | "started" | "too-small" | "signed">("none")
+  const [mark, setMark] = useState<"none" | "too-small" | "signed">("none")
 
   function judge(drawing: Drawing | null): void {
     const png = drawing && isSignature(drawing.strokes) ? drawing.png : null
@@ -28,17 +28,18 @@ export function SignatureBox({ onChange, onDrawingChange }: SignatureBoxProps): 
     judge(null)
   }
 
-  function trackFinger(isDown: boolean): void {
-    if (isDown && mark === "none") setMark("started")
-    onDrawingChange(isDown)
-  }
-
   return (
     <View>
       <View className="flex-row flex-wrap items-center justify-between pl-4">
-        <AppText look="caption" tone="muted">
-          Signature
-        </AppText>
+        {mark === "too-small" ? (
+          <AppText role="alert" look="secondary" tone="danger" className="shrink grow basis-32">
+            That's too small. Sign your name.
+          </AppText>
+        ) : (
+          <AppText look="caption" tone="muted">
+            Sign here
+          </AppText>
+        )}
         <ActionButton
           label="Clear"
           glyph="rotate-ccw"
@@ -48,12 +49,8 @@ export function SignatureBox({ onChange, onDrawingChange }: SignatureBoxProps): 
         />
       </View>
       <View className="h-44 overflow-hidden rounded-card border border-outline bg-paper">
-        <SignatureCanvas key={sheetNumber} onChange={judge} onDrawingChange={trackFinger} />
-        <View className="pointer-events-none absolute inset-x-6 bottom-2 border-t border-pencil pt-1">
-          <AppText role="status" look="secondary" tone="onPaper" className="text-center">
-            {mark === "too-small" ? "That's too small. Sign your name." : "Sign with your finger"}
-          </AppText>
-        </View>
+        <SignatureCanvas key={sheetNumber} onChange={judge} onDrawingChange={onDrawingChange} />
+        <View className="pointer-events-none absolute inset-x-6 bottom-8 h-px bg-pencil" />
       </View>
     </View>
   )

@@ -29,7 +29,7 @@ export function ConfirmDialog({
           className={`${COVER} inset-0 items-center justify-center bg-scrim px-4 py-12`}
         >
           <AlertDialog.Content className="max-h-full w-full max-w-[420px] rounded-sheet border border-divider bg-card">
-            <ScrollView contentContainerClassName="gap-2 p-5">
+            <ScrollView persistentScrollbar contentContainerClassName="gap-2 p-5">
               <AlertDialog.Title className="text-lg font-bold text-foreground">
                 {title}
               </AlertDialog.Title>

@@ -5,6 +5,7 @@ import { disarmGeofence } from "@/services/device/geofence"
 import type { SignedIn } from "@/services/device/sign-in-browser"
 import { diskFull } from "@/services/disk-full"
 import { wipeCaches } from "@/services/records/cache-folder"
+import { RESOURCE_NAMES } from "@/services/records/resources"
 import { type Account, connect, openAccount } from "./account"
 import {
   type Credentials,
@@ -79,10 +80,9 @@ export async function startSession(signedIn: SignedIn): Promise<void> {
     const account = await open(await saveCredentials(signedIn, me.id).catch(diskFull))
     await account.records.accept("me", me)
     void account.queue.sync()
-    // Whatever the worker does next, the gate must work even if the signal goes straight away.
-    for (const name of ["sites", "attendance", "assignments"] as const) {
-      void account.records.client.prefetchQuery(account.records.query(name))
-    }
+    // Whatever the worker does next, every tab must work even if the signal goes straight away.
+    const { client, query } = account.records
+    for (const name of RESOURCE_NAMES) void client.prefetchQuery(query(name))
   })
 }
 

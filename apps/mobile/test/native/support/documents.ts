@@ -29,7 +29,7 @@ export async function readAndDraw() {
   await see(/^Page 1 of/)
   await phone.scrollPdf()
   await press("Read and sign")
-  await see("Sign with your finger")
+  await see("Sign here")
   await phone.drawSignature()
   await press("Continue")
 }
