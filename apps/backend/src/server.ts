@@ -1,6 +1,6 @@
+import compress from "@fastify/compress"
 import multipart from "@fastify/multipart"
 import Fastify, { type FastifyInstance, type FastifyServerOptions, LogController } from "fastify"
-import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod"
 import type { Database } from "./db/database"
 import { healthRoute } from "./health"
 import { serveApiDocs } from "./http/api-docs"
@@ -9,6 +9,7 @@ import { sendError } from "./http/error-handler"
 import { DEFAULT_BODY_LIMIT, mountRoute } from "./http/mount"
 import { Refusal } from "./http/refusals"
 import type { Route } from "./http/route"
+import { enforceSchemas } from "./http/schemas"
 import { sendSecurityHeaders } from "./http/security-headers"
 import { logResponse } from "./logging"
 import type { Mailer } from "./mail/mailer"
@@ -55,8 +56,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   })
   app.addHook("onResponse", logResponse)
   app.decorateRequest("caller")
-  app.setValidatorCompiler(validatorCompiler)
-  app.setSerializerCompiler(serializerCompiler)
+  enforceSchemas(app)
   app.setErrorHandler(sendError)
   app.setNotFoundHandler(() => {
     throw new Refusal("not_found", "There is nothing at that address.")
@@ -71,7 +71,9 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     mountRoute(scope, route, { database, services, findCaller })
   const mount = (route: Route): void => mountOn(app, route)
 
-  await sendSecurityHeaders(app)
+  sendSecurityHeaders(app)
+  // Text of over 1 KB only. A compressed request could hide a much larger one, so none is unpacked.
+  await app.register(compress, { globalDecompression: false })
   await app.register(multipart)
   await options.extend?.(app, mount)
   await serveApiDocs(app)

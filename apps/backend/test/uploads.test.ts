@@ -1,4 +1,6 @@
-import { randomUUID } from "node:crypto"
+import { randomBytes, randomUUID } from "node:crypto"
+import { request } from "node:http"
+import { crc32, deflateSync } from "node:zlib"
 import sharp from "sharp"
 import { afterAll, expect, test } from "vitest"
 import { files } from "../src/db/schema/files"
@@ -85,3 +87,92 @@ test.each([
     expect(await fileCount()).toBe(before)
   },
 )
+
+function chunk(name: string, data: Uint8Array) {
+  const whole = Buffer.concat([Buffer.alloc(4), Buffer.from(name), data, Buffer.alloc(4)])
+  whole.writeUInt32BE(data.length)
+  whole.writeUInt32BE(crc32(whole.subarray(4, -4)), whole.length - 4)
+  return whole
+}
+
+/** An 8-bit grey PNG, four pixels square, made of these chunks. */
+function greyPng(...chunks: Buffer[]) {
+  const header = chunk("IHDR", Buffer.from([0, 0, 0, 4, 0, 0, 0, 4, 8, 0, 0, 0, 0]))
+  const opening = Buffer.from("\x89PNG\r\n\x1a\n", "latin1")
+  return Buffer.concat([opening, header, ...chunks, chunk("IEND", Buffer.alloc(0))])
+}
+const packedRows = (count = 4, filter = 0) =>
+  deflateSync(Buffer.from(Array(count).fill([filter, 0, 80, 160, 240]).flat()))
+const pixels = chunk("IDAT", packedRows())
+const NOTE = Buffer.from("Comment\0Taken at home")
+
+test.each([
+  ["a text chunk", greyPng(chunk("tEXt", NOTE), pixels)],
+  ["a private chunk", greyPng(pixels, chunk("prVt", NOTE))],
+  ["the end of the pixels", greyPng(chunk("IDAT", Buffer.concat([packedRows(), NOTE])))],
+  ["the end of the file", Buffer.concat([greyPng(pixels), NOTE])],
+])("a signature keeps its picture and loses what is in %s", async (_, png) => {
+  const stored = await worker.api.get(await worker.upload("signature", png))
+  expect(stored.includes("Taken at home")).toBe(false)
+  const greys = await sharp(stored).greyscale().raw().toBuffer()
+  expect([...greys]).toEqual(Array(4).fill([0, 80, 160, 240]).flat())
+})
+
+test.each([
+  ["a row missing", greyPng(chunk("IDAT", packedRows(3)))],
+  ["an unknown row filter", greyPng(chunk("IDAT", packedRows(4, 9)))],
+  ["pixels that don't unpack", greyPng(chunk("IDAT", NOTE))],
+  ["no pixels", greyPng()],
+])("a signature with %s is refused", async (_, png) => {
+  expect((await send("signature", png)).body.error.message).toMatch(/damaged/)
+})
+
+test("every kind of PNG is accepted, and looks the same afterwards", async () => {
+  const drawn = await signaturePng()
+  const kinds = [
+    sharp(drawn).png(),
+    sharp(drawn).removeAlpha().png(),
+    sharp(drawn).toColourspace("b-w").png(),
+    sharp(drawn).png({ palette: true }),
+    sharp(drawn).png({ progressive: true }),
+  ]
+  const seen = (png: Buffer) => sharp(png).flatten().greyscale().raw().toBuffer()
+  for (const kind of kinds) {
+    const png = await kind.toBuffer()
+    const stored = await worker.api.get(await worker.upload("signature", png))
+    expect((await seen(stored)).equals(await seen(png))).toBe(true)
+  }
+})
+
+const largePdf = (size: number) =>
+  Buffer.concat([Buffer.from("%PDF-"), randomBytes(size), Buffer.from("%%EOF")])
+
+test("large uploads sent together are each stored whole, past stalled and refused ones", async () => {
+  const stalled = request(`${server.url}/uploads`, {
+    method: "POST",
+    headers: {
+      authorization: `Bearer ${worker.token}`,
+      "content-type": "multipart/form-data; boundary=b",
+    },
+  }).on("error", () => {})
+  stalled.write('--b\r\ncontent-disposition: form-data; name="file"; filename="a"\r\n\r\n')
+  await new Promise((sent) => stalled.write(largePdf(600_000), sent))
+
+  const pdfs = [300_000, 700_000, 1_500_000].map(largePdf)
+  const [refused, ...answers] = await Promise.all(
+    [randomBytes(400_000), ...pdfs].map((file) => send("receipt", file)),
+  )
+  stalled.destroy()
+  expect(refused.status).toBe(422)
+  for (const [index, { body }] of answers.entries()) {
+    expect((await worker.api.get(body.url)).equals(pdfs[index])).toBe(true)
+  }
+})
+
+test("a file is never compressed on its way out, but a long answer is", async () => {
+  const encodingOf = async (path: string) =>
+    (await worker.api.send("GET", path)).headers.get("content-encoding")
+  expect(await encodingOf(await worker.upload("receipt", largePdf(5000)))).toBeNull()
+  expect(await encodingOf("/health")).toBeNull()
+  expect(await encodingOf("/me/export")).toMatch(/^(gzip|br|zstd)$/)
+})

@@ -1,9 +1,9 @@
 import { type CheckOutMethod, type Fix, isOverdue, type ReviewFlag } from "@cwc/domain"
 import { and, eq, isNotNull, isNull, or, sql } from "drizzle-orm"
+import { isoTime } from "../clock"
 import type { Db } from "../db/database"
 import { prepared } from "../db/prepared"
 import { attendance, type EndGuess } from "../db/schema/attendance"
-import { isoTime } from "./clock"
 import { placeholders } from "./placeholders"
 import type { AttendanceRow } from "./records"
 

@@ -6,7 +6,9 @@ import {
   type ReviewFlag,
 } from "@cwc/domain"
 import { and, eq, sql } from "drizzle-orm"
+import type { TrueTime } from "../clock"
 import type { Db } from "../db/database"
+import { turnOn } from "../db/locks"
 import { prepared } from "../db/prepared"
 import { attendance } from "../db/schema/attendance"
 import { documentVersions } from "../db/schema/documents"
@@ -14,7 +16,6 @@ import { gateCodes, sites, siteWorkers } from "../db/schema/sites"
 import { deletionRequests } from "../db/schema/workers"
 import { Refusal } from "../http/refusals"
 import { sha256Hex } from "../secrets"
-import type { TrueTime } from "./clock"
 
 const WITHDRAWAL_GRACE_MS = DAY_MS
 
@@ -55,7 +56,7 @@ const gateByCode = prepared((db) =>
             and ${documentVersions.version} = shown.version) is null)`,
       seemsOnSite: sql<boolean>`exists (select from ${attendance}
         where ${attendance.workerId} = ${siteWorkers.workerId} and ${attendance.checkOutAt} is null)`,
-      lock: sql`pg_advisory_xact_lock(uuid_hash_extended(${siteWorkers.workerId}, 0))`,
+      lock: turnOn(siteWorkers.workerId),
     })
     .from(gateCodes)
     .innerJoin(sites, eq(sites.id, gateCodes.siteId))

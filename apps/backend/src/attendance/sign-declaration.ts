@@ -1,6 +1,6 @@
 import type { Declaration, DeclarationRequest } from "@cwc/domain"
 import { and, eq, sql } from "drizzle-orm"
-import type { Db } from "../db/database"
+import type { Db, Transact } from "../db/database"
 import { oneRow } from "../db/paging"
 import { prepared } from "../db/prepared"
 import { attendance, declarations } from "../db/schema/attendance"
@@ -12,61 +12,73 @@ import type { WorkerKey } from "./check-in"
 import { placeholders } from "./placeholders"
 import { answerColumns, hasIdOrClientId, readDeclarations, toDeclaration } from "./records"
 
-const answersToSign = prepared((db) =>
-  db
-    .select({ attendanceId: attendance.id, answers: answerColumns, signatureFileId: files.id })
-    .from(attendance)
-    .leftJoin(
-      files,
-      and(
-        eq(files.id, sql.placeholder("fileId")),
-        eq(files.purpose, "signature"),
-        eq(files.sha256, attendance.signatureSha256),
-      ),
-    )
-    .where(
-      and(
-        eq(attendance.workerId, sql.placeholder("workerId")),
-        hasIdOrClientId(sql.placeholder("attendanceId")),
-      ),
-    ),
-)
+const given = placeholders("workerId", "clientId", "attendanceId", "fileId", "signedAt")
 
-const insertSignature = prepared((db) =>
-  db
-    .insert(declarations)
-    .values(
-      placeholders(
-        "companyId",
-        "workerId",
-        "clientId",
-        "attendanceId",
-        "signatureFileId",
-        "signedAt",
-      ),
-    )
-    .onConflictDoNothing()
-    .returning(),
-)
+/** Finds the attendance and, if the file is the signature that it names, stores the declaration. */
+const signCited = prepared((db) => {
+  const cited = db.$with("cited").as(
+    db
+      .select({
+        ...answerColumns,
+        id: attendance.id,
+        companyId: attendance.companyId,
+        workerId: attendance.workerId,
+        signatureFileId: sql<string | null>`${files.id}`.as("matching_file_id"),
+      })
+      .from(attendance)
+      .leftJoin(
+        files,
+        and(
+          eq(files.id, given.fileId),
+          eq(files.purpose, "signature"),
+          eq(files.sha256, attendance.signatureSha256),
+        ),
+      )
+      .where(and(eq(attendance.workerId, given.workerId), hasIdOrClientId(given.attendanceId)))
+      .limit(1),
+  )
+  const stored = db.$with("stored").as(
+    db
+      .insert(declarations)
+      .select(
+        sql`select gen_random_uuid(), ${cited.companyId}, ${cited.workerId}, ${given.clientId}::uuid,
+          ${cited.id}, ${cited.signatureFileId}, ${given.signedAt}::timestamptz
+          from ${cited} where ${cited.signatureFileId} is not null`,
+      )
+      .onConflictDoNothing()
+      .returning(),
+  )
+  return db
+    .with(cited, stored)
+    .select()
+    .from(cited)
+    .leftJoin(stored, sql`true`)
+})
 
 /** Joins a check-in's answers to their signature, however long after and whether or not it is open. */
 export async function signDeclaration(
+  { transact, transactOne }: Record<"transact" | "transactOne", Transact>,
+  worker: WorkerKey,
+  request: DeclarationRequest,
+): Promise<Declaration> {
+  const values = {
+    ...worker,
+    ...request,
+    fileId: fileIdIn(request.signatureUrl),
+    signedAt: new Date(request.signedAt).toISOString(),
+  }
+  const [row] = await transactOne((db) => signCited(db).execute(values))
+  if (row?.stored) return toDeclaration(row.cited, row.stored)
+  return transact((db) => originalOrRefusal(db, worker, request, row?.cited))
+}
+
+/** Why nothing was stored. */
+async function originalOrRefusal(
   db: Db,
   worker: WorkerKey,
-  { clientId, attendanceId, signatureUrl, signedAt }: DeclarationRequest,
+  { clientId, signatureUrl }: DeclarationRequest,
+  cited: { id: string; signatureFileId: string | null } | undefined,
 ): Promise<Declaration> {
-  const fileId = fileIdIn(signatureUrl)
-  const [cited] = await answersToSign(db).execute({ ...worker, attendanceId, fileId })
-  if (cited?.signatureFileId) {
-    const [stored] = await insertSignature(db).execute({
-      ...worker,
-      ...cited,
-      clientId,
-      signedAt: new Date(signedAt).toISOString(),
-    })
-    if (stored) return toDeclaration(cited.answers, stored)
-  }
-
   const repeated = and(
     eq(declarations.workerId, worker.workerId),
     eq(declarations.clientId, clientId),
@@ -79,5 +91,5 @@ export async function signDeclaration(
     throw new Refusal("invalid", "That isn't the signature drawn at check-in. Check in again.")
   }
   // The same signature is already on this attendance, under another clientId.
-  return found(await readDeclarations(db, oneRow(eq(attendance.id, cited.attendanceId))))
+  return found(await readDeclarations(db, oneRow(eq(attendance.id, cited.id))))
 }

@@ -7,12 +7,12 @@ import {
   pageSchema,
 } from "@cwc/domain"
 import { eq, sql } from "drizzle-orm"
+import { phoneClockOf } from "../clock"
 import { newestFirst, pageQuerySchema, toPage } from "../db/paging"
 import { attendance, declarations } from "../db/schema/attendance"
 import { defineRoute, idParams } from "../http/route"
 import { checkIn } from "./check-in"
 import { checkOut } from "./check-out"
-import { phoneClockOf } from "./clock"
 import { inState, readAttendance, readDeclarations } from "./records"
 import { signDeclaration } from "./sign-declaration"
 
@@ -36,7 +36,7 @@ const postDeclaration = defineRoute({
   summary: "Add the uploaded signature to a check-in",
   body: declarationRequestSchema,
   response: declarationSchema,
-  handle: ({ caller, body, transact }) => transact((db) => signDeclaration(db, caller, body)),
+  handle: (context) => signDeclaration(context, context.caller, context.body),
 })
 
 const postCheckOut = defineRoute({

@@ -5,6 +5,9 @@ export type Db = PgDatabase<PgQueryResultHKT>
 
 export const DRIZZLE_OPTIONS = { casing: "snake_case" } as const
 
+/** One of a database's ways to run a transaction, with its scope already chosen. */
+export type Transact = <T>(work: (db: Db) => Promise<T>) => Promise<T>
+
 export interface Database {
   /**
    * Sees every company, so it is only for finding out who is calling, sign-in and sweeps.
@@ -12,6 +15,11 @@ export interface Database {
    */
   system: Db
   transact<T>(scope: Scope, work: (db: Db) => Promise<T>): Promise<T>
+  /**
+   * The same in one round trip, for work that is a single `prepared` statement, executed at once.
+   * The commit follows it unasked, so any later statement would have no scope and see nothing.
+   */
+  transactOne<T>(scope: Scope, statement: (db: Db) => Promise<T>): Promise<T>
   close(): Promise<void>
 }
 

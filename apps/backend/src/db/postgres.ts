@@ -2,7 +2,7 @@ import { drizzle } from "drizzle-orm/node-postgres"
 import { migrate } from "drizzle-orm/node-postgres/migrator"
 import pg from "pg"
 import { type Database, type Db, DRIZZLE_OPTIONS } from "./database"
-import { DATABASE_ROLES, enterScopeSql } from "./scope"
+import { DATABASE_ROLES, enterScopeSql, type Scope } from "./scope"
 import { setUpDatabase } from "./setup"
 
 const SETUP_LOCK = 0x637763
@@ -28,6 +28,7 @@ function openPool(connectionString: string, role: string, max: number): pg.Pool 
   const pool = new pg.Pool({
     connectionString,
     max,
+    pipeline: true,
     connectionTimeoutMillis: 10_000,
     onConnect: async (client) => {
       // A dropped connection fails its own query; unheard, its event would end the process.
@@ -38,6 +39,18 @@ function openPool(connectionString: string, role: string, max: number): pg.Pool 
   return pool.on("error", () => {})
 }
 
+/** Holds back what is written until the code now running has finished, to send it as one packet. */
+function sendTogether({ connection: { stream } }: pg.PoolClient): void {
+  stream.cork()
+  process.nextTick(() => stream.uncork())
+}
+
+/** Fails only once neither is running, so no connection is handed on while still in use. */
+async function bothEnded<A, B>(first: Promise<A>, second: Promise<B>): Promise<[A, B]> {
+  await Promise.allSettled([first, second])
+  return [await first, await second]
+}
+
 export async function openPostgres(connectionString: string): Promise<Database> {
   await setUpUnderLock(connectionString)
   const systemPool = openPool(connectionString, DATABASE_ROLES.system, SYSTEM_CONNECTIONS)
@@ -45,27 +58,48 @@ export async function openPostgres(connectionString: string): Promise<Database> 
   const requestPool = openPool(connectionString, DATABASE_ROLES.worker, REQUEST_CONNECTIONS)
   const dbByClient = new WeakMap<pg.PoolClient, Db>()
 
+  /** Opens the transaction in the packet that carries the work's first statement. */
+  async function inScope<T>(
+    scope: Scope,
+    workAndCommit: (db: Db, commit: () => Promise<unknown>) => Promise<T>,
+  ): Promise<T> {
+    const opening = ["begin", ...enterScopeSql(scope)].join(";")
+    const client = await requestPool.connect()
+    const db = dbByClient.get(client) ?? drizzle(client, DRIZZLE_OPTIONS)
+    dbByClient.set(client, db)
+    try {
+      sendTogether(client)
+      // If the scope fails, the transaction is aborted and PostgreSQL refuses what follows.
+      const [, result] = await bothEnded(
+        client.query(opening),
+        workAndCommit(db, () => client.query("commit")),
+      )
+      client.release()
+      return result
+    } catch (error) {
+      await client.query("rollback").then(
+        () => client.release(),
+        () => client.release(true),
+      )
+      throw error
+    }
+  }
+
   return {
     system: drizzle(systemPool, DRIZZLE_OPTIONS),
 
-    async transact(scope, work) {
-      const client = await requestPool.connect()
-      const db = dbByClient.get(client) ?? drizzle(client, DRIZZLE_OPTIONS)
-      dbByClient.set(client, db)
-      try {
-        await client.query(["begin", ...enterScopeSql(scope)].join(";"))
+    transact: (scope, work) =>
+      inScope(scope, async (db, commit) => {
         const result = await work(db)
-        await client.query("commit")
-        client.release()
+        await commit()
         return result
-      } catch (error) {
-        await client.query("rollback").then(
-          () => client.release(),
-          () => client.release(true),
-        )
-        throw error
-      }
-    },
+      }),
+
+    transactOne: (scope, statement) =>
+      inScope(scope, async (db, commit) => {
+        const [result] = await bothEnded(statement(db), commit())
+        return result
+      }),
 
     async close() {
       await Promise.all([systemPool.end(), requestPool.end()])

@@ -39,6 +39,14 @@ do $$ declare entry record; begin
   end loop;
 end $$`
 
+// Nor storage. Files are compressed already, and a slice of one can then be read on its own.
+const STORE_FILES_AS_THEY_ARE = `
+do $$ begin
+  if exists (select from pg_attribute
+    where attrelid = 'files'::regclass and attname = 'content' and attstorage <> 'e')
+  then alter table files alter content set storage external; end if;
+end $$`
+
 interface OwnerConnection {
   execute(sql: string): Promise<unknown>
   migrate(config: { migrationsFolder: string }): Promise<void>
@@ -49,4 +57,5 @@ export async function setUpDatabase(owner: OwnerConnection): Promise<void> {
   await owner.execute(CREATE_ROLES)
   await owner.migrate({ migrationsFolder })
   await owner.execute(FORCE_AND_GRANT)
+  await owner.execute(STORE_FILES_AS_THEY_ARE)
 }

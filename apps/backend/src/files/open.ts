@@ -1,13 +1,11 @@
 import type { FileType } from "@cwc/domain"
 import { eq, sql } from "drizzle-orm"
-import type { Db } from "../db/database"
+import type { Transact } from "../db/database"
 import { files } from "../db/schema/files"
 import { found } from "../http/refusals"
 
 // The driver decodes a value on the main thread: about a millisecond for a slice of this size.
 export const SLICE_BYTES = 512 * 1024
-
-export type Transact = <T>(work: (db: Db) => Promise<T>) => Promise<T>
 
 export interface OpenFile {
   type: FileType

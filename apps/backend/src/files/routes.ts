@@ -39,7 +39,7 @@ const upload = defineRoute({
   ),
   body: z.object({ clientId: idSchema, purpose: uploadPurposeSchema, file: filePartSchema }),
   response: uploadResultSchema,
-  async handle({ caller, body: { clientId, purpose, file }, transact }) {
+  async handle({ caller, body: { clientId, purpose, file }, transact, transactOne }) {
     const findOriginal = (db: Db): Promise<{ id: string }[]> =>
       db
         .select({ id: files.id })
@@ -47,12 +47,11 @@ const upload = defineRoute({
         .where(and(eq(files.workerId, caller.workerId), eq(files.clientId, clientId)))
 
     const stored = await acceptFile(purpose, file).then(
-      (accepted) =>
-        transact(async (db) => {
-          const row = { ...caller, ...accepted, clientId, purpose, sha256: sha256Hex(file) }
-          const [inserted] = await insertUpload(db).execute(row)
-          return inserted ?? found(await findOriginal(db))
-        }),
+      async (accepted) => {
+        const row = { ...caller, ...accepted, clientId, purpose, sha256: sha256Hex(file) }
+        const [inserted] = await transactOne((db) => insertUpload(db).execute(row))
+        return inserted ?? found(await transact(findOriginal))
+      },
       async (refusal: unknown) => {
         // A repeat gets its original, whatever it carries this time.
         const [original] = await transact(findOriginal)

@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS } from "@cwc/domain"
-import { and, eq, gt, isNull, sql } from "drizzle-orm"
+import { and, eq, getTableColumns, gt, isNull, sql } from "drizzle-orm"
+import { batched } from "../db/batched"
 import type { Db } from "../db/database"
 import { prepared } from "../db/prepared"
 import { adminKeys } from "../db/schema/companies"
@@ -14,20 +15,27 @@ export const TOKEN_IDLE_LIMIT_MS = 30 * DAY_MS
 export type Caller = Exclude<Scope, { role: "system" }>
 export type CallerRole = Caller["role"]
 
-const workerByToken = prepared((db) =>
-  db
-    .select({
-      companyId: workerTokens.companyId,
-      workerId: workerTokens.workerId,
-      lastUsedAt: workerTokens.lastUsedAt,
-    })
+const tokensByHash = prepared((db) => {
+  // One index look-up for each. The inner select hides the list's length, or each call is replanned.
+  const asked = sql`unnest((select ${sql.placeholder("hashes")}::text[])) as asked_hash`
+  const token = db
+    .select(getTableColumns(workerTokens))
     .from(workerTokens)
     .innerJoin(workers, eq(workers.id, workerTokens.workerId))
-    .where(and(eq(workerTokens.tokenHash, sql.placeholder("hash")), isNull(workers.deactivatedAt))),
-)
+    .where(and(eq(workerTokens.tokenHash, sql`asked_hash`), isNull(workers.deactivatedAt)))
+    .limit(1)
+    .as("token")
+  const { tokenHash, companyId, workerId, lastUsedAt } = token
+  return db
+    .select({ tokenHash, companyId, workerId, lastUsedAt })
+    .from(asked)
+    .crossJoinLateral(token)
+})
 
-async function findWorker(system: Db, hash: string): Promise<Caller | undefined> {
-  const [token] = await workerByToken(system).execute({ hash })
+async function workerHolding(
+  system: Db,
+  token: typeof workerTokens.$inferSelect | undefined,
+): Promise<Caller | undefined> {
   if (!token) return undefined
   const idleMs = Date.now() - Date.parse(token.lastUsedAt)
   if (idleMs > TOKEN_IDLE_LIMIT_MS) return undefined
@@ -36,7 +44,7 @@ async function findWorker(system: Db, hash: string): Promise<Caller | undefined>
     await system
       .update(workerTokens)
       .set({ lastUsedAt: sql`now()` })
-      .where(eq(workerTokens.tokenHash, hash))
+      .where(eq(workerTokens.tokenHash, token.tokenHash))
   }
   return { role: "worker", companyId: token.companyId, workerId: token.workerId }
 }
@@ -62,18 +70,22 @@ export type FindCaller = (
 /** Looks every credential up afresh, so that revoking one takes effect on the next request. */
 export function callerFinder(system: Db, operatorKey: string): FindCaller {
   const operatorHash = sha256Hex(operatorKey)
-  const finders: Record<CallerRole, typeof findWorker> = {
-    worker: findWorker,
-    admin: findAdmin,
-    warden: findWarden,
-    operator: async (_, hash) => (hash === operatorHash ? { role: "operator" } : undefined),
+  const findToken = batched(async (hashes) => {
+    const tokens = await tokensByHash(system).execute({ hashes })
+    return new Map(tokens.map((token) => [token.tokenHash, token]))
+  })
+  const finders: Record<CallerRole, (hash: string) => Promise<Caller | undefined>> = {
+    worker: async (hash) => workerHolding(system, await findToken(hash)),
+    admin: (hash) => findAdmin(system, hash),
+    warden: (hash) => findWarden(system, hash),
+    operator: async (hash) => (hash === operatorHash ? { role: "operator" } : undefined),
   }
   return async (roles, authorization) => {
     const bearer = /^Bearer +(\S+)$/i.exec(authorization ?? "")?.[1]
     if (!bearer) return undefined
     const hash = sha256Hex(bearer)
     for (const role of roles) {
-      const caller = await finders[role](system, hash)
+      const caller = await finders[role](hash)
       if (caller) return caller
     }
     return undefined

@@ -4,7 +4,7 @@ import type { Database } from "../db/database"
 import type { Services } from "../services"
 import type { Caller, CallerRole, FindCaller } from "./callers"
 import { Download } from "./download"
-import { readMultipartBody } from "./multipart"
+import { multipartReader } from "./multipart"
 import { Refusal } from "./refusals"
 import type { Route } from "./route"
 
@@ -40,6 +40,11 @@ function schemaOf(route: Route): FastifySchema {
   }
 }
 
+function scopeOf({ caller }: FastifyRequest): Caller {
+  if (!caller) throw new Error("A public route has no scope")
+  return caller
+}
+
 /** The one place where a request is tied to its caller, and its queries to the caller's scope. */
 export function mountRoute(app: FastifyInstance, route: Route, mounting: Mounting): void {
   const { callers, maxFileBytes, bodyLimit = DEFAULT_BODY_LIMIT } = route
@@ -62,16 +67,14 @@ export function mountRoute(app: FastifyInstance, route: Route, mounting: Mountin
         : `That request is over the ${bodyLimit / 1024} KB limit.`,
     },
     onRequest: callers.length > 0 ? [authenticate] : [],
-    preValidation: maxFileBytes ? [(request) => readMultipartBody(request, maxFileBytes)] : [],
+    preValidation: maxFileBytes ? [multipartReader(maxFileBytes)] : [],
     async handler(request, reply) {
       const { caller, params, query, body } = request
       const result = await route.handle({
         // A public route's type gives its handler no caller to use.
         caller: caller as Caller,
-        transact: (work) => {
-          if (!caller) throw new Error("A public route has no scope")
-          return mounting.database.transact(caller, work)
-        },
+        transact: (work) => mounting.database.transact(scopeOf(request), work),
+        transactOne: (statement) => mounting.database.transactOne(scopeOf(request), statement),
         params,
         query,
         body,

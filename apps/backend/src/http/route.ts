@@ -1,7 +1,7 @@
 import { idSchema } from "@cwc/domain"
 import type { FastifyReply, FastifyRequest } from "fastify"
 import * as z from "zod"
-import type { Db } from "../db/database"
+import type { Transact } from "../db/database"
 import type { Services } from "../services"
 import type { Caller, CallerRole } from "./callers"
 import type { Download } from "./download"
@@ -9,7 +9,9 @@ import type { Download } from "./download"
 /** What a handler is given. `transact` is its only way to the database, and is already scoped. */
 export interface RouteContext<Role extends CallerRole, Params, Query, Body> {
   caller: Caller & { role: Role }
-  transact: <T>(work: (db: Db) => Promise<T>) => Promise<T>
+  transact: Transact
+  /** For a single prepared statement; see `Database`. */
+  transactOne: Transact
   params: Params
   query: Query
   body: Body

@@ -1,5 +1,5 @@
 import type { FastifyRequest } from "fastify"
-import { isoTime, phoneClockOf, trueTime } from "../attendance/clock"
+import { isoTime, phoneClockOf, trueTime } from "../clock"
 
 /** When the worker acted: their phone's time set right by ours, or now if they gave none. */
 export function actedAt(phoneTime: string | undefined, request: FastifyRequest): string {

@@ -1,7 +1,7 @@
 import { DAY_MS, idSchema, instantSchema, pageSchema } from "@cwc/domain"
 import { and, eq, gt, sql } from "drizzle-orm"
 import * as z from "zod"
-import { isoTime } from "../attendance/clock"
+import { isoTime } from "../clock"
 import { onlyRow } from "../db/database"
 import { newestFirst, pageQuerySchema, toPage } from "../db/paging"
 import { rollCallLinks } from "../db/schema/sites"

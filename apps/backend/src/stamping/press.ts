@@ -4,6 +4,7 @@ import { setTimeout as sleep } from "node:timers/promises"
 import { fileURLToPath } from "node:url"
 import { MINUTE_MS, SECOND_MS } from "@cwc/domain"
 import { build } from "esbuild"
+import { oneAtATime } from "../one-at-a-time"
 import type { PressReply, PressRequest, Stamp } from "./messages"
 
 const FOLDER = fileURLToPath(new URL("press", import.meta.url))
@@ -107,9 +108,9 @@ async function exchange(
 }
 
 export function createPress(): Press {
+  const inTurn = oneAtATime()
   let script: string | undefined
   let running: Running | undefined
-  let turn: Promise<unknown> = Promise.resolve()
   let idle: NodeJS.Timeout | undefined
   let closed = false
 
@@ -133,11 +134,7 @@ export function createPress(): Press {
   }
 
   return {
-    stamp(original, stamp) {
-      const reply = turn.then(() => work(original, stamp))
-      turn = reply.catch(() => {})
-      return reply
-    },
+    stamp: (original, stamp) => inTurn(() => work(original, stamp)),
     close() {
       closed = true
       return rest()

@@ -1,4 +1,5 @@
 import { once } from "node:events"
+import type { AddressInfo } from "node:net"
 import { simpleParser } from "mailparser"
 import { SMTPServer } from "smtp-server"
 
@@ -26,8 +27,8 @@ export async function startSmtpServer() {
       done(state.refusing ? new Error(`No mailbox for ${address}`) : undefined)
     },
     async onData(stream, session, done) {
-      const { from, subject, text } = await simpleParser(stream)
-      received.unshift({ to: session.envelope.rcptTo[0].address, from: from.text, subject, text })
+      const { from, subject = "", text = "" } = await simpleParser(stream)
+      received.unshift({ to: session.envelope.rcptTo[0]!.address, from: from!.text, subject, text })
       done()
     },
   })
@@ -36,10 +37,10 @@ export async function startSmtpServer() {
   await once(smtp.listen(0, "127.0.0.1"), "listening")
   const login = [SMTP_LOGIN.username, SMTP_LOGIN.password].map(encodeURIComponent).join(":")
   return {
-    url: `smtp://${login}@127.0.0.1:${smtp.server.address().port}`,
+    url: `smtp://${login}@127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
     state,
     received,
     mailTo: async (address: string) => received.filter(({ to }) => to === address),
-    stop: () => new Promise((closed) => smtp.close(closed)),
+    stop: () => new Promise<void>((closed) => smtp.close(closed)),
   }
 }
