@@ -8,6 +8,7 @@ export function healthRoute(system: Db): Route {
     method: "GET",
     url: "/health",
     callers: [],
+    answersHead: true,
     summary: "Whether the server can reach its database",
     response: z.object({ status: z.literal("ok") }),
     async handle() {

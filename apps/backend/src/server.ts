@@ -4,6 +4,7 @@ import Fastify, { type FastifyInstance, type FastifyServerOptions, LogController
 import type { Database } from "./db/database"
 import { healthRoute } from "./health"
 import { serveApiDocs } from "./http/api-docs"
+import { acceptEmptyJson } from "./http/blanks"
 import { callerFinder } from "./http/callers"
 import { sendError } from "./http/error-handler"
 import { DEFAULT_BODY_LIMIT, mountRoute } from "./http/mount"
@@ -56,6 +57,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   })
   app.addHook("onResponse", logResponse)
   app.decorateRequest("caller")
+  acceptEmptyJson(app)
   enforceSchemas(app)
   app.setErrorHandler(sendError)
   app.setNotFoundHandler(() => {

@@ -55,7 +55,11 @@ describe("finding an invitation", () => {
     const gone = await company.inviteWorker()
     await deactivate(gone.id)
     const before = await storedText()
-    const lookups = [{ email: "nobody@example.com" }, { inviteToken: "" }, { email: gone.email }]
+    const lookups = [
+      { email: "nobody@example.com" },
+      { inviteToken: "unknown" },
+      { email: gone.email },
+    ]
     for (const lookup of [...lookups, byLink(gone)]) {
       expect(await resolve(lookup)).toMatchObject({
         status: 404,

@@ -17,7 +17,7 @@ export function isOverdue(checkInAt: Instant, now: Instant): boolean {
   return new Date(now).getTime() - new Date(checkInAt).getTime() > OVERDUE_AFTER_MS
 }
 
-export const reviewFlagSchema = z.enum([
+const reviewFlagSchema = z.enum([
   "no_fix",
   "outside_boundary",
   "mocked_location",
@@ -28,7 +28,7 @@ export const reviewFlagSchema = z.enum([
 ])
 export type ReviewFlag = z.infer<typeof reviewFlagSchema>
 
-export const checkOutMethodSchema = z.enum(["manual", "auto_geofence", "admin"])
+const checkOutMethodSchema = z.enum(["manual", "auto_geofence", "admin"])
 export type CheckOutMethod = z.infer<typeof checkOutMethodSchema>
 
 export const attendanceSchema = z.object({
@@ -54,7 +54,7 @@ export type Attendance = z.infer<typeof attendanceSchema>
 const ramsShownSchema = z.array(z.object({ documentId: idSchema, version: versionSchema }))
 export type RamsShown = z.infer<typeof ramsShownSchema>
 
-export const declarationAnswersSchema = z.object({
+const declarationAnswersSchema = z.object({
   ppe: z.literal(true, "Confirm that you are wearing the right PPE."),
   ramsAck: z.literal(true, "Acknowledge the site's RAMS."),
   fitForWork: z.literal(true, WORDING.unfitForWork),
@@ -65,7 +65,7 @@ export const checkInRequestSchema = z.object({
   clientId: idSchema,
   qrToken: z.string(WORDING.wrongSite).trim().max(GATE_CODE_MAX_LENGTH, WORDING.wrongSite),
   checkInAt: instantSchema,
-  fix: fixSchema.nullable(),
+  fix: fixSchema.nullable().default(null),
   declaration: declarationAnswersSchema.extend({
     agreementVersion: versionSchema,
     rams: ramsShownSchema.max(MAX_RAMS_PER_SITE),
@@ -78,7 +78,7 @@ export const checkOutRequestSchema = z.object({
   clientId: idSchema,
   checkOutAt: instantSchema,
   method: checkOutMethodSchema.exclude(["admin"], "The method must be manual or auto_geofence."),
-  fix: fixSchema.nullable(),
+  fix: fixSchema.nullable().default(null),
 })
 export type CheckOutRequest = z.infer<typeof checkOutRequestSchema>
 

@@ -6,7 +6,8 @@ import { pointToPolygonDistance } from "@turf/point-to-polygon-distance"
 import * as z from "zod"
 import { type Fix, latitudeSchema, longitudeSchema } from "./location"
 
-export const MAX_BOUNDARY_POINTS = 500
+const MAX_BOUNDARY_POINTS = 500
+const MAX_RADIUS_KM = 100
 const GEOFENCE_MARGIN_M = 50
 /** The poster hangs on the fence, so an honest scan is often made a few steps outside it. */
 const GATE_ALLOWANCE_M = 25
@@ -42,6 +43,21 @@ function withoutRepeatedPoints(ring: Ring): Ring {
   return ring.filter(([lng, lat], i) => lng !== ring[i - 1]?.[0] || lat !== ring[i - 1]?.[1])
 }
 
+const isInUk = (lng: number, lat: number): boolean => lng > -9 && lng < 2 && lat > 49 && lat < 61
+
+/** A boundary in the wrong place would sign out people who are standing on the site. */
+function placementFault(boundary: Boundary): string | null {
+  const { lat, lng, radiusM } = geofenceFor(boundary)
+  if (isInUk(lat, lng)) return "Give each point as [longitude, latitude]. These look swapped."
+  if (radiusM > MAX_RADIUS_KM * 1000) {
+    return `The boundary can reach at most ${MAX_RADIUS_KM} km from its centre.`
+  }
+  const [outer = [], ...holes] = boundary.coordinates
+  const ground: Boundary = { type: "Polygon", coordinates: [outer] }
+  const isInside = holes.flat().every((corner) => booleanPointInPolygon(corner, ground))
+  return isInside ? null : "Each ring after the first is a hole, and must lie inside the first."
+}
+
 function boundaryFault(boundary: Boundary): string | null {
   const rings = boundary.coordinates
   if (rings.flat().length > MAX_BOUNDARY_POINTS) {
@@ -52,7 +68,8 @@ function boundaryFault(boundary: Boundary): string | null {
     return "The boundary must end at the point where it starts."
   }
   if (kinks(boundary).features.length > 0) return "The boundary must not cross itself."
-  return rings.some(enclosesNothing) ? "The boundary must enclose some ground." : null
+  if (rings.some(enclosesNothing)) return "The boundary must enclose some ground."
+  return placementFault(boundary)
 }
 
 /** A boundary as an admin supplies it. A double click on a map repeats a point; that is harmless. */
@@ -62,7 +79,7 @@ export const newBoundarySchema = boundarySchema
     coordinates: coordinates.map(withoutRepeatedPoints),
   }))
   .superRefine((boundary, context) => {
-    const fault = boundaryFault(boundary)
+    const fault = context.issues.length === 0 && boundaryFault(boundary)
     if (fault) context.addIssue(fault)
   })
 

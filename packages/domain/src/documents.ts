@@ -25,7 +25,7 @@ export const documentSchema = z.object({
 })
 export type SafetyDocument = z.infer<typeof documentSchema>
 
-export const signedCopySchema = z.object({
+const signedCopySchema = z.object({
   documentVersion: versionSchema,
   signedAt: instantSchema,
   signatureUrl: fileUrlSchema,

@@ -33,10 +33,12 @@ export const sha256Schema = z
 // PostgreSQL can store neither a NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/u
 
+const INVISIBLE = /^[\s\u00ad\u200b-\u200f\u202a-\u202e\u2060]*$/
+
 function checkedText(base: z.ZodString, label: string, max: number): z.ZodString {
   return base
     .trim()
-    .min(1, `Enter ${label}.`)
+    .refine((text) => !INVISIBLE.test(text), `Enter ${label}.`)
     .max(max, `Keep ${label} to ${max.toLocaleString("en-GB")} characters or fewer.`)
     .refine((text) => !UNSTORABLE.test(text), `Remove the unreadable character from ${label}.`)
 }

@@ -34,6 +34,11 @@ const FORMATS: Record<FileType, { name: string; opensWith: string }> = {
   "application/pdf": { name: "PDF", opensWith: "%PDF-" },
 }
 
+/** "png", "jpeg" or "pdf" */
+export function extensionOf(type: FileType): string {
+  return FORMATS[type].name.toLowerCase()
+}
+
 const asLatin1 = (bytes: Uint8Array): string => String.fromCharCode(...bytes)
 
 export type FileVerdict =

@@ -138,6 +138,12 @@ test.each([
     ),
     /at most 500/,
   ],
+  [
+    { type: "Polygon", coordinates: [square.coordinates[0].map(([lng, lat]) => [lat, lng])] },
+    /look swapped/,
+  ],
+  [polygon(box(0, 0, 300_000, 100)), /100 km/],
+  [polygon(box(0, 0, 100, 100), box(200, 0, 300, 100)), /must lie inside/],
 ])("bad boundary %# names its fault", (boundary, message) => {
   expect(newBoundarySchema.safeParse(boundary).error?.issues[0]?.message).toMatch(message)
 })

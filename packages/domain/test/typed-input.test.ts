@@ -112,7 +112,7 @@ describe("addresses", () => {
 test("a line of text is tidied, and refused where it can't be stored", () => {
   const name = lineSchema("a name", 20)
   expect(name.parse("  Łukasz \n Żółć 👷")).toBe("Łukasz Żółć 👷")
-  for (const typed of ["   ", "a\0b", "a\ud800", "x".repeat(21)]) {
+  for (const typed of ["   ", "\u200b", "a\0b", "a\ud800", "x".repeat(21)]) {
     expect(name.safeParse(typed).success).toBe(false)
   }
 })

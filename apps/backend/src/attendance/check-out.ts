@@ -42,10 +42,15 @@ export async function checkOut(
   if (original) return toAttendance(original)
 
   const record = found(rows)
-  const { at, doubtful } = trueTimeAfter(record, request.checkOutAt, clock) ?? unknownTime(clock)
+  const earlyByMs = Date.parse(record.checkInAt) - Date.parse(request.checkOutAt)
+  const setBack = earlyByMs > CLOCK_TOLERANCE_MS
+  // A clock nudged back means a shift of no length. One set back leaves only the time of arrival.
+  const fallback = setBack
+    ? unknownTime(clock)
+    : { at: Date.parse(record.startedAt), doubtful: false }
+  const { at, doubtful } = trueTimeAfter(record, request.checkOutAt, clock) ?? fallback
   if (!acceptsCheckOut(record, at)) return toAttendance(record)
 
-  const setBack = Date.parse(record.checkInAt) - Date.parse(request.checkOutAt) > CLOCK_TOLERANCE_MS
   // Made next day at home or at another gate, so it is not when they really left.
   const flags = request.fix ? [] : missedIfOverdue(record, at)
   if (doubtful || setBack) flags.push("clock_skew")

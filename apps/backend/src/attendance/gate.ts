@@ -83,11 +83,9 @@ export async function enterGate(
   return gate
 }
 
-/** Such a person is inside. Where the phone's time is unknown, they get the benefit of the doubt. */
+/** Such a person is inside. An impossible time counts as now, so it keeps no dead poster alive. */
 function beatTheWithdrawal(withdrawnAt: string, made: TrueTime, now: number): boolean {
-  const oldestAllowed = now - WITHDRAWAL_GRACE_MS
-  const madeAt = made.correctionMs === null ? oldestAllowed : made.at
-  return madeAt >= oldestAllowed && madeAt < Date.parse(withdrawnAt)
+  return made.at >= now - WITHDRAWAL_GRACE_MS && made.at < Date.parse(withdrawnAt)
 }
 
 export function refusalAt(

@@ -22,8 +22,8 @@ export type AttendanceRecord = StoredAttendance & Attendance
 
 export function toAttendance<Row extends StoredAttendance>(row: Row): Row & Attendance {
   return {
-    ...row,
     state: row.checkOutAt ? "off_site" : "on_site",
+    ...row,
     reviewFlags: row.declarationId ? row.reviewFlags : [...row.reviewFlags, "signature_pending"],
   }
 }
@@ -63,7 +63,7 @@ export function toDeclaration(
   answers: Pick<AttendanceRow, keyof typeof answerColumns>,
   signature: DeclarationRow,
 ): Declaration {
-  return { ...answers, ...signature, signatureUrl: fileUrl(signature.signatureFileId) }
+  return { signatureUrl: fileUrl(signature.signatureFileId), ...answers, ...signature }
 }
 
 export async function readDeclarations(db: Db, window: PageWindow): Promise<Declaration[]> {

@@ -62,9 +62,9 @@ export async function signDeclaration(
   request: DeclarationRequest,
 ): Promise<Declaration> {
   const values = {
+    fileId: fileIdIn(request.signatureUrl),
     ...worker,
     ...request,
-    fileId: fileIdIn(request.signatureUrl),
     signedAt: new Date(request.signedAt).toISOString(),
   }
   const [row] = await transactOne((db) => signCited(db).execute(values))

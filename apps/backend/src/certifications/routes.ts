@@ -7,6 +7,7 @@ import {
   pageSchema,
 } from "@cwc/domain"
 import { and, eq } from "drizzle-orm"
+import * as z from "zod"
 import type { Db } from "../db/database"
 import { eqIfGiven } from "../db/filters"
 import { newestFirst, oneRow, type PageQuery, pageQuerySchema, toPage } from "../db/paging"
@@ -83,4 +84,17 @@ const verify = defineRoute({
     }),
 })
 
-export const certificationRoutes = [listOwn, add, listAll, verify]
+const remove = defineRoute({
+  method: "DELETE",
+  url: "/admin/certifications/:id",
+  callers: ["admin"],
+  summary: "Remove a card that was entered wrongly, so that it stops counting",
+  params: idParams,
+  response: z.object({ id: idSchema }),
+  handle: ({ params, transact }) =>
+    transact(async (db) =>
+      found(await db.delete(certifications).where(eq(certifications.id, params.id)).returning()),
+    ),
+})
+
+export const certificationRoutes = [listOwn, add, listAll, verify, remove]

@@ -1,4 +1,4 @@
-import { idSchema, instantSchema, type Page } from "@cwc/domain"
+import { calendarDateSchema, idSchema, instantSchema, type Page } from "@cwc/domain"
 import { and, desc, type SQL, sql, type SQLWrapper } from "drizzle-orm"
 import * as z from "zod"
 
@@ -6,10 +6,12 @@ export const MAX_PAGE_SIZE = 200
 const DEFAULT_PAGE_SIZE = 100
 const CURSOR_HINT = "Give the nextCursor of the page before."
 
+const cursorTimeSchema = z.union([instantSchema.endsWith("Z"), calendarDateSchema], CURSOR_HINT)
+
 const cursorSchema = z
   .string()
   .transform((text): unknown[] => Buffer.from(text, "base64url").toString().split(" "))
-  .pipe(z.tuple([instantSchema.or(z.iso.date()), idSchema], CURSOR_HINT))
+  .pipe(z.tuple([cursorTimeSchema, idSchema], CURSOR_HINT))
 
 export const pageQuerySchema = z.object({
   cursor: cursorSchema.optional(),

@@ -1,5 +1,11 @@
 import { Readable } from "node:stream"
-import { FILE_RULES, idSchema, uploadPurposeSchema, uploadResultSchema } from "@cwc/domain"
+import {
+  extensionOf,
+  FILE_RULES,
+  idSchema,
+  uploadPurposeSchema,
+  uploadResultSchema,
+} from "@cwc/domain"
 import { and, eq, sql } from "drizzle-orm"
 import * as z from "zod"
 import type { Db } from "../db/database"
@@ -48,7 +54,7 @@ const upload = defineRoute({
 
     const stored = await acceptFile(purpose, file).then(
       async (accepted) => {
-        const row = { ...caller, ...accepted, clientId, purpose, sha256: sha256Hex(file) }
+        const row = { clientId, purpose, sha256: sha256Hex(file), ...caller, ...accepted }
         const [inserted] = await transactOne((db) => insertUpload(db).execute(row))
         return inserted ?? found(await transact(findOriginal))
       },
@@ -74,7 +80,7 @@ const download = defineRoute({
     return new Download(type, Readable.from(slices, { objectMode: false }), {
       "content-length": String(size),
       "cache-control": "private, no-store",
-      "content-disposition": `attachment; filename="${params.id}.${type.split("/")[1]}"`,
+      "content-disposition": `attachment; filename="${params.id}.${extensionOf(type)}"`,
       "content-security-policy": "sandbox; default-src 'none'",
     })
   },

@@ -2,6 +2,7 @@ import { errorBodySchema, MEGABYTE } from "@cwc/domain"
 import type { FastifyInstance, FastifyRequest, FastifySchema } from "fastify"
 import type { Database } from "../db/database"
 import type { Services } from "../services"
+import { blankReader } from "./blanks"
 import type { Caller, CallerRole, FindCaller } from "./callers"
 import { Download } from "./download"
 import { multipartReader } from "./multipart"
@@ -60,6 +61,9 @@ export function mountRoute(app: FastifyInstance, route: Route, mounting: Mountin
     url: route.url,
     schema: schemaOf(route),
     bodyLimit,
+    exposeHeadRoute: route.answersHead,
+    // A write's answer is short, and check-ins are spared the plugin's hooks.
+    compress: route.method === "GET" ? undefined : false,
     config: {
       callers,
       sizeLimitMessage: maxFileBytes
@@ -67,7 +71,7 @@ export function mountRoute(app: FastifyInstance, route: Route, mounting: Mountin
         : `That request is over the ${bodyLimit / 1024} KB limit.`,
     },
     onRequest: callers.length > 0 ? [authenticate] : [],
-    preValidation: maxFileBytes ? [multipartReader(maxFileBytes)] : [],
+    preValidation: [...(maxFileBytes ? [multipartReader(maxFileBytes)] : []), blankReader(route)],
     async handler(request, reply) {
       const { caller, params, query, body } = request
       const result = await route.handle({

@@ -41,6 +41,8 @@ interface RouteDefinition<
   maxFileBytes?: number
   /** Only the fields declared here are sent. Leave it out where the answer is always a Download. */
   response?: Response
+  /** For monitors that ask with HEAD. */
+  answersHead?: boolean
   /** Leaves a page or script out of the OpenAPI document. */
   hidden?: boolean
   handle(

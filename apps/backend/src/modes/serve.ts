@@ -1,4 +1,5 @@
 import { APP_NAME } from "@cwc/domain"
+import pino from "pino"
 import { openPostgres } from "../db/postgres"
 import { loggableError } from "../logging"
 import { createSmtpMailer } from "../mail/smtp-mailer"
@@ -32,6 +33,8 @@ const app = await createServer({
   trustProxy: settings.TRUST_PROXY,
   logger: {
     level: "info",
+    // Written off the main thread, and flushed on exit.
+    stream: pino.destination({ sync: false }),
     // Fastify's own lines would otherwise carry a URL, a caller's address or an error's message.
     redact: { paths: ["req", "res", "err"], remove: true },
   },

@@ -74,7 +74,7 @@ const submit = defineRoute({
         )
         return found(await readClaims(db, oneRow(original)))
       }
-      for (const [position, url] of body.receiptUrls.entries()) {
+      for (const [position, url] of [...new Set(body.receiptUrls)].entries()) {
         const { id: fileId } = await ownUpload(db, "receipt", url)
         await db.insert(claimReceipts).values({ ...caller, claimId: added.id, position, fileId })
       }

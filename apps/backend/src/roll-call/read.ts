@@ -3,7 +3,8 @@ import { and, eq, gte, isNull, or, sql } from "drizzle-orm"
 import type { AttendanceRow } from "../attendance/records"
 import { startOfUkDay } from "../attendance/uk-days"
 import { isoTime } from "../clock"
-import type { Db } from "../db/database"
+import { type Db, onlyRow } from "../db/database"
+import { jsonRows } from "../db/json-rows"
 import { attendance } from "../db/schema/attendance"
 import { siteWorkers } from "../db/schema/sites"
 import { workers } from "../db/schema/workers"
@@ -23,16 +24,20 @@ interface Sighting extends Pick<AttendanceRow, "workerId" | "endGuess" | "checkO
 const { compare } = new Intl.Collator("en-GB")
 
 /** Records that put someone on site, or may. An open one comes last, after any that are closed. */
-function readSightings(db: Db, siteId: string, now: number): Promise<Sighting[]> {
-  return db
-    .select({
+async function readSightings(db: Db, siteId: string, now: number): Promise<Sighting[]> {
+  const sightings = jsonRows<Sighting>(
+    {
       workerId: attendance.workerId,
       attendanceId: attendance.id,
       since: attendance.startedAt,
       leftAt: attendance.endedAt,
       endGuess: attendance.endGuess,
       checkOutMethod: attendance.checkOutMethod,
-    })
+    },
+    sql`${attendance.endedAt} nulls last`,
+  )
+  const result = await db
+    .select({ sightings })
     .from(attendance)
     .where(
       and(
@@ -52,28 +57,31 @@ function readSightings(db: Db, siteId: string, now: number): Promise<Sighting[]>
         ),
       ),
     )
-    .orderBy(sql`${attendance.endedAt} nulls last`)
+  return onlyRow(result).sightings
 }
 
 async function readAssignedIds(db: Db, siteId: string): Promise<string[]> {
-  const rows = await db
-    .select({ id: siteWorkers.workerId })
+  const result = await db
+    .select({ crew: jsonRows<{ id: string }>({ id: siteWorkers.workerId }) })
     .from(siteWorkers)
     .where(and(eq(siteWorkers.siteId, siteId), isNull(siteWorkers.withdrawnAt)))
-  return rows.map(({ id }) => id)
+  return onlyRow(result).crew.map(({ id }) => id)
 }
 
 async function readPeopleByName(db: Db, ids: Set<string>): Promise<Person[]> {
-  const people = await db
-    .select({
-      workerId: workers.id,
-      fullName: workers.fullName,
-      trade: workers.trade,
-      deactivated: sql<boolean>`${workers.deactivatedAt} is not null`,
-    })
+  const people = jsonRows<Person>({
+    workerId: workers.id,
+    fullName: workers.fullName,
+    trade: workers.trade,
+    deactivated: sql<boolean>`${workers.deactivatedAt} is not null`,
+  })
+  const result = await db
+    .select({ people })
     .from(workers)
     .where(sql`${workers.id} = any(${sql.param([...ids])}::uuid[])`)
-  return people.sort((a, b) => compare(a.fullName, b.fullName) || compare(a.workerId, b.workerId))
+  return onlyRow(result).people.sort(
+    (a, b) => compare(a.fullName, b.fullName) || compare(a.workerId, b.workerId),
+  )
 }
 
 function reasonFor({ endGuess, checkOutMethod }: Sighting): RollCall["justLeft"][number]["reason"] {
@@ -99,10 +107,20 @@ export async function readRollCall(db: Db, siteId: string): Promise<RollCall> {
   for (const person of await readPeopleByName(db, everyone)) {
     const seen = latest.get(person.workerId)
     if (seen?.leftAt) {
-      roll.justLeft.push({ ...person, leftAt: seen.leftAt, reason: reasonFor(seen) })
+      roll.justLeft.push({
+        leftAt: isoTime(Date.parse(seen.leftAt)),
+        reason: reasonFor(seen),
+        ...person,
+      })
     } else if (seen) {
-      const { attendanceId, since } = seen
-      roll.onSite.push({ ...person, attendanceId, since, overdue: isOverdue(since, now) })
+      const { attendanceId } = seen
+      const start = Date.parse(seen.since)
+      roll.onSite.push({
+        attendanceId,
+        since: isoTime(start),
+        overdue: isOverdue(start, now),
+        ...person,
+      })
     } else if (!person.deactivated) {
       roll.notSeen.push(person)
     }

@@ -41,7 +41,12 @@ export const newSiteSchema = siteFields.partial({
   assignedWorkerIds: true,
   active: true,
 })
-export const siteChangesSchema = siteFields.partial()
+export const siteChangesSchema = siteFields
+  .partial()
+  .refine(
+    (changes) => Object.keys(changes).length > 0,
+    "That names no field of a site, so nothing would change.",
+  )
 type SiteChanges = z.infer<typeof siteChangesSchema>
 
 interface SiteKey {

@@ -1,4 +1,10 @@
-import { certificationTypeSchema, emailSchema, lineSchema, pageSchema } from "@cwc/domain"
+import {
+  certificationTypeSchema,
+  emailSchema,
+  inviteeEmailSchema,
+  lineSchema,
+  pageSchema,
+} from "@cwc/domain"
 import { eq, exists, notExists } from "drizzle-orm"
 import * as z from "zod"
 import { newestFirst, pageQuerySchema, toPage } from "../db/paging"
@@ -26,7 +32,7 @@ const inviteWorker = defineRoute({
   url: "/admin/workers",
   callers: ["admin"],
   summary: "Add a worker and mail their invitation",
-  body: workerDetailsSchema.extend({ email: emailSchema }),
+  body: workerDetailsSchema.extend({ email: inviteeEmailSchema }),
   response: invitedWorkerSchema,
   async handle({ caller, body, transact, services, request }) {
     const inviteToken = newSecret()
@@ -109,14 +115,18 @@ const editWorker = defineRoute({
   params: idParams,
   body: workerDetailsSchema.partial().extend({
     email: emailSchema.optional().describe("Can't be changed: sign-in codes go to it."),
+    active: z.boolean().optional().describe("Changed by /deactivate and /reactivate only."),
   }),
   response: workerRecordSchema,
-  handle: ({ params, body: { email, ...changes }, transact }) =>
+  handle: ({ params, body: { email, active, ...changes }, transact }) =>
     transact(async (db) => {
       const worker = await readWorker(db, params.id)
       // An admin who could redirect the codes could sign as the worker.
       if (email && email !== worker.email) {
         throw new Refusal("invalid", "A worker's address can't be changed. Invite the new one.")
+      }
+      if (active !== undefined && active !== worker.active) {
+        throw new Refusal("invalid", "Use /deactivate or /reactivate to change a worker's access.")
       }
       if (Object.keys(changes).length === 0) return worker
       await db.update(workers).set(changes).where(eq(workers.id, params.id))

@@ -131,6 +131,7 @@ export const MATRIX: Entry[] = [
   admin("GET /admin/certifications", "certification"),
   admin("GET /admin/certifications?workerId=:worker", "certification"),
   admin("POST /admin/certifications/:certification/verify"),
+  admin("DELETE /admin/certifications/:certification"),
 
   warden("GET /roll-call/list", "worker"),
   operator("POST /operator/companies", () => ({ name: "New Example Ltd" })),
@@ -148,6 +149,7 @@ export const MATRIX: Entry[] = [
   anyone("POST /auth/employer", () => ({ ticket: "unknown", companyId: randomUUID() }), 422),
   anyone("POST /oauth2/token", () => ({ grant_type: "client_credentials" }), 400),
   anyone("GET /health"),
+  anyone("HEAD /health"),
   anyone("GET /roll-call"),
   anyone("GET /roll-call/page.js"),
   anyone("GET /roll-call-offline.js"),

@@ -25,9 +25,10 @@ export function apiClient(origin: string, bearer?: string) {
       redirect: "manual",
     })
     const bytes = Buffer.from(await response.arrayBuffer())
-    const parsed: any = response.headers.get("content-type")?.includes("json")
-      ? JSON.parse(bytes.toString())
-      : bytes
+    const parsed: any =
+      bytes.length && response.headers.get("content-type")?.includes("json")
+        ? JSON.parse(bytes.toString())
+        : bytes
     return { status: response.status, headers: response.headers, body: parsed }
   }
 

@@ -28,7 +28,7 @@ export const certifications = pgTable(
     ...policies(
       workerMay("select"),
       allow("worker", sql`${ownRows} and not verified`, "insert"),
-      adminMay("select", "update"),
+      adminMay("select", "update", "delete"),
     ),
   ],
 )
