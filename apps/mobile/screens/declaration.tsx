@@ -10,6 +10,7 @@ import {
 import { SignatureBox } from "@/components/signature/signature-box"
 import { ActionButton } from "@/components/ui/action-button"
 import { AppText } from "@/components/ui/app-text"
+import { DiscardGuard } from "@/components/ui/discard-guard"
 import { Notice } from "@/components/ui/notice"
 import { Page, PageScroll } from "@/components/ui/page"
 import { useAccount } from "@/hooks/use-account"
@@ -88,6 +89,8 @@ export function DeclarationScreen({ navigation, route }: ScreenProps<"Declaratio
         />
         <SignatureBox onChange={setSignaturePng} onDrawingChange={setIsDrawing} />
       </PageScroll>
+      {/* On Android, a stroke begun at the screen's edge is the back gesture. */}
+      <DiscardGuard active={unconfirmedItems(answers).length === 0 && !submitting.busy} />
     </Page>
   )
 }

@@ -6,6 +6,7 @@ import { CheckOutDialog } from "@/components/home/check-out-dialog"
 import { CheckOutReminder } from "@/components/home/check-out-reminder"
 import { RefusalNotices } from "@/components/home/refusal-notices"
 import { StatusCard } from "@/components/home/status-card"
+import { SavedCopyLine } from "@/components/records/load-states"
 import { SyncPill } from "@/components/sync/sync-pill"
 import { ActionButton } from "@/components/ui/action-button"
 import { Notice } from "@/components/ui/notice"
@@ -15,6 +16,7 @@ import { useAssignments } from "@/hooks/use-assignments"
 import { useLocationAccess } from "@/hooks/use-location-access"
 import { useMe } from "@/hooks/use-me"
 import { useOfflineCopies } from "@/hooks/use-offline-copies"
+import { useRecords } from "@/hooks/use-records"
 import { useVisit } from "@/hooks/use-visit"
 import { countOf } from "@/lib/words"
 import type { TabProps } from "@/navigation/routes"
@@ -25,6 +27,7 @@ import { signInProgress } from "@/services/session/sign-in"
 export function HomeScreen({ navigation }: TabProps<"Home">): ReactElement {
   const me = useMe()
   const visit = useVisit()
+  const attendanceQuery = useRecords("attendance")
   const openVisit = whileOnSite(visit ?? null)
   const pending = useAssignments()?.filter(({ state }) => state === "pending").length
   const access = useLocationAccess()
@@ -58,6 +61,7 @@ export function HomeScreen({ navigation }: TabProps<"Home">): ReactElement {
         <SyncPill />
         <RefusalNotices openVisit={openVisit} />
         <StatusCard visit={visit} />
+        {visit?.reported !== false && <SavedCopyLine query={attendanceQuery} />}
         {openVisit && <CheckOutReminder />}
         {me?.deletionRequestedAt && (
           <Notice tone="warning" title="Deletion requested" detail={WORDING.deletionStopsCheckIn} />

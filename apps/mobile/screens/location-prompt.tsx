@@ -37,12 +37,12 @@ const PROMPTS: Record<LocationShortfall["lacks"], { title: string; sentence: str
 export function LocationPromptScreen({
   navigation,
 }: ScreenProps<"LocationPrompt">): ReactElement | null {
-  const { records, autoSignOut } = useAccount()
+  const { workerId, records, autoSignOut } = useAccount()
   const access = useLocationAccess()
   const shortfall = access && locationShortfall(access)
   const asking = useTask()
 
-  useEffect(() => markLocationOffered, [])
+  useEffect(() => () => markLocationOffered(workerId), [workerId])
   useEffect(() => {
     if (shortfall === null) navigation.popTo("Tabs")
   }, [shortfall, navigation])

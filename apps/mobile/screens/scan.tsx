@@ -2,6 +2,7 @@ import { formatRecent } from "@cwc/domain"
 import { useIsFocused } from "@react-navigation/native"
 import { type ReactElement, useEffect, useEffectEvent, useState } from "react"
 import { View } from "react-native"
+import { NOT_REPORTED } from "@/components/home/status-card"
 import { CameraNeeded } from "@/components/scan/camera-needed"
 import { Viewfinder } from "@/components/scan/viewfinder"
 import { ActionButton } from "@/components/ui/action-button"
@@ -45,7 +46,7 @@ export function ScanScreen({ navigation }: ScreenProps<"Scan">): ReactElement {
   )
 
   if (state.is === "already-on-site") {
-    const since = formatRecent(state.visit.checkInAt, now)
+    const { siteName, checkInAt, reported } = state.visit
     return (
       <Page
         title="Scan"
@@ -63,10 +64,10 @@ export function ScanScreen({ navigation }: ScreenProps<"Scan">): ReactElement {
       >
         <PageScroll>
           <FullState
-            glyph="check-circle"
-            tone="success"
+            glyph={reported ? "check-circle" : "cloud-off"}
+            tone={reported ? "success" : "warning"}
             title="Already on site"
-            sentence={`You have been checked in at ${state.visit.siteName} since ${since}.`}
+            sentence={`You have been checked in at ${siteName} since ${formatRecent(checkInAt, now)}.${reported ? "" : ` ${NOT_REPORTED}.`}`}
           />
         </PageScroll>
       </Page>

@@ -51,7 +51,7 @@ export function SignInScreen({ endedByServer }: { endedByServer: boolean }): Rea
           <Notice
             tone="warning"
             title="Please sign in again"
-            detail="Anything unsent is safe on this phone, and will be sent once you do. Until then, leaving a site won't check you out."
+            detail="Anything unsent is safe on this phone, and will be sent once you do. Until then, an unsent check-in is not on the fire roll call, and leaving won't check you out."
           />
         )}
         <TextField

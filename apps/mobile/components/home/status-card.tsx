@@ -15,7 +15,10 @@ interface Status {
   place?: string
   glyph: GlyphName
   note: string
+  advice?: string
 }
+
+export const NOT_REPORTED = "Saved on this phone, not on the fire roll call yet"
 
 const ENDINGS = {
   manual: "Checked out of",
@@ -52,7 +55,8 @@ function statusOf(visit: Visit | null | undefined, now: number): Status {
           ...onSite,
           tone: "warning",
           glyph: "cloud-off",
-          note: "Saved on this phone, not on the fire roll call yet",
+          note: NOT_REPORTED,
+          advice: "Keep the app open until this turns green.",
         }
   }
   const ending = `${ENDINGS[checkOutMethod ?? "manual"]} ${siteName}, ${formatRecent(checkOutAt, now)}`
@@ -73,7 +77,7 @@ function statusOf(visit: Visit | null | undefined, now: number): Status {
 
 /** Big enough to hold up to the person on the gate. */
 export function StatusCard({ visit }: { visit: Visit | null | undefined }): ReactElement {
-  const { tone, headline, place, glyph, note } = statusOf(visit, useNow())
+  const { tone, headline, place, glyph, note, advice } = statusOf(visit, useNow())
   useAnnouncement(`${headline}. ${note}`)
   return (
     <View
@@ -98,6 +102,7 @@ export function StatusCard({ visit }: { visit: Visit | null | undefined }): Reac
           {note}
         </AppText>
       </View>
+      {advice ? <AppText look="secondary">{advice}</AppText> : null}
     </View>
   )
 }

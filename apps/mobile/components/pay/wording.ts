@@ -6,6 +6,7 @@ import {
   type PayPeriodState,
   readTypedAmount,
 } from "@cwc/domain"
+import { WAITING_TO_SEND } from "@/components/documents/stamp"
 import type { StatusTagProps } from "@/components/ui/status-tag"
 
 export type PayState = ClaimState | PayPeriodState
@@ -23,7 +24,7 @@ export const STATE_TAGS: Record<PayState, StatusTagProps> = {
 }
 
 export function tagOf({ state, queued }: { state: PayState; queued: boolean }): StatusTagProps {
-  return queued ? { label: "Waiting to send", tone: "warning" } : STATE_TAGS[state]
+  return queued ? WAITING_TO_SEND : STATE_TAGS[state]
 }
 
 export const CATEGORY_LABELS: Record<ClaimCategory, string> = {

@@ -16,6 +16,9 @@ export class ApiFailure extends Error {
 export const noConnection = (): ApiFailure =>
   new ApiFailure("no-connection", "No connection to the server.")
 
+export const isTemporary = (status: number): boolean =>
+  status >= 500 || status === 408 || status === 429
+
 /** Believes a status only with our own error body: a Wi-Fi login page can send any status. */
 export function failureFrom(status: number, text: string): ApiFailure {
   const message = parseJson(errorBodySchema, text)?.error.message
@@ -26,6 +29,6 @@ export function failureFrom(status: number, text: string): ApiFailure {
       : noConnection()
   }
   if (status === 401) return new ApiFailure("signed-out", message)
-  const isFinal = status >= 400 && status < 500 && status !== 408 && status !== 429
+  const isFinal = status >= 400 && !isTemporary(status)
   return new ApiFailure(isFinal ? "refused" : "server-trouble", message)
 }

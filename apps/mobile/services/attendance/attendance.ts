@@ -4,7 +4,7 @@ import { newId, sha256Hex } from "@/services/device/crypto"
 import type { PayloadOf } from "@/services/queue/action"
 import type { Queue } from "@/services/queue/queue"
 import type { Records } from "@/services/records/records"
-import { FIX_WAIT_MS, readFreshFix } from "./fix"
+import { readCheckOutFix } from "./fix"
 import { latestVisit, type Visit, whileOnSite } from "./visit"
 
 export interface SignedDeclaration {
@@ -26,8 +26,7 @@ export interface AttendanceService {
 }
 
 export async function checkOutByHand(attendance: AttendanceService, visit: Visit): Promise<void> {
-  const timed = await readFreshFix(FIX_WAIT_MS)
-  await attendance.checkOut(visit, "manual", timed?.fix ?? null)
+  await attendance.checkOut(visit, "manual", await readCheckOutFix())
 }
 
 export function createAttendanceService(queue: Queue, records: Records): AttendanceService {

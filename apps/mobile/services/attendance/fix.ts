@@ -1,9 +1,10 @@
 import { type Fix, FIX_MAX_AGE_MS, SECOND_MS } from "@cwc/domain"
+import { AppState, type NativeEventSubscription } from "react-native"
 import { readOneFix, type TimedFix } from "@/services/device/location"
 import { withinTime } from "@/services/device/time-limit"
 
 /** The longest that a worker is kept waiting for a position. */
-export const FIX_WAIT_MS = 2 * SECOND_MS
+const FIX_WAIT_MS = 2 * SECOND_MS
 
 function ifFresh(timed: TimedFix | null): TimedFix | null {
   return timed && Math.abs(Date.now() - timed.takenAt) <= FIX_MAX_AGE_MS ? timed : null
@@ -11,6 +12,21 @@ function ifFresh(timed: TimedFix | null): TimedFix | null {
 
 export async function readFreshFix(timeoutMs: number): Promise<TimedFix | null> {
   return ifFresh(await readOneFix(timeoutMs))
+}
+
+/** Timers stop when the phone goes into a pocket, so that ends the wait too, and the action is saved. */
+async function whileWorkerWaits(reading: Promise<TimedFix | null>): Promise<Fix | null> {
+  let listener: NativeEventSubscription | undefined
+  const putAway = new Promise<null>((resolve) => {
+    listener = AppState.addEventListener("change", (state) => state === "active" || resolve(null))
+  })
+  const timed = await withinTime(FIX_WAIT_MS, Promise.race([reading, putAway]))
+  listener?.remove()
+  return timed?.fix ?? null
+}
+
+export function readCheckOutFix(): Promise<Fix | null> {
+  return whileWorkerWaits(readFreshFix(FIX_WAIT_MS))
 }
 
 /** Starts the check-in's one fix now, so that it is ready when the returned function asks for it. */
@@ -21,8 +37,8 @@ export function startCheckInFix(): () => Promise<Fix | null> {
     // Once Submit has stopped waiting the worker is checked in, and no new read may start.
     const firstOrReplacement = async (): Promise<TimedFix | null> =>
       ifFresh(await first) ?? (isWanted ? readFreshFix(FIX_WAIT_MS) : null)
-    const timed = await withinTime(FIX_WAIT_MS, firstOrReplacement())
+    const fix = await whileWorkerWaits(firstOrReplacement())
     isWanted = false
-    return timed?.fix ?? null
+    return fix
   }
 }

@@ -1,6 +1,9 @@
 import { SECOND_MS, type SignInStart } from "@cwc/domain"
 import { AuthRequest, exchangeCodeAsync, TokenError } from "expo-auth-session"
 import * as z from "zod"
+import { createInTurn } from "@/lib/in-turn"
+import { parseJson } from "@/lib/parse-json"
+import { isTemporary } from "@/services/api/failure"
 import { openAuthWindow, REDIRECT_URI } from "./auth-window"
 import { newId } from "./crypto"
 import { deleteSecret, readSecret, writeSecret } from "./secrets"
@@ -63,10 +66,10 @@ export async function beginSignIn(start: SignInStart): Promise<string | null> {
 }
 
 async function claimPending(state: string | null): Promise<Pending | null> {
-  const pending = pendingSchema.safeParse(JSON.parse((await readSecret(PENDING_KEY)) ?? "null"))
-  if (!pending.success || pending.data.state !== state) return null
+  const pending = parseJson(pendingSchema, await readSecret(PENDING_KEY))
+  if (pending?.state !== state) return null
   await deleteSecret(PENDING_KEY)
-  return pending.data
+  return pending
 }
 
 async function exchange(redirectUrl: string): Promise<SignedIn | null> {
@@ -91,15 +94,13 @@ async function exchange(redirectUrl: string): Promise<SignedIn | null> {
   return { token: tokens.accessToken, revocationEndpoint, clientId }
 }
 
-let lastExchange: Promise<unknown> = Promise.resolve()
+const inTurn = createInTurn()
 
 /** Null if the worker cancelled, or the URL isn't the pending sign-in's, as when it arrives twice. */
 export async function finishSignIn(redirectUrl: string): Promise<SignedIn | null> {
   if (redirectUrl.replace(/\/?([?#].*)?$/, "") !== REDIRECT_URI) return null
   // One at a time: a code sent twice makes the server withdraw the token that it gave for it.
-  const outcome = lastExchange.then(() => exchange(redirectUrl))
-  lastExchange = outcome.catch(() => {})
-  return outcome
+  return inTurn(() => exchange(redirectUrl))
 }
 
 /** Rejects when it is worth trying again. The library's own call throws on an empty reply. */
@@ -119,7 +120,7 @@ export async function revokeToken({
   })
   // Our server never answers this with a page. A Wi-Fi login does.
   const isPage = headers.get("content-type")?.includes("text/html")
-  if (isPage || status >= 500 || status === 408 || status === 429) {
+  if (isPage || isTemporary(status)) {
     throw new Error("The server couldn't sign this phone out just now.")
   }
 }

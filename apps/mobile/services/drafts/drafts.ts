@@ -1,3 +1,4 @@
+import { extensionOf } from "@cwc/domain"
 import { createStore, type StoreApi } from "zustand/vanilla"
 import { createInTurn } from "@/lib/in-turn"
 import { parseJson } from "@/lib/parse-json"
@@ -40,7 +41,7 @@ export async function openDrafts({ keyValue, files }: Storage, workerId: string)
   // A draft's key and its folder have the same name.
   const placeOf = (id: string): string => `${root}/${id}`
   const fileName: Drafts["fileName"] = (id, receipt) =>
-    `${placeOf(id)}/${receipt.id}.${receipt.type.split("/")[1]}`
+    `${placeOf(id)}/${receipt.id}.${extensionOf(receipt.type)}`
   const state = createStore<DraftsState>(() => ({ held: {}, unreadableCount: 0 }))
   const find: Drafts["find"] = (id) => state.getState().held[id]?.draft
   const inTurn = createInTurn()

@@ -1,4 +1,4 @@
-import { certificationRequestSchema, fileTypeSchema, readTypedDate } from "@cwc/domain"
+import { certificationRequestSchema, extensionOf, fileTypeSchema, readTypedDate } from "@cwc/domain"
 import * as z from "zod"
 import { createInTurn } from "@/lib/in-turn"
 import { parseJson } from "@/lib/parse-json"
@@ -46,7 +46,7 @@ export async function keepCardPhoto(
   cache: CacheFolder,
   { bytes, type }: Picked,
 ): Promise<CardPhoto> {
-  const file = `${FOLDER}/${newId()}.${type.split("/")[1]}`
+  const file = `${FOLDER}/${newId()}.${extensionOf(type)}`
   await inTurn(() => cache.write(file, bytes)).catch(diskFull)
   return { file, type }
 }

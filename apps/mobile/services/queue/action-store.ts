@@ -1,3 +1,4 @@
+import { extensionOf } from "@cwc/domain"
 import { parseJson } from "@/lib/parse-json"
 import type { Files } from "@/services/device/files-types"
 import type { KeyValue } from "@/services/device/key-value"
@@ -30,7 +31,7 @@ export function createActionStore({ keyValue, files }: Storage, workerId: string
   // An action's key and its folder have the same name.
   const placeOf = (clientId: string): string => `${root}/${clientId}`
   const fileName: ActionStore["fileName"] = (clientId, { id, type }) =>
-    `${placeOf(clientId)}/${id}.${type.split("/")[1]}`
+    `${placeOf(clientId)}/${id}.${extensionOf(type)}`
   const update: ActionStore["update"] = (action) =>
     keyValue.set(placeOf(action.clientId), JSON.stringify(action))
 

@@ -1,4 +1,4 @@
-import type { FileType } from "@cwc/domain"
+import { extensionOf, type FileType } from "@cwc/domain"
 import { createInTurn } from "@/lib/in-turn"
 import type { Api } from "@/services/api/client"
 import { files } from "@/services/device/files"
@@ -21,7 +21,7 @@ const FOLDER = "files"
 
 // A file's url never changes its content, so a copy is good for ever.
 const nameFor = ({ url, type }: ServerFile): string =>
-  `${FOLDER}/${url.split("/").at(-1)}.${type.split("/")[1]}`
+  `${FOLDER}/${url.split("/").at(-1)}.${extensionOf(type)}`
 
 export function createDownloads(api: Api, folder: CacheFolder, signedOut: AbortSignal): Downloads {
   const underWay = new Map<string, Promise<string>>()
@@ -56,7 +56,8 @@ export function createDownloads(api: Api, folder: CacheFolder, signedOut: AbortS
         const wanted = urls.map((url): ServerFile => ({ url, type: "application/pdf" }))
         if (!clearedOut) await clearOut(wanted)
         clearedOut = true
-        for (const file of wanted) await fetch(file)
+        // One that fails is tried again next time, and must not hold back the rest.
+        for (const file of wanted) await fetch(file).catch(() => {})
       }),
   }
 }

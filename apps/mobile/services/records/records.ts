@@ -21,7 +21,7 @@ export interface Records {
   client: QueryClient
   query<Name extends ResourceName>(name: Name): RecordsQuery<Name>
   read<Name extends ResourceName>(name: Name): RecordOf<Name>[]
-  /** Takes in the answer to one of our own writes. It is on disk when this resolves. */
+  /** Takes in the answer to one of our own writes. It is on disk, if there is room, when this resolves. */
   accept<Name extends ResourceName>(name: Name, record: RecordOf<Name>): Promise<void>
 }
 
@@ -52,30 +52,43 @@ export async function openRecords(api: Api, folder: CacheFolder): Promise<Record
   await Promise.all(RESOURCE_NAMES.map(restore))
   await client.invalidateQueries()
 
+  const query: Records["query"] = (name) => ({
+    queryKey: [name],
+    async queryFn({ signal }) {
+      const page = await fetchRecords(api, name, signal)
+      if (!signal.aborted) void save(name, page)
+      return page
+    },
+  })
+
   return {
     client,
-    query: (name) => ({
-      queryKey: [name],
-      async queryFn({ signal }) {
-        const page = await fetchRecords(api, name, signal)
-        if (!signal.aborted) void save(name, page)
-        return page
-      },
-    }),
+    query,
     read: (name) => cached(name)?.items ?? [],
     async accept(name, record) {
       // A read that set off before the write would bring back the older record.
       await client.cancelQueries({ queryKey: [name], exact: true })
-      const { items = [], nextCursor = null } = cached(name) ?? {}
-      const isKnown = items.some(({ id }) => id === record.id)
-      const merged = isKnown
-        ? items.map((item) => (item.id === record.id ? record : item))
-        : [record, ...items]
-      const page = { items: merged, nextCursor }
-      client.setQueryData([name], page)
-      await save(name, page)
+      const held = cached(name)
+      // One record must not pass for the whole of a list that has never been read.
+      if (held || RESOURCES[name].keep !== "all") {
+        const page = {
+          items: merged(held?.items ?? [], record),
+          nextCursor: held?.nextCursor ?? null,
+        }
+        client.setQueryData([name], page)
+        await save(name, page)
+      }
       void client.invalidateQueries({ refetchType: "none" })
-      void client.refetchQueries({ queryKey: [name], exact: true, type: "active" })
+      void client.prefetchQuery(query(name))
     },
   }
+}
+
+function merged<Item extends { id: string }>(items: Item[], record: Item): Item[] {
+  if (items.some(({ id }) => id === record.id)) {
+    return items.map((item) => (item.id === record.id ? record : item))
+  }
+  // An old check-in that arrived late comes back closed, and must not hide the open one.
+  const isPast = "state" in record && record.state === "off_site"
+  return isPast ? [...items, record] : [record, ...items]
 }

@@ -2,6 +2,7 @@ import { workerSchema } from "@cwc/domain"
 import { createStore } from "zustand/vanilla"
 import { createInTurn } from "@/lib/in-turn"
 import { disarmGeofence } from "@/services/device/geofence"
+import { keyValue } from "@/services/device/key-value"
 import type { SignedIn } from "@/services/device/sign-in-browser"
 import { diskFull } from "@/services/disk-full"
 import { wipeCaches } from "@/services/records/cache-folder"
@@ -23,6 +24,9 @@ export type Session =
   | { is: "signed-out"; byServer: boolean }
   | { is: "signed-in"; account: Account; credentials: Credentials }
 
+// Kept on disk: a background task can meet the 401 long before anyone sees the sign-in screen.
+const ENDED_BY_SERVER_KEY = "signed-out-by-server"
+
 export const session = createStore<Session>(() => ({ is: "opening" }))
 
 // Launch, a background task, a link and a 401 can all arrive together.
@@ -35,6 +39,7 @@ function end(token: string, byServer: boolean): Promise<void> {
     if (current.is !== "signed-in" || current.credentials.token !== token) return
     // A full disk must not keep someone signed in. The forgotten token then lapses by itself.
     await retireToken(current.credentials).catch(() => {})
+    if (byServer) await keyValue.set(ENDED_BY_SERVER_KEY, "yes").catch(() => {})
     await forgetCredentials()
     become({ is: "signed-out", byServer })
     await current.account.close()
@@ -66,7 +71,7 @@ export function currentAccount(): Promise<Account | null> {
       // Finishes a sign-out that was cut short.
       await disarmGeofence()
       await wipeCaches()
-      become({ is: "signed-out", byServer: false })
+      become({ is: "signed-out", byServer: (await keyValue.get(ENDED_BY_SERVER_KEY)) !== null })
     } catch {
       become({ is: "unreadable" })
     }
@@ -79,7 +84,9 @@ export async function startSession(signedIn: SignedIn): Promise<void> {
   await inTurn(async () => {
     const account = await open(await saveCredentials(signedIn, me.id).catch(diskFull))
     await account.records.accept("me", me)
+    await keyValue.remove(ENDED_BY_SERVER_KEY)
     void account.queue.sync()
+    void account.autoSignOut.restore()
     // Whatever the worker does next, every tab must work even if the signal goes straight away.
     const { client, query } = account.records
     for (const name of RESOURCE_NAMES) void client.prefetchQuery(query(name))

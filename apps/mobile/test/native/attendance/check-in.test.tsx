@@ -92,6 +92,30 @@ test("field case: Submit tapped twice while waiting for a fix is one check-in", 
   expect(phone.locationReads).toBe(1)
 })
 
+test("pocketing the phone while Submit waits for a fix saves the check-in at once", async () => {
+  const { worker, site } = await atTheGate()
+  const releaseFix = holdFixes()
+  await scan(site.qrToken)
+  await fillDeclaration()
+  await fireEvent.press(button("Submit"))
+  await phone.background()
+  // Had Submit gone on waiting, it would have taken this fix.
+  releaseFix()
+
+  await seeStatus(/On the fire roll call/)
+  expect(await visitsOf(worker)).toMatchObject([{ state: "on_site", checkInLat: null }])
+})
+
+test("going back from a finished declaration asks first", async () => {
+  const { site } = await atTheGate()
+  await scan(site.qrToken)
+  await fillDeclaration()
+  await press("Back")
+  await press("Keep editing")
+  await press("Submit")
+  await seeStatus(/On the fire roll call/)
+})
+
 test("a fix over 60 s old at Submit is replaced", async () => {
   const { worker, site } = await atTheGate()
   phone.position = outsideBy(10, 30)
