@@ -1,7 +1,7 @@
 import { deletionRequestSchema, idSchema, workerSchema } from "@cwc/domain"
 import { and, eq, isNull, sql } from "drizzle-orm"
 import * as z from "zod"
-import { isoTime, phoneClockOf, trueTime } from "../attendance/clock"
+import { isoTime, phoneClockOf, trueTime } from "../clock"
 import { attendance } from "../db/schema/attendance"
 import { deletionRequests, workers } from "../db/schema/workers"
 import { found, Refusal } from "../http/refusals"

@@ -1,1 +1,0 @@
-export { isoTime, phoneClockOf, trueTime } from "../clock"
