@@ -36,7 +36,7 @@ export function Tabs(): ReactElement {
         tabBarInactiveTintColor: useColour("muted-foreground"),
         tabBarLabelPosition: "below-icon",
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: { fontFamily: "System", fontSize: 12, fontWeight: "600" },
+        tabBarLabelStyle: { fontFamily: "System", fontSize: 11, fontWeight: "500" },
         tabBarStyle: { height: BAR_HEIGHT + insets.bottom, elevation: 0 },
       }}
     >
