@@ -1,7 +1,8 @@
 #!/usr/bin/env node
 // package.json starts this with `exec`, or Debian's sh would swallow the signals that npm passes
 // on. The second half of each of those scripts is for Windows, whose shell has no `exec`.
-import { announce, giveUp } from "../scripts/commands.mjs"
+import { join } from "node:path"
+import { announce, giveUp, ROOT } from "../scripts/commands.mjs"
 import { ensureDependencies, isCheckout } from "../scripts/dependencies.mjs"
 import { ensureWebBuild } from "../scripts/web-build.mjs"
 
@@ -27,7 +28,6 @@ if (isCheckout) {
 }
 if (mode === "demo") announce("Starting the demo")
 
-// In this process, so that signals reach the server; and deaf to a tsconfig in the working folder.
-const { register } = await import("tsx/esm/api")
-register({ tsconfig: false })
-await import(`../apps/backend/src/modes/${mode}.ts`)
+// Only now is there an esbuild to import.
+const { runTypeScript } = await import("../scripts/run-typescript.mjs")
+await runTypeScript(join(ROOT, `apps/backend/src/modes/${mode}.ts`))

@@ -17,7 +17,7 @@ const NODE_FLAGS = [
 ]
 const TIME_LIMIT_MS = MINUTE_MS
 // Handing over a large file is the main thread's one real share of the work, so it is spread out.
-const PAUSE_BETWEEN_SLICES_MS = 25
+const PAUSE_BETWEEN_SLICES_MS = 10
 const IDLE_LIMIT_MS = 30 * SECOND_MS
 
 export interface Original {
@@ -42,7 +42,6 @@ interface Running {
   heldFileId?: string
 }
 
-/** Plain JavaScript, because loading the PDF library through tsx takes 100 MB more memory. */
 async function compile(): Promise<string> {
   const { outputFiles } = await build({
     entryPoints: [join(FOLDER, "main.ts")],

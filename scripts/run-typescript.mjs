@@ -1,0 +1,56 @@
+import { mkdtemp, readFile, rm } from "node:fs/promises"
+import { tmpdir } from "node:os"
+import { join } from "node:path"
+import { pathToFileURL } from "node:url"
+import { build, stop } from "esbuild"
+
+/**
+ * Lets a bundle run from any folder: packages and each source file's neighbours stay where they are.
+ * @type {import("esbuild").Plugin}
+ */
+const keepLocations = {
+  name: "keep-locations",
+  setup({ onResolve, onLoad }) {
+    onResolve({ filter: /^[@\w]/ }, ({ path, kind }) =>
+      kind === "entry-point" || path.startsWith("@cwc/")
+        ? undefined
+        : { path: import.meta.resolve(path), external: true },
+    )
+    onLoad({ filter: /\.ts$/ }, async ({ path }) => ({
+      loader: "ts",
+      contents: (await readFile(path, "utf8")).replaceAll(
+        "import.meta.url",
+        JSON.stringify(pathToFileURL(path)),
+      ),
+    }))
+  },
+}
+
+/**
+ * Compiles a program and runs it in this process, so that signals reach it. A loader such as tsx
+ * would stay in memory for as long as the server runs, which costs 80 MB.
+ * @param {string} entry
+ */
+export async function runTypeScript(entry) {
+  // The installation itself may be read-only.
+  const folder = await mkdtemp(join(tmpdir(), "cwc-program-"))
+  const outfile = join(folder, "main.mjs")
+  try {
+    await build({
+      entryPoints: [entry],
+      outfile,
+      bundle: true,
+      platform: "node",
+      format: "esm",
+      sourcemap: "inline",
+      sourcesContent: false,
+      tsconfigRaw: {},
+      plugins: [keepLocations],
+    })
+    await stop()
+    process.setSourceMapsEnabled(true)
+    await import(pathToFileURL(outfile).href)
+  } finally {
+    await rm(folder, { recursive: true })
+  }
+}
