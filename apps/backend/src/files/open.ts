@@ -1,11 +1,20 @@
 import type { FileType } from "@cwc/domain"
 import { eq, sql } from "drizzle-orm"
 import type { Transact } from "../db/database"
+import { prepared } from "../db/prepared"
 import { files } from "../db/schema/files"
 import { found } from "../http/refusals"
 
-// The driver decodes a value on the main thread: about a millisecond for a slice of this size.
-export const SLICE_BYTES = 512 * 1024
+// The driver decodes a slice on the main thread. Larger ones bring on full garbage collections.
+export const SLICE_BYTES = 120 * 1024
+
+const sliceAt = prepared((db) => {
+  const slice = sql`substr(${files.content}, ${sql.placeholder("start")}, ${SLICE_BYTES})`
+  return db
+    .select({ slice: slice.mapWith(files.content) })
+    .from(files)
+    .where(eq(files.id, sql.placeholder("id")))
+})
 
 export interface OpenFile {
   type: FileType
@@ -32,8 +41,9 @@ export async function openFile(transact: Transact, id: string): Promise<OpenFile
   async function* readSlices(): AsyncGenerator<Buffer> {
     if (base) yield* base.slices
     for (let start = 1; start <= ownSize; start += SLICE_BYTES) {
-      const slice = sql`substr(${files.content}, ${start}, ${SLICE_BYTES})`.mapWith(files.content)
-      const rows = await transact((db) => db.select({ slice }).from(files).where(eq(files.id, id)))
+      const rows = await transact((db, commitWith) =>
+        commitWith(() => sliceAt(db).execute({ id, start })),
+      )
       yield found(rows).slice
     }
   }
