@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto"
 import { afterAll, expect, test } from "vitest"
 import { prepared } from "../src/db/prepared"
-import { workers } from "../src/db/schema/workers"
+import { deletionRequests, workers } from "../src/db/schema/workers"
 import { apiClient } from "./support/api"
 import { startTestServer } from "./support/test-server"
 
@@ -25,18 +25,19 @@ test("callers who arrive together are each told apart, and a revoked one is refu
   ])
 })
 
-test("a statement sent with its scope and commit sees its own caller's rows alone", async () => {
-  const seen = await Promise.all(
-    crew.map((worker) =>
-      server.database.transactOne(scopeOf(worker), (db) => visibleWorkers(db).execute()),
-    ),
+const readAndCommit = (worker, statement) =>
+  server.database.transact(scopeOf(worker), (db, commitWith) =>
+    commitWith(() => statement(db).execute()),
   )
+
+test("a statement sent with its scope and commit sees its own caller's rows alone", async () => {
+  const seen = await Promise.all(crew.map((worker) => readAndCommit(worker, visibleWorkers)))
   expect(seen).toEqual(crew.map(({ id }) => [{ id }]))
 })
 
 test("a second statement, after that commit, sees nothing", async () => {
-  const seen = await server.database.transactOne(scopeOf(crew[0]), async (db) => {
-    await visibleWorkers(db).execute()
+  const seen = await server.database.transact(scopeOf(crew[0]), async (db, commitWith) => {
+    await commitWith(() => visibleWorkers(db).execute())
     return visibleWorkers(db).execute()
   })
   expect(seen).toEqual([])
@@ -44,8 +45,17 @@ test("a second statement, after that commit, sees nothing", async () => {
 
 test("a failed statement is reported, and its connection is fit for the next caller", async () => {
   const forbidden = prepared((db) => db.delete(workers))
-  const { transactOne } = server.database
-  await expect(transactOne(scopeOf(crew[0]), (db) => forbidden(db).execute())).rejects.toThrow()
-  const seen = await transactOne(scopeOf(crew[1]), (db) => visibleWorkers(db).execute())
-  expect(seen).toEqual([{ id: crew[1].id }])
+  await expect(readAndCommit(crew[0], forbidden)).rejects.toThrow()
+  expect(await readAndCommit(crew[1], visibleWorkers)).toEqual([{ id: crew[1].id }])
+})
+
+test("statements sent with one commit are stored together or not at all", async () => {
+  const scope = scopeOf(crew[2])
+  const request = { ...scope, clientId: randomUUID(), requestedAt: new Date().toISOString() }
+  const ask = prepared((db) => db.insert(deletionRequests).values(request))
+  const twice = server.database.transact(scope, (db, commitWith) =>
+    commitWith(() => Promise.all([ask(db).execute(), ask(db).execute()])),
+  )
+  await expect(twice).rejects.toThrow()
+  expect((await crew[2].api.get("/me")).deletionRequestedAt).toBeNull()
 })

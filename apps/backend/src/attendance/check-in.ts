@@ -2,15 +2,17 @@ import { randomUUID } from "node:crypto"
 import type { Attendance, CheckInRequest } from "@cwc/domain"
 import { and, eq, getTableColumns, isNull, or, sql } from "drizzle-orm"
 import { isoTime, type PhoneClock, type TrueTime, trueTime } from "../clock"
-import type { Db } from "../db/database"
+import type { CommitWith, Db } from "../db/database"
+import { jsonRow } from "../db/json-rows"
+import { oneRow } from "../db/paging"
 import { prepared } from "../db/prepared"
 import { attendance } from "../db/schema/attendance"
-import { Refusal } from "../http/refusals"
+import { found, Refusal } from "../http/refusals"
 import { trueTimeAfter } from "./after-check-in"
 import { guessedEnding, STILL_OPEN, storeEnding } from "./endings"
 import { doubtsAt, enterGate, type Gate, refusalAt } from "./gate"
 import { placeholders } from "./placeholders"
-import { type AttendanceRow, recordColumns, type StoredAttendance, toAttendance } from "./records"
+import { type AttendanceRow, readAttendance, type StoredAttendance, toAttendance } from "./records"
 
 export interface WorkerKey {
   companyId: string
@@ -20,20 +22,16 @@ export interface WorkerKey {
 const insertRow = prepared((db) =>
   db
     .insert(attendance)
-    .values(placeholders(...(Object.keys(getTableColumns(attendance)) as (keyof AttendanceRow)[])))
-    .onConflictDoNothing()
-    .returning({ id: attendance.id }),
+    .values(placeholders(...(Object.keys(getTableColumns(attendance)) as (keyof AttendanceRow)[]))),
 )
 
-/** False if the record is a repeat, or would be the worker's second open one. */
-async function tryInsert(db: Db, record: AttendanceRow): Promise<boolean> {
-  const rows = await insertRow(db).execute({ ...record, rams: JSON.stringify(record.rams) })
-  return rows.length > 0
-}
+const { id, clientId, checkInAt, startedAt, clockCorrectionMs, reviewFlags } = attendance
 
 const openOrRepeated = prepared((db) =>
   db
-    .select(recordColumns)
+    .select({
+      start: jsonRow({ id, clientId, checkInAt, startedAt, clockCorrectionMs, reviewFlags }),
+    })
     .from(attendance)
     .where(
       and(
@@ -72,39 +70,39 @@ function openRecord(
   }
 }
 
+/** Two round trips: one to read all that bears on it, and one to write and commit. */
 export async function checkIn(
   db: Db,
+  commitWith: CommitWith,
   worker: WorkerKey,
   request: CheckInRequest,
   clock: PhoneClock,
 ): Promise<Attendance> {
   const { now } = clock
-  const gate = await enterGate(db, worker.workerId, request)
-  const asSent = trueTime(request.checkInAt, clock)
-
-  // Nearly every check-in ends here, in two statements.
-  if (gate && !gate.seemsOnSite && !refusalAt(gate, request, asSent, now)) {
-    const record = openRecord(worker, gate, request, asSent, now)
-    if (await tryInsert(db, record)) return toAttendance(record)
-  }
-
-  const rows = await openOrRepeated(db).execute({ clientId: request.clientId, ...worker })
-  const original = rows.find((row) => row.clientId === request.clientId)
-  if (original) return toAttendance(original)
+  // They run in this order, so the second sees what any check-in that held the gate's lock wrote.
+  const [gate, rows] = await Promise.all([
+    enterGate(db, worker.workerId, request),
+    openOrRepeated(db).execute({ clientId: request.clientId, ...worker }),
+  ])
+  const original = rows.find(({ start }) => start.clientId === request.clientId)?.start
+  if (original) return found(await readAttendance(db, oneRow(eq(attendance.id, original.id))))
   if (!gate) throw new Refusal("wrong_site")
 
-  const [open] = rows
+  const open = rows[0]?.start
   const afterOpen = open && trueTimeAfter(open, request.checkInAt, clock)
-  const made = afterOpen ?? asSent
+  const made = afterOpen ?? trueTime(request.checkInAt, clock)
   const refusal = refusalAt(gate, request, made, now)
   if (refusal) throw refusal
 
   const record = openRecord(worker, gate, request, made, now)
-  if (open && afterOpen) {
-    await storeEnding(db, open.id, guessedEnding(open, made.at, "superseded"))
-  } else if (open) {
+  if (open && !afterOpen) {
     Object.assign(record, guessedEnding(record, Date.parse(open.startedAt), "arrived_late"))
   }
-  if (!(await tryInsert(db, record))) throw new Error("A check-in was stored without its lock")
+  await commitWith(() =>
+    Promise.all([
+      afterOpen && storeEnding(db, open.id, guessedEnding(open, made.at, "superseded")),
+      insertRow(db).execute({ ...record, rams: JSON.stringify(record.rams) }),
+    ]),
+  )
   return toAttendance(record)
 }

@@ -8,9 +8,9 @@ import {
 import { and, eq, sql } from "drizzle-orm"
 import type { TrueTime } from "../clock"
 import type { Db } from "../db/database"
+import { isoText, jsonRow } from "../db/json-rows"
 import { turnOn } from "../db/locks"
 import { prepared } from "../db/prepared"
-import { attendance } from "../db/schema/attendance"
 import { documentVersions } from "../db/schema/documents"
 import { gateCodes, sites, siteWorkers } from "../db/schema/sites"
 import { deletionRequests } from "../db/schema/workers"
@@ -29,35 +29,31 @@ export interface Gate {
   withdrawnAt: string | null
   deletionRequestedAt: string | null
   ramsExist: boolean
-  /** Read before any wait for the lock, so only a hint. */
-  seemsOnSite: boolean
 }
+
+const gateAsJson = jsonRow({
+  siteId: sites.id,
+  siteName: sites.name,
+  boundary: sites.boundary,
+  agreementVersion: sites.agreementVersion,
+  withdrawnAt: isoText(
+    sql`least(${gateCodes.withdrawnAt}, ${siteWorkers.withdrawnAt}, ${sites.deactivatedAt})`,
+  ),
+  deletionRequestedAt: isoText(sql`(
+    select min(${deletionRequests.requestedAt}) from ${deletionRequests}
+    where ${deletionRequests.workerId} = ${siteWorkers.workerId}
+      and ${deletionRequests.cancelledAt} is null)`),
+  ramsExist: sql<boolean>`not exists (
+    select from jsonb_to_recordset(${sql.placeholder("rams")}::text::jsonb)
+      as shown("documentId" uuid, version int)
+    where (select true from ${documentVersions}
+      where ${documentVersions.documentId} = shown."documentId"
+        and ${documentVersions.version} = shown.version) is null)`,
+})
 
 const gateByCode = prepared((db) =>
   db
-    .select({
-      siteId: sites.id,
-      siteName: sites.name,
-      boundary: sites.boundary,
-      agreementVersion: sites.agreementVersion,
-      withdrawnAt: sql`least(
-        ${gateCodes.withdrawnAt}, ${siteWorkers.withdrawnAt}, ${sites.deactivatedAt})`.mapWith(
-        gateCodes.withdrawnAt,
-      ),
-      deletionRequestedAt: sql`(
-        select min(${deletionRequests.requestedAt}) from ${deletionRequests}
-        where ${deletionRequests.workerId} = ${siteWorkers.workerId}
-          and ${deletionRequests.cancelledAt} is null)`.mapWith(deletionRequests.requestedAt),
-      ramsExist: sql<boolean>`not exists (
-        select from jsonb_to_recordset(${sql.placeholder("rams")}::text::jsonb)
-          as shown("documentId" uuid, version int)
-        where (select true from ${documentVersions}
-          where ${documentVersions.documentId} = shown."documentId"
-            and ${documentVersions.version} = shown.version) is null)`,
-      seemsOnSite: sql<boolean>`exists (select from ${attendance}
-        where ${attendance.workerId} = ${siteWorkers.workerId} and ${attendance.checkOutAt} is null)`,
-      lock: turnOn(siteWorkers.workerId),
-    })
+    .select({ gate: gateAsJson, lock: turnOn(siteWorkers.workerId) })
     .from(gateCodes)
     .innerJoin(sites, eq(sites.id, gateCodes.siteId))
     .innerJoin(siteWorkers, eq(siteWorkers.siteId, gateCodes.siteId))
@@ -75,12 +71,12 @@ export async function enterGate(
   workerId: string,
   { qrToken, declaration }: CheckInRequest,
 ): Promise<Gate | undefined> {
-  const [gate] = await gateByCode(db).execute({
+  const [row] = await gateByCode(db).execute({
     workerId,
     tokenSha256: sha256Hex(qrToken),
     rams: JSON.stringify(declaration.rams),
   })
-  return gate
+  return row?.gate
 }
 
 /** Such a person is inside. An impossible time counts as now, so it keeps no dead poster alive. */

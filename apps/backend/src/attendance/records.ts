@@ -8,7 +8,6 @@ import { workers } from "../db/schema/workers"
 import { fileUrl } from "../files/urls"
 
 export type AttendanceRow = typeof attendance.$inferSelect
-export type DeclarationRow = typeof declarations.$inferSelect
 
 // Plain SQL, because Drizzle leaves table names off the columns of a one-table select.
 export const recordColumns = {
@@ -59,13 +58,6 @@ export const answerColumns = {
   rams: attendance.rams,
 }
 
-export function toDeclaration(
-  answers: Pick<AttendanceRow, keyof typeof answerColumns>,
-  signature: DeclarationRow,
-): Declaration {
-  return { signatureUrl: fileUrl(signature.signatureFileId), ...answers, ...signature }
-}
-
 export async function readDeclarations(db: Db, window: PageWindow): Promise<Declaration[]> {
   const rows = await db
     .select({ answers: answerColumns, signature: declarations })
@@ -74,5 +66,9 @@ export async function readDeclarations(db: Db, window: PageWindow): Promise<Decl
     .where(window.where)
     .orderBy(...window.orderBy)
     .limit(window.limit)
-  return rows.map(({ answers, signature }) => toDeclaration(answers, signature))
+  return rows.map(({ answers, signature }) => ({
+    signatureUrl: fileUrl(signature.signatureFileId),
+    ...answers,
+    ...signature,
+  }))
 }

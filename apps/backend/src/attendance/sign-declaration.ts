@@ -1,6 +1,9 @@
+import { randomUUID } from "node:crypto"
 import type { Declaration, DeclarationRequest } from "@cwc/domain"
 import { and, eq, sql } from "drizzle-orm"
+import { isoTime } from "../clock"
 import type { Db, Transact } from "../db/database"
+import { jsonRow } from "../db/json-rows"
 import { oneRow } from "../db/paging"
 import { prepared } from "../db/prepared"
 import { attendance, declarations } from "../db/schema/attendance"
@@ -10,20 +13,20 @@ import { fileIdIn } from "../files/urls"
 import { found, Refusal } from "../http/refusals"
 import type { WorkerKey } from "./check-in"
 import { placeholders } from "./placeholders"
-import { answerColumns, hasIdOrClientId, readDeclarations, toDeclaration } from "./records"
+import { answerColumns, hasIdOrClientId, readDeclarations } from "./records"
 
-const given = placeholders("workerId", "clientId", "attendanceId", "fileId", "signedAt")
+const given = placeholders("id", "workerId", "clientId", "attendanceId", "fileId", "signedAt")
 
 /** Finds the attendance and, if the file is the signature that it names, stores the declaration. */
 const signCited = prepared((db) => {
   const cited = db.$with("cited").as(
     db
       .select({
-        ...answerColumns,
         id: attendance.id,
         companyId: attendance.companyId,
         workerId: attendance.workerId,
         signatureFileId: sql<string | null>`${files.id}`.as("matching_file_id"),
+        answers: jsonRow(answerColumns).as("answers"),
       })
       .from(attendance)
       .leftJoin(
@@ -41,35 +44,37 @@ const signCited = prepared((db) => {
     db
       .insert(declarations)
       .select(
-        sql`select gen_random_uuid(), ${cited.companyId}, ${cited.workerId}, ${given.clientId}::uuid,
+        sql`select ${given.id}::uuid, ${cited.companyId}, ${cited.workerId}, ${given.clientId}::uuid,
           ${cited.id}, ${cited.signatureFileId}, ${given.signedAt}::timestamptz
           from ${cited} where ${cited.signatureFileId} is not null`,
       )
       .onConflictDoNothing()
-      .returning(),
+      .returning({ id: declarations.id }),
   )
-  return db
-    .with(cited, stored)
-    .select()
-    .from(cited)
-    .leftJoin(stored, sql`true`)
+  const outcome = jsonRow({
+    id: cited.id,
+    signatureFileId: cited.signatureFileId,
+    answers: cited.answers,
+    isStored: sql<boolean>`exists (select from ${stored})`,
+  })
+  return db.with(cited, stored).select({ cited: outcome }).from(cited)
 })
 
 /** Joins a check-in's answers to their signature, however long after and whether or not it is open. */
 export async function signDeclaration(
-  { transact, transactOne }: Record<"transact" | "transactOne", Transact>,
+  transact: Transact,
   worker: WorkerKey,
   request: DeclarationRequest,
 ): Promise<Declaration> {
-  const values = {
-    fileId: fileIdIn(request.signatureUrl),
-    ...worker,
-    ...request,
-    signedAt: new Date(request.signedAt).toISOString(),
+  const { signatureUrl } = request
+  const id = randomUUID()
+  const signedAt = isoTime(Date.parse(request.signedAt))
+  const values = { id, fileId: fileIdIn(signatureUrl), ...worker, ...request, signedAt }
+  const [row] = await transact((db, commitWith) => commitWith(() => signCited(db).execute(values)))
+  if (!row?.cited.isStored) {
+    return transact((db) => originalOrRefusal(db, worker, request, row?.cited))
   }
-  const [row] = await transactOne((db) => signCited(db).execute(values))
-  if (row?.stored) return toDeclaration(row.cited, row.stored)
-  return transact((db) => originalOrRefusal(db, worker, request, row?.cited))
+  return { id, attendanceId: row.cited.id, signatureUrl, signedAt, ...row.cited.answers }
 }
 
 /** Why nothing was stored. */

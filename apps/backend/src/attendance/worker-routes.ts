@@ -25,7 +25,7 @@ const postCheckIn = defineRoute({
   response: attendanceSchema,
   handle({ caller, body, request, transact }) {
     const clock = phoneClockOf(request)
-    return transact((db) => checkIn(db, caller, body, clock))
+    return transact((db, commitWith) => checkIn(db, commitWith, caller, body, clock))
   },
 })
 
@@ -36,7 +36,7 @@ const postDeclaration = defineRoute({
   summary: "Add the uploaded signature to a check-in",
   body: declarationRequestSchema,
   response: declarationSchema,
-  handle: (context) => signDeclaration(context, context.caller, context.body),
+  handle: ({ caller, body, transact }) => signDeclaration(transact, caller, body),
 })
 
 const postCheckOut = defineRoute({

@@ -1,24 +1,24 @@
 import { setImmediate as endOfTurn } from "node:timers/promises"
 
 /**
- * Answers the look-ups of one turn of the event loop with one query. Nothing is remembered, and the
- * query starts after every look-up that it answers, so no answer is older than its question.
+ * Serves the calls of one turn of the event loop with one query, whose result they share. Nothing is
+ * remembered, and the query starts after every call that it serves, so no answer is older than its question.
  */
-export function batched<Row>(
-  read: (keys: string[]) => Promise<Map<string, Row>>,
-): (key: string) => Promise<Row | undefined> {
-  let gathering: { keys: string[]; rows: Promise<Map<string, Row>> } | undefined
+export function batched<Result>(
+  query: (keys: string[]) => Promise<Result>,
+): (key: string) => Promise<Result> {
+  let gathering: { keys: string[]; result: Promise<Result> } | undefined
 
-  async function readGathered(): Promise<Map<string, Row>> {
+  async function queryGathered(): Promise<Result> {
     await endOfTurn()
     const keys = gathering?.keys ?? []
     gathering = undefined
-    return read(keys)
+    return query(keys)
   }
 
-  return async (key) => {
-    gathering ??= { keys: [], rows: readGathered() }
+  return (key) => {
+    gathering ??= { keys: [], result: queryGathered() }
     gathering.keys.push(key)
-    return (await gathering.rows).get(key)
+    return gathering.result
   }
 }

@@ -7,9 +7,11 @@ import {
   uuid,
 } from "drizzle-orm/pg-core"
 
+export const INSTANT_TYPE = "timestamp(3) with time zone"
+
 /** An instant, written and read as an ISO 8601 string, which is what the API speaks. */
 export const instant = customType<{ data: string; driverData: string }>({
-  dataType: () => "timestamp(3) with time zone",
+  dataType: () => INSTANT_TYPE,
   toDriver: (value) => new Date(value).toISOString(),
   fromDriver: (value) => new Date(value).toISOString(),
 })

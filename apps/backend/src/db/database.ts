@@ -5,8 +5,16 @@ export type Db = PgDatabase<PgQueryResultHKT>
 
 export const DRIZZLE_OPTIONS = { casing: "snake_case" } as const
 
-/** One of a database's ways to run a transaction, with its scope already chosen. */
-export type Transact = <T>(work: (db: Db) => Promise<T>) => Promise<T>
+/**
+ * Sends a transaction's last statements and its commit in one round trip. They must be `prepared`
+ * and executed at once: a statement sent after the commit has no scope, and sees nothing.
+ */
+export type CommitWith = <T>(lastStatements: () => Promise<T>) => Promise<T>
+
+type Work<T> = (db: Db, commitWith: CommitWith) => Promise<T>
+
+/** Runs a transaction whose scope is already chosen. */
+export type Transact = <T>(work: Work<T>) => Promise<T>
 
 export interface Database {
   /**
@@ -14,12 +22,7 @@ export interface Database {
    * Never use it inside `transact`: the embedded database would wait on itself.
    */
   system: Db
-  transact<T>(scope: Scope, work: (db: Db) => Promise<T>): Promise<T>
-  /**
-   * The same in one round trip, for work that is a single `prepared` statement, executed at once.
-   * The commit follows it unasked, so any later statement would have no scope and see nothing.
-   */
-  transactOne<T>(scope: Scope, statement: (db: Db) => Promise<T>): Promise<T>
+  transact<T>(scope: Scope, work: Work<T>): Promise<T>
   close(): Promise<void>
 }
 

@@ -1,13 +1,26 @@
-import { type SQL, sql, type SQLWrapper } from "drizzle-orm"
+import { Column, is, type SQL, sql, type SQLWrapper } from "drizzle-orm"
+import type { SelectResultFields } from "drizzle-orm/query-builders/select.types"
+import { INSTANT_TYPE } from "./columns"
 
-/**
- * All of a query's rows as one JSON value, which is read several times faster than thousands of
- * rows. Columns skip their own conversions, so an instant arrives in PostgreSQL's ISO 8601.
- */
-export function jsonRows<Row>(fields: Record<keyof Row, SQLWrapper>, order?: SQL): SQL<Row[]> {
-  const pairs = Object.entries<SQLWrapper>(fields).map(
-    ([key, value]) => sql`${key}::text, ${value}`,
-  )
-  const ordering = order && sql`order by ${order}`
-  return sql`coalesce(json_agg(json_build_object(${sql.join(pairs, sql`, `)}) ${ordering}), '[]')`
+// The driver and Drizzle do work for every column of every row, so the busiest queries ask for one.
+
+type Fields = Record<string, SQLWrapper>
+
+/** An instant in the same ISO 8601 that its column would give. */
+export function isoText(instant: SQLWrapper): SQL<string | null> {
+  return sql`to_char(${instant} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
+}
+
+/** These fields of a row, as one JSON value. */
+export function jsonRow<Given extends Fields>(fields: Given): SQL<SelectResultFields<Given>> {
+  const pairs = Object.entries(fields).map(([key, field]) => {
+    const isInstant = is(field, Column) && field.getSQLType() === INSTANT_TYPE
+    return sql`${sql.raw(`'${key}'`)}, ${isInstant ? isoText(field) : field}`
+  })
+  return sql`json_build_object(${sql.join(pairs, sql`, `)})`
+}
+
+/** These fields of all of a query's rows, as one JSON value. */
+export function jsonRows<Given extends Fields>(fields: Given): SQL<SelectResultFields<Given>[]> {
+  return sql`coalesce(json_agg(${jsonRow(fields)}), '[]')`
 }

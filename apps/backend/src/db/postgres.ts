@@ -1,8 +1,8 @@
 import { drizzle } from "drizzle-orm/node-postgres"
 import { migrate } from "drizzle-orm/node-postgres/migrator"
 import pg from "pg"
-import { type Database, type Db, DRIZZLE_OPTIONS } from "./database"
-import { DATABASE_ROLES, enterScopeSql, type Scope } from "./scope"
+import { type CommitWith, type Database, type Db, DRIZZLE_OPTIONS } from "./database"
+import { DATABASE_ROLES, enterScopeSql } from "./scope"
 import { setUpDatabase } from "./setup"
 
 const SETUP_LOCK = 0x637763
@@ -30,6 +30,10 @@ function openPool(connectionString: string, role: string, max: number): pg.Pool 
     max,
     pipeline: true,
     connectionTimeoutMillis: 10_000,
+    // A check-in on a new connection takes several times as long, so none is closed for being idle.
+    idleTimeoutMillis: 0,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 60_000,
     onConnect: async (client) => {
       // A dropped connection fails its own query; unheard, its event would end the process.
       client.on("error", () => {})
@@ -47,8 +51,10 @@ function sendTogether({ connection: { stream } }: pg.PoolClient): void {
 
 /** Fails only once neither is running, so no connection is handed on while still in use. */
 async function bothEnded<A, B>(first: Promise<A>, second: Promise<B>): Promise<[A, B]> {
-  await Promise.allSettled([first, second])
-  return [await first, await second]
+  // A Drizzle query is no true promise, and would run again each time that it was awaited.
+  const both = [Promise.resolve(first), Promise.resolve(second)] as const
+  await Promise.allSettled(both)
+  return Promise.all(both)
 }
 
 export async function openPostgres(connectionString: string): Promise<Database> {
@@ -58,48 +64,37 @@ export async function openPostgres(connectionString: string): Promise<Database> 
   const requestPool = openPool(connectionString, DATABASE_ROLES.worker, REQUEST_CONNECTIONS)
   const dbByClient = new WeakMap<pg.PoolClient, Db>()
 
-  /** Opens the transaction in the packet that carries the work's first statement. */
-  async function inScope<T>(
-    scope: Scope,
-    workAndCommit: (db: Db, commit: () => Promise<unknown>) => Promise<T>,
-  ): Promise<T> {
-    const opening = ["begin", ...enterScopeSql(scope)].join(";")
-    const client = await requestPool.connect()
-    const db = dbByClient.get(client) ?? drizzle(client, DRIZZLE_OPTIONS)
-    dbByClient.set(client, db)
-    try {
-      sendTogether(client)
-      // If the scope fails, the transaction is aborted and PostgreSQL refuses what follows.
-      const [, result] = await bothEnded(
-        client.query(opening),
-        workAndCommit(db, () => client.query("commit")),
-      )
-      client.release()
-      return result
-    } catch (error) {
-      await client.query("rollback").then(
-        () => client.release(),
-        () => client.release(true),
-      )
-      throw error
-    }
-  }
-
   return {
     system: drizzle(systemPool, DRIZZLE_OPTIONS),
 
-    transact: (scope, work) =>
-      inScope(scope, async (db, commit) => {
-        const result = await work(db)
-        await commit()
-        return result
-      }),
+    async transact(scope, work) {
+      const opening = ["begin", ...enterScopeSql(scope)].join(";")
+      const client = await requestPool.connect()
+      const db = dbByClient.get(client) ?? drizzle(client, DRIZZLE_OPTIONS)
+      dbByClient.set(client, db)
 
-    transactOne: (scope, statement) =>
-      inScope(scope, async (db, commit) => {
-        const [result] = await bothEnded(statement(db), commit())
+      let committing: Promise<unknown> | undefined
+      const commit = (): Promise<unknown> => (committing ??= client.query("commit"))
+      const commitWith: CommitWith = async (lastStatements) => {
+        sendTogether(client)
+        const [result] = await bothEnded(lastStatements(), commit())
         return result
-      }),
+      }
+      try {
+        sendTogether(client)
+        // If the scope fails, the transaction is aborted and PostgreSQL refuses what follows.
+        const [, result] = await bothEnded(client.query(opening), work(db, commitWith))
+        await commit()
+        client.release()
+        return result
+      } catch (error) {
+        await client.query("rollback").then(
+          () => client.release(),
+          () => client.release(true),
+        )
+        throw error
+      }
+    },
 
     async close() {
       await Promise.all([systemPool.end(), requestPool.end()])

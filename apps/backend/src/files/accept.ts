@@ -45,7 +45,7 @@ export async function acceptFile(purpose: FilePurpose, sent: Buffer): Promise<Ac
   }
   const { type } = verdict
   if (type === "application/pdf") return { type, content: sent }
-  const plain = type === "image/png" ? plainPng(sent) : undefined
+  const plain = type === "image/png" ? await plainPng(sent) : undefined
   const encode = (): Promise<Buffer> => reEncode(purpose, type, sent)
   return {
     type,

@@ -1,4 +1,7 @@
-import { crc32, type Inflate, inflateSync } from "node:zlib"
+import { promisify } from "node:util"
+import { crc32, type Inflate, inflate } from "node:zlib"
+
+const inflateOffThread = promisify(inflate)
 
 const FIRST_CHUNK_AT = 8
 /** A chunk's length, name and checksum. */
@@ -6,7 +9,7 @@ const FRAME_BYTES = 12
 const HEADER_BYTES = 13
 const LAST_ROW_FILTER = 4
 
-// The work is done on the main thread, so these keep it to about a millisecond.
+// Any number of these may be in hand at once, so each is kept small.
 const MAX_FILE_BYTES = 64 * 1024
 const MAX_UNPACKED_BYTES = 2 * 1024 * 1024
 const MAX_CHUNKS = 64
@@ -49,11 +52,11 @@ function soundChunks(png: Buffer): Chunk[] {
 }
 
 /** Exactly `size` bytes, from a sound stream with nothing hidden after its end. */
-function unpack(packed: Buffer, size: number): Buffer | undefined {
+async function unpack(packed: Buffer, size: number): Promise<Buffer | undefined> {
   try {
     const options = { info: true, maxOutputLength: size, chunkSize: size + 64 }
     // Node's types leave out the shape that `info` asks for.
-    const result: unknown = inflateSync(packed, options)
+    const result: unknown = await inflateOffThread(packed, options)
     const { buffer, engine } = result as { buffer: Buffer; engine: Inflate }
     return buffer.length === size && engine.bytesWritten === packed.length ? buffer : undefined
   } catch {
@@ -61,7 +64,7 @@ function unpack(packed: Buffer, size: number): Buffer | undefined {
   }
 }
 
-function holdsEveryRow(header: Buffer, packed: Buffer): boolean {
+async function holdsEveryRow(header: Buffer, packed: Buffer): Promise<boolean> {
   if (header.length !== HEADER_BYTES) return false
   const [depth, colourType, ...methods] = header.subarray(8)
   const pixelBits = PIXEL_BITS[`${colourType}/${depth}`]
@@ -70,7 +73,7 @@ function holdsEveryRow(header: Buffer, packed: Buffer): boolean {
   if (Math.max(width, height) > MAX_SIDE) return false
 
   const rowBytes = 1 + Math.ceil((width * pixelBits) / 8)
-  const rows = rowBytes * height <= MAX_UNPACKED_BYTES && unpack(packed, rowBytes * height)
+  const rows = rowBytes * height <= MAX_UNPACKED_BYTES && (await unpack(packed, rowBytes * height))
   if (!rows) return false
   for (let at = 0; at < rows.length; at += rowBytes) {
     if (rows.readUInt8(at) > LAST_ROW_FILTER) return false
@@ -82,13 +85,13 @@ function holdsEveryRow(header: Buffer, packed: Buffer): boolean {
  * A small, ordinary PNG such as a signature, proved whole and without its metadata, for a small
  * part of the cost of encoding it afresh. It refuses nothing: any other file is for sharp to judge.
  */
-export function plainPng(png: Buffer): Buffer | undefined {
+export async function plainPng(png: Buffer): Promise<Buffer | undefined> {
   if (png.length > MAX_FILE_BYTES) return undefined
   const chunks = soundChunks(png).filter(({ name }) => !METADATA.test(name))
   if (!PICTURE_ALONE.test(chunks.map(({ name }) => name).join(" "))) return undefined
 
   const [header, ...others] = chunks.map(({ data }) => data)
   if (!header || others.pop()?.length !== 0) return undefined
-  if (!holdsEveryRow(header, Buffer.concat(others))) return undefined
+  if (!(await holdsEveryRow(header, Buffer.concat(others)))) return undefined
   return Buffer.concat([png.subarray(0, FIRST_CHUNK_AT), ...chunks.map(({ whole }) => whole)])
 }

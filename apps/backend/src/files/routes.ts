@@ -45,7 +45,7 @@ const upload = defineRoute({
   ),
   body: z.object({ clientId: idSchema, purpose: uploadPurposeSchema, file: filePartSchema }),
   response: uploadResultSchema,
-  async handle({ caller, body: { clientId, purpose, file }, transact, transactOne }) {
+  async handle({ caller, body: { clientId, purpose, file }, transact }) {
     const findOriginal = (db: Db): Promise<{ id: string }[]> =>
       db
         .select({ id: files.id })
@@ -55,7 +55,9 @@ const upload = defineRoute({
     const stored = await acceptFile(purpose, file).then(
       async (accepted) => {
         const row = { clientId, purpose, sha256: sha256Hex(file), ...caller, ...accepted }
-        const [inserted] = await transactOne((db) => insertUpload(db).execute(row))
+        const [inserted] = await transact((db, commitWith) =>
+          commitWith(() => insertUpload(db).execute(row)),
+        )
         return inserted ?? found(await transact(findOriginal))
       },
       async (refusal: unknown) => {

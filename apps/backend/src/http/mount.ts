@@ -78,7 +78,6 @@ export function mountRoute(app: FastifyInstance, route: Route, mounting: Mountin
         // A public route's type gives its handler no caller to use.
         caller: caller as Caller,
         transact: (work) => mounting.database.transact(scopeOf(request), work),
-        transactOne: (statement) => mounting.database.transactOne(scopeOf(request), statement),
         params,
         query,
         body,

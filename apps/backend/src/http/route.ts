@@ -10,8 +10,6 @@ import type { Download } from "./download"
 export interface RouteContext<Role extends CallerRole, Params, Query, Body> {
   caller: Caller & { role: Role }
   transact: Transact
-  /** For a single prepared statement; see `Database`. */
-  transactOne: Transact
   params: Params
   query: Query
   body: Body

@@ -23,19 +23,16 @@ interface Sighting extends Pick<AttendanceRow, "workerId" | "endGuess" | "checkO
 
 const { compare } = new Intl.Collator("en-GB")
 
-/** Records that put someone on site, or may. An open one comes last, after any that are closed. */
+/** Records that put someone on site, or may. */
 async function readSightings(db: Db, siteId: string, now: number): Promise<Sighting[]> {
-  const sightings = jsonRows<Sighting>(
-    {
-      workerId: attendance.workerId,
-      attendanceId: attendance.id,
-      since: attendance.startedAt,
-      leftAt: attendance.endedAt,
-      endGuess: attendance.endGuess,
-      checkOutMethod: attendance.checkOutMethod,
-    },
-    sql`${attendance.endedAt} nulls last`,
-  )
+  const sightings = jsonRows({
+    workerId: attendance.workerId,
+    attendanceId: attendance.id,
+    since: attendance.startedAt,
+    leftAt: attendance.endedAt,
+    endGuess: attendance.endGuess,
+    checkOutMethod: attendance.checkOutMethod,
+  })
   const result = await db
     .select({ sightings })
     .from(attendance)
@@ -60,16 +57,28 @@ async function readSightings(db: Db, siteId: string, now: number): Promise<Sight
   return onlyRow(result).sightings
 }
 
+/** By worker: their open record, or else the one that ended last. */
+function latestOfEach(sightings: Sighting[]): Map<string, Sighting> {
+  const latest = new Map<string, Sighting>()
+  for (const sighting of sightings) {
+    const { leftAt } = latest.get(sighting.workerId) ?? sighting
+    if (!sighting.leftAt || (leftAt && sighting.leftAt >= leftAt)) {
+      latest.set(sighting.workerId, sighting)
+    }
+  }
+  return latest
+}
+
 async function readAssignedIds(db: Db, siteId: string): Promise<string[]> {
   const result = await db
-    .select({ crew: jsonRows<{ id: string }>({ id: siteWorkers.workerId }) })
+    .select({ crew: sql<string[]>`coalesce(json_agg(${siteWorkers.workerId}), '[]')` })
     .from(siteWorkers)
     .where(and(eq(siteWorkers.siteId, siteId), isNull(siteWorkers.withdrawnAt)))
-  return onlyRow(result).crew.map(({ id }) => id)
+  return onlyRow(result).crew
 }
 
 async function readPeopleByName(db: Db, ids: Set<string>): Promise<Person[]> {
-  const people = jsonRows<Person>({
+  const people = jsonRows({
     workerId: workers.id,
     fullName: workers.fullName,
     trade: workers.trade,
@@ -78,7 +87,7 @@ async function readPeopleByName(db: Db, ids: Set<string>): Promise<Person[]> {
   const result = await db
     .select({ people })
     .from(workers)
-    .where(sql`${workers.id} = any(${sql.param([...ids])}::uuid[])`)
+    .where(sql`${workers.id} = any(${`{${[...ids].join()}}`}::uuid[])`)
   return onlyRow(result).people.sort(
     (a, b) => compare(a.fullName, b.fullName) || compare(a.workerId, b.workerId),
   )
@@ -93,8 +102,7 @@ function reasonFor({ endGuess, checkOutMethod }: Sighting): RollCall["justLeft"]
 export async function readRollCall(db: Db, siteId: string): Promise<RollCall> {
   const now = Date.now()
   const siteName = await siteNameOf(db, siteId)
-  const sightings = await readSightings(db, siteId, now)
-  const latest = new Map(sightings.map((sighting) => [sighting.workerId, sighting]))
+  const latest = latestOfEach(await readSightings(db, siteId, now))
   const everyone = new Set([...latest.keys(), ...(await readAssignedIds(db, siteId))])
 
   const roll: RollCall = {
@@ -107,20 +115,10 @@ export async function readRollCall(db: Db, siteId: string): Promise<RollCall> {
   for (const person of await readPeopleByName(db, everyone)) {
     const seen = latest.get(person.workerId)
     if (seen?.leftAt) {
-      roll.justLeft.push({
-        leftAt: isoTime(Date.parse(seen.leftAt)),
-        reason: reasonFor(seen),
-        ...person,
-      })
+      roll.justLeft.push({ leftAt: seen.leftAt, reason: reasonFor(seen), ...person })
     } else if (seen) {
-      const { attendanceId } = seen
-      const start = Date.parse(seen.since)
-      roll.onSite.push({
-        attendanceId,
-        since: isoTime(start),
-        overdue: isOverdue(start, now),
-        ...person,
-      })
+      const { attendanceId, since } = seen
+      roll.onSite.push({ attendanceId, since, overdue: isOverdue(since, now), ...person })
     } else if (!person.deactivated) {
       roll.notSeen.push(person)
     }

@@ -1,7 +1,7 @@
 import { lt } from "drizzle-orm"
 import type { Db } from "../db/database"
 import { workerTokens } from "../db/schema/workers"
-import { TOKEN_IDLE_LIMIT_MS } from "../http/callers"
+import { TOKEN_IDLE_LIMIT_MS } from "../http/worker-tokens"
 import { sweepRateLimits } from "../rate-limits/limiter"
 import { sweepAttempts } from "./attempts"
 
