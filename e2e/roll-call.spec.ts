@@ -79,7 +79,7 @@ test("ticks survive lost signal and a reload with none, until the end is confirm
   await expect(headline(page)).toHaveText("2 missing")
   await expect(box(page, "Ada Example")).toBeChecked()
   await box(page, "Łukasz").tap()
-  await expect(page.getByText("This list is 5 min old")).toBeInViewport()
+  await expect(page.getByText("List is 5 min old")).toBeInViewport()
 
   await context.setOffline(false)
   await expect(page.getByText(/List updated/)).toBeVisible()
@@ -107,6 +107,28 @@ test("no double tap ticks off the wrong person", async ({ page }) => {
   await expect(onSite(page)).toHaveCount(3)
 })
 
+test("far down a long list, the search is at hand and the next name replaces the last", async ({
+  page,
+}) => {
+  const company = await server.addCompany()
+  const names = Array.from({ length: 40 }, (_, n) => `Worker ${n + 10}`)
+  const site = await company.addSite(
+    await Promise.all(names.map((fullName) => company.inviteWorker({ fullName }))),
+  )
+  await page.goto((await company.admin.post(`/admin/sites/${site.id}/roll-call-links`)).url)
+  await press(page, "Start roll call")
+  await expect(page.getByRole("button", { name: "End roll call" })).toBeInViewport()
+  await box(page, "Worker 45").tap()
+  await expect(page.getByRole("searchbox")).toBeInViewport({ ratio: 1 })
+
+  for (const typed of ["12", "37"]) {
+    await page.getByRole("searchbox").tap()
+    await page.keyboard.type(typed)
+    await expect(page.getByRole("listitem")).toHaveText([new RegExp(`Worker ${typed}`)])
+    await box(page, `Worker ${typed}`).tap()
+  }
+})
+
 test("a second tab shares the roll call and undoes no tick", async ({ page, context }) => {
   const { link } = await openRollCall(page)
   const second = await context.newPage()
@@ -123,7 +145,7 @@ test("a revoked link wipes the phone's copy; someone else's error page does not"
   const { revoke } = await openRollCall(page)
   await page.route("**/list", (route) => route.fulfill({ status: 401, json: { error: "Wi-Fi" } }))
   await page.clock.fastForward(2 * 60_000)
-  await expect(page.getByText("This list is 2 min old")).toBeVisible()
+  await expect(page.getByText("List is 2 min old")).toBeVisible()
   expect(await stored(page)).toContain("Ada Example")
 
   await revoke()

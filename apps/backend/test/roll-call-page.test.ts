@@ -4,12 +4,12 @@ import {
   ended,
   hasExpired,
   isStale,
-  matches,
   started,
   tally,
   withList,
   withTick,
 } from "../src/roll-call/browser/roll"
+import { matcherFor, searchableText } from "../src/roll-call/browser/search"
 import { ageLine, summaryOf, warningsOf } from "../src/roll-call/browser/wording"
 
 const ALARM = Date.parse("2027-01-06T10:00:00Z")
@@ -70,7 +70,7 @@ test("the count is green only when the list is fresh and nobody may be inside", 
 test("age and expiry don't depend on the phone's clock being right", () => {
   const roll = begun({})
   expect([0.5, 2, -1].map((minute) => isStale(roll, phone(minute)))).toEqual([false, true, true])
-  expect(ageLine(roll, phone(75))).toMatch(/^This list is 1 h 15 min old/)
+  expect(ageLine(roll, phone(75))).toMatch(/^List is 1 h 15 min old/)
   expect(hasExpired(roll, phone(0) + 89 * DAY_MS)).toBe(false)
   expect(hasExpired(roll, phone(0) + 90 * DAY_MS)).toBe(true)
 })
@@ -90,6 +90,5 @@ test.each([
   ["lucas", false],
   ["Иван", false],
 ])("searching for %j: %s", (search, expected) => {
-  const [entry] = begun({ onSite: [inside("Łukasz Żółć-O’Brien")] }).entries
-  expect(matches(entry, search)).toBe(expected)
+  expect(matcherFor(search)(searchableText(person("Łukasz Żółć-O’Brien")))).toBe(expected)
 })

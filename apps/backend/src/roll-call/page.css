@@ -1,18 +1,39 @@
 html {
-  scroll-padding: 160px 0 96px;
   -webkit-tap-highlight-color: transparent;
 }
 main {
-  gap: 8px;
-  padding-top: 16px;
+  gap: 0;
+  padding-block: 12px 0;
 }
-#site {
-  font-size: 1.125rem;
+header {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 8px;
+}
+header > :first-child {
+  flex: 1 1 9rem;
+}
+h1 {
+  font-size: 1.25rem;
+}
+#actions {
+  display: flex;
+  gap: 8px;
+}
+#actions .button,
+#hide-ticked {
+  width: auto;
+  min-height: 48px;
+}
+#problem {
+  margin-top: 8px;
 }
 #roll {
   display: flex;
   flex-direction: column;
-  gap: 16px;
+  gap: 12px;
+  padding-bottom: 12px;
 }
 
 .summary {
@@ -25,7 +46,7 @@ main {
   background: var(--background);
 }
 #headline {
-  font-size: 2.25rem;
+  font-size: 2rem;
   font-weight: 800;
   line-height: 1.15;
 }
@@ -38,13 +59,19 @@ main {
 #headline[data-tone="success"] {
   color: var(--success);
 }
+#detail,
+#age,
+section > p {
+  font-size: 0.875rem;
+}
+/* The same size when it turns red, so that no row moves from under the warden's thumb. */
 #age {
+  margin: 0 -16px 4px;
+  padding: 2px 16px;
   color: var(--muted-foreground);
 }
 /* Solid in both themes: it has to be read in sunlight. */
 #age.stale {
-  margin: 8px -16px -9px;
-  padding: 8px 16px;
   background: #b91c1c;
   color: #fff;
   font-weight: 700;
@@ -65,13 +92,10 @@ main {
   flex-wrap: wrap;
   gap: 8px;
 }
-#hide-ticked {
-  width: auto;
-}
 #search {
   flex: 1 1 8rem;
   min-width: 0;
-  min-height: 56px;
+  min-height: 48px;
   padding: 0 16px;
   border: 1px solid var(--outline);
   border-radius: 14px;
@@ -88,11 +112,15 @@ ul {
   padding: 0;
   list-style: none;
 }
+/* Chromium renumbers list items as each is hidden, which takes seconds over thousands. */
+li {
+  display: block;
+}
 li label {
   display: flex;
   align-items: center;
   gap: 16px;
-  min-height: 72px;
+  min-height: 64px;
   padding: 8px 16px;
   border-bottom: 1px solid var(--divider);
   touch-action: manipulation;
@@ -109,6 +137,7 @@ li input {
   width: 40px;
   height: 40px;
   accent-color: var(--success);
+  scroll-margin: 180px 0 96px;
 }
 li input:disabled {
   display: none;
@@ -132,7 +161,7 @@ li .caution {
 #start-bar {
   position: sticky;
   bottom: 0;
-  margin: 0 -16px;
+  margin: auto -16px -12px;
   padding: 12px 16px;
   background: var(--background);
 }
@@ -168,6 +197,15 @@ dialog form {
 }
 
 @media screen {
+  /* Tall enough to scroll the title away, however few names a search leaves. */
+  #roll {
+    min-height: 100vh;
+  }
+  /* Only the rows in view are laid out. */
+  li {
+    content-visibility: auto;
+    contain-intrinsic-height: auto 64px;
+  }
   .print-only,
   .filtered-out {
     display: none;
@@ -177,62 +215,5 @@ dialog form {
 @media (max-height: 24em) {
   .summary {
     position: static;
-  }
-}
-@media print {
-  @page {
-    margin: 14mm;
-  }
-  .screen-only {
-    display: none;
-  }
-  main {
-    max-width: none;
-    padding: 0;
-  }
-  .summary {
-    position: static;
-    margin: 0;
-    padding: 0 0 8px;
-  }
-  h2,
-  h2 + p {
-    break-after: avoid;
-  }
-  ul {
-    display: grid;
-    grid-template-columns: 1fr 1fr;
-    gap: 0 8mm;
-    margin-inline: 0;
-  }
-  li {
-    break-inside: avoid;
-  }
-  li label,
-  li.ticked label {
-    height: 100%;
-    min-height: 0;
-    padding: 4px 0;
-    background: none;
-  }
-  li input,
-  li input:disabled {
-    display: block;
-    width: 7mm;
-    height: 7mm;
-    border: 1.5px solid #000;
-    color: #000;
-    font: 700 5.5mm/6mm system-ui;
-    text-align: center;
-    appearance: none;
-  }
-  li input:checked::before {
-    content: "✓";
-  }
-  li b {
-    font-size: 12pt;
-  }
-  li small {
-    font-size: 9pt;
   }
 }

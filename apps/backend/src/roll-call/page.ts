@@ -13,10 +13,16 @@ function section(group: Group, title: string, explanation: string): Markup {
 export const rollCallPage = page(
   "Fire roll call",
   html`<main>
-      <div>
-        <h1>Fire roll call</h1>
-        <p id="site"></p>
-      </div>
+      <header>
+        <div>
+          <h1>Fire roll call</h1>
+          <p id="site"></p>
+        </div>
+        <div id="actions" class="screen-only" hidden>
+          <button id="end" class="button secondary" aria-label="End roll call">End</button>
+          <button id="print" class="button secondary">Print</button>
+        </div>
+      </header>
       <p id="problem" class="notice" role="status">Loading the list…</p>
       <div id="roll" hidden>
         <div class="summary">
@@ -25,21 +31,21 @@ export const rollCallPage = page(
             <p id="detail"></p>
           </div>
           <p id="age" class="screen-only"></p>
+          <div class="filters screen-only">
+            <input
+              id="search"
+              type="search"
+              aria-label="Find a name"
+              placeholder="Find a name"
+              autocomplete="off"
+              spellcheck="false"
+            />
+            <button id="hide-ticked" class="button secondary"></button>
+          </div>
         </div>
         <p id="printed" class="print-only"></p>
         <p id="stale" class="unseen" role="alert"></p>
         <p id="warnings" class="notice warning" role="alert" hidden></p>
-        <div class="filters screen-only">
-          <input
-            id="search"
-            type="search"
-            aria-label="Find a name"
-            placeholder="Find a name"
-            autocomplete="off"
-            spellcheck="false"
-          />
-          <button id="hide-ticked" class="button secondary"></button>
-        </div>
         <p id="no-match" class="notice screen-only" hidden></p>
         ${section("onSite", "On site", "Checked in and not checked out.")}
         ${section("justLeft", "May be on site", "Left in the last 15 minutes, or may have come back.")}
@@ -47,8 +53,6 @@ export const rollCallPage = page(
         <p class="muted">
           Visitors and anyone who didn't scan in are not counted. <span id="expiry"></span>
         </p>
-        <button id="print" class="button secondary screen-only">Print</button>
-        <button id="end" class="button secondary screen-only">End roll call</button>
         <div id="start-bar" class="screen-only">
           <button id="start" class="button">Start roll call</button>
           <p id="hint" class="notice">Tap each person you can see is safe.</p>
@@ -64,5 +68,6 @@ export const rollCallPage = page(
       </form>
     </dialog>`,
   html`${stylesheet(new URL("page.css", import.meta.url))}
+    ${stylesheet(new URL("print.css", import.meta.url))}
     <script type="module" src="${SCRIPT_PATH}"></script>`,
 )

@@ -1,9 +1,11 @@
 import { type ErrorBody, SECOND_MS } from "@cwc/domain"
 import type { WardenRollCall } from "../schema"
+import { element } from "./dom"
 import { LIST_PATH, OFFLINE_SCRIPT_PATH, PAGE_PATH } from "./paths"
+import { forgetPeople, showPeople, toggleTicked } from "./people"
 import { ended, hasExpired, type Roll, started, withList, withTick } from "./roll"
+import { showProblem, showStatus } from "./status"
 import { openStore } from "./store"
-import { element, showPeople, showProblem, showStatus, toggleTicked } from "./view"
 
 const REFRESH_EVERY_MS = 10 * SECOND_MS
 const GIVE_UP_AFTER_MS = 45 * SECOND_MS
@@ -38,6 +40,7 @@ function change(update: (roll: Roll, now: number) => Roll): void {
 function forgetLink(): void {
   shown = null
   store.write(null)
+  forgetPeople()
   showProblem(LINK_DEAD)
 }
 
@@ -81,7 +84,14 @@ function tick({ target }: Event): void {
 }
 
 for (const list of Array.from(document.querySelectorAll("ul"))) list.onchange = tick
-element("search").oninput = () => show(shown)
+const search = element<HTMLInputElement>("search")
+// So that the next name is typed over the last.
+search.onclick = () => search.select()
+search.oninput = () => {
+  show(shown)
+  // The first match goes just under the box, clear of the keyboard.
+  element("roll").scrollIntoView()
+}
 element("hide-ticked").onclick = () => {
   if (shown) toggleTicked(shown)
   show(shown)

@@ -111,19 +111,3 @@ export function tally(roll: Roll, group: Group): { total: number; unticked: numb
   const listed = roll.entries.filter((entry) => entry.group === group)
   return { total: listed.length, unticked: listed.filter((entry) => !entry.tickedAt).length }
 }
-
-// Letters that Unicode doesn't split into a plain letter and an accent.
-const PLAIN_LETTERS: Record<string, string> = { ł: "l", ø: "o", đ: "d", ı: "i", ß: "ss", æ: "ae" }
-
-const plain = (text: string): string =>
-  text
-    .toLowerCase()
-    .normalize("NFD")
-    .replace(/[^a-z\d]/gu, (mark) => PLAIN_LETTERS[mark] ?? (/\p{L}/u.test(mark) ? mark : ""))
-
-/** Finds "Łukasz O’Brien" from "obrien luk": any order, with no accents or punctuation. */
-export function matches({ report }: Entry, search: string): boolean {
-  if (!search) return true
-  const text = `${plain(report.fullName)} ${plain(report.trade)}`
-  return search.split(/\s+/).every((word) => text.includes(plain(word)))
-}

@@ -10,14 +10,13 @@ export interface RollStore {
   survivesReload(): boolean
 }
 
-function load(key: string): Roll | null {
-  return JSON.parse(localStorage.getItem(key) ?? "null") as Roll | null
-}
+const parse = (text: string | null): Roll | null => JSON.parse(text ?? "null") as Roll | null
 
 /** One link's roll. It is read back each time, so that a second tab can't undo the first's ticks. */
 export function openStore(secret: string): RollStore {
   const key = KEY_PREFIX + secret
   let held: Roll | null = null
+  let heldText: string | null = null
   let stored = true
 
   function attempt(work: () => void): void {
@@ -32,21 +31,26 @@ export function openStore(secret: string): RollStore {
   // Includes links that are never opened again on this phone.
   attempt(() => {
     for (const other of Object.keys(localStorage).filter((name) => name.startsWith(KEY_PREFIX))) {
-      const roll = load(other)
+      const roll = parse(localStorage.getItem(other))
       if (roll && hasExpired(roll, Date.now())) localStorage.removeItem(other)
     }
   })
 
+  function catchUp(): void {
+    const text = localStorage.getItem(key)
+    if (text !== heldText) held = parse(text)
+    heldText = text
+  }
+
   return {
     read() {
-      if (stored) attempt(() => (held = load(key)))
+      if (stored) attempt(catchUp)
       return held
     },
     write(roll) {
       held = roll
-      attempt(() =>
-        roll ? localStorage.setItem(key, JSON.stringify(roll)) : localStorage.removeItem(key),
-      )
+      heldText = roll && JSON.stringify(roll)
+      attempt(() => (heldText ? localStorage.setItem(key, heldText) : localStorage.removeItem(key)))
     },
     survivesReload: () => stored,
   }

@@ -34,7 +34,7 @@ export function ageLine(roll: Roll, now: number): string {
   const age = ageOf(roll, now)
   if (!isStale(roll, now)) return `List updated ${Math.floor(age / 1000)} s ago`
   const old = age < 0 ? `from ${formatInstant(roll.generatedAt)}` : `${formatElapsed(0, age)} old`
-  return `This list is ${old}. ${STALE_WARNING}`
+  return `List is ${old}. ${STALE_WARNING}`
 }
 
 export function warningsOf(roll: Roll, now: number): string[] {
@@ -42,7 +42,7 @@ export function warningsOf(roll: Roll, now: number): string[] {
   const warnings: string[] = []
   if (roll.startedAt && time - roll.startedAt > FORGOTTEN_AFTER_MS) {
     warnings.push(
-      `These ticks are from a roll call started ${formatInstant(roll.startedAt)}. For a new alarm, end it at the foot of the page and start again.`,
+      `These ticks are from a roll call started ${formatInstant(roll.startedAt)}. For a new alarm, tap End and start again.`,
     )
   }
   if (Date.parse(roll.linkExpiresAt) - time < EXPIRY_NOTICE_MS) {
