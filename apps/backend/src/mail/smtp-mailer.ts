@@ -10,8 +10,13 @@ export interface Sender {
   address: string
 }
 
+export interface SmtpMailer extends Mailer {
+  /** Connects and logs in, sending nothing. */
+  verify(): Promise<unknown>
+}
+
 /** Reads the URL itself, since nodemailer's own reading would let a query string turn TLS off. */
-export function createSmtpMailer(smtpUrl: URL, from: Sender): Mailer {
+export function createSmtpMailer(smtpUrl: URL, from: Sender): SmtpMailer {
   const host = smtpUrl.hostname.replace(/^\[|\]$/g, "")
   const secure = smtpUrl.protocol === "smtps:"
   const staysOnMachine = LOOPBACK_HOST.test(host)
@@ -21,7 +26,7 @@ export function createSmtpMailer(smtpUrl: URL, from: Sender): Mailer {
     secure,
     requireTLS: !staysOnMachine,
     // A local relay's certificate is usually self-signed.
-    ignoreTLS: staysOnMachine,
+    tls: { rejectUnauthorized: !staysOnMachine },
     auth: smtpUrl.username
       ? { user: decodeURIComponent(smtpUrl.username), pass: decodeURIComponent(smtpUrl.password) }
       : undefined,
@@ -35,6 +40,7 @@ export function createSmtpMailer(smtpUrl: URL, from: Sender): Mailer {
     socketTimeout: 15_000,
   })
   return {
+    verify: () => transport.verify(),
     async send({ to, subject, text }) {
       await transport.sendMail({ from, to: { name: "", address: to }, subject, text })
     },

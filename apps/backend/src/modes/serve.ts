@@ -4,28 +4,30 @@ import { openPostgres } from "../db/postgres"
 import { loggableError } from "../logging"
 import { createSmtpMailer } from "../mail/smtp-mailer"
 import { createServer } from "../server"
-import { listenUntilStopped, settlePort } from "./lifecycle"
+import { listenUntilStopped, refuseToStart, settlePort } from "./lifecycle"
 import { serveSettings } from "./serve-settings"
 import { readSettings } from "./settings"
 
-/** Until the server listens no worker's data is in play, so the cause can be shown in full. */
-function stopBecause(fault: string): (error: NodeJS.ErrnoException) => never {
-  return (error) => {
-    const cause = error.cause instanceof Error ? error.cause : error
-    console.error(`Can't start:\n  ${fault}: ${cause.message || error.code}`)
-    process.exit(1)
-  }
+/** These faults involve no worker's data, so their cause can be shown in full. */
+function causeOf(error: NodeJS.ErrnoException): string | undefined {
+  const cause = error.cause instanceof Error ? error.cause : error
+  return cause.message.trim() || error.code
+}
+
+function stopBecause(fault: string): (error: Error) => never {
+  return (error) => refuseToStart(`${fault}: ${causeOf(error)}`)
 }
 
 const settings = readSettings(serveSettings)
 const { PUBLIC_URL, HOST } = settings
 const sender = settings.MAIL_FROM ?? { name: APP_NAME, address: `no-reply@${PUBLIC_URL.hostname}` }
+const mailer = createSmtpMailer(settings.SMTP_URL, sender)
 
 const app = await createServer({
   database: await openPostgres(settings.DATABASE_URL).catch(
     stopBecause("DATABASE_URL didn't work"),
   ),
-  mailer: createSmtpMailer(settings.SMTP_URL, sender),
+  mailer,
   publicUrl: PUBLIC_URL.origin,
   operatorKey: settings.OPERATOR_KEY,
   secret: settings.AUTH_SECRET,
@@ -47,3 +49,8 @@ process.on("uncaughtException", (error) => {
   process.exit(1)
 })
 console.log(`${APP_NAME} ready at http://${HOST}:${port}`)
+
+// Only a warning: check-ins and the roll call must carry on while mail is down.
+await mailer.verify().catch((error: Error) => {
+  console.error(`Nobody can sign in until mail works. SMTP_URL didn't work: ${causeOf(error)}`)
+})

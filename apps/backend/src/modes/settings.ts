@@ -1,4 +1,5 @@
 import * as z from "zod"
+import { refuseToStart } from "./lifecycle"
 
 export const portSetting = z.coerce
   .number("must be a port number")
@@ -12,11 +13,5 @@ export function readSettings<Settings>(schema: z.ZodType<Settings>): Settings {
   const given = Object.entries(process.env).filter(([, value]) => value?.trim())
   const { data, error } = schema.safeParse(Object.fromEntries(given))
   if (!error) return data
-  console.error(
-    [
-      "Can't start:",
-      ...error.issues.map(({ path, message }) => `  ${path.join(".")} ${message}`),
-    ].join("\n"),
-  )
-  process.exit(1)
+  return refuseToStart(...error.issues.map(({ path, message }) => `${path.join(".")} ${message}`))
 }

@@ -1,12 +1,12 @@
 import { once } from "node:events"
 import type { AddressInfo } from "node:net"
 import { simpleParser } from "mailparser"
-import { SMTPServer } from "smtp-server"
+import { SMTPServer, type SMTPServerOptions } from "smtp-server"
 
 export const SMTP_LOGIN = { username: "site@example.com", password: "p@ss:word/1" }
 
-/** A real mail server on loopback, with no TLS, that wants a login and keeps what it is sent. */
-export async function startSmtpServer() {
+/** A real mail server on loopback, by default with no TLS, that wants a login and keeps what it is sent. */
+export async function startSmtpServer(options: SMTPServerOptions = {}) {
   const received: { to: string; from: string; subject: string; text: string }[] = []
   const state = { refusing: false, connections: 0, logins: 0 }
   const smtp = new SMTPServer({
@@ -31,13 +31,14 @@ export async function startSmtpServer() {
       received.unshift({ to: session.envelope.rcptTo[0]!.address, from: from!.text, subject, text })
       done()
     },
+    ...options,
   })
   // A server that is stopped drops its pooled connections.
   smtp.on("error", () => {})
   await once(smtp.listen(0, "127.0.0.1"), "listening")
   const login = [SMTP_LOGIN.username, SMTP_LOGIN.password].map(encodeURIComponent).join(":")
   return {
-    url: `smtp://${login}@127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
+    url: `${options.secure ? "smtps" : "smtp"}://${login}@127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
     state,
     received,
     mailTo: async (address: string) => received.filter(({ to }) => to === address),
