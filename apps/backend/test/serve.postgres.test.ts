@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto"
 import { once } from "node:events"
-import { mkdtempSync, readFileSync, rmSync } from "node:fs"
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs"
 import { request } from "node:http"
 import { tmpdir } from "node:os"
 import { join } from "node:path"
@@ -11,7 +11,7 @@ import { afterAll, expect, inject, onTestFinished, test, vi } from "vitest"
 import { apiClient, form, OPERATOR_KEY } from "./support/api"
 import { checkInBody, sha256Of } from "./support/check-in"
 import { runDocumented } from "./support/deployment-page"
-import { signaturePng } from "./support/sample-files"
+import { samplePdf, signaturePng } from "./support/sample-files"
 import { APP_REDIRECT, beginSignIn, latestCode, openSignInPage } from "./support/sign-in"
 import { SMTP_LOGIN, startSmtpServer } from "./support/smtp"
 import { spawnServer } from "./support/stand-in-process"
@@ -44,9 +44,13 @@ const viaProxy = (caller = CALLER) => ({ headers: { "x-forwarded-for": caller } 
 const held = { adminKey: "", token: "", code: "", qrToken: "", signatureUrl: "" }
 const signature = await signaturePng()
 
-test("the deployment page's commands make a company, a worker, a site and a poster", async () => {
-  const env = { PUBLIC_URL: one.url, OPERATOR_KEY }
-  held.adminKey = /Admin key: (\S+)/.exec(await runDocumented("First company", folder, env))![1]
+test("the docs' commands make a company, a worker, a site, a poster, a RAMS and hours", async () => {
+  writeFileSync(join(folder, "rams.pdf"), await samplePdf())
+  const blocks = ["First company", "Give the site a RAMS", "Log hours", "Save the site record"]
+  const output = await runDocumented(blocks, folder, { PUBLIC_URL: one.url, OPERATOR_KEY })
+  held.adminKey = /Admin key: (\S+)/.exec(output)![1]
+  expect(output).toMatch(/mailed: true\n.*\/roll-call#.*Working at height.*awaiting/s)
+  expect(readFileSync(join(folder, "site-record.csv"), "utf8")).toContain("Worker")
   expect(readFileSync(join(folder, "poster.html"), "utf8")).toContain("Example Wharf")
   expect(await smtp.mailTo(EMAIL)).toMatchObject([
     {
@@ -233,7 +237,19 @@ test("logs name nobody, even when the mail server or the database fails", async 
   expect(logs.replace(/"pid":\d+/g, "")).not.toMatch(new RegExp(`\\b(${code}|${held.code})\\b`))
 })
 
-test("SIGTERM lets a request in hand finish", async () => {
+test("a mail login that fails is explained at the start, and stops nothing else", async () => {
+  const SMTP_URL = Object.assign(new URL(smtp.url), { password: "mistyped" }).href
+  const server = await spawnServer("serve", { ...settings, SMTP_URL })
+  onTestFinished(() => server.stop())
+  await vi.waitFor(
+    () => expect(server.output()).toMatch(/SMTP_URL didn't work.*Wrong login/),
+    10_000,
+  )
+  expect(server.output()).not.toContain("mistyped")
+  expect((await server.anonymous.send("GET", "/health")).status).toBe(200)
+})
+
+test("SIGTERM lets a request in hand finish, even if it comes twice", async () => {
   const slow = request(`${two.url}/auth/invite/resolve`, {
     method: "POST",
     headers: { "content-type": "application/json", expect: "100-continue" },
@@ -241,6 +257,7 @@ test("SIGTERM lets a request in hand finish", async () => {
   await once(slow, "continue")
   const stopped = two.stop()
   await vi.waitFor(() => expect(fetch(`${two.url}/health`)).rejects.toThrow(), 10_000)
+  process.kill(two.pid!)
   const [answer] = await once(slow.end(JSON.stringify({ email: EMAIL })), "response")
   expect(answer.resume().statusCode).toBe(200)
   await stopped

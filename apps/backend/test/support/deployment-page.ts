@@ -4,13 +4,24 @@ import { delimiter, dirname } from "node:path"
 import { promisify } from "node:util"
 import { postgresProgram } from "./temp-postgres"
 
-const PAGE = readFileSync(new URL("../../../../docs/deployment.md", import.meta.url), "utf8")
+const BLOCKS = ["deployment", "admin-api"].flatMap((page) =>
+  readFileSync(new URL(`../../../../docs/${page}.md`, import.meta.url), "utf8").split("```"),
+)
 
-/** Runs the shell block of the deployment page that opens with this comment, and gives its output. */
-export async function runDocumented(title: string, cwd: string, env: Record<string, string>) {
-  const script = PAGE.split("```").find((block) => block.startsWith(`sh\n# ${title}\n`))
-  if (!script) throw new Error(`The deployment page has no "${title}" block`)
+function scriptTitled(title: string) {
+  const block = BLOCKS.find((text) => text.startsWith(`sh\n# ${title}`))
+  if (!block) throw new Error(`The docs have no "${title}" block`)
+  return block.slice("sh".length)
+}
+
+/** Runs the docs' shell blocks that open with these comments, in one shell, and gives the output. */
+export async function runDocumented(
+  titles: string | string[],
+  cwd: string,
+  env: Record<string, string>,
+) {
+  const script = [titles].flat().map(scriptTitled).join("")
   const PATH = [dirname(postgresProgram("pg_dump")), process.env.PATH].join(delimiter)
   const options = { cwd, env: { PATH, ...env } }
-  return (await promisify(execFile)("sh", ["-ec", script.slice("sh".length)], options)).stdout
+  return (await promisify(execFile)("sh", ["-ec", script], options)).stdout
 }
