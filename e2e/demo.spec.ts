@@ -6,7 +6,7 @@ import { tmpdir } from "node:os"
 import { join } from "node:path"
 import { expect, type Page, test } from "@playwright/test"
 import { apiClient } from "../apps/backend/test/support/api"
-import { spawnServer } from "../apps/backend/test/support/stand-in-process"
+import { COMMAND, spawnServer } from "../apps/backend/test/support/stand-in-process"
 import { button, confirmEveryItem, drawSignature, siteStatus } from "./support/app"
 
 test.describe.configure({ mode: "serial" })
@@ -29,7 +29,7 @@ async function adminFrom(page: Page) {
 
 test("a start that is killed while seeding does no harm to the next", async ({ page }) => {
   test.slow()
-  const killed = spawn(process.execPath, ["--import", "tsx", "apps/backend/src/modes/demo.ts"], {
+  const killed = spawn(process.execPath, [COMMAND], {
     env: { ...process.env, PORT: "0", DATA_DIR },
   })
   await expect

@@ -1,4 +1,5 @@
-import { mkdtemp, readFile, rm } from "node:fs/promises"
+import { rmSync } from "node:fs"
+import { mkdtemp, readFile } from "node:fs/promises"
 import { tmpdir } from "node:os"
 import { join } from "node:path"
 import { pathToFileURL } from "node:url"
@@ -35,22 +36,21 @@ export async function runTypeScript(entry) {
   // The installation itself may be read-only.
   const folder = await mkdtemp(join(tmpdir(), "cwc-program-"))
   const outfile = join(folder, "main.mjs")
-  try {
-    await build({
-      entryPoints: [entry],
-      outfile,
-      bundle: true,
-      platform: "node",
-      format: "esm",
-      sourcemap: "inline",
-      sourcesContent: false,
-      tsconfigRaw: {},
-      plugins: [keepLocations],
-    })
-    await stop()
-    process.setSourceMapsEnabled(true)
-    await import(pathToFileURL(outfile).href)
-  } finally {
-    await rm(folder, { recursive: true })
-  }
+  const removeFolder = () => rmSync(folder, { recursive: true, force: true })
+  process.once("exit", removeFolder)
+  await build({
+    entryPoints: [entry],
+    outfile,
+    bundle: true,
+    platform: "node",
+    format: "esm",
+    sourcemap: "inline",
+    sourcesContent: false,
+    tsconfigRaw: {},
+    plugins: [keepLocations],
+  })
+  await stop()
+  process.setSourceMapsEnabled(true)
+  await import(pathToFileURL(outfile).href)
+  removeFolder()
 }
