@@ -3,7 +3,7 @@ import { type PgPolicy, pgPolicy } from "drizzle-orm/pg-core"
 import { DATABASE_ROLES, SCOPE_SETTINGS } from "./scope"
 
 type Command = "select" | "insert" | "update" | "delete"
-type RequestRole = Exclude<keyof typeof DATABASE_ROLES, "system">
+export type RequestRole = Exclude<keyof typeof DATABASE_ROLES, "system">
 
 // A setting that was used and has lapsed reads as '', not null.
 const scoped = (setting: string): SQL =>

@@ -1,4 +1,5 @@
 import { fileURLToPath } from "node:url"
+import { READABLE_COLUMNS } from "./readable-columns"
 import { DATABASE_ROLES } from "./scope"
 
 const migrationsFolder = fileURLToPath(new URL("../../migrations", import.meta.url))
@@ -22,6 +23,12 @@ do $$ declare wanted text; begin
   end loop;
 end $$`
 
+const NARROW_READS = READABLE_COLUMNS.map(
+  ([role, table, columns]) => `
+  revoke select on ${table} from ${DATABASE_ROLES[role]};
+  grant select (${columns}) on ${table} to ${DATABASE_ROLES[role]};`,
+).join("")
+
 // drizzle-kit emits neither FORCE nor grants. A role is granted what its policies name, no more.
 const FORCE_AND_GRANT = `
 do $$ declare entry record; begin
@@ -37,6 +44,7 @@ do $$ declare entry record; begin
   loop
     execute format('grant %s on %I to %I', entry.cmd, entry.tablename, entry.grantee);
   end loop;
+  ${NARROW_READS}
 end $$`
 
 // Nor storage. Files are compressed already, and a slice of one can then be read on its own.

@@ -1,7 +1,7 @@
 import { idSchema, instantSchema, type Site, siteSchema } from "@cwc/domain"
 import { and, eq, getTableColumns, inArray, isNull, sql } from "drizzle-orm"
 import * as z from "zod"
-import type { Db } from "../db/database"
+import { type Db, onlyRow } from "../db/database"
 import { oneRow, type PageWindow } from "../db/paging"
 import { documents } from "../db/schema/documents"
 import { gateCodes, siteAgreements, siteRams, sites, siteWorkers } from "../db/schema/sites"
@@ -15,7 +15,7 @@ export const adminSiteSchema = siteSchema.extend({
 })
 type AdminSite = z.infer<typeof adminSiteSchema>
 
-type SiteRecord = Site & Pick<AdminSite, "qrToken" | "createdAt">
+type SiteRecord = Site & Pick<AdminSite, "createdAt">
 
 export async function readSites(db: Db, window: PageWindow): Promise<SiteRecord[]> {
   const ramsOfSite = db
@@ -25,7 +25,6 @@ export async function readSites(db: Db, window: PageWindow): Promise<SiteRecord[
   const rows = await db
     .select({
       ...getTableColumns(sites),
-      qrToken: gateCodes.token,
       qrTokenSha256: gateCodes.tokenSha256,
       masterAgreementText: siteAgreements.text,
       ramsDocIds: sql<string[]>`array(${ramsOfSite})`,
@@ -54,18 +53,24 @@ export async function readSites(db: Db, window: PageWindow): Promise<SiteRecord[
 
 export async function readAdminSites(db: Db, window: PageWindow): Promise<AdminSite[]> {
   const records = await readSites(db, window)
-  const siteIds = records.map(({ id }) => id)
-  const crews = await db
-    .select({
-      siteId: siteWorkers.siteId,
-      workerIds: sql<string[]>`array_agg(${siteWorkers.workerId} order by ${siteWorkers.workerId})`,
-    })
+  const crew = db
+    .select({ id: siteWorkers.workerId })
     .from(siteWorkers)
-    .where(and(inArray(siteWorkers.siteId, siteIds), isNull(siteWorkers.withdrawnAt)))
-    .groupBy(siteWorkers.siteId)
+    .where(and(eq(siteWorkers.siteId, gateCodes.siteId), isNull(siteWorkers.withdrawnAt)))
+    .orderBy(siteWorkers.workerId)
+  // By hash, so that the code shown is the one just read even if it has been replaced since.
+  const hashes = records.map((site) => site.qrTokenSha256)
+  const forAdmins = await db
+    .select({
+      id: gateCodes.siteId,
+      qrToken: gateCodes.token,
+      assignedWorkerIds: sql<string[]>`array(${crew})`,
+    })
+    .from(gateCodes)
+    .where(inArray(gateCodes.tokenSha256, hashes))
   return records.map((site) => ({
     ...site,
-    assignedWorkerIds: crews.find((crew) => crew.siteId === site.id)?.workerIds ?? [],
+    ...onlyRow(forAdmins.filter(({ id }) => id === site.id)),
   }))
 }
 

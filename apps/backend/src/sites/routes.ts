@@ -1,9 +1,8 @@
 import { MEGABYTE, pageSchema, siteSchema } from "@cwc/domain"
 import { and, eq, inArray, isNull, or } from "drizzle-orm"
-import { newestFirst, oneRow, pageQuerySchema, toPage } from "../db/paging"
+import { newestFirst, pageQuerySchema, toPage } from "../db/paging"
 import { attendance } from "../db/schema/attendance"
 import { sites, siteWorkers } from "../db/schema/sites"
-import { found } from "../http/refusals"
 import { defineRoute, idParams } from "../http/route"
 import { changeSite, createSite, issueGateCode, newSiteSchema, siteChangesSchema } from "./edits"
 import { gatePoster } from "./poster"
@@ -108,7 +107,7 @@ const showPoster = defineRoute({
   summary: "The gate poster, as a self-contained A4 page",
   params: idParams,
   handle: async ({ params, transact }) =>
-    gatePoster(found(await transact((db) => readSites(db, oneRow(eq(sites.id, params.id)))))),
+    gatePoster(await transact((db) => readAdminSite(db, params.id))),
 })
 
 export const siteRoutes = [

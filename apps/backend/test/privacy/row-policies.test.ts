@@ -33,9 +33,19 @@ async function attempt<T>(scope: Scope, work: (db: Db) => Promise<T>): Promise<T
   throw outcome
 }
 
-async function visibleRows(scope: Scope, { name }: Table): Promise<string[]> {
+async function readableColumns({ role }: Scope, { name }: Table): Promise<string[]> {
+  const [{ columns }] = await rowsOf(
+    system,
+    `select array(select attname::text from pg_attribute where attrelid = '${name}'::regclass
+       and attnum > 0 and has_column_privilege('cwc_${role}', attrelid, attnum, 'select')) as columns`,
+  )
+  return columns
+}
+
+async function visibleRows(scope: Scope, table: Table): Promise<string[]> {
+  const columns = (await readableColumns(scope, table)).map((column) => `"${column}"`)
   const rows = await attempt(scope, (db) =>
-    rowsOf(db, `select t::text as row from ${name} t order by 1`),
+    rowsOf(db, `select row(${columns.join()})::text as row from ${table.name} order by 1`),
   )
   return rows === DENIED ? [] : rows.map(({ row }) => row)
 }
@@ -124,3 +134,18 @@ test.each(["worker", "admin", "warden"])(
     }
   },
 )
+
+test.each([
+  ["worker", "gate_codes", "token"],
+  ["warden", "workers", "email"],
+  ["warden", "workers", "invite_token_hash"],
+  ["warden", "attendance", "check_in_lat"],
+  ["warden", "attendance", "check_out_lng"],
+  ["warden", "attendance", "review_flags"],
+  ["warden", "sites", "boundary"],
+])("a %s reads rows of %s, but not their %s", async (role, table, column) => {
+  const scope = scopeOf(callers.find((caller) => caller.role === role)!)
+  const read = (what: string) => attempt(scope, (db) => rowsOf(db, `select ${what} from ${table}`))
+  expect(await read("company_id")).toContainEqual({ company_id: expect.any(String) })
+  expect(await read(column)).toBe(DENIED)
+})

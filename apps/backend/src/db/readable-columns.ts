@@ -1,0 +1,16 @@
+import type { RequestRole } from "./policies"
+
+/**
+ * Row policies choose rows. Where a role needs only part of a row, it may read only these columns,
+ * so that a mistaken query fails instead of fetching an address, a position or a gate code.
+ */
+export const READABLE_COLUMNS: [role: RequestRole, table: string, columns: string][] = [
+  ["worker", "gate_codes", "company_id, site_id, token_sha256, withdrawn_at"],
+  ["warden", "sites", "company_id, id, name"],
+  ["warden", "workers", "company_id, id, full_name, trade, deactivated_at"],
+  [
+    "warden",
+    "attendance",
+    "company_id, id, worker_id, site_id, started_at, ended_at, end_guess, check_out_method, synced_at",
+  ],
+]
