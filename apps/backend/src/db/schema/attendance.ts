@@ -103,6 +103,8 @@ export const declarations = pgTable(
   },
   (t) => [
     unique().on(t.workerId, t.clientId),
+    // Erasure checks each file against this table.
+    index().on(t.workerId, t.signatureFileId),
     belongsToWorker(t),
     ownedReference([t.workerId, t.attendanceId], [attendance.workerId, attendance.id]),
     citesOwnFile(t.workerId, t.signatureFileId),

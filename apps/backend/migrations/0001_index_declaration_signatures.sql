@@ -1,0 +1,1 @@
+CREATE INDEX "declarations_worker_id_signature_file_id_index" ON "declarations" USING btree ("worker_id","signature_file_id");

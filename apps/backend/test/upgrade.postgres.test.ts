@@ -1,0 +1,49 @@
+import { execFileSync } from "node:child_process"
+import { randomUUID } from "node:crypto"
+import { readdirSync, readFileSync } from "node:fs"
+import { join } from "node:path"
+import { expect, inject, onTestFinished, test } from "vitest"
+import { openPostgres } from "../src/db/postgres"
+import { apiClient, form } from "./support/api"
+import { checkIn, sha256Of } from "./support/check-in"
+import { spawnStandIn } from "./support/stand-in-process"
+import { createDatabase, postgresProgram, runSql } from "./support/temp-postgres"
+
+// For each release: a backup that it made of one fictional worker, and what its API then answered.
+const RELEASES = join(import.meta.dirname, "releases")
+const versions = readdirSync(RELEASES).flatMap((name) => /(.+)\.dump$/.exec(name)?.[1] ?? [])
+
+async function restore(version) {
+  const cluster = inject("superuserUrl")
+  // A backup names the roles and does not hold them.
+  await (await openPostgres((await createDatabase(cluster)).url)).close()
+  const { url } = await createDatabase(cluster)
+  const dump = join(RELEASES, `${version}.dump`)
+  execFileSync(postgresProgram("pg_restore"), ["--no-owner", "--dbname", url, dump])
+  await runSql(url, "update worker_tokens set last_used_at = now()")
+  return url
+}
+
+test.each(versions)("the database of release %s opens whole, and carries on", async (version) => {
+  const before = JSON.parse(readFileSync(join(RELEASES, `${version}.json`), "utf8"))
+  const STAND_IN_DATABASE_URL = await restore(version)
+  const server = await spawnStandIn({ STAND_IN_DATABASE_URL })
+  onTestFinished(() => server.stop())
+  const admin = apiClient(server.url, before.adminKey)
+  const api = apiClient(server.url, before.workerToken)
+
+  const applied = await runSql(STAND_IN_DATABASE_URL, "select from drizzle.__drizzle_migrations")
+  const migrations = readdirSync(join(import.meta.dirname, "../migrations"))
+  expect(applied).toHaveLength(migrations.filter((name) => name.endsWith(".sql")).length)
+
+  expect(await api.get("/me/export")).toMatchObject(before.exported)
+  for (const [url, sha256] of Object.entries(before.sha256ByFile)) {
+    expect(sha256Of(await api.get(url)), url).toBe(sha256)
+  }
+
+  const upload = async (purpose, file) =>
+    (await api.post("/uploads", form({ clientId: randomUUID(), purpose }, file))).url
+  const { id } = await checkIn({ api, upload }, before.site)
+  const { onSite } = await admin.get(`/admin/sites/${before.site.id}/roll-call`)
+  expect(onSite).toMatchObject([{ attendanceId: id }])
+})
