@@ -264,6 +264,7 @@ test.each([
   [{ fix: { lat: 53.81, lng: -1.55, accuracyM: 10 } }, ["outside_boundary"]],
   [{ fix: { lat: 53.81, lng: -1.55, accuracyM: 2500 } }, []],
   [{ fix: { ...SITE_CENTRE, accuracyM: 5, mocked: true } }, ["mocked_location"]],
+  [{ fix: { ...SITE_CENTRE, accuracyM: 5, mocked: null } }, []],
 ])("doubt flags a check-in and never refuses it: %j", async (overrides, flags) => {
   const { worker, site, records } = await arrange()
   await checkIn(worker, site, overrides)

@@ -18,6 +18,6 @@ export const fixSchema = z.object({
   lat: latitudeSchema,
   lng: longitudeSchema,
   accuracyM: z.number(ACCURACY_HINT).min(0, ACCURACY_HINT),
-  mocked: z.boolean().optional(),
+  mocked: z.boolean().nullable().transform(Boolean).optional(),
 })
 export type Fix = z.infer<typeof fixSchema>
