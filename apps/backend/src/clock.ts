@@ -43,3 +43,9 @@ export function trueTime(phoneTime: string, clock: PhoneClock): TrueTime {
 }
 
 export const isoTime = (epochMs: number): string => new Date(epochMs).toISOString()
+
+/** When the worker acted: their phone's time set right by ours, or now if they gave none. */
+export function actedAt(phoneTime: string | undefined, request: FastifyRequest): string {
+  const clock = phoneClockOf(request)
+  return isoTime(phoneTime ? trueTime(phoneTime, clock).at : clock.now)
+}

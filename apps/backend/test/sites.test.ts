@@ -88,8 +88,12 @@ test.each([
   [{ boundary: boundaryAround({ lat: 95, lng: 0 }) }, /Latitude/],
   [{ name: " " }, /site's name/],
   [{ masterAgreementText: "x".repeat(50_001) }, /50,000 characters/],
-  [{ assignedWorkerIds: [randomUUID()] }, /assignedWorkerIds.0: That record doesn't exist/],
-  [{ ramsDocIds: [randomUUID()] }, /ramsDocIds.0: That record doesn't exist/],
+  [{ assignedWorkerIds: [randomUUID()] }, /That worker doesn't exist/],
+  [
+    { assignedWorkerIds: [(await company.inviteWorker()).id, randomUUID()] },
+    /number 2 in the list/,
+  ],
+  [{ ramsDocIds: [randomUUID()] }, /That document doesn't exist/],
   [{ assignedWorkerIds: Array.from({ length: 10_001 }, () => randomUUID()) }, /10,000 workers/],
 ])("bad details %# are refused with their cause and write nothing", async (details, message) => {
   const site = await company.addSite([])

@@ -1,5 +1,6 @@
 import { sql } from "drizzle-orm"
 import type { Db } from "../db/database"
+import { idArray } from "../db/filters"
 import { assignments } from "../db/schema/documents"
 
 /** Gives every document to every worker, leaving alone what is already assigned. */
@@ -9,12 +10,12 @@ export async function assignDocuments(
   documentIds: readonly string[],
   workerIds: readonly string[],
 ): Promise<void> {
-  // Two array parameters carry any number of ids. The order stops overlapping calls deadlocking.
+  // The order stops overlapping calls deadlocking.
   await db.execute(sql`
     insert into ${assignments} (company_id, worker_id, document_id)
     select ${companyId}::uuid, worker_id, document_id
-    from unnest(${sql.param(workerIds)}::uuid[]) as worker_id,
-      unnest(${sql.param(documentIds)}::uuid[]) as document_id
+    from unnest(${idArray(workerIds)}) as worker_id,
+      unnest(${idArray(documentIds)}) as document_id
     order by worker_id, document_id
     on conflict (worker_id, document_id) do nothing`)
 }

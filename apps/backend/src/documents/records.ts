@@ -14,7 +14,7 @@ import { found } from "../http/refusals"
 export type DocumentRecord = SafetyDocument & { createdAt: string }
 export type AssignmentRecord = Assignment & { createdAt: string }
 
-const currentVersion = and(
+export const currentVersion = and(
   eq(documentVersions.documentId, documents.id),
   eq(documentVersions.version, documents.version),
 )

@@ -12,6 +12,7 @@ import {
 } from "@cwc/domain"
 import { and, desc, eq, sql } from "drizzle-orm"
 import * as z from "zod"
+import { actedAt } from "../clock"
 import type { Db } from "../db/database"
 import { eqIfGiven } from "../db/filters"
 import { takeTurnOn } from "../db/locks"
@@ -21,7 +22,7 @@ import { ownUpload } from "../files/own-uploads"
 import { found, Refusal } from "../http/refusals"
 import { defineRoute, idParams } from "../http/route"
 import { readClaim, readClaims } from "./records"
-import { actedAt, stepTime } from "./timeline"
+import { stepTime } from "./timeline"
 
 async function readPage(
   db: Db,

@@ -2,10 +2,10 @@ import { formatDate, type HoursEntry, hoursEntrySchema, totalHours } from "@cwc/
 import { eq } from "drizzle-orm"
 import * as z from "zod"
 import type { Db } from "../db/database"
-import { requireIds } from "../db/require-ids"
 import { hoursEntries, type payPeriods } from "../db/schema/pay"
 import { sites } from "../db/schema/sites"
 import { Refusal } from "../http/refusals"
+import { requireIds } from "../http/require-ids"
 
 const MAX_ENTRIES = 400
 const HOURS_IN_A_DAY = 24

@@ -7,6 +7,7 @@ import {
   payPeriodSchema,
 } from "@cwc/domain"
 import { and, eq } from "drizzle-orm"
+import { actedAt } from "../clock"
 import type { Db } from "../db/database"
 import { takeTurnOn } from "../db/locks"
 import { pageQuerySchema } from "../db/paging"
@@ -15,7 +16,6 @@ import { Refusal } from "../http/refusals"
 import { defineRoute, idParams } from "../http/route"
 import { addStep, holdLastStep, readPeriodPage } from "./period-steps"
 import { readPayPeriod } from "./records"
-import { actedAt } from "./timeline"
 
 interface Answer {
   state: "confirmed" | "disputed"

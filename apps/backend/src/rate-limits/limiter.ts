@@ -2,7 +2,7 @@ import { and, eq, gt, lte, sql } from "drizzle-orm"
 import { type Db, onlyRow } from "../db/database"
 import { rateLimitCounts as counts } from "../db/schema/sign-in"
 import { Refusal } from "../http/refusals"
-import type { KeyedHash } from "../sign-in/keyed-hash"
+import type { KeyedHash } from "../secrets"
 import { LIMITS, type LimitName } from "./limits"
 
 export class TooManyTries extends Refusal {

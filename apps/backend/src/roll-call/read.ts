@@ -4,6 +4,7 @@ import type { AttendanceRow } from "../attendance/records"
 import { startOfUkDay } from "../attendance/uk-days"
 import { isoTime } from "../clock"
 import { type Db, onlyRow } from "../db/database"
+import { isAnyOf } from "../db/filters"
 import { jsonRows } from "../db/json-rows"
 import { attendance } from "../db/schema/attendance"
 import { siteWorkers } from "../db/schema/sites"
@@ -87,7 +88,7 @@ async function readPeopleByName(db: Db, ids: Set<string>): Promise<Person[]> {
   const result = await db
     .select({ people })
     .from(workers)
-    .where(sql`${workers.id} = any(${`{${[...ids].join()}}`}::uuid[])`)
+    .where(isAnyOf(workers.id, [...ids]))
   return onlyRow(result).people.sort(
     (a, b) => compare(a.fullName, b.fullName) || compare(a.workerId, b.workerId),
   )

@@ -1,6 +1,6 @@
 import type { Db } from "../db/database"
 import type { Limiter } from "../rate-limits/limiter"
-import type { KeyedHash } from "./keyed-hash"
+import type { KeyedHash } from "../secrets"
 import type { Provider } from "./provider"
 
 /** What sign-in's routes share. Nobody is signed in yet, so they use the system's role. */

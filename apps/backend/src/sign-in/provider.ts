@@ -8,7 +8,7 @@ import type { FastifyBaseLogger } from "fastify"
 import type { Db } from "../db/database"
 import * as tables from "../db/schema/sign-in"
 import { loggableError } from "../logging"
-import { keyedHasher } from "./keyed-hash"
+import { keyedHasher } from "../secrets"
 import { SIGN_IN_PATHS } from "./paths"
 
 export const CLIENT_ID = "construction-worker-check"

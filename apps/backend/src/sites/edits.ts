@@ -6,14 +6,16 @@ import {
   newBoundarySchema,
   paragraphSchema,
 } from "@cwc/domain"
-import { and, eq, isNotNull, isNull, type SQL, sql } from "drizzle-orm"
+import { and, eq, isNotNull, isNull, sql } from "drizzle-orm"
 import * as z from "zod"
 import { type Db, onlyRow } from "../db/database"
+import { idArray } from "../db/filters"
 import { documents } from "../db/schema/documents"
 import { gateCodes, siteAgreements, siteRams, sites, siteWorkers } from "../db/schema/sites"
 import { workers } from "../db/schema/workers"
 import { assignDocuments } from "../documents/assign"
-import { found, Refusal } from "../http/refusals"
+import { found } from "../http/refusals"
+import { requireIds } from "../http/require-ids"
 import { newSecret, sha256Hex } from "../secrets"
 import { readAdminSite } from "./records"
 
@@ -54,26 +56,8 @@ interface SiteKey {
   siteId: string
 }
 
-/** One parameter, however many ids: a statement can take only 65,535. */
-const rowsOf = (ids: string[]): SQL => sql`unnest(${sql.param(ids)}::uuid[])`
-
-async function requireAll(
-  db: Db,
-  table: typeof workers | typeof documents,
-  field: keyof SiteChanges,
-  ids: string[],
-): Promise<void> {
-  const rows = await db
-    .select({ id: table.id })
-    .from(table)
-    .where(sql`${table.id} in (select ${rowsOf(ids)})`)
-  const known = new Set(rows.map(({ id }) => id))
-  const index = ids.findIndex((id) => !known.has(id))
-  if (index >= 0) throw new Refusal("not_found", `${field}.${index}: That record doesn't exist.`)
-}
-
 async function setRams(db: Db, site: SiteKey, ids: string[]): Promise<void> {
-  await requireAll(db, documents, "ramsDocIds", ids)
+  await requireIds(db, "document", documents.id, ids)
   await db.delete(siteRams).where(eq(siteRams.siteId, site.siteId))
   if (ids.length === 0) return
   await db.insert(siteRams).values(ids.map((documentId) => ({ ...site, documentId })))
@@ -81,7 +65,7 @@ async function setRams(db: Db, site: SiteKey, ids: string[]): Promise<void> {
 
 /** Unassigning keeps the row and the time, so that a check-in made just before still counts. */
 async function setWorkers(db: Db, { companyId, siteId }: SiteKey, ids: string[]): Promise<void> {
-  await requireAll(db, workers, "assignedWorkerIds", ids)
+  await requireIds(db, "worker", workers.id, ids)
   await db
     .update(siteWorkers)
     .set({ withdrawnAt: new Date().toISOString() })
@@ -89,12 +73,12 @@ async function setWorkers(db: Db, { companyId, siteId }: SiteKey, ids: string[])
       and(
         eq(siteWorkers.siteId, siteId),
         isNull(siteWorkers.withdrawnAt),
-        sql`${siteWorkers.workerId} not in (select ${rowsOf(ids)})`,
+        sql`${siteWorkers.workerId} not in (select unnest(${idArray(ids)}))`,
       ),
     )
   await db
     .insert(siteWorkers)
-    .select(sql`select ${companyId}::uuid, ${siteId}::uuid, ${rowsOf(ids)}, null`)
+    .select(sql`select ${companyId}::uuid, ${siteId}::uuid, unnest(${idArray(ids)}), null`)
     .onConflictDoUpdate({
       target: [siteWorkers.workerId, siteWorkers.siteId],
       set: { withdrawnAt: null },

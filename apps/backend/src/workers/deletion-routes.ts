@@ -1,7 +1,7 @@
 import { deletionRequestSchema, idSchema, workerSchema } from "@cwc/domain"
 import { and, eq, isNull, sql } from "drizzle-orm"
 import * as z from "zod"
-import { isoTime, phoneClockOf, trueTime } from "../clock"
+import { actedAt } from "../clock"
 import { attendance } from "../db/schema/attendance"
 import { deletionRequests, workers } from "../db/schema/workers"
 import { found, Refusal } from "../http/refusals"
@@ -17,12 +17,11 @@ const requestDeletion = defineRoute({
   response: workerSchema,
   handle({ caller, body: { clientId, requestedAt }, request, transact }) {
     // Corrected as a check-in's time is, since the two are compared.
-    const clock = phoneClockOf(request)
-    const askedAt = requestedAt ? trueTime(requestedAt, clock).at : clock.now
+    const askedAt = actedAt(requestedAt, request)
     return transact(async (db) => {
       await db
         .insert(deletionRequests)
-        .values({ ...caller, clientId, requestedAt: isoTime(askedAt) })
+        .values({ ...caller, clientId, requestedAt: askedAt })
         .onConflictDoNothing()
       return readWorker(db, caller.workerId)
     })

@@ -13,6 +13,7 @@ import {
 } from "../db/schema/documents"
 import { siteRams, sites, siteWorkers } from "../db/schema/sites"
 import { deletionRequests, workers } from "../db/schema/workers"
+import { currentVersion } from "../documents/records"
 import { found } from "../http/refusals"
 
 export const workerRecordSchema = workerSchema.extend({
@@ -48,13 +49,7 @@ function unsignedSiteRams(
     .innerJoin(sites, and(eq(sites.id, siteWorkers.siteId), isNull(sites.deactivatedAt)))
     .innerJoin(siteRams, eq(siteRams.siteId, sites.id))
     .innerJoin(documents, eq(documents.id, siteRams.documentId))
-    .innerJoin(
-      documentVersions,
-      and(
-        eq(documentVersions.documentId, documents.id),
-        eq(documentVersions.version, documents.version),
-      ),
-    )
+    .innerJoin(documentVersions, currentVersion)
     .where(
       and(
         inArray(siteWorkers.workerId, workerIds),

@@ -1,6 +1,6 @@
 import { type ErrorBody, SECOND_MS } from "@cwc/domain"
+import { element } from "../../http/browser/dom"
 import type { WardenRollCall } from "../schema"
-import { element } from "./dom"
 import { LIST_PATH, OFFLINE_SCRIPT_PATH, PAGE_PATH } from "./paths"
 import { forgetPeople, showPeople, toggleTicked } from "./people"
 import { ended, hasExpired, type Roll, started, withList, withTick } from "./roll"

@@ -1,5 +1,5 @@
 import { londonDate } from "@cwc/domain"
-import { element, setText, showText } from "./dom"
+import { element, setText, showText } from "../../http/browser/dom"
 import { type Entry, GROUPS, type Roll, serverTime } from "./roll"
 import { Row } from "./row"
 import { matcherFor } from "./search"

@@ -1,4 +1,4 @@
-import { setText } from "./dom"
+import { setText } from "../../http/browser/dom"
 import type { Entry } from "./roll"
 import { searchableText } from "./search"
 import { describe } from "./wording"

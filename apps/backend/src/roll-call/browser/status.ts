@@ -1,5 +1,5 @@
 import { formatInstant } from "@cwc/domain"
-import { element, setText, showText } from "./dom"
+import { element, setText, showText } from "../../http/browser/dom"
 import { isStale, type Roll } from "./roll"
 import { ageLine, STALE_WARNING, summaryOf, warningsOf } from "./wording"
 

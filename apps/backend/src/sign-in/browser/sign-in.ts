@@ -1,23 +1,18 @@
 import type { ErrorBody } from "@cwc/domain"
+import { element } from "../../http/browser/dom"
 import type { CodeAccepted, CodeSent } from "../code-schemas"
 import { SIGN_IN_PATHS } from "../paths"
 
 const REQUEST_TIMEOUT_MS = 40_000
 const NO_SIGNAL = "Couldn't reach the server. Check your signal and try again."
 
-function element<Kind extends HTMLElement>(id: string, kind: new () => Kind): Kind {
-  const found = document.getElementById(id)
-  if (!(found instanceof kind)) throw new Error(`The page has no #${id}`)
-  return found
-}
-
-const addressStep = element("address-step", HTMLFormElement)
-const codeStep = element("code-step", HTMLFormElement)
-const employerStep = element("employer-step", HTMLElement)
-const doneStep = element("done-step", HTMLElement)
-const addressField = element("address", HTMLInputElement)
-const codeField = element("code", HTMLInputElement)
-const progress = element("progress", HTMLElement)
+const addressStep = element<HTMLFormElement>("address-step")
+const codeStep = element<HTMLFormElement>("code-step")
+const employerStep = element("employer-step")
+const doneStep = element("done-step")
+const addressField = element<HTMLInputElement>("address")
+const codeField = element<HTMLInputElement>("code")
+const progress = element("progress")
 
 const oauthQuery = location.search.slice(1)
 let loginHint = new URLSearchParams(location.hash.slice(1)).get("hint")
@@ -86,8 +81,8 @@ async function sendCode(to: string | null, replace: boolean): Promise<void> {
 }
 
 function returnToApp(redirectUrl: string): void {
-  element("return", HTMLAnchorElement).href = redirectUrl
-  element("cancel", HTMLAnchorElement).hidden = true
+  element<HTMLAnchorElement>("return").href = redirectUrl
+  element<HTMLAnchorElement>("cancel").hidden = true
   show(doneStep)
   location.replace(redirectUrl)
 }
@@ -108,7 +103,7 @@ async function checkCode(): Promise<void> {
       })
     return button
   })
-  element("employers", HTMLElement).replaceChildren(...buttons)
+  element("employers").replaceChildren(...buttons)
   show(employerStep)
 }
 
@@ -122,7 +117,7 @@ function onSubmit(step: HTMLFormElement, work: () => Promise<void>): void {
 
 onSubmit(addressStep, () => sendCode(addressField.value, false))
 onSubmit(codeStep, checkCode)
-element("resend", HTMLButtonElement).onclick = () => run(codeStep, () => sendCode(loginHint, true))
+element<HTMLButtonElement>("resend").onclick = () => run(codeStep, () => sendCode(loginHint, true))
 
 show(loginHint ? codeStep : addressStep)
 if (loginHint) void run(codeStep, () => sendCode(loginHint, false))
