@@ -18,7 +18,7 @@ export const STILL_OPEN = {
   checkOutMethod: null,
 }
 export type Ending = Pick<AttendanceRow, keyof typeof STILL_OPEN | "reviewFlags">
-export const ENDING_FIELDS = [...Object.keys(STILL_OPEN), "reviewFlags"] as (keyof Ending)[]
+const ENDING_FIELDS = [...Object.keys(STILL_OPEN), "reviewFlags"] as (keyof Ending)[]
 
 type Start = Pick<AttendanceRow, "checkInAt" | "startedAt" | "reviewFlags">
 

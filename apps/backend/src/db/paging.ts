@@ -2,7 +2,7 @@ import { calendarDateSchema, idSchema, instantSchema, type Page } from "@cwc/dom
 import { and, desc, type SQL, sql, type SQLWrapper } from "drizzle-orm"
 import * as z from "zod"
 
-export const MAX_PAGE_SIZE = 200
+const MAX_PAGE_SIZE = 200
 const DEFAULT_PAGE_SIZE = 100
 const CURSOR_HINT = "Give the nextCursor of the page before."
 

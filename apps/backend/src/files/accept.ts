@@ -4,8 +4,8 @@ import { Refusal } from "../http/refusals"
 import { oneAtATime } from "../one-at-a-time"
 import { plainPng } from "./plain-png"
 
-export const MAX_PHOTO_PIXELS = 64_000_000
-export const MAX_SIGNATURE_PIXELS = 4_000_000
+const MAX_PHOTO_PIXELS = 64_000_000
+const MAX_SIGNATURE_PIXELS = 4_000_000
 
 // Each image is decoded once, so a cache would only hold people's photos in memory.
 sharp.cache(false)

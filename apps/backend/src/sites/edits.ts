@@ -19,8 +19,8 @@ import { requireIds } from "../http/require-ids"
 import { newSecret, sha256Hex } from "../secrets"
 import { readAdminSite } from "./records"
 
-export const MAX_WORKERS_PER_SITE = 10_000
-export const MAX_AGREEMENT_LENGTH = 50_000
+const MAX_WORKERS_PER_SITE = 10_000
+const MAX_AGREEMENT_LENGTH = 50_000
 
 function idList(noun: string, max: number): z.ZodArray<typeof idSchema> {
   return z

@@ -51,7 +51,7 @@ export const sites = pgTable(
   ],
 )
 
-export const siteColumns = { ...companyColumns, siteId: uuid().notNull() }
+const siteColumns = { ...companyColumns, siteId: uuid().notNull() }
 
 export function belongsToSite(t: Record<"companyId" | "siteId", AnyPgColumn>): ForeignKeyBuilder {
   return ownedReference([t.companyId, t.siteId], [sites.companyId, sites.id])
