@@ -1,6 +1,6 @@
-// Renders every icon from assets/mark.svg. Run `npm run icons` after changing that file.
-import { readFile } from "node:fs/promises"
+// Renders every icon from the logo. Run `npm run icons` after changing it.
 import { fileURLToPath } from "node:url"
+import { LOGO_PATH } from "@cwc/domain"
 import sharp from "sharp"
 
 const DARK = "#171717"
@@ -16,11 +16,12 @@ const ICONS = [
 ]
 
 const asset = (name) => fileURLToPath(new URL(`../assets/${name}`, import.meta.url))
-const mark = await readFile(asset("mark.svg"), "utf8")
+const markIn = (ink) =>
+  `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 64 64"><path fill="${ink}" fill-rule="evenodd" d="${LOGO_PATH}"/></svg>`
 
 for (const { name, size, share, ink, ground } of ICONS) {
   const margin = Math.round((size * (1 - share)) / 2)
-  const inked = await sharp(Buffer.from(mark.replace("currentColor", ink)), { density: 1200 })
+  const inked = await sharp(Buffer.from(markIn(ink)), { density: 1200 })
     .resize(size - 2 * margin)
     .toBuffer()
   const canvas = ground ? { channels: 3, background: ground } : { channels: 4, background: "#0000" }
