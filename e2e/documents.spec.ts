@@ -3,15 +3,19 @@ import { form } from "../apps/backend/test/support/api"
 import { pageTexts } from "../apps/backend/test/support/poppler"
 import { giveDocument, sign } from "../apps/backend/test/support/records"
 import { samplePdf } from "../apps/backend/test/support/sample-files"
-import { button, checkInAt, drawSignature, expect, openTab, reachHome, test } from "./support/app"
 import {
-  drawAndContinue,
-  readAndSign,
+  button,
+  checkInAt,
+  drawSignature,
+  expect,
+  openTab,
+  reachHome,
   reconnect,
   row,
-  scrollToEnd,
   shown,
-} from "./support/documents"
+  test,
+} from "./support/app"
+import { drawAndContinue, readAndSign, scrollToEnd } from "./support/documents"
 
 const TITLE = "Working at height"
 

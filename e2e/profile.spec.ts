@@ -4,8 +4,18 @@ import type { Page } from "@playwright/test"
 import { checkIn, checkOut, hoursAgo } from "../apps/backend/test/support/check-in"
 import { certificationRequest } from "../apps/backend/test/support/records"
 import { photoJpeg, samplePdf } from "../apps/backend/test/support/sample-files"
-import { button, checkInAt, expect, openTab, reachHome, test } from "./support/app"
-import { readAndSign, reconnect, row, shown } from "./support/documents"
+import {
+  button,
+  checkInAt,
+  expect,
+  openTab,
+  reachHome,
+  reconnect,
+  row,
+  shown,
+  test,
+} from "./support/app"
+import { readAndSign } from "./support/documents"
 
 const inDays = (days: number) => londonDate(Date.now() + days * DAY_MS)
 const badge = (page: Page) => page.getByTestId("compliance")

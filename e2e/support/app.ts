@@ -96,6 +96,17 @@ export const button = (page: Page, name: string | RegExp) =>
   page.getByRole("button", { name, exact: true })
 export const siteStatus = (page: Page) => page.getByTestId("site-status")
 export const openTab = (page: Page, name: string) => page.getByRole("tab", { name }).tap()
+export const shown = (page: Page, words: string | RegExp) =>
+  page.getByText(words, { exact: true }).filter({ visible: true })
+
+/** A list row, by the words that it starts with. */
+export const row = (page: Page, title: string) => button(page, new RegExp(`^${title}`))
+
+/** The signal returns. Chromium raises no event of its own once a signature has been drawn. */
+export async function reconnect(page: Page) {
+  await page.context().setOffline(false)
+  await page.evaluate(() => window.dispatchEvent(new Event("online")))
+}
 
 export async function enterMailedCode(
   page: Page,

@@ -1,11 +1,5 @@
 import type { Page } from "@playwright/test"
-import { button, drawSignature, expect } from "./app"
-
-export const shown = (page: Page, words: string | RegExp) =>
-  page.getByText(words, { exact: true }).filter({ visible: true })
-
-/** A list row, by the words that it starts with. */
-export const row = (page: Page, title: string) => button(page, new RegExp(`^${title}`))
+import { button, drawSignature, expect, shown } from "./app"
 
 export async function scrollToEnd(page: Page) {
   const pages = page.getByRole("region", { name: "Document pages" })
@@ -25,10 +19,4 @@ export async function readAndSign(page: Page) {
   await drawAndContinue(page)
   await button(page, "Confirm and sign").tap()
   await expect(shown(page, /^Signed \d/)).toBeVisible()
-}
-
-/** The signal returns. Chromium raises no event of its own once a signature has been drawn. */
-export async function reconnect(page: Page) {
-  await page.context().setOffline(false)
-  await page.evaluate(() => window.dispatchEvent(new Event("online")))
 }

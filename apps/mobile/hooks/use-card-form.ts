@@ -1,7 +1,5 @@
-import { type NavigationProp, useNavigation } from "@react-navigation/native"
 import { useEffect, useState } from "react"
 import { messageOf } from "@/lib/words"
-import type { StackRoutes } from "@/navigation/routes"
 import { type Picked, recoverPickedPhotos } from "@/services/device/pickers"
 import {
   type CardForm,
@@ -62,15 +60,4 @@ export function useCardForm(): CardFormState {
     },
     takePicked: async (picked) => change(await photoFrom(cache, picked)),
   }
-}
-
-/** Goes back to the form if the app was killed while its camera or picker was open. */
-export function useInterruptedCardForm(): void {
-  const { cache } = useAccount()
-  const navigation = useNavigation<NavigationProp<StackRoutes>>()
-  useEffect(() => {
-    void keptCardForm(cache).then(
-      ({ picking }) => picking && navigation.navigate("AddCertification"),
-    )
-  }, [cache, navigation])
 }

@@ -1,10 +1,7 @@
-import { type NavigationProp, useNavigation } from "@react-navigation/native"
-import { useEffect, useState } from "react"
+import { useState } from "react"
 import { useStore } from "zustand"
-import type { StackRoutes } from "@/navigation/routes"
 import { blankDraft, type Draft } from "@/services/drafts/draft"
 import type { HeldDraft, Saving } from "@/services/drafts/drafts"
-import { resumePick } from "@/services/drafts/receipt-picking"
 import { useAccount } from "./use-account"
 
 /** The worker's drafts, newest first. */
@@ -20,13 +17,4 @@ export function useDrafts(): { drafts: HeldDraft[]; unreadableCount: number } {
 export function useDraft(id: string): { draft: Draft; saving?: Saving } {
   const [blank] = useState(() => blankDraft(id))
   return useStore(useAccount().drafts.state, ({ held }) => held[id]) ?? { draft: blank }
-}
-
-/** Goes back to the claim, with its new photo, if the app was killed behind the camera or a picker. */
-export function useInterruptedClaim(): void {
-  const { drafts, workerId } = useAccount()
-  const navigation = useNavigation<NavigationProp<StackRoutes>>()
-  useEffect(() => {
-    void resumePick(drafts, workerId).then((pick) => pick && navigation.navigate("Claim", pick))
-  }, [drafts, workerId, navigation])
 }

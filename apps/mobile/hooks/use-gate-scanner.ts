@@ -1,18 +1,13 @@
-import { formatRecent, isOverdue, SECOND_MS, type Site, WORDING } from "@cwc/domain"
+import { formatRecent, isOverdue, SECOND_MS, WORDING } from "@cwc/domain"
 import { useRef, useState } from "react"
 import { messageOf } from "@/lib/words"
-import { type GateCodeMatch, matchGateCode } from "@/services/attendance/gate-code"
+import { type GateCodeMatch, type GatePass, matchGateCode } from "@/services/attendance/gate-code"
 import type { Visit } from "@/services/attendance/visit"
 import { haptics } from "@/services/device/haptics"
 import { useAccount } from "./use-account"
 
 /** A camera reports the same code many times a second. A rejected one is judged again after this. */
 const REJECTION_REST_MS = 5 * SECOND_MS
-
-export interface GatePass {
-  site: Site
-  qrToken: string
-}
 
 export type ScanState =
   | { is: "looking" }
@@ -64,7 +59,7 @@ export function useGateScanner(
   async function judge(text: string): Promise<void> {
     const match = await matchGateCode(records, text)
     if (!isShowing()) return
-    if (match.is === "site") return admit({ site: match.site, qrToken: match.qrToken })
+    if (match.is === "site") return admit(match.pass)
     lastRejected.current = { text, at: Date.now() }
     reject(WORDING.wrongSite, offlineDetail(match))
   }

@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs"
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native"
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
-import type { GatePass } from "@/hooks/use-gate-scanner"
+import type { GatePass } from "@/services/attendance/gate-code"
 import type { SeenHours } from "@/services/pay/hours"
 import type { ServerFile } from "@/services/records/downloads"
 

@@ -5,14 +5,13 @@ import {
 import type { ReactElement } from "react"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { Glyph, type GlyphName } from "@/components/ui/glyph"
-import { useInterruptedCardForm } from "@/hooks/use-card-form"
 import { useColour } from "@/hooks/use-colour"
-import { useInterruptedClaim } from "@/hooks/use-drafts"
 import { DocumentsScreen } from "@/screens/documents"
 import { HomeScreen } from "@/screens/home"
 import { PayScreen } from "@/screens/pay"
 import { ProfileScreen } from "@/screens/profile"
 import type { TabRoutes } from "./routes"
+import { useInterruptedForm } from "./use-interrupted-form"
 
 const Tab = createBottomTabNavigator<TabRoutes>()
 const BAR_HEIGHT = 60
@@ -27,8 +26,7 @@ function withGlyph(name: GlyphName): BottomTabNavigationOptions {
 
 export function Tabs(): ReactElement {
   const insets = useSafeAreaInsets()
-  useInterruptedCardForm()
-  useInterruptedClaim()
+  useInterruptedForm()
   return (
     <Tab.Navigator
       screenOptions={{

@@ -1,19 +1,16 @@
-import { formatRecent } from "@cwc/domain"
 import { useIsFocused } from "@react-navigation/native"
 import { type ReactElement, useEffect, useEffectEvent, useState } from "react"
 import { View } from "react-native"
-import { NOT_REPORTED } from "@/components/home/status-card"
+import { AlreadyOnSite } from "@/components/scan/already-on-site"
 import { CameraNeeded } from "@/components/scan/camera-needed"
 import { Viewfinder } from "@/components/scan/viewfinder"
 import { ActionButton } from "@/components/ui/action-button"
-import { FullState } from "@/components/ui/full-state"
 import { Notice } from "@/components/ui/notice"
-import { Page, PageScroll } from "@/components/ui/page"
-import { type GatePass, useGateScanner } from "@/hooks/use-gate-scanner"
-import { useNow } from "@/hooks/use-now"
+import { useCameraAccess } from "@/hooks/use-camera-access"
+import { useGateScanner } from "@/hooks/use-gate-scanner"
 import { messageOf } from "@/lib/words"
 import type { ScreenProps } from "@/navigation/routes"
-import { useCameraAccess } from "@/services/device/camera-permission"
+import type { GatePass } from "@/services/attendance/gate-code"
 import { readQrFromPicture } from "@/services/device/qr-picture"
 
 export function ScanScreen({ navigation }: ScreenProps<"Scan">): ReactElement {
@@ -22,7 +19,6 @@ export function ScanScreen({ navigation }: ScreenProps<"Scan">): ReactElement {
   const camera = useCameraAccess()
   const [cameraFailed, setCameraFailed] = useState(false)
   const isFocused = useIsFocused()
-  const now = useNow()
 
   const askForCamera = useEffectEvent(() => void camera.request())
   useEffect(() => {
@@ -46,31 +42,12 @@ export function ScanScreen({ navigation }: ScreenProps<"Scan">): ReactElement {
   )
 
   if (state.is === "already-on-site") {
-    const { siteName, checkInAt, reported } = state.visit
     return (
-      <Page
-        title="Scan"
-        onBack={navigation.goBack}
-        footer={
-          <>
-            <ActionButton
-              label="Check in again"
-              weight="secondary"
-              onPress={() => openDeclaration(state.pass)}
-            />
-            <ActionButton label="Done" onPress={navigation.goBack} />
-          </>
-        }
-      >
-        <PageScroll>
-          <FullState
-            glyph={reported ? "check-circle" : "cloud-off"}
-            tone={reported ? "success" : "warning"}
-            title="Already on site"
-            sentence={`You have been checked in at ${siteName} since ${formatRecent(checkInAt, now)}.${reported ? "" : ` ${NOT_REPORTED}.`}`}
-          />
-        </PageScroll>
-      </Page>
+      <AlreadyOnSite
+        visit={state.visit}
+        onCheckInAgain={() => openDeclaration(state.pass)}
+        onDone={navigation.goBack}
+      />
     )
   }
   if (camera.access === "checking" || !isFocused) return <View className="flex-1 bg-ink" />

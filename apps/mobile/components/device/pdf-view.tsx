@@ -3,8 +3,6 @@ import { ActivityIndicator, View } from "react-native"
 import Pdf, { type PdfRef } from "react-native-pdf"
 import type { PdfViewProps } from "./pdf-view-types"
 
-export type { PdfViewHandle } from "./pdf-view-types"
-
 const FIT_WIDTH = 0
 const FILL = { flex: 1, backgroundColor: "transparent" }
 

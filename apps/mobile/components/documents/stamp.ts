@@ -1,11 +1,6 @@
+import { WAITING_TO_SEND } from "@/components/sync/wording"
 import type { StatusTagProps } from "@/components/ui/status-tag"
 import type { StackRoutes } from "@/navigation/routes"
-
-export const WAITING_TO_SEND: StatusTagProps = {
-  label: "Waiting to send",
-  tone: "warning",
-  glyph: "upload-cloud",
-}
 
 const STAMPING: StatusTagProps = { label: "Stamping…", tone: "info", glyph: "clock" }
 

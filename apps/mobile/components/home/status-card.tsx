@@ -1,6 +1,7 @@
 import { formatElapsed, formatRecent } from "@cwc/domain"
 import type { ReactElement } from "react"
 import { View } from "react-native"
+import { NOT_REPORTED } from "@/components/sync/wording"
 import { AppText } from "@/components/ui/app-text"
 import { Glyph, type GlyphName } from "@/components/ui/glyph"
 import { type StatusTone, TINT } from "@/components/ui/tone"
@@ -17,8 +18,6 @@ interface Status {
   note: string
   advice?: string
 }
-
-export const NOT_REPORTED = "Saved on this phone, not on the fire roll call yet"
 
 const ENDINGS = {
   manual: "Checked out of",

@@ -3,13 +3,14 @@ import type { ReactElement } from "react"
 import { View } from "react-native"
 import { Thumbnail } from "@/components/attachments/thumbnail"
 import { type Loading, SavedCopyLine } from "@/components/records/load-states"
+import { QUEUED_SENTENCE } from "@/components/sync/wording"
 import { Page, PageScroll } from "@/components/ui/page"
 import { GroupCaption, Row, RowGroup } from "@/components/ui/row"
 import type { HeldClaim } from "@/services/pay/claims"
 import type { ServerFile } from "@/services/records/downloads"
 import { Remark, Summary } from "./summary"
 import { Timeline } from "./timeline"
-import { CATEGORY_LABELS, QUEUED_SENTENCE, tagOf } from "./wording"
+import { CATEGORY_LABELS, tagOf } from "./wording"
 
 interface ClaimDetailProps {
   claim: HeldClaim

@@ -6,7 +6,7 @@ import {
   type PayPeriodState,
   readTypedAmount,
 } from "@cwc/domain"
-import { WAITING_TO_SEND } from "@/components/documents/stamp"
+import { WAITING_TO_SEND } from "@/components/sync/wording"
 import type { StatusTagProps } from "@/components/ui/status-tag"
 
 export type PayState = ClaimState | PayPeriodState
@@ -34,8 +34,6 @@ export const CATEGORY_LABELS: Record<ClaimCategory, string> = {
   accommodation: "Accommodation",
   other: "Other",
 }
-
-export const QUEUED_SENTENCE = "Saved on this phone. It sends by itself when there is signal."
 
 export const SAVING_WORDS = {
   untouched: "Saves as you type",

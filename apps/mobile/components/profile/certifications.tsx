@@ -1,7 +1,7 @@
 import { formatDate } from "@cwc/domain"
 import type { ReactElement } from "react"
-import { WAITING_TO_SEND } from "@/components/documents/stamp"
 import { NotLoadedRow } from "@/components/records/load-states"
+import { WAITING_TO_SEND } from "@/components/sync/wording"
 import { Row, RowGroup } from "@/components/ui/row"
 import { StatusTag, type StatusTagProps } from "@/components/ui/status-tag"
 import { useCertifications } from "@/hooks/use-certifications"

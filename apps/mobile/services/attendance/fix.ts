@@ -1,7 +1,7 @@
 import { type Fix, FIX_MAX_AGE_MS, SECOND_MS } from "@cwc/domain"
 import { AppState, type NativeEventSubscription } from "react-native"
+import { withinTime } from "@/lib/time-limit"
 import { readOneFix, type TimedFix } from "@/services/device/location"
-import { withinTime } from "@/services/device/time-limit"
 
 /** The longest that a worker is kept waiting for a position. */
 const FIX_WAIT_MS = 2 * SECOND_MS

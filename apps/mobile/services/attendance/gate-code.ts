@@ -1,13 +1,18 @@
 import { looksLikeGateCode, SECOND_MS, type Site } from "@cwc/domain"
+import { withinTime } from "@/lib/time-limit"
 import { sha256Hex } from "@/services/device/crypto"
-import { withinTime } from "@/services/device/time-limit"
 import type { Records } from "@/services/records/records"
 
 /** There is a queue behind the worker, so a refresh gets only this long. */
 const REFRESH_WAIT_MS = 4 * SECOND_MS
 
+export interface GatePass {
+  site: Site
+  qrToken: string
+}
+
 export type GateCodeMatch =
-  | { is: "site"; site: Site; qrToken: string }
+  | { is: "site"; pass: GatePass }
   | { is: "unknown" }
   /** Unknown to a list that could not be refreshed. `listedAt` is null if there never was one. */
   | { is: "unknown-offline"; listedAt: number | null }
@@ -21,7 +26,7 @@ export async function matchGateCode(records: Records, scanned: string): Promise<
     const site = records
       .read("sites")
       .find(({ active, qrTokenSha256 }) => active && qrTokenSha256 === hash)
-    return site && { is: "site", site, qrToken }
+    return site && { is: "site", pass: { site, qrToken } }
   }
 
   const known = match()

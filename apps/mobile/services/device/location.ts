@@ -1,10 +1,8 @@
 import type { Fix } from "@cwc/domain"
 import * as Location from "expo-location"
 import { Platform } from "react-native"
+import { withinTime } from "@/lib/time-limit"
 import { type Permission, permissionFrom } from "./permission"
-import { withinTime } from "./time-limit"
-
-export type { Permission }
 
 export interface LocationAccess {
   foreground: Permission

@@ -1,5 +1,5 @@
 import type * as PdfJs from "pdfjs-dist"
-import { loadOnce } from "./load-once"
+import { loadOnce } from "@/lib/load-once"
 
 const FOLDER = "/vendor/pdfjs"
 

@@ -2,7 +2,7 @@ import { type FileType, inspectFile, MEGABYTE, oversizeMessage } from "@cwc/doma
 import { type DocumentPickerAsset, getDocumentAsync } from "expo-document-picker"
 import * as ImagePicker from "expo-image-picker"
 import { Platform } from "react-native"
-import { isImageCutShort } from "./image-ending"
+import { isImageCutShort } from "@/lib/image-ending"
 import { encodeAsJpeg } from "./photo-encoding"
 import { discardPickerCopy, readPickerCopy } from "./picker-cache"
 

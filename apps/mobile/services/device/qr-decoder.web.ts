@@ -1,4 +1,4 @@
-import { loadOnce } from "./load-once"
+import { loadOnce } from "@/lib/load-once"
 import type * as Phone from "./qr-decoder"
 
 /** expo-camera shares this module, and left alone would fetch its WebAssembly from a CDN. */

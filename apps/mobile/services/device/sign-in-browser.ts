@@ -3,12 +3,12 @@ import { AuthRequest, exchangeCodeAsync, TokenError } from "expo-auth-session"
 import * as z from "zod"
 import { createInTurn } from "@/lib/in-turn"
 import { parseJson } from "@/lib/parse-json"
+import { withinTime } from "@/lib/time-limit"
 import { isTemporary } from "@/services/api/failure"
 import { openAuthWindow, REDIRECT_URI } from "./auth-window"
 import { newId } from "./crypto"
 import { deleteSecret, readSecret, writeSecret } from "./secrets"
 import { SERVER_URL } from "./server-address"
-import { withinTime } from "./time-limit"
 
 export interface SignedIn {
   token: string

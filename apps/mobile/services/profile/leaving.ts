@@ -1,5 +1,5 @@
 import { SECOND_MS } from "@cwc/domain"
-import { withinTime } from "@/services/device/time-limit"
+import { withinTime } from "@/lib/time-limit"
 import { labelOf } from "@/services/queue/action-kinds"
 import type { Queue } from "@/services/queue/queue"
 

@@ -8,7 +8,7 @@ import { host, phone } from "../doubles/phone"
 describe("the camera", () => {
   test("access is checked again on return from Settings", async () => {
     phone.permissions.camera = "blocked"
-    const { useCameraAccess } = require("@/services/device/camera-permission")
+    const { useCameraAccess } = require("@/hooks/use-camera-access")
     const { result } = await renderHook<any, void>(useCameraAccess)
     await waitFor(() => expect(result.current.access).toBe("blocked"))
     await phone.background()

@@ -1,0 +1,45 @@
+import { formatInstant } from "@cwc/domain"
+import type { ReactElement } from "react"
+import { ActionButton } from "@/components/ui/action-button"
+import { ConfirmDialog } from "@/components/ui/confirm-dialog"
+import { Notice } from "@/components/ui/notice"
+import { useAccount } from "@/hooks/use-account"
+import { useActions } from "@/hooks/use-queue"
+import { useTask } from "@/hooks/use-task"
+import { requestDeletion } from "@/services/profile/own-data"
+import { ofKind } from "@/services/queue/action"
+
+const CONSEQUENCES =
+  "This stops you checking in to any site. Your employer carries out the deletion, and may have to keep some records by law."
+
+export function DeletionDialog({ onClose }: { onClose: () => void }): ReactElement {
+  const { queue } = useAccount()
+  const task = useTask()
+  return (
+    <ConfirmDialog
+      title="Ask for your data to be deleted?"
+      message={CONSEQUENCES}
+      onCancel={() => task.busy || onClose()}
+    >
+      {task.error && <Notice tone="danger" title={task.error} />}
+      <ActionButton
+        label="Request deletion"
+        weight="danger"
+        busyLabel={task.busy && "Requesting…"}
+        onPress={() => task.run(() => requestDeletion(queue).then(onClose))}
+      />
+    </ConfirmDialog>
+  )
+}
+
+export function DeletionPending({ requestedAt }: { requestedAt: string }): ReactElement {
+  const isQueued = ofKind(useActions(), "requestDeletion").some((action) => !action.refused)
+  const progress = isQueued ? "Waiting to send." : `Requested ${formatInstant(requestedAt)}.`
+  return (
+    <Notice
+      tone="warning"
+      title="Deletion request pending"
+      detail={`${progress} ${CONSEQUENCES} Speak to them if you change your mind.`}
+    />
+  )
+}
