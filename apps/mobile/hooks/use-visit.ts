@@ -1,11 +1,13 @@
 import { MINUTE_MS } from "@cwc/domain"
+import type { UseQueryResult } from "@tanstack/react-query"
 import { latestVisit, type Visit } from "@/services/attendance/visit"
 import { useActions } from "./use-queue"
 import { useRecords } from "./use-records"
 
-/** Undefined where the phone has never heard from the server, and so can't tell. */
-export function useVisit(): Visit | null | undefined {
+/** `visit` is undefined where the phone has never heard from the server, and so can't tell. */
+export function useVisit(): { visit: Visit | null | undefined; query: UseQueryResult } {
   // Polled, because an admin can check a worker out.
-  const { data } = useRecords("attendance", MINUTE_MS)
-  return latestVisit(data?.items ?? [], useActions()) ?? (data ? null : undefined)
+  const query = useRecords("attendance", MINUTE_MS)
+  const visit = latestVisit(query.data?.items ?? [], useActions())
+  return { visit: visit ?? (query.data ? null : undefined), query }
 }

@@ -16,7 +16,6 @@ import { useAssignments } from "@/hooks/use-assignments"
 import { useLocationAccess } from "@/hooks/use-location-access"
 import { useMe } from "@/hooks/use-me"
 import { useOfflineCopies } from "@/hooks/use-offline-copies"
-import { useRecords } from "@/hooks/use-records"
 import { useVisit } from "@/hooks/use-visit"
 import { countOf } from "@/lib/words"
 import type { TabProps } from "@/navigation/routes"
@@ -26,8 +25,7 @@ import { signInProgress } from "@/services/session/sign-in"
 
 export function HomeScreen({ navigation }: TabProps<"Home">): ReactElement {
   const me = useMe()
-  const visit = useVisit()
-  const attendanceQuery = useRecords("attendance")
+  const { visit, query } = useVisit()
   const openVisit = whileOnSite(visit ?? null)
   const pending = useAssignments()?.filter(({ state }) => state === "pending").length
   const access = useLocationAccess()
@@ -61,7 +59,7 @@ export function HomeScreen({ navigation }: TabProps<"Home">): ReactElement {
         <SyncPill />
         <RefusalNotices openVisit={openVisit} />
         <StatusCard visit={visit} />
-        {visit?.reported !== false && <SavedCopyLine query={attendanceQuery} />}
+        {visit?.reported !== false && <SavedCopyLine query={query} />}
         {openVisit && <CheckOutReminder />}
         {me?.deletionRequestedAt && (
           <Notice tone="warning" title="Deletion requested" detail={WORDING.deletionStopsCheckIn} />
