@@ -4,7 +4,9 @@ import { endOfDay } from "date-fns/endOfDay"
 import { format } from "date-fns/format"
 import { parseISO } from "date-fns/parseISO"
 import { type ReactElement, useState } from "react"
-import { Keyboard, Modal, Platform, Pressable, Text, View } from "react-native"
+import { Keyboard, Platform, Pressable, View } from "react-native"
+import { ActionButton } from "@/components/ui/action-button"
+import { Sheet } from "@/components/ui/sheet"
 import { DATE_BUTTON_CLASSES, type DatePickerButtonProps } from "./date-picker-types"
 
 // The picker gives an instant on the phone's own calendar. In UTC, 00:30 in summer is yesterday.
@@ -29,44 +31,33 @@ export function DatePickerButton(props: DatePickerButtonProps): ReactElement {
     })
   }
 
+  function confirm(date: Date): void {
+    setShown(null)
+    onPick(calendarDate(date))
+  }
+
   return (
     <>
       <Pressable role="button" aria-label={label} className={DATE_BUTTON_CLASSES} onPress={open}>
         {children}
       </Pressable>
       {shown && (
-        <Modal transparent animationType="fade" onRequestClose={() => setShown(null)}>
-          <View className="flex-1 justify-end bg-scrim">
-            <Pressable
-              role="button"
-              aria-label="Cancel"
-              className="flex-1"
-              onPress={() => setShown(null)}
+        <Sheet
+          title="Choose a date"
+          onClose={() => setShown(null)}
+          footer={<ActionButton label="Use this date" onPress={() => confirm(shown)} />}
+        >
+          <View className="items-center">
+            <DateTimePicker
+              mode="date"
+              display="inline"
+              locale="en-GB"
+              value={shown}
+              maximumDate={maximumDate}
+              onValueChange={(_event, date) => setShown(date)}
             />
-            <View className="items-center gap-2 rounded-t-sheet bg-card px-4 pt-4 pb-10">
-              <DateTimePicker
-                mode="date"
-                display="inline"
-                locale="en-GB"
-                value={shown}
-                maximumDate={maximumDate}
-                onValueChange={(_event, date) => setShown(date)}
-              />
-              <Pressable
-                role="button"
-                className="min-h-14 items-center justify-center self-stretch rounded-card bg-primary active:opacity-80"
-                onPress={() => {
-                  setShown(null)
-                  onPick(calendarDate(shown))
-                }}
-              >
-                <Text className="text-base font-semibold text-primary-foreground">
-                  Use this date
-                </Text>
-              </Pressable>
-            </View>
           </View>
-        </Modal>
+        </Sheet>
       )}
     </>
   )
