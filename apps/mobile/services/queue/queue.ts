@@ -19,6 +19,8 @@ import { type Sender, sendStep } from "./send-step"
 export interface QueueOptions extends Storage, Pick<Sender, "api" | "onRecord"> {
   workerId: string
   clock: Clock
+  /** Puts on disk what `onRecord` was given, or rejects. */
+  saveRecords(): Promise<void>
   /** Runs before an action moves to "Not accepted". If it fails, the action is tried again. */
   onRefused(action: Action, fileName: ActionStore["fileName"]): Promise<void>
 }
@@ -62,11 +64,28 @@ export async function openQueue(options: QueueOptions): Promise<Queue> {
   const inTurn = createInTurn()
   let lastSequence = stored.actions.at(-1)?.sequence ?? 0
   let closed = false
+  const sentButOnDisk = new Set<string>()
+
+  /** The action outlives its answer's write, or a restart would bring back the record before it. */
+  async function writeProgress(action: Action): Promise<void> {
+    await options.saveRecords()
+    await (nextStepOf(action) ? store.update(action) : store.remove(action.clientId))
+  }
+
+  async function removeSent(): Promise<void> {
+    if (closed || sentButOnDisk.size === 0) return
+    await options.saveRecords()
+    for (const clientId of sentButOnDisk) {
+      await store.remove(clientId)
+      sentButOnDisk.delete(clientId)
+    }
+  }
 
   // Every request can be repeated, so progress that fails to reach the disk costs only a repeat.
+  // Sending goes on regardless: a full disk must not keep anyone on, or off, the fire list.
   async function recordProgress(action: Action): Promise<void> {
     const next = nextStepOf(action)
-    await (next ? store.update(action) : store.remove(action.clientId)).catch(() => {})
+    await writeProgress(action).catch(() => next ?? sentButOnDisk.add(action.clientId))
     const updated = actions().map((held) => (held.clientId === action.clientId ? action : held))
     state.setState({ actions: next ? updated : others(action.clientId) })
   }
@@ -132,6 +151,7 @@ export async function openQueue(options: QueueOptions): Promise<Queue> {
       refused: false,
     }
     await store.create(action, files).catch(diskFull)
+    sentButOnDisk.delete(action.clientId)
     state.setState({ actions: [...others(action.clientId), action] })
     lanes.forEach((lane) => lane.wake())
   }
@@ -140,9 +160,10 @@ export async function openQueue(options: QueueOptions): Promise<Queue> {
     state,
     fileName: store.fileName,
     add: (action) => inTurn(() => save(action)),
-    sync() {
+    async sync() {
       lanes.forEach((lane) => lane.wake())
-      return settled(lanes)
+      await inTurn(removeSent).catch(() => {})
+      await settled(lanes)
     },
     dismiss: (clientId) =>
       inTurn(async () => {

@@ -1,6 +1,7 @@
 import { type Page, pageSchema, SECOND_MS } from "@cwc/domain"
 import { QueryClient, type QueryFunctionContext } from "@tanstack/react-query"
 import * as z from "zod"
+import { createInTurn } from "@/lib/in-turn"
 import { parseJson } from "@/lib/parse-json"
 import type { Api } from "@/services/api/client"
 import { files } from "@/services/device/files"
@@ -21,8 +22,10 @@ export interface Records {
   client: QueryClient
   query<Name extends ResourceName>(name: Name): RecordsQuery<Name>
   read<Name extends ResourceName>(name: Name): RecordOf<Name>[]
-  /** Takes in the answer to one of our own writes. It is on disk, if there is room, when this resolves. */
+  /** Takes in the answer to one of our own writes. It reaches the disk with `saveAccepted`. */
   accept<Name extends ResourceName>(name: Name, record: RecordOf<Name>): Promise<void>
+  /** Resolves once every answer taken in so far is on disk. Rejects if there is no room. */
+  saveAccepted(): Promise<void>
 }
 
 export async function openRecords(api: Api, folder: CacheFolder): Promise<Records> {
@@ -35,10 +38,12 @@ export async function openRecords(api: Api, folder: CacheFolder): Promise<Record
   const cached = <Name extends ResourceName>(name: Name): Page<RecordOf<Name>> | undefined =>
     client.getQueryData([name])
 
-  // A cache that can't be written or read costs only a refetch, so neither is an error.
-  async function save(name: ResourceName, page: Page<unknown>): Promise<void> {
+  const unsaved = new Set<ResourceName>()
+  const inTurn = createInTurn()
+
+  function save(name: ResourceName, page: Page<unknown> | undefined): Promise<void> {
     const text = JSON.stringify({ format: FORMAT, savedAt: Date.now(), page })
-    await folder.write(`${name}.json`, new TextEncoder().encode(text)).catch(() => {})
+    return folder.write(`${name}.json`, new TextEncoder().encode(text))
   }
 
   async function restore<Name extends ResourceName>(name: Name): Promise<void> {
@@ -56,7 +61,8 @@ export async function openRecords(api: Api, folder: CacheFolder): Promise<Record
     queryKey: [name],
     async queryFn({ signal }) {
       const page = await fetchRecords(api, name, signal)
-      if (!signal.aborted) void save(name, page)
+      // A read that can't be kept costs only a refetch.
+      if (!signal.aborted) save(name, page).catch(() => {})
       return page
     },
   })
@@ -76,11 +82,20 @@ export async function openRecords(api: Api, folder: CacheFolder): Promise<Record
           nextCursor: held?.nextCursor ?? null,
         }
         client.setQueryData([name], page)
-        await save(name, page)
+        unsaved.add(name)
       }
       void client.invalidateQueries({ refetchType: "none" })
       void client.prefetchQuery(query(name))
     },
+    saveAccepted: () =>
+      inTurn(async () => {
+        for (const name of unsaved) {
+          const page = cached(name)
+          await save(name, page)
+          // Another answer may have come in meanwhile, and its own call will write it.
+          if (cached(name) === page) unsaved.delete(name)
+        }
+      }),
   }
 }
 

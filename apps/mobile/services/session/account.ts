@@ -49,6 +49,7 @@ export async function openAccount(workerId: string, api: Api): Promise<Account> 
     files,
     clock: systemClock,
     onRecord: records.accept,
+    saveRecords: records.saveAccepted,
     async onRefused(action, fileName) {
       if (action.kind === "submitClaim") await returnToDraft(drafts, action, fileName)
       // A refusal often means that what the phone holds is out of date.

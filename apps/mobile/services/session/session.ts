@@ -84,6 +84,7 @@ export async function startSession(signedIn: SignedIn): Promise<void> {
   await inTurn(async () => {
     const account = await open(await saveCredentials(signedIn, me.id).catch(diskFull))
     await account.records.accept("me", me)
+    await account.records.saveAccepted().catch(() => {})
     await keyValue.remove(ENDED_BY_SERVER_KEY)
     void account.queue.sync()
     void account.autoSignOut.restore()

@@ -55,6 +55,7 @@ export function launch(world: World, wire: Wire, worker: TestWorker, sabotage: S
       onSignedOut: app.signOut,
     }),
     onRecord: () => onDisk("cache", "", () => {}),
+    saveRecords: () => onDisk("write", "", () => {}),
     onRefused: (action) => onDisk("write", "", () => void app.returned.push(action)),
   }).then((queue) => {
     app.queue = queue

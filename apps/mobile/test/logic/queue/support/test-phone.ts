@@ -68,6 +68,7 @@ export async function testPhone(backend: Backend = modelBackend()) {
           onSignedOut: phone.onSignedOut,
         }),
         onRecord: async () => {},
+        saveRecords: async () => {},
         onRefused: phone.onRefused,
       })
     },
