@@ -11,7 +11,7 @@ import { useTask } from "@/hooks/use-task"
 import { countOf } from "@/lib/words"
 import type { Action } from "@/services/queue/action"
 import { labelOf, nextStepOf } from "@/services/queue/action-kinds"
-import { firstIn, type QueueState } from "@/services/queue/queue"
+import { firstIn, type QueueState } from "@/services/queue/queue-state"
 
 function progressOf(action: Action, { actions, lanes }: QueueState, now: number): string {
   const laneName = nextStepOf(action)?.lane

@@ -11,9 +11,9 @@ import {
   type AttachedFile,
   createActionStore,
   type Storage,
-  type StoredActions,
 } from "./action-store"
-import { createLane, type LaneState, settled, type Turn } from "./lane"
+import { createLane, settled, type Turn } from "./lane"
+import { firstIn, type QueueState } from "./queue-state"
 import { type Sender, sendStep } from "./send-step"
 
 export interface QueueOptions extends Storage, Pick<Sender, "api" | "onRecord"> {
@@ -33,10 +33,6 @@ export type NewAction = {
     files?: AttachedFile[]
   }
 }[ActionKind]
-
-export interface QueueState extends StoredActions {
-  lanes: Partial<Record<LaneName, LaneState>>
-}
 
 export interface Queue {
   state: StoreApi<QueueState>
@@ -180,9 +176,4 @@ export async function openQueue(options: QueueOptions): Promise<Queue> {
       await inTurn(async () => {})
     },
   }
-}
-
-/** The action that a lane is sending, or will send next. */
-export function firstIn(lane: LaneName, actions: readonly Action[]): Action | undefined {
-  return actions.find((action) => !action.refused && nextStepOf(action)?.lane === lane)
 }

@@ -1,6 +1,5 @@
 import { extensionOf, type FileType } from "@cwc/domain"
 import { createInTurn } from "@/lib/in-turn"
-import type { Api } from "@/services/api/client"
 import { files } from "@/services/device/files"
 import { diskFull } from "@/services/disk-full"
 import type { CacheFolder } from "./cache-folder"
@@ -23,7 +22,10 @@ const FOLDER = "files"
 const nameFor = ({ url, type }: ServerFile): string =>
   `${FOLDER}/${url.split("/").at(-1)}.${extensionOf(type)}`
 
-export function createDownloads(api: Api, folder: CacheFolder, signedOut: AbortSignal): Downloads {
+export function createDownloads(
+  download: (url: string) => Promise<Uint8Array>,
+  folder: CacheFolder,
+): Downloads {
   const underWay = new Map<string, Promise<string>>()
   const inTurn = createInTurn()
   let clearedOut = false
@@ -31,7 +33,7 @@ export function createDownloads(api: Api, folder: CacheFolder, signedOut: AbortS
   async function fetchIfAbsent(file: ServerFile): Promise<string> {
     const name = nameFor(file)
     if (!(await files.exists(folder.pathTo(name)))) {
-      await folder.write(name, await api.download(file.url, signedOut)).catch(diskFull)
+      await folder.write(name, await download(file.url)).catch(diskFull)
     }
     return folder.pathTo(name)
   }

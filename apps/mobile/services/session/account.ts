@@ -7,6 +7,7 @@ import { keyValue } from "@/services/device/key-value"
 import { SERVER_URL } from "@/services/device/server-address"
 import { type Drafts, openDrafts } from "@/services/drafts/drafts"
 import { dropSubmittedDrafts, returnToDraft } from "@/services/drafts/hand-over"
+import { givingWay } from "@/services/queue/giving-way"
 import { openQueue, type Queue } from "@/services/queue/queue"
 import { cacheFolderOf, type CacheFolder } from "@/services/records/cache-folder"
 import { createDownloads, type Downloads } from "@/services/records/downloads"
@@ -59,13 +60,15 @@ export async function openAccount(workerId: string, api: Api): Promise<Account> 
   await dropSubmittedDrafts(drafts, queue, records)
   const attendance = createAttendanceService(queue, records)
   const autoSignOut = startAutoSignOut(attendance)
+  const download = (url: string): Promise<Uint8Array> =>
+    givingWay(queue.state, (signal) => api.download(url, AbortSignal.any([signal, closing.signal])))
 
   return {
     workerId,
     api,
     cache,
     records,
-    downloads: createDownloads(api, cache, closing.signal),
+    downloads: createDownloads(download, cache),
     queue,
     drafts,
     attendance,

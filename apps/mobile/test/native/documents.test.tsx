@@ -2,10 +2,12 @@ import { expect, test } from "@jest/globals"
 import { fireEvent, screen } from "@testing-library/react-native"
 import {
   button,
+  checkInAt,
   dropReply,
   dropRequest,
   eventually,
   form,
+  holdReplies,
   intercept,
   listOn,
   mendWire,
@@ -139,4 +141,32 @@ test("a file that is missing or damaged can't be signed, and a refused signature
   await openRams()
   await see("This PDF won't open")
   expect(button("Read and sign")).toBeDisabled()
+})
+
+test("a download gives way to a check-in and its signature, then starts again", async () => {
+  const { worker, rams, site } = await seedWithRams()
+  const download = `GET ${rams.fileUrl}`
+  const slow = holdReplies(download)
+  await reachHome(worker)
+  await eventually(() => expect(slow.count).toBe(1))
+  const { signal } = phone.sent.find(({ path }) => path === rams.fileUrl)!
+  let gaveWay = false
+  mendWire()
+  intercept("POST /attendance", (_request, deliver) => {
+    gaveWay = signal!.aborted
+    return deliver()
+  })
+  await checkInAt(site)
+  await see("All synced")
+  expect(gaveWay).toBe(true)
+
+  await downloaded(rams.fileUrl)
+  const lines = phone.sent.map(({ method, path }) => `${method} ${path}`)
+  expect(lines.filter((line) => line === download || line.startsWith("POST")).slice(-5)).toEqual([
+    download,
+    "POST /attendance",
+    "POST /uploads",
+    "POST /declarations",
+    download,
+  ])
 })

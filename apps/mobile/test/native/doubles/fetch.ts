@@ -25,6 +25,7 @@ export async function fetch(url: string | URL, init: RequestInit = {}): Promise<
     url: String(url),
     path: new URL(url).pathname,
     headers: new Headers(request.headers),
+    signal: init.signal,
   }
   state.sent.push(sent)
   if (!LOOPBACK.includes(new URL(url).hostname))

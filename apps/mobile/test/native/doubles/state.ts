@@ -29,6 +29,8 @@ export interface SentRequest {
   url: string
   path: string
   headers: Headers
+  /** Aborted if the app gave the request up. */
+  signal?: AbortSignal | null
 }
 
 /** What lies between the phone and the server. `deliver` passes the request on. */
