@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react"
 import { messageOf } from "@/lib/words"
-import { type Picked, recoverPickedPhotos } from "@/services/device/pickers"
+import { recoverPickedPhotos, type Selection } from "@/services/device/pickers"
 import {
   type CardForm,
   forgetCardForm,
@@ -8,6 +8,7 @@ import {
   keepCardPhoto,
   keptCardForm,
 } from "@/services/profile/card-form"
+import { formCorrecting, refusedCard } from "@/services/profile/new-card"
 import type { CacheFolder } from "@/services/records/cache-folder"
 import { useAccount } from "./use-account"
 
@@ -18,16 +19,20 @@ export interface CardFormState {
   recoveryError: string | null
   change(changes: Partial<CardForm>): void
   beginPick(): Promise<void>
-  takePicked(picked: Picked[]): Promise<void>
+  takePicked(selection: Selection): Promise<void>
 }
 
-async function photoFrom(cache: CacheFolder, [first]: Picked[]): Promise<Partial<CardForm>> {
+async function photoFrom(
+  cache: CacheFolder,
+  { picked: [first] }: Selection,
+): Promise<Partial<CardForm>> {
   return first ? { photo: await keepCardPhoto(cache, first) } : {}
 }
 
 /** The form is kept on disk until its screen is left, so that it outlives a kill. */
-export function useCardForm(): CardFormState {
-  const { cache } = useAccount()
+export function useCardForm(refusedId?: string): CardFormState {
+  const account = useAccount()
+  const { cache } = account
   const [form, setForm] = useState<CardForm | null>(null)
   const [recoveryError, setRecoveryError] = useState<string | null>(null)
   const change: CardFormState["change"] = (changes) =>
@@ -35,15 +40,17 @@ export function useCardForm(): CardFormState {
 
   useEffect(() => {
     async function restore(): Promise<void> {
-      const kept = await keptCardForm(cache)
-      const recovered = await (kept.picking ? recoverPickedPhotos() : Promise.resolve([]))
-        .then((picked) => photoFrom(cache, picked))
+      const refused = refusedCard(account.queue.state.getState().actions, refusedId)
+      const kept = await (refused ? formCorrecting(account, refused) : keptCardForm(cache))
+      if (!kept.picking) return setForm(kept)
+      const recovered = await recoverPickedPhotos()
+        .then((selection) => photoFrom(cache, selection))
         .catch((cause: unknown) => setRecoveryError(messageOf(cause)))
       setForm({ ...kept, ...recovered, picking: false })
     }
     void restore()
     return () => forgetCardForm(cache)
-  }, [cache])
+  }, [account, cache, refusedId])
 
   useEffect(() => {
     // The fields are still on screen, and saving the card reports a full disk.
@@ -58,6 +65,6 @@ export function useCardForm(): CardFormState {
       change({ picking: true })
       if (form) await keepCardForm(cache, { ...form, picking: true })
     },
-    takePicked: async (picked) => change(await photoFrom(cache, picked)),
+    takePicked: async (selection) => change(await photoFrom(cache, selection)),
   }
 }

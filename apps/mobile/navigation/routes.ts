@@ -22,7 +22,7 @@ export type StackRoutes = {
   Claim: { clientId: string; pickError?: string | null }
   File: { title: string; subtitle?: string; file: ServerFile; shareable?: boolean }
   Document: { assignmentId: string }
-  AddCertification: undefined
+  AddCertification: { refusedId: string } | undefined
   SigningHistory: undefined
   YourData: undefined
 }

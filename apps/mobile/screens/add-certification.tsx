@@ -8,18 +8,22 @@ import { Notice } from "@/components/ui/notice"
 import { Page, PageScroll } from "@/components/ui/page"
 import { useAccount } from "@/hooks/use-account"
 import { useCardForm } from "@/hooks/use-card-form"
+import { useActions } from "@/hooks/use-queue"
 import { useTask } from "@/hooks/use-task"
 import type { ScreenProps } from "@/navigation/routes"
 import { haptics } from "@/services/device/haptics"
-import { addCard, BLANK_CARD_FORM, readCardForm } from "@/services/profile/card-form"
+import { BLANK_CARD_FORM } from "@/services/profile/card-form"
+import { addCard, readCardForm, refusedCard } from "@/services/profile/new-card"
 
 export function AddCertificationScreen({
   navigation,
+  route,
 }: ScreenProps<"AddCertification">): ReactElement {
   const account = useAccount()
-  const state = useCardForm()
+  const state = useCardForm(route.params?.refusedId)
   const form = state.form ?? BLANK_CARD_FORM
   const { card, errors } = readCardForm(form)
+  const refusal = refusedCard(useActions(), form.corrects)?.lastError
   const [wasTried, setWasTried] = useState(false)
   const [isSaved, setIsSaved] = useState(false)
   const scroller = useRef<ScrollView>(null)
@@ -57,6 +61,7 @@ export function AddCertificationScreen({
   return (
     <Page title="Add certification" onBack={navigation.goBack} footer={footer}>
       <PageScroll ref={scroller} contentContainerClassName="gap-5 px-4 pt-2 pb-4">
+        {refusal && <Notice tone="danger" title="This card was not accepted" detail={refusal} />}
         {state.form ? (
           <CardFields {...state} form={form} errors={wasTried ? errors : {}} />
         ) : (

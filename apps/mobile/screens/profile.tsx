@@ -34,7 +34,10 @@ export function ProfileScreen({ navigation }: TabProps<"Profile">): ReactElement
         {me && <SavedCopyLine query={query} />}
         <View className="gap-6 px-4 pt-2 pb-4">
           {me ? <Identity me={me} /> : <NotLoadedRow query={query} />}
-          <RefusedActions kind="addCertification" />
+          <RefusedActions
+            kind="addCertification"
+            onCorrect={(refusedId) => navigation.navigate("AddCertification", { refusedId })}
+          />
           <Certifications onOpen={openFile} />
           <RecentSignings
             onOpen={openFile}

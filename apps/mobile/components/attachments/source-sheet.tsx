@@ -3,7 +3,7 @@ import { Notice } from "@/components/ui/notice"
 import { Row, RowGroup } from "@/components/ui/row"
 import { Sheet } from "@/components/ui/sheet"
 import { useTask } from "@/hooks/use-task"
-import { type Picked, pickPdfs, pickPhotos, takePhoto } from "@/services/device/pickers"
+import { pickPdfs, pickPhotos, type Selection, takePhoto } from "@/services/device/pickers"
 
 interface SourceSheetProps {
   title: string
@@ -13,7 +13,7 @@ interface SourceSheetProps {
   /** Awaited before a picker opens, since Android may kill the app behind it. */
   beforePick?: () => Promise<void>
   /** Given at least one file. If it fails, the sheet stays open and shows why. */
-  onPicked: (picked: Picked[]) => void | Promise<void>
+  onPicked: (selection: Selection) => void | Promise<void>
   onClose: () => void
 }
 
@@ -22,12 +22,12 @@ export function SourceSheet(props: SourceSheetProps): ReactElement {
   const { title, limit, allowPdf, beforePick, onPicked, onClose } = props
   const picking = useTask()
 
-  const pickWith = (pick: () => Promise<Picked[] | Picked | null>) => (): void =>
+  const pickWith = (pick: () => Promise<Selection>) => (): void =>
     picking.run(async () => {
       await beforePick?.()
-      const picked = [(await pick()) ?? []].flat()
-      if (picked.length === 0) return
-      await onPicked(picked)
+      const selection = await pick()
+      if (selection.picked.length === 0) return
+      await onPicked(selection)
       onClose()
     })
 

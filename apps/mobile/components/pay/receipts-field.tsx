@@ -4,9 +4,11 @@ import { Keyboard } from "react-native"
 import { SourceSheet } from "@/components/attachments/source-sheet"
 import { Thumbnail } from "@/components/attachments/thumbnail"
 import { ActionButton } from "@/components/ui/action-button"
+import { Notice } from "@/components/ui/notice"
 import { Labelled } from "@/components/ui/text-field"
 import { useAccount } from "@/hooks/use-account"
 import { useTask } from "@/hooks/use-task"
+import type { Selection } from "@/services/device/pickers"
 import type { Draft } from "@/services/drafts/draft"
 import { addReceipts, beginPick, endPick } from "@/services/drafts/receipt-picking"
 
@@ -15,11 +17,18 @@ const LIMITS = `Up to ${MAX_RECEIPTS} photos or PDFs, each up to ${FILE_RULES.re
 export function ReceiptsField({ draft, error }: { draft: Draft; error?: string }): ReactElement {
   const { drafts, workerId } = useAccount()
   const [isChoosing, setIsChoosing] = useState(false)
+  const [leftOut, setLeftOut] = useState<string | null>(null)
   const tidying = useTask()
   const room = MAX_RECEIPTS - draft.receipts.length
 
+  async function keep(selection: Selection): Promise<void> {
+    await addReceipts(drafts, draft.id, selection.picked)
+    setLeftOut(selection.leftOut)
+  }
+
   return (
     <Labelled label="Receipts" error={error ?? tidying.error} hint={LIMITS}>
+      {leftOut && <Notice tone="warning" title={leftOut} />}
       {draft.receipts.map((receipt) => (
         <Thumbnail
           key={receipt.id}
@@ -46,7 +55,7 @@ export function ReceiptsField({ draft, error }: { draft: Draft; error?: string }
           limit={room}
           allowPdf
           beforePick={() => beginPick(workerId, draft.id)}
-          onPicked={(picked) => addReceipts(drafts, draft.id, picked)}
+          onPicked={keep}
           onClose={() => {
             setIsChoosing(false)
             tidying.run(() => endPick(workerId))

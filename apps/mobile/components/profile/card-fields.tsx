@@ -9,7 +9,8 @@ import { Labelled, TextField } from "@/components/ui/text-field"
 import { useAccount } from "@/hooks/use-account"
 import type { CardFormState } from "@/hooks/use-card-form"
 import { useMe } from "@/hooks/use-me"
-import type { CardErrors, CardForm } from "@/services/profile/card-form"
+import type { CardForm } from "@/services/profile/card-form"
+import type { CardErrors } from "@/services/profile/new-card"
 
 interface CardFieldsProps extends CardFormState {
   form: CardForm

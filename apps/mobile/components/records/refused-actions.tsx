@@ -10,12 +10,14 @@ import { labelOf } from "@/services/queue/action-kinds"
 interface RefusedActionsProps<Kind extends ActionKind> {
   kind: Kind
   only?: (action: Action<Kind>) => boolean
+  onCorrect?: (clientId: string) => void
 }
 
 /** Explains, where it was made, why something that looked done has been undone. */
 export function RefusedActions<Kind extends ActionKind>({
   kind,
   only,
+  onCorrect,
 }: RefusedActionsProps<Kind>): ReactElement[] {
   const { queue } = useAccount()
   const dismissing = useTask()
@@ -28,6 +30,9 @@ export function RefusedActions<Kind extends ActionKind>({
         title={`Not accepted: ${labelOf(action)}`}
         detail={action.lastError}
       >
+        {onCorrect && (
+          <ActionButton label="Correct and resend" onPress={() => onCorrect(action.clientId)} />
+        )}
         <ActionButton
           label="Dismiss"
           weight="quiet"

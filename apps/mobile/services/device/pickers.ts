@@ -3,6 +3,7 @@ import { type DocumentPickerAsset, getDocumentAsync } from "expo-document-picker
 import * as ImagePicker from "expo-image-picker"
 import { Platform } from "react-native"
 import { isImageCutShort } from "@/lib/image-ending"
+import { messageOf } from "@/lib/words"
 import { encodeAsJpeg } from "./photo-encoding"
 import { discardPickerCopy, readPickerCopy } from "./picker-cache"
 
@@ -11,6 +12,14 @@ export interface Picked {
   type: FileType
   name: string
 }
+
+export interface Selection {
+  picked: Picked[]
+  /** Which of several files were left out, and why. If none could be read, the picker rejects. */
+  leftOut: string | null
+}
+
+const NOTHING: Selection = { picked: [], leftOut: null }
 
 /** Before compression. Decoding more than this could run a cheap phone out of memory. */
 const MAX_ORIGINAL_PHOTO_MB = 50
@@ -53,36 +62,46 @@ async function readPdf({ uri, size, name }: DocumentPickerAsset): Promise<Picked
 }
 
 /** One at a time, to spare memory. The picker's copies go whether or not they could be read. */
-async function readEach<Asset extends { uri: string }>(
+async function readEach<Asset extends { uri: string; name?: string; fileName?: string | null }>(
   assets: Asset[] | null,
   read: (asset: Asset) => Promise<Picked>,
   limit = Infinity,
-): Promise<Picked[]> {
-  if (!assets) return []
+): Promise<Selection> {
+  if (!assets) return NOTHING
   try {
     // Browsers and older Android pickers ignore the limit that they are given.
     if (assets.length > limit) throw new Error(`Too many photos. Choose ${limit} at most.`)
     const picked: Picked[] = []
-    for (const asset of assets) picked.push(await read(asset))
-    return picked
+    const faults: string[] = []
+    for (const [index, asset] of assets.entries()) {
+      try {
+        picked.push(await read(asset))
+      } catch (error) {
+        if (assets.length === 1) throw error
+        const name = asset.name ?? asset.fileName ?? `Photo ${index + 1}`
+        faults.push(`“${name}” was not added. ${messageOf(error)}`)
+      }
+    }
+    const leftOut = faults.join("\n") || null
+    if (leftOut && picked.length === 0) throw new Error(leftOut)
+    return { picked, leftOut }
   } finally {
     for (const { uri } of assets) discardPickerCopy(uri)
   }
 }
 
 /** Save the form first: Android may kill the app while the camera or a picker is open. */
-export async function takePhoto(): Promise<Picked | null> {
+export async function takePhoto(): Promise<Selection> {
   if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) {
     throw new Error("The camera isn't allowed. Turn it on for this app in Settings.")
   }
   const { assets } = await ImagePicker.launchCameraAsync(PHOTOS_ONLY).catch(
     failWith("The camera couldn't take that photo. Try again, or choose one from your photos."),
   )
-  const [photo] = await readEach(assets, readPhoto)
-  return photo ?? null
+  return readEach(assets, readPhoto)
 }
 
-export async function pickPhotos(limit: number): Promise<Picked[]> {
+export async function pickPhotos(limit: number): Promise<Selection> {
   const { assets } = await ImagePicker.launchImageLibraryAsync({
     ...PHOTOS_ONLY,
     allowsMultipleSelection: limit > 1,
@@ -91,7 +110,7 @@ export async function pickPhotos(limit: number): Promise<Picked[]> {
   return readEach(assets, readPhoto, limit)
 }
 
-export async function pickPdfs(): Promise<Picked[]> {
+export async function pickPdfs(): Promise<Selection> {
   const { assets } = await getDocumentAsync({
     type: "application/pdf",
     multiple: true,
@@ -101,8 +120,8 @@ export async function pickPdfs(): Promise<Picked[]> {
 }
 
 /** The photos chosen just before Android killed the app, handed over once. */
-export async function recoverPickedPhotos(): Promise<Picked[]> {
-  if (Platform.OS !== "android") return []
+export async function recoverPickedPhotos(): Promise<Selection> {
+  if (Platform.OS !== "android") return NOTHING
   const result = await ImagePicker.getPendingResultAsync()
   if (result && "code" in result) throw new Error("That photo was lost. Please add it again.")
   return readEach(result?.assets ?? null, readPhoto)

@@ -46,7 +46,7 @@ export async function returnToDraft(
     if (!(await files.exists(fileName))) continue
     receipts.push({
       ...attachment,
-      name: `Receipt ${index + 1}`,
+      name: attachment.name ?? `Receipt ${index + 1}`,
       bytes: await files.read(fileName),
     })
   }

@@ -37,9 +37,9 @@ export async function resumePick(
   if (!clientId) return null
   try {
     await endPick(workerId)
-    const photos = await recoverPickedPhotos()
-    if (photos.length > 0) await addReceipts(drafts, clientId, photos)
-    return drafts.find(clientId) ? { clientId, pickError: null } : null
+    const { picked, leftOut } = await recoverPickedPhotos()
+    if (picked.length > 0) await addReceipts(drafts, clientId, picked)
+    return drafts.find(clientId) ? { clientId, pickError: leftOut } : null
   } catch (error) {
     return { clientId, pickError: messageOf(error) }
   }

@@ -8,6 +8,8 @@ const attachmentSchema = z.object({
   /** Also the clientId of its upload. */
   id: z.string(),
   type: fileTypeSchema,
+  /** As the worker knows it, for a claim that returns to draft. Never sent. */
+  name: z.string().optional(),
 })
 export type Attachment = z.infer<typeof attachmentSchema>
 

@@ -139,7 +139,7 @@ export async function openQueue(options: QueueOptions): Promise<Queue> {
       format: ACTION_FORMAT,
       sequence: ++lastSequence,
       createdAt: new Date(clock.now()).toISOString(),
-      attachments: files.map(({ id, type }) => ({ id, type })),
+      attachments: files.map(({ id, type, name }) => ({ id, type, name })),
       stepsDone: 0,
       uploadedUrls: [],
       attempts: 0,

@@ -132,6 +132,8 @@ describe("expenses", () => {
     await openExpenses()
     await press(/^£12\.50.*Not accepted/)
     await see("Say which car park it was.")
+    await see("till.jpg")
+    await see("parking.pdf")
     await type("Description", "Parking in Example Street")
     await press("Submit claim")
     await seePayStatus("Submitted")
@@ -143,6 +145,33 @@ describe("expenses", () => {
       },
     ])
     expect(draftsOnDisk()).toEqual([])
+  })
+
+  test("one bad file in a pick is named, and the good ones are kept", async () => {
+    await startClaim()
+    const pdf = await sampleFiles().samplePdf(1)
+    phone.nextPick = [
+      { name: "hotel.pdf", bytes: pdf },
+      { name: "half.pdf", bytes: pdf.subarray(0, 200) },
+      { name: "train.pdf", bytes: pdf },
+    ]
+    await press("Add receipt")
+    await press("Choose a PDF")
+    await see(/^“half.pdf” was not added. That PDF is cut short/)
+    await see("hotel.pdf")
+    await see("train.pdf")
+    await addReceipt("whole.pdf")
+    expect(screen.queryByText(/was not added/)).toBeNull()
+  })
+
+  test("a receipt opens while its claim is waiting to send", async () => {
+    await startClaim()
+    await addReceipt("parking.pdf")
+    await phone.setAirplaneMode(true)
+    await press("Submit claim")
+    await seePayStatus("Waiting to send")
+    await press(/^Receipt 1/)
+    await eventually(() => expect(phone.openPdf).toMatchObject({ pageCount: 1 }))
   })
 
   test("field case: killed after the first of two receipts uploads, one claim has both", async () => {

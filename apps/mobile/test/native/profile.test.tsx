@@ -1,4 +1,4 @@
-import { DAY_MS, formatDate, londonDate } from "@cwc/domain"
+import { DAY_MS, formatDate, inspectFile, londonDate } from "@cwc/domain"
 import { expect, test } from "@jest/globals"
 import { fireEvent, screen } from "@testing-library/react-native"
 import { Platform } from "react-native"
@@ -8,6 +8,7 @@ import {
   eventually,
   intercept,
   listOn,
+  mendWire,
   openTab,
   phone,
   press,
@@ -37,6 +38,16 @@ async function addPhoto(source = "Choose from photos") {
   phone.nextPick = [{ name: "card.jpg", bytes: await sampleFiles().photoJpeg() }]
   await press("Add photo")
   await press(source)
+}
+
+async function saveRefusedCard() {
+  await typeCard()
+  await addPhoto()
+  await see("Card photo")
+  intercept("POST /certifications", refuse(422, "That number is too short."))
+  await press("Save certification")
+  await see("That number is too short.")
+  mendWire()
 }
 
 async function startSigningOut() {
@@ -70,7 +81,9 @@ test("a card added with no signal changes the badge at once, and arrives after a
   phone.diskFull = false
   await press("Save certification")
   await seeBadge(/^ExpiringCSCS expires on/)
-  await see("Waiting to send")
+  await press(/^CSCS.*Waiting to send/s)
+  const photo = await screen.findByLabelText("CSCS")
+  expect(phone.files.has(photo.props.source.uri.replace(phone.appFolder, ""))).toBe(true)
 
   await phone.kill()
   phone.airplaneMode = false
@@ -100,6 +113,49 @@ test("the form comes back after the app is killed behind the picker, and a refus
   await press("Save certification")
   await see("That card is not accepted here.")
   await seeBadge(/^Compliant/)
+})
+
+test("a refused card is corrected without typing it again, even across a kill", async () => {
+  const { worker } = await seed()
+  await reachHome(worker)
+  await openTab("Profile")
+  await saveRefusedCard()
+
+  await restart()
+  await openTab("Profile")
+  await press("Correct and resend")
+  expect(await screen.findByLabelText("Card number")).toHaveDisplayValue("0123 4567")
+  await see("That number is too short.")
+  await type("Card number", "0123 4567 89")
+  await press("Remove Card photo")
+  phone.killedWhilePicking = true
+  await addPhoto()
+  await eventually(() => expect(phone.process.alive).toBe(false))
+  await restart()
+  if (Platform.OS === "ios") await addPhoto()
+  await see("Card photo")
+  await press("Save certification")
+  await openTab("Home")
+  await see("All synced")
+  expect(await listOn(worker, "/certifications")).toMatchObject([
+    { type: "CSCS", number: "0123 4567 89", expiresOn: IN_TEN_DAYS },
+  ])
+})
+
+test("a refused card can be sent again as it was, with its photo", async () => {
+  const { worker } = await seed()
+  await reachHome(worker)
+  await openTab("Profile")
+  await saveRefusedCard()
+  await press("Correct and resend")
+  await see("Card photo")
+  await press("Save certification")
+  await see("Renew soon")
+  const [card] = await listOn(worker, "/certifications")
+  expect(inspectFile("certification", await worker.api.get(card.photoUrl))).toMatchObject({
+    ok: true,
+  })
+  expect(screen.queryByText(/^Not accepted/)).toBeNull()
 })
 
 test("field case: A signs a RAMS offline and signs out; B signs in", async () => {

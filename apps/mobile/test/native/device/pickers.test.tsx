@@ -18,7 +18,7 @@ describe("photos", () => {
     const tagged = await noise(64, 48).withExif(gps).jpeg().toBuffer()
     expect((await host.sharp(tagged).metadata()).exif).toBeDefined()
     phone.nextPick = [{ name: "IMG_1.JPG", bytes: tagged }]
-    const photo = await pickers().takePhoto()
+    const [photo] = (await pickers().takePhoto()).picked
     expect(photo).toMatchObject({ name: "IMG_1.jpg", type: "image/jpeg" })
     expect((await host.sharp(photo.bytes).metadata()).exif).toBeUndefined()
     expect(phone.files.size).toBe(0)
@@ -32,7 +32,7 @@ describe("photos", () => {
       { name: "a.heic", bytes: heif },
       { name: "b.png", bytes: large },
     ]
-    const photos = await pickers().pickPhotos(5)
+    const { picked: photos } = await pickers().pickPhotos(5)
     const fits = { ok: true, type: "image/jpeg" }
     expect(photos.map(({ bytes }: any) => inspectFile("receipt", bytes))).toEqual([fits, fits])
     expect((await host.sharp(photos[1].bytes).metadata()).width).toBeLessThan(3000)
@@ -42,7 +42,7 @@ describe("photos", () => {
     phone.nextPick = [
       { name: "a.jpg", bytes: Buffer.concat([await jpeg(), Buffer.alloc(5000, 1)]) },
     ]
-    expect(await pickers().pickPhotos(1)).toHaveLength(1)
+    expect((await pickers().pickPhotos(1)).picked).toHaveLength(1)
   })
 
   test.each<[string, RegExp, () => Promise<Uint8Array>]>([
@@ -57,6 +57,23 @@ describe("photos", () => {
   ])("%s is refused with its cause", async (_name, message, content) => {
     phone.nextPick = [{ name: "a.jpg", bytes: await content() }]
     await expect(pickers().pickPhotos(5)).rejects.toThrow(message)
+    expect(phone.files.size).toBe(0)
+  })
+
+  test("bad ones among several are each named, and cost none of the good ones", async () => {
+    const bad = [
+      { name: "empty.jpg", bytes: text("") },
+      { name: "notes.jpg", bytes: text("hello") },
+    ]
+    const named =
+      /^“empty.jpg” was not added. .*empty.*\n“notes.jpg” was not added. .*isn't a photo/
+    phone.nextPick = [...bad, { name: "till.jpg", bytes: await jpeg() }]
+    expect(await pickers().pickPhotos(5)).toMatchObject({
+      picked: [{ name: "till.jpg" }],
+      leftOut: expect.stringMatching(named),
+    })
+    phone.nextPick = bad
+    await expect(pickers().pickPhotos(5)).rejects.toThrow(named)
     expect(phone.files.size).toBe(0)
   })
 
@@ -78,15 +95,17 @@ describe("photos", () => {
     await new Promise((resolve) => setImmediate(resolve))
     expect(phone.process.alive).toBe(false)
     await phone.kill()
-    expect(await pickers().recoverPickedPhotos()).toHaveLength(Platform.OS === "android" ? 1 : 0)
-    expect(await pickers().recoverPickedPhotos()).toEqual([])
+    expect((await pickers().recoverPickedPhotos()).picked).toHaveLength(
+      Platform.OS === "android" ? 1 : 0,
+    )
+    expect((await pickers().recoverPickedPhotos()).picked).toEqual([])
   })
 })
 
 describe("PDFs", () => {
   test("come through unchanged", async () => {
     phone.nextPick = [{ name: "Hotel bill.pdf", bytes: PDF }]
-    expect(await pickers().pickPdfs()).toEqual([
+    expect((await pickers().pickPdfs()).picked).toEqual([
       { name: "Hotel bill.pdf", bytes: PDF, type: "application/pdf" },
     ])
     expect(phone.files.size).toBe(0)
@@ -111,5 +130,6 @@ describe("PDFs", () => {
 
 test("cancelling gives nothing", async () => {
   const { takePhoto, pickPhotos, pickPdfs } = pickers()
-  expect([await takePhoto(), await pickPhotos(5), await pickPdfs()]).toEqual([null, [], []])
+  for (const pick of [takePhoto, pickPhotos, pickPdfs])
+    expect(await pick(5)).toEqual({ picked: [], leftOut: null })
 })
