@@ -3,7 +3,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigat
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 import type { GatePass } from "@/services/attendance/gate-code"
 import type { SeenHours } from "@/services/pay/hours"
-import type { ServerFile } from "@/services/records/downloads"
+import type { AnyFile } from "@/services/records/downloads"
 
 export type TabRoutes = {
   Home: undefined
@@ -20,7 +20,7 @@ export type StackRoutes = {
   Period: { periodId: string }
   Dispute: { seen: SeenHours; earlierReason: string }
   Claim: { clientId: string; pickError?: string | null }
-  File: { title: string; subtitle?: string; file: ServerFile; shareable?: boolean }
+  File: { title: string; subtitle?: string; file: AnyFile; shareable?: boolean }
   Document: { assignmentId: string }
   AddCertification: { refusedId: string } | undefined
   SigningHistory: undefined

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react"
-import { ServerFileView } from "@/components/documents/server-file-view"
+import { FileView } from "@/components/documents/file-view"
 import { ActionButton } from "@/components/ui/action-button"
 import { Notice } from "@/components/ui/notice"
 import { Page } from "@/components/ui/page"
@@ -26,7 +26,7 @@ export function FileScreen({ navigation, route }: ScreenProps<"File">): ReactEle
   )
   return (
     <Page title={title} subtitle={subtitle} onBack={navigation.goBack} footer={footer}>
-      <ServerFileView file={file} title={title} />
+      <FileView file={file} title={title} />
     </Page>
   )
 }

@@ -9,7 +9,7 @@ import { StatusTag } from "@/components/ui/status-tag"
 import { useAnnouncement } from "@/hooks/use-announcement"
 import type { HeldAssignment } from "@/hooks/use-assignments"
 import { EarlierVersions } from "./earlier-versions"
-import { ServerFileView } from "./server-file-view"
+import { FileView } from "./file-view"
 import { SignSteps } from "./sign-steps"
 import { stampProgress } from "./stamp"
 
@@ -80,7 +80,7 @@ export function DocumentReader(props: DocumentReaderProps): ReactElement {
     >
       <EarlierVersions assignment={assignment} onOpenCopy={onOpenCopy} />
       <View className="flex-1 border-y border-divider">
-        <ServerFileView
+        <FileView
           file={{ url: fileUrl, type: "application/pdf" }}
           title={title}
           onReadChange={setIsRead}

@@ -1,13 +1,11 @@
 import { formatDate, formatPence } from "@cwc/domain"
 import type { ReactElement } from "react"
-import { View } from "react-native"
-import { Thumbnail } from "@/components/attachments/thumbnail"
 import { type Loading, SavedCopyLine } from "@/components/records/load-states"
 import { QUEUED_SENTENCE } from "@/components/sync/wording"
 import { Page, PageScroll } from "@/components/ui/page"
-import { GroupCaption, Row, RowGroup } from "@/components/ui/row"
+import { Row, RowGroup } from "@/components/ui/row"
 import type { HeldClaim } from "@/services/pay/claims"
-import type { ServerFile } from "@/services/records/downloads"
+import type { AnyFile } from "@/services/records/downloads"
 import { Remark, Summary } from "./summary"
 import { Timeline } from "./timeline"
 import { CATEGORY_LABELS, tagOf } from "./wording"
@@ -15,7 +13,7 @@ import { CATEGORY_LABELS, tagOf } from "./wording"
 interface ClaimDetailProps {
   claim: HeldClaim
   query: Loading
-  onOpenReceipt: (title: string, file: ServerFile) => void
+  onOpenReceipt: (title: string, file: AnyFile) => void
   onBack: () => void
 }
 
@@ -27,7 +25,6 @@ export function ClaimDetail({
 }: ClaimDetailProps): ReactElement {
   const receipts = claim.receipts.map((receipt, index) => {
     const title = `Receipt ${index + 1}`
-    if ("fileName" in receipt) return <Thumbnail key={title} label={title} {...receipt} />
     const isPdf = receipt.type === "application/pdf"
     return (
       <Row
@@ -51,14 +48,7 @@ export function ClaimDetail({
         <Remark caption="Employer's note" text={claim.adminNote} />
         <Timeline history={claim.history} />
         <Remark caption="Description" text={claim.description} />
-        {claim.queued ? (
-          <View className="gap-2">
-            <GroupCaption>Receipts</GroupCaption>
-            {receipts}
-          </View>
-        ) : (
-          <RowGroup caption="Receipts">{receipts}</RowGroup>
-        )}
+        <RowGroup caption="Receipts">{receipts}</RowGroup>
       </PageScroll>
     </Page>
   )

@@ -23,17 +23,13 @@ export function Certifications({
   const { cards, query } = useCertifications()
   return (
     <RowGroup caption="Certifications">
-      {cards.map(({ clientId, type, number, expiresOn, verified, standing, photoUrl: url }) => (
+      {cards.map(({ clientId, type, number, expiresOn, verified, standing, queued, photo }) => (
         <Row
           key={clientId}
           title={type}
           detail={`No. ${number}${verified ? " · Verified" : ""}\nExpiry ${formatDate(expiresOn)}`}
-          trailing={<StatusTag {...(url ? TAGS[standing] : WAITING_TO_SEND)} />}
-          onPress={
-            url
-              ? () => onOpen({ title: type, subtitle: number, file: { url, type: "image/jpeg" } })
-              : undefined
-          }
+          trailing={<StatusTag {...(queued ? WAITING_TO_SEND : TAGS[standing])} />}
+          onPress={photo && (() => onOpen({ title: type, subtitle: number, file: photo }))}
         />
       ))}
       {!query.data && <NotLoadedRow query={query} />}

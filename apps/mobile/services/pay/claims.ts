@@ -1,12 +1,13 @@
-import type { Claim, FileType } from "@cwc/domain"
+import type { Claim } from "@cwc/domain"
 import { type Action, ofKind, type PayloadOf } from "@/services/queue/action"
 import type { Queue } from "@/services/queue/queue"
+import type { AnyFile } from "@/services/records/downloads"
 
 export interface HeldClaim
   extends PayloadOf<"submitClaim">, Pick<Claim, "clientId" | "state" | "history" | "adminNote"> {
   /** Submitted on this phone, and not yet sent. */
   queued: boolean
-  receipts: ({ type: FileType } & ({ url: string } | { fileName: string }))[]
+  receipts: AnyFile[]
 }
 
 /** Newest first: the claims still to send, then the server's. */

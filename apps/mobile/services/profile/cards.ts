@@ -10,13 +10,16 @@ import {
   type Worker,
 } from "@cwc/domain"
 import { type Action, ofKind } from "@/services/queue/action"
+import type { Queue } from "@/services/queue/queue"
+import type { AnyFile } from "@/services/records/downloads"
 
 export interface HeldCard extends Pick<
   Certification,
   "clientId" | "type" | "number" | "expiresOn" | "verified"
 > {
-  /** Null while the card is waiting to be sent. */
-  photoUrl: string | null
+  /** Added on this phone, and not yet sent. */
+  queued: boolean
+  photo: AnyFile | undefined
   standing: CardStanding | "replaced"
 }
 
@@ -24,15 +27,27 @@ export interface HeldCard extends Pick<
 export function heldCards(
   stored: readonly Certification[],
   actions: readonly Action[],
+  fileName: Queue["fileName"],
   today: string,
 ): HeldCard[] {
   const queued = ofKind(actions, "addCertification")
     .filter(
       ({ refused, clientId }) => !refused && !stored.some((card) => card.clientId === clientId),
     )
-    .map(({ clientId, payload }) => ({ ...payload, clientId, verified: false, photoUrl: null }))
+    .map(({ clientId, payload, attachments: [photo] }) => ({
+      ...payload,
+      clientId,
+      verified: false,
+      queued: true,
+      photo: photo && { fileName: fileName(clientId, photo), type: photo.type },
+    }))
+  const sent = stored.map((card) => ({
+    ...card,
+    queued: false,
+    photo: { url: card.photoUrl, type: "image/jpeg" as const },
+  }))
   // Oldest first, so that of two with the same expiry date the later addition stands.
-  const cards = [...[...stored].reverse(), ...queued]
+  const cards = [...sent.reverse(), ...queued]
   const current = currentCards(cards).sort((a, b) => a.expiresOn.localeCompare(b.expiresOn))
   const replaced = cards.filter((card) => !current.includes(card)).reverse()
   return [

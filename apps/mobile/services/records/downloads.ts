@@ -4,14 +4,17 @@ import { files } from "@/services/device/files"
 import { diskFull } from "@/services/disk-full"
 import type { CacheFolder } from "./cache-folder"
 
-export interface ServerFile {
+interface ServerFile {
   url: string
   type: FileType
 }
 
+/** One that the server holds, or one still on this phone, waiting to be sent. */
+export type AnyFile = ServerFile | { fileName: string; type: FileType }
+
 export interface Downloads {
   /** The name of the file on this phone, fetching it first if need be. */
-  fetch(file: ServerFile): Promise<string>
+  fetch(file: AnyFile): Promise<string>
   /** Fetches these PDFs so that they open with no signal. The first call clears out the rest. */
   keepOffline(urls: readonly string[]): Promise<void>
 }
@@ -38,7 +41,8 @@ export function createDownloads(
     return folder.pathTo(name)
   }
 
-  function fetch(file: ServerFile): Promise<string> {
+  async function fetch(file: AnyFile): Promise<string> {
+    if ("fileName" in file) return file.fileName
     const fetching =
       underWay.get(file.url) ?? fetchIfAbsent(file).finally(() => underWay.delete(file.url))
     underWay.set(file.url, fetching)

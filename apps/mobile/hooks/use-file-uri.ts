@@ -1,17 +1,14 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query"
 import { files } from "@/services/device/files"
-import type { ServerFile } from "@/services/records/downloads"
+import type { AnyFile } from "@/services/records/downloads"
 import { useAccount } from "./use-account"
 
 /** The phone's copy of a file, downloaded first if it has none. */
-export function useServerFile(file: ServerFile): UseQueryResult<{ name: string; uri: string }> {
+export function useFileUri(file: AnyFile): UseQueryResult<string> {
   const { downloads } = useAccount()
   return useQuery({
-    queryKey: ["file", file.url],
-    async queryFn() {
-      const name = await downloads.fetch(file)
-      return { name, uri: await files.uri(name) }
-    },
+    queryKey: ["file", file],
+    queryFn: () => downloads.fetch(file).then(files.uri),
     staleTime: "static",
     gcTime: 0,
   })

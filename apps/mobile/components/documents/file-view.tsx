@@ -4,25 +4,25 @@ import { ActionButton } from "@/components/ui/action-button"
 import { FullState } from "@/components/ui/full-state"
 import { LoadingRows } from "@/components/ui/loading-rows"
 import { PageScroll } from "@/components/ui/page"
-import { useServerFile } from "@/hooks/use-server-file"
-import type { ServerFile } from "@/services/records/downloads"
+import { useFileUri } from "@/hooks/use-file-uri"
+import type { AnyFile } from "@/services/records/downloads"
 import { PdfReader } from "./pdf-reader"
 
-interface ServerFileViewProps {
-  file: ServerFile
+interface FileViewProps {
+  file: AnyFile
   title: string
   onReadChange?: (isRead: boolean) => void
 }
 
-/** A PDF or photo from the server, filling its page. */
-export function ServerFileView({ file, title, onReadChange }: ServerFileViewProps): ReactElement {
-  const { data, error, isFetching, refetch } = useServerFile(file)
-  if (data && file.type === "application/pdf")
-    return <PdfReader uri={data.uri} onReadChange={onReadChange} />
-  if (data)
+/** A PDF or photo, filling its page. */
+export function FileView({ file, title, onReadChange }: FileViewProps): ReactElement {
+  const { data: uri, error, isFetching, refetch } = useFileUri(file)
+  if (uri && file.type === "application/pdf")
+    return <PdfReader uri={uri} onReadChange={onReadChange} />
+  if (uri)
     return (
       <Image
-        source={{ uri: data.uri }}
+        source={{ uri }}
         alt={title}
         accessibilityLabel={title}
         resizeMode="contain"
