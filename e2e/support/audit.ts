@@ -80,6 +80,18 @@ function findCutText(): string[] {
   return faults
 }
 
+/** Nothing tells a worker that a question scrolls, so its answers must all be in view. */
+function findHiddenAnswers(): string[] {
+  return [...document.querySelectorAll<HTMLElement>("[role=alertdialog] button")]
+    .filter((answer) => {
+      const { x, width, top, bottom } = answer.getBoundingClientRect()
+      return [top + 2, bottom - 2].some(
+        (y) => !answer.contains(document.elementFromPoint(x + width / 2, y)),
+      )
+    })
+    .map((answer) => `below the fold: ${answer.textContent}`)
+}
+
 /** Runs `look` at 320 wide with the text at 200%, then puts the page back. */
 export async function withLargeText<T>(page: Page, look: () => Promise<T>): Promise<T> {
   const usual = page.viewportSize()!
@@ -98,6 +110,9 @@ export async function auditScreen(page: Page): Promise<string[]> {
   return [
     ...(await graveViolations(page)),
     ...(await page.evaluate(findSmallTargets)),
-    ...(await withLargeText(page, () => page.evaluate(findCutText))),
+    ...(await withLargeText(page, async () => [
+      ...(await page.evaluate(findCutText)),
+      ...(await page.evaluate(findHiddenAnswers)),
+    ])),
   ]
 }

@@ -12,6 +12,7 @@ import {
   openTab,
   openPhone,
   type Phone,
+  reconnect,
   scan,
   siteStatus,
 } from "./app"
@@ -66,6 +67,9 @@ async function checkInAndOut(tour: Tour) {
   await confirmEveryItem(page)
   await drawSignature(page)
   await see("declaration-signed", "Ready to check in")
+  await button(page, "Back").tap()
+  await see("declaration-discard", "Keep editing")
+  await button(page, "Keep editing").tap()
 
   await context.setOffline(true)
   await button(page, "Submit").tap()
@@ -73,7 +77,17 @@ async function checkInAndOut(tour: Tour) {
   await button(page, "1 queued action").tap()
   await see("sync", "Sync now")
   await button(page, "Close").tap()
-  await context.setOffline(false)
+  await scan(tour, wharf.qrToken)
+  await see("already-on-site-unsent", "Already on site")
+  await button(page, "Done").tap()
+  await openTab(page, "Profile")
+  await button(page, /^Sign out/).tap()
+  await see("sign-out-on-site", "Check out and sign out")
+  await button(page, "Sign out only").tap()
+  await see("sign-out-unsent", "Not everything has been sent")
+  await button(page, "Stay signed in").tap()
+  await openTab(page, "Home")
+  await reconnect(page)
   await see("home-on-site", "All synced")
   await scan(tour, wharf.qrToken)
   await see("already-on-site", "Already on site")

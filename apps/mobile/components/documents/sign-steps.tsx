@@ -3,10 +3,8 @@ import { type ReactElement, useState } from "react"
 import { SignatureBox } from "@/components/signature/signature-box"
 import { ActionButton } from "@/components/ui/action-button"
 import { ConfirmDialog } from "@/components/ui/confirm-dialog"
-import { Notice } from "@/components/ui/notice"
 import { Sheet } from "@/components/ui/sheet"
 import { useAccount } from "@/hooks/use-account"
-import { useTask } from "@/hooks/use-task"
 import { haptics } from "@/services/device/haptics"
 import { signDocument } from "@/services/documents/signing"
 
@@ -21,7 +19,6 @@ export function SignSteps({ assignment, onClose }: SignStepsProps): ReactElement
   const [png, setPng] = useState<Uint8Array | null>(null)
   const [isDrawing, setIsDrawing] = useState(false)
   const [isConfirming, setIsConfirming] = useState(false)
-  const signing = useTask()
   const { title, version } = assignment.document
 
   async function sign(signature: Uint8Array): Promise<void> {
@@ -35,15 +32,9 @@ export function SignSteps({ assignment, onClose }: SignStepsProps): ReactElement
       <ConfirmDialog
         title="Sign this document?"
         message={`You confirm that you have read and understood version ${version} of “${title}”. A signature can't be taken back.`}
-        onCancel={() => signing.busy || onClose()}
-      >
-        {signing.error && <Notice tone="danger" title={signing.error} />}
-        <ActionButton
-          label="Confirm and sign"
-          busyLabel={signing.busy && "Signing…"}
-          onPress={() => signing.run(() => sign(png))}
-        />
-      </ConfirmDialog>
+        answers={[{ label: "Confirm and sign", busyLabel: "Signing…", run: () => sign(png) }]}
+        onCancel={onClose}
+      />
     )
   }
   return (

@@ -1,9 +1,6 @@
 import type { ReactElement } from "react"
-import { ActionButton } from "@/components/ui/action-button"
 import { ConfirmDialog } from "@/components/ui/confirm-dialog"
-import { Notice } from "@/components/ui/notice"
 import { useAccount } from "@/hooks/use-account"
-import { useTask } from "@/hooks/use-task"
 import { checkOutByHand } from "@/services/attendance/attendance"
 import type { Visit } from "@/services/attendance/visit"
 import { haptics } from "@/services/device/haptics"
@@ -17,7 +14,6 @@ export function CheckOutDialog({
   onClose: () => void
 }): ReactElement {
   const { attendance } = useAccount()
-  const task = useTask()
 
   async function checkOut(): Promise<void> {
     await checkOutByHand(attendance, visit)
@@ -30,14 +26,8 @@ export function CheckOutDialog({
       title={`Leaving ${visit.siteName}?`}
       message="Checking out takes you off the fire roll call."
       cancelLabel="Stay on site"
-      onCancel={() => task.busy || onClose()}
-    >
-      {task.error && <Notice tone="danger" title={task.error} />}
-      <ActionButton
-        label="Check out"
-        busyLabel={task.busy && "Checking out…"}
-        onPress={() => task.run(checkOut)}
-      />
-    </ConfirmDialog>
+      answers={[{ label: "Check out", busyLabel: "Checking out…", run: checkOut }]}
+      onCancel={onClose}
+    />
   )
 }

@@ -1,10 +1,7 @@
 import type { PayPeriod } from "@cwc/domain"
 import type { ReactElement } from "react"
-import { ActionButton } from "@/components/ui/action-button"
 import { ConfirmDialog } from "@/components/ui/confirm-dialog"
-import { Notice } from "@/components/ui/notice"
 import { useAccount } from "@/hooks/use-account"
-import { useTask } from "@/hooks/use-task"
 import { countOf } from "@/lib/words"
 import { haptics } from "@/services/device/haptics"
 import { answerHours, datesOf, seenHoursOf } from "@/services/pay/hours"
@@ -17,7 +14,6 @@ interface ConfirmHoursDialogProps {
 
 export function ConfirmHoursDialog({ period, onClose }: ConfirmHoursDialogProps): ReactElement {
   const { queue } = useAccount()
-  const confirming = useTask()
 
   async function confirm(): Promise<void> {
     await answerHours(queue, seenHoursOf(period))
@@ -29,10 +25,8 @@ export function ConfirmHoursDialog({ period, onClose }: ConfirmHoursDialogProps)
     <ConfirmDialog
       title={`Confirm ${countOf(period.totalHours, "hour")}?`}
       message={`This locks your hours for ${datesOf(period)}. You can't dispute them afterwards.`}
+      answers={[{ label: "Confirm and lock", run: confirm }]}
       onCancel={onClose}
-    >
-      {confirming.error && <Notice tone="danger" title={confirming.error} />}
-      <ActionButton label="Confirm and lock" onPress={() => confirming.run(confirm)} />
-    </ConfirmDialog>
+    />
   )
 }

@@ -1,6 +1,5 @@
 import { FILE_RULES, MAX_RECEIPTS, MEGABYTE } from "@cwc/domain"
 import { type ReactElement, useState } from "react"
-import { Keyboard } from "react-native"
 import { SourceSheet } from "@/components/attachments/source-sheet"
 import { Thumbnail } from "@/components/attachments/thumbnail"
 import { ActionButton } from "@/components/ui/action-button"
@@ -43,10 +42,7 @@ export function ReceiptsField({ draft, error }: { draft: Draft; error?: string }
           label="Add receipt"
           glyph="paperclip"
           weight="secondary"
-          onPress={() => {
-            Keyboard.dismiss()
-            setIsChoosing(true)
-          }}
+          onPress={() => setIsChoosing(true)}
         />
       )}
       {isChoosing && (

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from "react"
-import { Keyboard, View } from "react-native"
+import { View } from "react-native"
 import { SourceSheet } from "@/components/attachments/source-sheet"
 import { Thumbnail } from "@/components/attachments/thumbnail"
 import { ActionButton } from "@/components/ui/action-button"
@@ -71,10 +71,7 @@ export function CardFields(props: CardFieldsProps): ReactElement {
             label="Add photo"
             glyph="camera"
             weight="secondary"
-            onPress={() => {
-              Keyboard.dismiss()
-              setIsChoosing(true)
-            }}
+            onPress={() => setIsChoosing(true)}
           />
         )}
       </Labelled>

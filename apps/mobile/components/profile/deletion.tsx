@@ -1,11 +1,9 @@
 import { formatInstant } from "@cwc/domain"
 import type { ReactElement } from "react"
-import { ActionButton } from "@/components/ui/action-button"
 import { ConfirmDialog } from "@/components/ui/confirm-dialog"
 import { Notice } from "@/components/ui/notice"
 import { useAccount } from "@/hooks/use-account"
 import { useActions } from "@/hooks/use-queue"
-import { useTask } from "@/hooks/use-task"
 import { requestDeletion } from "@/services/profile/own-data"
 import { ofKind } from "@/services/queue/action"
 
@@ -14,21 +12,20 @@ const CONSEQUENCES =
 
 export function DeletionDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { queue } = useAccount()
-  const task = useTask()
   return (
     <ConfirmDialog
       title="Ask for your data to be deleted?"
       message={CONSEQUENCES}
-      onCancel={() => task.busy || onClose()}
-    >
-      {task.error && <Notice tone="danger" title={task.error} />}
-      <ActionButton
-        label="Request deletion"
-        weight="danger"
-        busyLabel={task.busy && "Requesting…"}
-        onPress={() => task.run(() => requestDeletion(queue).then(onClose))}
-      />
-    </ConfirmDialog>
+      answers={[
+        {
+          label: "Request deletion",
+          weight: "danger",
+          busyLabel: "Requesting…",
+          run: () => requestDeletion(queue).then(onClose),
+        },
+      ]}
+      onCancel={onClose}
+    />
   )
 }
 

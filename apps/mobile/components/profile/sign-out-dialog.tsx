@@ -1,15 +1,17 @@
 import { type ReactElement, useState } from "react"
-import { ActionButton } from "@/components/ui/action-button"
-import { ConfirmDialog } from "@/components/ui/confirm-dialog"
+import { ConfirmDialog, type DialogAnswer } from "@/components/ui/confirm-dialog"
 import { Notice } from "@/components/ui/notice"
 import { useAccount } from "@/hooks/use-account"
 import { useDrafts } from "@/hooks/use-drafts"
-import { useTask } from "@/hooks/use-task"
 import { countOf } from "@/lib/words"
 import { checkOutByHand } from "@/services/attendance/attendance"
 import type { Visit } from "@/services/attendance/visit"
 import { syncBeforeLeaving } from "@/services/profile/leaving"
 import { signOut } from "@/services/session/session"
+
+function signingOut(label: string, run: DialogAnswer["run"]): DialogAnswer {
+  return { label, run, weight: "danger", busyLabel: "Signing out…" }
+}
 
 /** Offers check-out, tries to sync, and warns of whatever is still unsent. */
 export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElement {
@@ -17,7 +19,6 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElemen
   const { drafts } = useDrafts()
   const [visit] = useState(attendance.openVisit)
   const [unsent, setUnsent] = useState<string[]>([])
-  const task = useTask()
 
   async function leave(visitToEnd: Visit | null): Promise<void> {
     if (visitToEnd) await checkOutByHand(attendance, visitToEnd)
@@ -27,9 +28,7 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElemen
     else await signOut()
   }
 
-  const dialog = { cancelLabel: "Stay signed in", onCancel: () => task.busy || onClose() }
-  const busyLabel = task.busy && "Signing out…"
-  const failure = task.error && <Notice tone="danger" title={task.error} />
+  const dialog = { cancelLabel: "Stay signed in", onCancel: onClose }
 
   if (unsent.length > 0) {
     return (
@@ -37,19 +36,13 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElemen
         {...dialog}
         title="Not everything has been sent"
         message="This stays on the phone, hidden from anyone else. Your employer won't get it until you sign in here again."
+        answers={[signingOut("Sign out anyway", signOut)]}
       >
         <Notice
           tone="warning"
           glyph="upload-cloud"
           title="Still on this phone"
           detail={unsent.join("\n")}
-        />
-        {failure}
-        <ActionButton
-          label="Sign out anyway"
-          weight="danger"
-          busyLabel={busyLabel}
-          onPress={() => task.run(signOut)}
         />
       </ConfirmDialog>
     )
@@ -60,20 +53,11 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElemen
         {...dialog}
         title={`You are on site at ${visit.siteName}`}
         message="Signing out of the app doesn't take you off the fire roll call. If you are leaving, check out first."
-      >
-        {failure}
-        <ActionButton
-          label="Check out and sign out"
-          busyLabel={busyLabel}
-          onPress={() => task.run(() => leave(visit))}
-        />
-        <ActionButton
-          label="Sign out only"
-          weight="danger"
-          disabled={task.busy}
-          onPress={() => task.run(() => leave(null))}
-        />
-      </ConfirmDialog>
+        answers={[
+          { ...signingOut("Check out and sign out", () => leave(visit)), weight: "main" },
+          signingOut("Sign out only", () => leave(null)),
+        ]}
+      />
     )
   }
   return (
@@ -81,14 +65,7 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElemen
       {...dialog}
       title="Sign out?"
       message="Your records are removed from this phone. To sign in again you need signal and a code sent to your e-mail."
-    >
-      {failure}
-      <ActionButton
-        label="Sign out"
-        weight="danger"
-        busyLabel={busyLabel}
-        onPress={() => task.run(() => leave(null))}
-      />
-    </ConfirmDialog>
+      answers={[signingOut("Sign out", () => leave(null))]}
+    />
   )
 }

@@ -21,6 +21,9 @@ const surface = cva(
   },
 )
 
+/** Buttons are pinned, and beyond this they would leave no room for what they act on. */
+const LABEL_MAX_SCALE = 2
+
 const TONES = {
   main: "onPrimary",
   secondary: "neutral",
@@ -50,7 +53,12 @@ export function ActionButton(props: ActionButtonProps): ReactElement {
       className={classes(surface({ weight, inactive }), className)}
     >
       {glyph && <Glyph name={glyph} tone={TONES[weight]} />}
-      <AppText look="strong" tone={TONES[weight]} className="shrink text-center">
+      <AppText
+        maxFontSizeMultiplier={LABEL_MAX_SCALE}
+        look="strong"
+        tone={TONES[weight]}
+        className="shrink text-center"
+      >
         {busyLabel || label}
       </AppText>
     </Pressable>

@@ -1,17 +1,12 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native"
 import { type ReactElement, useState } from "react"
-import { Keyboard } from "react-native"
-import { ActionButton } from "./action-button"
 import { ConfirmDialog } from "./confirm-dialog"
 
 /** While `active`, asks before its screen is left, by whichever button or gesture. */
 export function DiscardGuard({ active }: { active: boolean }): ReactElement | null {
   const navigation = useNavigation()
   const [leaving, setLeaving] = useState<NavigationAction | null>(null)
-  usePreventRemove(active, ({ data }) => {
-    Keyboard.dismiss()
-    setLeaving(data.action)
-  })
+  usePreventRemove(active, ({ data }) => setLeaving(data.action))
   if (!leaving) return null
   return (
     <ConfirmDialog
@@ -19,8 +14,9 @@ export function DiscardGuard({ active }: { active: boolean }): ReactElement | nu
       message="It hasn't been sent."
       cancelLabel="Keep editing"
       onCancel={() => setLeaving(null)}
-    >
-      <ActionButton label="Discard" weight="danger" onPress={() => navigation.dispatch(leaving)} />
-    </ConfirmDialog>
+      answers={[
+        { label: "Discard", weight: "danger", run: async () => navigation.dispatch(leaving) },
+      ]}
+    />
   )
 }

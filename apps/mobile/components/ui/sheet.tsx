@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from "react"
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from "react-native"
+import { type ReactElement, type ReactNode, useEffect } from "react"
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { AppText } from "./app-text"
 import { RoundButton } from "./round-button"
@@ -21,6 +21,7 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets()
+  useEffect(() => Keyboard.dismiss(), [])
   return (
     <Modal
       transparent
