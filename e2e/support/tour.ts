@@ -156,6 +156,7 @@ async function reviewPay({ page, see }: Tour) {
 
 async function reviewProfile({ page, see }: Tour) {
   await openTab(page, "Profile")
+  await page.getByRole("heading", { name: "Alex Demo", level: 2 }).scrollIntoViewIfNeeded()
   await see("profile", "All signing history")
   for (const [name, opener, words, closer] of [
     ["certification-form", "Add certification", "Save certification", "Back"],

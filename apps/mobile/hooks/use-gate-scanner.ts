@@ -1,6 +1,6 @@
-import { formatRecent, isOverdue, SECOND_MS, WORDING } from "@cwc/domain"
+import { isOverdue, SECOND_MS, WORDING } from "@cwc/domain"
 import { useRef, useState } from "react"
-import { messageOf } from "@/lib/words"
+import { lastUpdated, messageOf } from "@/lib/words"
 import { type GateCodeMatch, type GatePass, matchGateCode } from "@/services/attendance/gate-code"
 import type { Visit } from "@/services/attendance/visit"
 import { haptics } from "@/services/device/haptics"
@@ -24,7 +24,7 @@ export interface GateScanner {
 function offlineDetail(match: GateCodeMatch): string | undefined {
   if (match.is !== "unknown-offline") return undefined
   return match.listedAt
-    ? `No signal. Your site list was last updated ${formatRecent(match.listedAt, Date.now()).replace(/^(?=\d)/, "at ")}.`
+    ? `No signal. Your site list was ${lastUpdated(match.listedAt, Date.now())}.`
     : "No signal, and your site list hasn't been downloaded yet."
 }
 

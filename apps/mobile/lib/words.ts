@@ -1,3 +1,5 @@
+import { formatRecent } from "@cwc/domain"
+
 /** "1 queued action", "2 queued actions" */
 export function countOf(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? "" : "s"}`
@@ -11,4 +13,9 @@ export function listOf(items: readonly string[]): string {
 /** Our services throw errors whose messages are written for the worker. */
 export function messageOf(error: unknown): string {
   return error instanceof Error ? error.message : "Something went wrong. Please try again."
+}
+
+/** "last updated at 07:42", "last updated yesterday 18:30" */
+export function lastUpdated(at: number, now: number): string {
+  return `last updated ${formatRecent(at, now).replace(/^(?=\d)/, "at ")}`
 }

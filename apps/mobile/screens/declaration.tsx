@@ -90,7 +90,11 @@ export function DeclarationScreen({ navigation, route }: ScreenProps<"Declaratio
         <SignatureBox onChange={setSignaturePng} onDrawingChange={setIsDrawing} />
       </PageScroll>
       {/* On Android, a stroke begun at the screen's edge is the back gesture. */}
-      <DiscardGuard active={unconfirmedItems(answers).length === 0 && !submitting.busy} />
+      <DiscardGuard
+        title="Discard this declaration?"
+        message="It won't check you in until you press Submit."
+        active={unconfirmedItems(answers).length === 0 && !submitting.busy}
+      />
     </Page>
   )
 }

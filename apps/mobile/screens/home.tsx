@@ -16,6 +16,7 @@ import { useAssignments } from "@/hooks/use-assignments"
 import { useLocationAccess } from "@/hooks/use-location-access"
 import { useMe } from "@/hooks/use-me"
 import { useOfflineCopies } from "@/hooks/use-offline-copies"
+import { useRecords } from "@/hooks/use-records"
 import { useVisit } from "@/hooks/use-visit"
 import { countOf } from "@/lib/words"
 import type { TabProps } from "@/navigation/routes"
@@ -28,6 +29,7 @@ export function HomeScreen({ navigation }: TabProps<"Home">): ReactElement {
   const { visit, query } = useVisit()
   const openVisit = whileOnSite(visit ?? null)
   const pending = useAssignments()?.filter(({ state }) => state === "pending").length
+  const knowsASite = Boolean(useRecords("sites").data?.items.length)
   const access = useLocationAccess()
   const shortfall = access && locationShortfall(access)
   const inviteIgnored = useStore(signInProgress, (progress) => progress.inviteIgnored)
@@ -39,6 +41,7 @@ export function HomeScreen({ navigation }: TabProps<"Home">): ReactElement {
     disabled: Boolean(me?.deletionRequestedAt),
     onPress: () => navigation.navigate("Scan"),
   } as const
+  const canCheckIn = knowsASite && !openVisit && !scan.disabled
   const footer = openVisit ? (
     <View className="flex-row flex-wrap gap-2">
       <ActionButton label="Scan" weight="secondary" className="grow" {...scan} />
@@ -59,7 +62,12 @@ export function HomeScreen({ navigation }: TabProps<"Home">): ReactElement {
         <SyncPill />
         <RefusalNotices openVisit={openVisit} />
         <StatusCard visit={visit} />
-        {visit?.reported !== false && <SavedCopyLine query={query} />}
+        {visit?.reported !== false && (
+          <SavedCopyLine
+            query={query}
+            reassurance={canCheckIn ? "You can still check in." : undefined}
+          />
+        )}
         {openVisit && <CheckOutReminder />}
         {me?.deletionRequestedAt && (
           <Notice tone="warning" title="Deletion requested" detail={WORDING.deletionStopsCheckIn} />

@@ -19,9 +19,7 @@ function Wording({
   return (
     <View className="shrink grow basis-32">
       <AppText look="strong">{title}</AppText>
-      <AppText look="secondary" tone="muted">
-        {statement}
-      </AppText>
+      <AppText look="secondary">{statement}</AppText>
     </View>
   )
 }

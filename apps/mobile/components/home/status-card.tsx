@@ -1,7 +1,7 @@
 import { formatElapsed, formatRecent } from "@cwc/domain"
 import type { ReactElement } from "react"
 import { View } from "react-native"
-import { NOT_REPORTED } from "@/components/sync/wording"
+import { KEEP_APP_OPEN, NOT_REPORTED, REPORTED } from "@/components/sync/wording"
 import { AppText } from "@/components/ui/app-text"
 import { Glyph, type GlyphName } from "@/components/ui/glyph"
 import { type StatusTone, TINT } from "@/components/ui/tone"
@@ -49,13 +49,13 @@ function statusOf(visit: Visit | null | undefined, now: number): Status {
       place: `at ${siteName} since ${formatRecent(checkInAt, now)}`,
     }
     return reported
-      ? { ...onSite, tone: "success", glyph: "check-circle", note: "On the fire roll call" }
+      ? { ...onSite, tone: "success", glyph: "check-circle", note: REPORTED }
       : {
           ...onSite,
           tone: "warning",
           glyph: "cloud-off",
           note: NOT_REPORTED,
-          advice: "Keep the app open until this turns green.",
+          advice: KEEP_APP_OPEN,
         }
   }
   const ending = `${ENDINGS[checkOutMethod ?? "manual"]} ${siteName}, ${formatRecent(checkOutAt, now)}`

@@ -34,6 +34,8 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElemen
     return (
       <ConfirmDialog
         {...dialog}
+        // Otherwise the second tap of a double one would land on "Sign out anyway".
+        favoursCancel
         title="Not everything has been sent"
         message="This stays on the phone, hidden from anyone else. Your employer won't get it until you sign in here again."
         answers={[signingOut("Sign out anyway", signOut)]}

@@ -1,4 +1,4 @@
-import { formatInstant } from "@cwc/domain"
+import { MINUTE_MS } from "@cwc/domain"
 import type { UseQueryResult } from "@tanstack/react-query"
 import type { ReactElement } from "react"
 import { View } from "react-native"
@@ -8,6 +8,8 @@ import { FullState } from "@/components/ui/full-state"
 import { Glyph } from "@/components/ui/glyph"
 import { LoadingRows } from "@/components/ui/loading-rows"
 import { Row } from "@/components/ui/row"
+import { useNow } from "@/hooks/use-now"
+import { lastUpdated } from "@/lib/words"
 import { ApiFailure } from "@/services/api/failure"
 
 export type Loading = Pick<UseQueryResult, "data" | "error" | "dataUpdatedAt" | "refetch">
@@ -41,18 +43,30 @@ export function NotLoaded({ query }: { query: Loading }): ReactElement {
   )
 }
 
+interface SavedCopyLineProps {
+  query: Loading
+  /** What still works. */
+  reassurance?: string
+}
+
 /** Says so, quietly, when a refresh failed and what is on screen may be out of date. */
-export function SavedCopyLine({ query }: { query: Loading }): ReactElement | null {
+export function SavedCopyLine({ query, reassurance }: SavedCopyLineProps): ReactElement | null {
   const { data, error, dataUpdatedAt } = query
+  const now = useNow(MINUTE_MS)
   if (!error) return null
-  const cause = isOffline(error) ? "No connection." : "Couldn't refresh."
-  const shown = data
-    ? `Showing what was saved on ${formatInstant(dataUpdatedAt)}.`
-    : "Showing only what is on this phone."
+  const cause = isOffline(error) ? "No connection" : "Couldn't refresh"
+  const shown = data ? lastUpdated(dataUpdatedAt, now) : "showing only what is on this phone"
   return (
-    <View role="status" className="flex-row items-center gap-2 px-4 py-2">
+    <View role="status" className="flex-row items-center gap-2 px-4 py-1">
       <Glyph name="cloud-off" size={16} tone="muted" />
-      <AppText look="secondary" tone="muted" className="flex-1">{`${cause} ${shown}`}</AppText>
+      <View className="flex-1">
+        <AppText look="secondary" tone="muted">{`${cause}, ${shown}.`}</AppText>
+        {reassurance ? (
+          <AppText look="secondary" className="font-medium">
+            {reassurance}
+          </AppText>
+        ) : null}
+      </View>
     </View>
   )
 }

@@ -12,7 +12,7 @@ const surface = cva(
     variants: {
       weight: {
         main: "min-h-14 bg-primary",
-        secondary: "min-h-14 bg-muted",
+        secondary: "min-h-14 border border-outline bg-muted",
         danger: "min-h-14 bg-danger-tint",
         quiet: "min-h-12",
       },

@@ -18,6 +18,8 @@ interface ConfirmDialogProps {
   /** The ways to go ahead. */
   answers: DialogAnswer[]
   cancelLabel?: string
+  /** Puts cancelling first and makes it the main button, where going ahead loses something. */
+  favoursCancel?: boolean
   onCancel: () => void
   /** Shown under the message. */
   children?: ReactNode
@@ -28,7 +30,15 @@ const MARGIN = 12
 
 /** Open while it is mounted. It draws in the root's portal, so a Sheet would cover it. */
 export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
-  const { title, message, answers, cancelLabel = "Cancel", onCancel, children } = props
+  const {
+    title,
+    message,
+    answers,
+    cancelLabel = "Cancel",
+    favoursCancel,
+    onCancel,
+    children,
+  } = props
   const insets = useSafeAreaInsets()
   const scroller = useRef<ScrollView>(null)
   const task = useTask()
@@ -63,13 +73,14 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
               <AlertDialog.Title className="text-lg font-bold text-foreground">
                 {title}
               </AlertDialog.Title>
-              <AlertDialog.Description className="text-base text-muted-foreground">
+              <AlertDialog.Description className="text-base text-foreground">
                 {message}
               </AlertDialog.Description>
               {children}
               {task.error && <Notice tone="danger" title={task.error} />}
             </ScrollView>
             <View className="gap-2 p-4">
+              {favoursCancel && <ActionButton label={cancelLabel} onPress={cancel} />}
               {answers.map((answer) => (
                 <ActionButton
                   key={answer.label}
@@ -80,7 +91,9 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
                   onPress={() => choose(answer)}
                 />
               ))}
-              <ActionButton label={cancelLabel} weight="secondary" onPress={cancel} />
+              {!favoursCancel && (
+                <ActionButton label={cancelLabel} weight="secondary" onPress={cancel} />
+              )}
             </View>
           </AlertDialog.Content>
         </AlertDialog.Overlay>

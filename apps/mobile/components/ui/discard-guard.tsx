@@ -2,16 +2,27 @@ import { type NavigationAction, useNavigation, usePreventRemove } from "@react-n
 import { type ReactElement, useState } from "react"
 import { ConfirmDialog } from "./confirm-dialog"
 
+interface DiscardGuardProps {
+  active: boolean
+  title?: string
+  message?: string
+}
+
 /** While `active`, asks before its screen is left, by whichever button or gesture. */
-export function DiscardGuard({ active }: { active: boolean }): ReactElement | null {
+export function DiscardGuard({
+  active,
+  title = "Discard what you entered?",
+  message = "It hasn't been sent.",
+}: DiscardGuardProps): ReactElement | null {
   const navigation = useNavigation()
   const [leaving, setLeaving] = useState<NavigationAction | null>(null)
   usePreventRemove(active, ({ data }) => setLeaving(data.action))
   if (!leaving) return null
   return (
     <ConfirmDialog
-      title="Discard what you entered?"
-      message="It hasn't been sent."
+      title={title}
+      message={message}
+      favoursCancel
       cancelLabel="Keep editing"
       onCancel={() => setLeaving(null)}
       answers={[

@@ -10,7 +10,7 @@ interface FullStateProps {
   tone?: StatusTone
   title: string
   sentence: string
-  /** The button that moves things on. */
+  /** The button that moves things on, or a notice. */
   children?: ReactNode
 }
 

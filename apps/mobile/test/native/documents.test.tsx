@@ -70,7 +70,7 @@ test("a signature made after a cold start with no signal outlives a kill and a l
   await restart()
   await openTab("Documents")
   await see("Waiting to send")
-  await see(/^No connection. Showing what was saved/)
+  await see(/^No connection, last updated/)
 
   intercept(/^POST .*\/sign$/, dropReply)
   await phone.setAirplaneMode(false)

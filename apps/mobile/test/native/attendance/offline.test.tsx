@@ -14,6 +14,7 @@ import {
   press,
   refuse,
   restart,
+  scan,
   see,
   seeStatus,
 } from "../support/app"
@@ -44,6 +45,21 @@ test("check 7: a check-in from a cold start with no signal is queued, then arriv
   await seeStatus(/On the fire roll call/)
   expect(await visitsOf(worker)).toMatchObject([{ state: "on_site", reviewFlags: [] }])
   expect(await listOn(worker, "/declarations")).toHaveLength(1)
+})
+
+test("with no signal Home says that check-in works, and a second scan follows the first being sent", async () => {
+  const { site } = await atTheGate()
+  await phone.setAirplaneMode(true)
+  await restart()
+  await see(/^No connection, last updated/)
+  await see("You can still check in.")
+  await checkInAt(site)
+  await scan(site.qrToken)
+  await see("Already on site")
+  await see(/not on the fire roll call yet/)
+  await phone.setAirplaneMode(false)
+  await see("On the fire roll call")
+  await press("Done")
 })
 
 test("a background wake sends the queue with no screen, from a locked phone", async () => {
