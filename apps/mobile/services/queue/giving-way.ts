@@ -17,9 +17,10 @@ function nextChange(state: StoreApi<QueueState>): Promise<void> {
   })
 }
 
-/** Runs a large request only while no check-in, check-out or gate signature needs the link. */
+/** Runs a read only while no check-in, check-out or gate signature needs the link. */
 export async function givingWay<T>(
   state: StoreApi<QueueState>,
+  cancelled: AbortSignal,
   request: (signal: AbortSignal) => Promise<T>,
 ): Promise<T> {
   for (;;) {
@@ -27,7 +28,7 @@ export async function givingWay<T>(
     const attempt = new AbortController()
     const stop = state.subscribe((now) => isSendingFromGate(now) && attempt.abort())
     try {
-      return await request(attempt.signal)
+      return await request(AbortSignal.any([attempt.signal, cancelled]))
     } catch (error) {
       if (!attempt.signal.aborted) throw error
     } finally {

@@ -3,10 +3,8 @@ import { QueryClient, type QueryFunctionContext } from "@tanstack/react-query"
 import * as z from "zod"
 import { createInTurn } from "@/lib/in-turn"
 import { parseJson } from "@/lib/parse-json"
-import type { Api } from "@/services/api/client"
 import { files } from "@/services/device/files"
 import type { CacheFolder } from "./cache-folder"
-import { fetchRecords } from "./fetch-records"
 import { type RecordOf, RESOURCE_NAMES, type ResourceName, RESOURCES } from "./resources"
 
 const FORMAT = 1
@@ -28,7 +26,15 @@ export interface Records {
   saveAccepted(): Promise<void>
 }
 
-export async function openRecords(api: Api, folder: CacheFolder): Promise<Records> {
+export type ReadFromServer = <Name extends ResourceName>(
+  name: Name,
+  signal: AbortSignal,
+) => Promise<Page<RecordOf<Name>>>
+
+export async function openRecords(
+  fromServer: ReadFromServer,
+  folder: CacheFolder,
+): Promise<Records> {
   const client = new QueryClient({
     defaultOptions: {
       // The system's idea of "online" is only a hint, so a request is always tried.
@@ -60,7 +66,7 @@ export async function openRecords(api: Api, folder: CacheFolder): Promise<Record
   const query: Records["query"] = (name) => ({
     queryKey: [name],
     async queryFn({ signal }) {
-      const page = await fetchRecords(api, name, signal)
+      const page = await fromServer(name, signal)
       // A read that can't be kept costs only a refetch.
       if (!signal.aborted) save(name, page).catch(() => {})
       return page

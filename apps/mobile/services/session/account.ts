@@ -11,7 +11,8 @@ import { givingWay } from "@/services/queue/giving-way"
 import { openQueue, type Queue } from "@/services/queue/queue"
 import { cacheFolderOf, type CacheFolder } from "@/services/records/cache-folder"
 import { createDownloads, type Downloads } from "@/services/records/downloads"
-import { openRecords, type Records } from "@/services/records/records"
+import { fetchRecords } from "@/services/records/fetch-records"
+import { openRecords, type ReadFromServer, type Records } from "@/services/records/records"
 
 /** Everything that belongs to the signed-in worker. Screens and background tasks share the one. */
 export interface Account {
@@ -41,7 +42,13 @@ export function connect(token?: string, onSignedOut?: () => void): Api {
 export async function openAccount(workerId: string, api: Api): Promise<Account> {
   const closing = new AbortController()
   const cache = cacheFolderOf(workerId, closing.signal)
-  const records = await openRecords(api, cache)
+  // Home refreshes as it comes back into view, which is just when a check-in is setting off.
+  // The site list doesn't wait: someone at a gate may need it to get in.
+  const fromServer: ReadFromServer = (name, cancelled) =>
+    name === "sites"
+      ? fetchRecords(api, name, cancelled)
+      : givingWay(queue.state, cancelled, (signal) => fetchRecords(api, name, signal))
+  const records = await openRecords(fromServer, cache)
   const drafts = await openDrafts({ keyValue, files }, workerId)
   const queue = await openQueue({
     workerId,
@@ -61,7 +68,7 @@ export async function openAccount(workerId: string, api: Api): Promise<Account> 
   const attendance = createAttendanceService(queue, records)
   const autoSignOut = startAutoSignOut(attendance)
   const download = (url: string): Promise<Uint8Array> =>
-    givingWay(queue.state, (signal) => api.download(url, AbortSignal.any([signal, closing.signal])))
+    givingWay(queue.state, closing.signal, (signal) => api.download(url, signal))
 
   return {
     workerId,

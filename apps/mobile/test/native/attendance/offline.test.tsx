@@ -5,6 +5,7 @@ import {
   dropReply,
   dropRequest,
   eventually,
+  fillDeclaration,
   holdReplies,
   intercept,
   listOn,
@@ -60,6 +61,20 @@ test("with no signal Home says that check-in works, and a second scan follows th
   await phone.setAirplaneMode(false)
   await see("On the fire roll call")
   await press("Done")
+})
+
+test("Home's refresh waits until the check-in and its signature have gone", async () => {
+  const { site } = await atTheGate()
+  await scan(site.qrToken)
+  await fillDeclaration()
+  await phone.passTime(MINUTE / 2)
+  phone.sent = []
+  await press("Submit")
+  const paths = () => phone.sent.map(({ path }) => path).filter((path) => path !== "/sites")
+  await eventually(() =>
+    expect(paths()).toEqual(expect.arrayContaining(["/assignments", "/declarations"])),
+  )
+  expect(paths().slice(0, 3)).toEqual(["/attendance", "/uploads", "/declarations"])
 })
 
 test("a background wake sends the queue with no screen, from a locked phone", async () => {
@@ -125,6 +140,9 @@ test("field case: a check-in outlasts dead Wi-Fi, a 500, a 429, a 408 and a lost
 
 test("a refetch that set off before a check-out doesn't undo it", async () => {
   await onSite()
+  const { records } = await require("@/services/session/session").currentAccount()
+  const refreshed = () => eventually(() => expect(records.client.isFetching()).toBe(0))
+  await refreshed()
   const stale = holdReplies("GET /attendance")
   await phone.passTime(MINUTE)
   await eventually(() => expect(stale.count).toBeGreaterThan(0))
@@ -134,8 +152,7 @@ test("a refetch that set off before a check-out doesn't undo it", async () => {
   phone.position = outsideBy(200)
   await phone.leaveGeofence()
   stale.release()
-  const { records } = await require("@/services/session/session").currentAccount()
-  await eventually(() => expect(records.client.isFetching()).toBe(0))
+  await refreshed()
   await press("Close")
   await seeStatus(/^Not on site/)
 
