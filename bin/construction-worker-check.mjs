@@ -5,6 +5,7 @@ import { readFileSync } from "node:fs"
 import { join } from "node:path"
 import { announce, giveUp, ROOT } from "../scripts/commands.mjs"
 import { ensureDependencies, isCheckout } from "../scripts/dependencies.mjs"
+import { tuneV8 } from "../scripts/tune-v8.mjs"
 import { ensureWebBuild } from "../scripts/web-build.mjs"
 
 const MODES = ["demo", "serve", "stand-in"]
@@ -34,6 +35,7 @@ if (isCheckout) {
 }
 if (mode === "demo") announce("Starting the demo")
 
+tuneV8()
 // Only now is there an esbuild to import.
 const { runTypeScript } = await import("../scripts/run-typescript.mjs")
 await runTypeScript(join(ROOT, `apps/backend/src/modes/${mode}.ts`))

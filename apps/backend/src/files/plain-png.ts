@@ -1,5 +1,5 @@
 import { promisify } from "node:util"
-import { crc32, type Inflate, inflate } from "node:zlib"
+import { crc32, type Inflate, inflate, inflateSync } from "node:zlib"
 
 const inflateOffThread = promisify(inflate)
 
@@ -14,6 +14,8 @@ const MAX_FILE_BYTES = 64 * 1024
 const MAX_UNPACKED_BYTES = 2 * 1024 * 1024
 const MAX_CHUNKS = 64
 const MAX_SIDE = 2000
+/** Unpacking this little costs the main thread less than handing the work over. */
+const QUICK_BYTES = 64 * 1024
 
 /** Bits per pixel, by colour type and bit depth: grey or colour, with or without transparency. */
 const PIXEL_BITS: Record<string, number> = {
@@ -56,7 +58,10 @@ async function unpack(packed: Buffer, size: number): Promise<Buffer | undefined>
   try {
     const options = { info: true, maxOutputLength: size, chunkSize: size + 64 }
     // Node's types leave out the shape that `info` asks for.
-    const result: unknown = await inflateOffThread(packed, options)
+    const result: unknown = await (size > QUICK_BYTES ? inflateOffThread : inflateSync)(
+      packed,
+      options,
+    )
     const { buffer, engine } = result as { buffer: Buffer; engine: Inflate }
     return buffer.length === size && engine.bytesWritten === packed.length ? buffer : undefined
   } catch {

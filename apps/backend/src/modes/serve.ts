@@ -35,8 +35,8 @@ const app = await createServer({
   trustProxy: settings.TRUST_PROXY,
   logger: {
     level: "info",
-    // Written off the main thread, and flushed on exit.
-    stream: pino.destination({ sync: false }),
+    // Written in batches off the main thread, and flushed on exit.
+    stream: pino.destination({ sync: false, minLength: 4096, periodicFlush: 250 }),
     // Fastify's own lines would otherwise carry a URL, a caller's address or an error's message.
     redact: { paths: ["req", "res", "err"], remove: true },
   },
