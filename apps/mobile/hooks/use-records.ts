@@ -1,6 +1,7 @@
 import type { Page } from "@cwc/domain"
 import { useIsFocused } from "@react-navigation/native"
 import { useQuery, type UseQueryResult } from "@tanstack/react-query"
+import { useDeferredValue } from "react"
 import type { RecordOf, ResourceName } from "@/services/records/resources"
 import { useAccount } from "./use-account"
 
@@ -10,5 +11,7 @@ export function useRecords<Name extends ResourceName>(
   refetchInterval?: number,
 ): UseQueryResult<Page<RecordOf<Name>>> {
   const { records } = useAccount()
-  return useQuery({ ...records.query(name), enabled: useIsFocused(), refetchInterval })
+  // Deferred, so that the screen is drawn before its requests are made.
+  const enabled = useDeferredValue(useIsFocused())
+  return useQuery({ ...records.query(name), enabled, refetchInterval })
 }

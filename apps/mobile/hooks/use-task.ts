@@ -5,6 +5,8 @@ import { haptics } from "@/services/device/haptics"
 export interface Task {
   busy: boolean
   error: string | null
+  /** `busy` for a handler, which then need not be made anew, and its form redrawn, as work starts. */
+  isRunning(): boolean
   /** Ignored while an earlier run is under way, so a double tap acts once. */
   run(work: () => Promise<void>): void
 }
@@ -12,7 +14,7 @@ export interface Task {
 /** What a button needs to do something that takes time and can fail. */
 export function useTask(): Task {
   const running = useRef(false)
-  const [state, setState] = useState<Omit<Task, "run">>({ busy: false, error: null })
+  const [state, setState] = useState<Pick<Task, "busy" | "error">>({ busy: false, error: null })
 
   async function run(work: () => Promise<void>): Promise<void> {
     if (running.current) return
@@ -24,5 +26,6 @@ export function useTask(): Task {
     setState({ busy: false, error })
   }
 
-  return { ...state, run: (work) => void run(work) }
+  const isRunning = (): boolean => running.current
+  return { ...state, isRunning, run: (work) => void run(work) }
 }

@@ -31,11 +31,11 @@ export function DeclarationScreen({ navigation, route }: ScreenProps<"Declaratio
   const [signaturePng, setSignaturePng] = useState<Uint8Array | null>(null)
   const [isDrawing, setIsDrawing] = useState(false)
   const scroller = useRef<ScrollView>(null)
-  const submitting = useTask()
+  const { isRunning, ...submitting } = useTask()
   const missing = [...unconfirmedItems(answers), ...(signaturePng ? [] : ["signature"])]
 
   function answer(item: keyof Answers, value: boolean): void {
-    if (submitting.busy) return
+    if (isRunning()) return
     const next = { ...answers, [item]: value }
     setAnswers(next)
     if (unconfirmedItems(next).length === 0) scroller.current?.scrollToEnd()
@@ -45,7 +45,7 @@ export function DeclarationScreen({ navigation, route }: ScreenProps<"Declaratio
     if (!signaturePng) return
     await attendance.checkIn({ clientId, site, qrToken, signaturePng, fix: await takeFix() })
     haptics.success()
-    navigation.popTo("Tabs", { screen: "Home" })
+    navigation.popToTop()
   }
 
   const footer = (
