@@ -62,9 +62,13 @@ export async function openQueue(options: QueueOptions): Promise<Queue> {
   let closed = false
   const sentButOnDisk = new Set<string>()
 
-  /** The action outlives its answer's write, or a restart would bring back the record before it. */
   async function writeProgress(action: Action): Promise<void> {
-    await options.saveRecords()
+    // These outlive their answer's write, or a restart would bring back the status before them.
+    // Any other action's files may be the very thing that is filling the disk.
+    const setsStatus = action.kind === "checkIn" || action.kind === "checkOut"
+    await options.saveRecords().catch((error: unknown) => {
+      if (setsStatus) throw error
+    })
     await (nextStepOf(action) ? store.update(action) : store.remove(action.clientId))
   }
 

@@ -5,11 +5,13 @@ import {
   eventually,
   listOn,
   phone,
+  press,
   restart,
   see,
   seeStatus,
 } from "../support/app"
 import { atTheGate, fenceIsUp, leaveAndReturn, onSite, visitsOf } from "../support/attendance"
+import { addReceipt, seePayStatus, startClaim } from "../support/pay"
 
 const queuedOnDisk = () => [...phone.storage.keys()].filter((key) => key.startsWith("queue/"))
 
@@ -65,4 +67,18 @@ test("a full disk holds nothing back from the roll call, and is caught up once t
   await eventually(() => expect(queuedOnDisk()).toEqual([]))
   await restart()
   await seeStatus(/^Not on site.*Checked out of Example Wharf.*after/)
+})
+
+test("receipts that fill the disk are removed once sent, which makes room for a check-in", async () => {
+  await startClaim()
+  await addReceipt("big.pdf")
+  await phone.setAirplaneMode(true)
+  await press("Submit claim")
+  await seePayStatus("Waiting to send")
+  const receiptsOnDisk = () => [...phone.files.keys()].filter((name) => name.includes("queue/"))
+  expect(receiptsOnDisk()).toHaveLength(1)
+
+  phone.diskFull = true
+  await phone.setAirplaneMode(false)
+  await eventually(() => expect([...queuedOnDisk(), ...receiptsOnDisk()]).toEqual([]))
 })
