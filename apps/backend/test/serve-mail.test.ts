@@ -11,9 +11,10 @@ const WITH_TLS = [
 // This address reaches the same test server, but is not a loopback name.
 const ELSEWHERE = "0.0.0.0"
 
-async function sendThrough(hostname: string, options = {}) {
+async function sendThrough(hostname: string, options = {}, tlsBroken = false) {
   const smtp = await startSmtpServer(options)
   onTestFinished(smtp.stop)
+  smtp.state.tlsBroken = tlsBroken
   const url = Object.assign(new URL(smtp.url), { hostname, search: "requireTLS=false" })
   const failure = await createSmtpMailer(url, { name: "", address: "site@example.com" })
     .send({ to: "sam@example.com", subject: "", text: "" })
@@ -37,4 +38,10 @@ test("another host gets neither login nor mail without TLS", async () => {
     logins: 0,
     mails: 0,
   })
+})
+
+test("a relay whose TLS is broken is still used on this machine, and never elsewhere", async () => {
+  const offersTls = { disabledCommands: [], authOptional: true }
+  expect(await sendThrough("127.0.0.1", offersTls, true)).toMatchObject({ mails: 1 })
+  expect(await sendThrough(ELSEWHERE, offersTls, true)).toMatchObject({ logins: 0, mails: 0 })
 })

@@ -25,6 +25,7 @@ export function createSmtpMailer(smtpUrl: URL, from: Sender): SmtpMailer {
     port: Number(smtpUrl.port) || (secure ? TLS_PORT : SUBMISSION_PORT),
     secure,
     requireTLS: !staysOnMachine,
+    opportunisticTLS: staysOnMachine,
     // A local relay's certificate is usually self-signed.
     tls: { rejectUnauthorized: !staysOnMachine },
     auth: smtpUrl.username

@@ -8,7 +8,7 @@ export const SMTP_LOGIN = { username: "site@example.com", password: "p@ss:word/1
 /** A real mail server on loopback, by default with no TLS, that wants a login and keeps what it is sent. */
 export async function startSmtpServer(options: SMTPServerOptions = {}) {
   const received: { to: string; from: string; subject: string; text: string }[] = []
-  const state = { refusing: false, connections: 0, logins: 0 }
+  const state = { refusing: false, connections: 0, logins: 0, tlsBroken: false }
   const smtp = new SMTPServer({
     disabledCommands: ["STARTTLS"],
     disableReverseLookup: true,
@@ -16,6 +16,13 @@ export async function startSmtpServer(options: SMTPServerOptions = {}) {
     closeTimeout: 100,
     onConnect(_session, accept) {
       state.connections++
+      // What Postfix says when its certificate can't be loaded.
+      for (const connection of state.tlsBroken ? smtp.connections : []) {
+        connection.handler_STARTTLS = (_command: unknown, next: () => void) => {
+          connection.send(454, "TLS not available due to local problem")
+          next()
+        }
+      }
       accept()
     },
     onAuth({ username, password }, _session, done) {
