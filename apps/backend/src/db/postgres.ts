@@ -37,7 +37,8 @@ function openPool(connectionString: string, role: string, max: number): pg.Pool 
     onConnect: async (client) => {
       // A dropped connection fails its own query; unheard, its event would end the process.
       client.on("error", () => {})
-      await client.query(`set role ${role}`)
+      // Any other style of date would be misread, with its day and month swapped.
+      await client.query(`set role ${role}; set datestyle = iso`)
     },
   })
   return pool.on("error", () => {})
