@@ -4,6 +4,7 @@ import { tmpdir } from "node:os"
 import { join } from "node:path"
 import { pathToFileURL } from "node:url"
 import { build, stop } from "esbuild"
+import { giveUp } from "./commands.mjs"
 
 /**
  * Lets a bundle run from any folder: packages and each source file's neighbours stay where they are.
@@ -34,13 +35,16 @@ const keepLocations = {
  */
 export async function runTypeScript(entry) {
   // The installation itself may be read-only.
-  const folder = await mkdtemp(join(tmpdir(), "cwc-program-"))
+  const folder = await mkdtemp(join(tmpdir(), "cwc-program-")).catch(() =>
+    giveUp(`Can't start:\n  Can't write in ${tmpdir()}. Set TMPDIR to a folder that is writable.`),
+  )
   const outfile = join(folder, "main.mjs")
   const removeFolder = () => rmSync(folder, { recursive: true, force: true })
   process.once("exit", removeFolder)
   await build({
     entryPoints: [entry],
     outfile,
+    absWorkingDir: folder,
     bundle: true,
     platform: "node",
     format: "esm",

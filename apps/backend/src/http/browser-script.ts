@@ -6,6 +6,7 @@ import { defineRoute, type Route } from "./route"
 async function compile(entry: URL): Promise<string> {
   const { outputFiles } = await build({
     entryPoints: [fileURLToPath(entry)],
+    absWorkingDir: fileURLToPath(new URL(".", entry)),
     bundle: true,
     minify: true,
     target: "es2020",

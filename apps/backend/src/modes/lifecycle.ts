@@ -28,7 +28,7 @@ export async function listenUntilStopped(
   await app.listen({ host, port })
   // Not `once`: under npm, Ctrl+C arrives twice, and the second would cut the closing short.
   let closing: Promise<void> | undefined
-  for (const signal of ["SIGINT", "SIGTERM"]) {
+  for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) {
     process.on(signal, () => {
       closing ??= app.close().then(() => process.exit(0))
     })

@@ -45,6 +45,7 @@ interface Running {
 async function compile(): Promise<string> {
   const { outputFiles } = await build({
     entryPoints: [join(FOLDER, "main.ts")],
+    absWorkingDir: FOLDER,
     bundle: true,
     packages: "external",
     platform: "node",
