@@ -25,7 +25,7 @@ const BACKGROUND_LOCATION_PURPOSE =
 const config: ExpoConfig = {
   name: "Construction Worker Check",
   slug: "construction-worker-check",
-  version: "0.1.0",
+  version: "0.2.0",
   scheme: APP_SCHEME,
   orientation: "portrait",
   userInterfaceStyle: "automatic",
