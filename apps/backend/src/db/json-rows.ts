@@ -11,16 +11,28 @@ export function isoText(instant: SQLWrapper): SQL<string | null> {
   return sql`to_char(${instant} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
 }
 
+function jsonValue(field: SQLWrapper): SQLWrapper {
+  return is(field, Column) && field.getSQLType() === INSTANT_TYPE ? isoText(field) : field
+}
+
 /** These fields of a row, as one JSON value. */
 export function jsonRow<Given extends Fields>(fields: Given): SQL<SelectResultFields<Given>> {
-  const pairs = Object.entries(fields).map(([key, field]) => {
-    const isInstant = is(field, Column) && field.getSQLType() === INSTANT_TYPE
-    return sql`${sql.raw(`'${key}'`)}, ${isInstant ? isoText(field) : field}`
-  })
+  const pairs = Object.entries(fields).map(
+    ([key, field]) => sql`${sql.raw(`'${key}'`)}, ${jsonValue(field)}`,
+  )
   return sql`json_build_object(${sql.join(pairs, sql`, `)})`
 }
 
-/** These fields of all of a query's rows, as one JSON value. */
+/** These fields of all of a query's rows. They travel column by column, which is quicker to write. */
 export function jsonRows<Given extends Fields>(fields: Given): SQL<SelectResultFields<Given>[]> {
-  return sql`coalesce(json_agg(${jsonRow(fields)}), '[]')`
+  const keys = Object.keys(fields)
+  const lists = Object.values(fields).map((field) => sql`json_agg(${jsonValue(field)})`)
+  return sql`json_build_array(${sql.join(lists, sql`, `)})`.mapWith(
+    (columns: (unknown[] | null)[]) =>
+      (columns[0] ?? []).map((_, rowAt) => {
+        const row: Record<string, unknown> = {}
+        keys.forEach((key, columnAt) => (row[key] = columns[columnAt]?.[rowAt]))
+        return row as SelectResultFields<Given>
+      }),
+  )
 }

@@ -1,5 +1,5 @@
 import { isOverdue, londonDate, MINUTE_MS, OVERDUE_AFTER_MS } from "@cwc/domain"
-import { and, eq, gte, isNull, or, sql } from "drizzle-orm"
+import { and, eq, gte, isNull, or, type SQL, sql } from "drizzle-orm"
 import type { AttendanceRow } from "../attendance/records"
 import { startOfUkDay } from "../attendance/uk-days"
 import { isoTime } from "../clock"
@@ -70,28 +70,33 @@ function latestOfEach(sightings: Sighting[]): Map<string, Sighting> {
   return latest
 }
 
-async function readAssignedIds(db: Db, siteId: string): Promise<string[]> {
-  const result = await db
-    .select({ crew: sql<string[]>`coalesce(json_agg(${siteWorkers.workerId}), '[]')` })
-    .from(siteWorkers)
-    .where(and(eq(siteWorkers.siteId, siteId), isNull(siteWorkers.withdrawnAt)))
-  return onlyRow(result).crew
-}
+const byName = (a: Person, b: Person): number =>
+  compare(a.fullName, b.fullName) || compare(a.workerId, b.workerId)
 
-async function readPeopleByName(db: Db, ids: Set<string>): Promise<Person[]> {
+async function readPeople(db: Db, wanted: SQL): Promise<Person[]> {
   const people = jsonRows({
     workerId: workers.id,
     fullName: workers.fullName,
     trade: workers.trade,
     deactivated: sql<boolean>`${workers.deactivatedAt} is not null`,
   })
-  const result = await db
-    .select({ people })
-    .from(workers)
-    .where(isAnyOf(workers.id, [...ids]))
-  return onlyRow(result).people.sort(
-    (a, b) => compare(a.fullName, b.fullName) || compare(a.workerId, b.workerId),
-  )
+  const result = await db.select({ people }).from(workers).where(wanted)
+  return onlyRow(result).people.sort(byName)
+}
+
+function assignedTo(db: Db, siteId: string): SQL {
+  const assigned = and(eq(siteWorkers.siteId, siteId), isNull(siteWorkers.withdrawnAt))
+  const ids = db.select({ id: siteWorkers.workerId }).from(siteWorkers).where(assigned)
+  // "is true" keeps this from being planned as a join.
+  return sql`(${workers.id} in ${ids}) is true`
+}
+
+/** The crew, and anyone sighted who has since been unassigned. */
+async function withFormerCrew(db: Db, crew: Person[], sighted: string[]): Promise<Person[]> {
+  const known = new Set(crew.map(({ workerId }) => workerId))
+  const others = sighted.filter((id) => !known.has(id))
+  if (others.length === 0) return crew
+  return [...crew, ...(await readPeople(db, isAnyOf(workers.id, others)))].sort(byName)
 }
 
 function reasonFor({ endGuess, checkOutMethod }: Sighting): RollCall["justLeft"][number]["reason"] {
@@ -102,9 +107,13 @@ function reasonFor({ endGuess, checkOutMethod }: Sighting): RollCall["justLeft"]
 /** Joined here: in SQL it takes seconds for a company too new to be in the planner's statistics. */
 export async function readRollCall(db: Db, siteId: string): Promise<RollCall> {
   const now = Date.now()
-  const siteName = await siteNameOf(db, siteId)
-  const latest = latestOfEach(await readSightings(db, siteId, now))
-  const everyone = new Set([...latest.keys(), ...(await readAssignedIds(db, siteId))])
+  // Asked together, so that the crew is sorted here while the database finds the sightings.
+  const [siteName, crew, sightings] = await Promise.all([
+    siteNameOf(db, siteId),
+    readPeople(db, assignedTo(db, siteId)),
+    readSightings(db, siteId, now),
+  ])
+  const latest = latestOfEach(sightings)
 
   const roll: RollCall = {
     siteName,
@@ -113,7 +122,7 @@ export async function readRollCall(db: Db, siteId: string): Promise<RollCall> {
     justLeft: [],
     notSeen: [],
   }
-  for (const person of await readPeopleByName(db, everyone)) {
+  for (const person of await withFormerCrew(db, crew, [...latest.keys()])) {
     const seen = latest.get(person.workerId)
     if (seen?.leftAt) {
       roll.justLeft.push({ leftAt: seen.leftAt, reason: reasonFor(seen), ...person })
