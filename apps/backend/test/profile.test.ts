@@ -73,6 +73,26 @@ test("a certification is stored once, and only its holder's employer verifies it
   expect((await colleague.api.send("POST", "/certifications", request)).status).toBe(422)
 })
 
+test("a removed certification stays removed when its request arrives again", async () => {
+  const worker = await company.addWorker()
+  const request = await certificationRequest(worker, { expiresOn: inDays(-1) })
+  const card = await worker.api.post("/certifications", request)
+  expect(await badge(worker)).toBe("noncompliant")
+  const path = `/admin/certifications/${card.id}`
+  expect((await admin.send("DELETE", path)).body).toEqual({ id: card.id })
+
+  expect(await worker.api.post("/certifications", request)).toEqual(card)
+  expect(await badge(worker)).toBe("compliant")
+  expect((await worker.api.get("/certifications")).items).toEqual([])
+  expect((await admin.get(`/admin/certifications?workerId=${worker.id}`)).items).toEqual([])
+  expect((await admin.send("POST", `${path}/verify`)).status).toBe(404)
+  expect((await admin.send("DELETE", path)).status).toBe(404)
+  expect(await worker.api.get("/me/export")).toMatchObject({
+    certifications: [],
+    removedCertifications: [{ ...card, removedAt: expect.any(String) }],
+  })
+})
+
 test("signing history mixes declarations and documents, newest first, across pages", async () => {
   const worker = await company.addWorker()
   const site = await company.addSite([worker])

@@ -1,10 +1,13 @@
 import type { Certification } from "@cwc/domain"
+import { isNull } from "drizzle-orm"
 import type { Db } from "../db/database"
 import type { PageWindow } from "../db/paging"
 import { certifications } from "../db/schema/certifications"
 import { fileUrl } from "../files/urls"
 
-export type CertificationRecord = Certification & { createdAt: string }
+export type CertificationRecord = Certification & { createdAt: string; removedAt: string | null }
+
+export const notRemoved = isNull(certifications.removedAt)
 
 export async function readCertifications(
   db: Db,

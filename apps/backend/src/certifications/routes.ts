@@ -6,7 +6,7 @@ import {
   type Page,
   pageSchema,
 } from "@cwc/domain"
-import { and, eq } from "drizzle-orm"
+import { and, eq, sql } from "drizzle-orm"
 import * as z from "zod"
 import type { Db } from "../db/database"
 import { eqIfGiven } from "../db/filters"
@@ -15,11 +15,11 @@ import { certifications } from "../db/schema/certifications"
 import { ownUpload } from "../files/own-uploads"
 import { found } from "../http/refusals"
 import { defineRoute, idParams } from "../http/route"
-import { readCertifications } from "./records"
+import { notRemoved, readCertifications } from "./records"
 
 async function readPage(db: Db, query: PageQuery, workerId?: string): Promise<Page<Certification>> {
   const held = eqIfGiven(certifications.workerId, workerId)
-  const window = newestFirst(query, [certifications.createdAt, certifications.id], held)
+  const window = newestFirst(query, [certifications.createdAt, certifications.id], held, notRemoved)
   return toPage(await readCertifications(db, window), query, (card) => card.createdAt)
 }
 
@@ -78,7 +78,7 @@ const verify = defineRoute({
   response: certificationSchema,
   handle: ({ params, transact }) =>
     transact(async (db) => {
-      const card = eq(certifications.id, params.id)
+      const card = and(eq(certifications.id, params.id), notRemoved)
       await db.update(certifications).set({ verified: true }).where(card)
       return found(await readCertifications(db, oneRow(card)))
     }),
@@ -93,7 +93,13 @@ const remove = defineRoute({
   response: z.object({ id: idSchema }),
   handle: ({ params, transact }) =>
     transact(async (db) =>
-      found(await db.delete(certifications).where(eq(certifications.id, params.id)).returning()),
+      found(
+        await db
+          .update(certifications)
+          .set({ removedAt: sql`now()` })
+          .where(and(eq(certifications.id, params.id), notRemoved))
+          .returning(),
+      ),
     ),
 })
 

@@ -58,6 +58,7 @@ export const workerExportSchema = z.object({
   declarations: z.array(declarationSchema),
   assignments: z.array(assignmentSchema),
   certifications: z.array(certificationSchema),
+  removedCertifications: z.array(certificationSchema.extend({ removedAt: instantSchema })),
   payPeriods: z.array(payPeriodSchema),
   // A period or claim shows only its latest reason and note. These two lists have every one.
   payPeriodSteps: z.array(
@@ -107,6 +108,7 @@ export async function exportWorker(
     .from(files)
     .where(theirs(files))
     .orderBy(files.createdAt)
+  const cards = await readCertifications(db, all(certifications, certifications.createdAt))
 
   return {
     exportedAt: new Date().toISOString(),
@@ -126,7 +128,10 @@ export async function exportWorker(
     attendance: await readAttendance(db, all(attendance, attendance.startedAt)),
     declarations: await readDeclarations(db, all(declarations, declarations.signedAt)),
     assignments: await readAssignments(db, all(assignments, assignments.createdAt)),
-    certifications: await readCertifications(db, all(certifications, certifications.createdAt)),
+    certifications: cards.filter((card) => !card.removedAt),
+    removedCertifications: cards.flatMap(({ removedAt, ...card }) =>
+      removedAt ? [{ ...card, removedAt }] : [],
+    ),
     payPeriods: await readPayPeriods(db, all(payPeriods, payPeriods.start)),
     payPeriodSteps: await db
       .select()

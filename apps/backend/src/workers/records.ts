@@ -1,6 +1,7 @@
 import { assessCompliance, instantSchema, londonDate, workerSchema } from "@cwc/domain"
 import { and, eq, getTableColumns, inArray, isNull, min, notExists, sql } from "drizzle-orm"
 import * as z from "zod"
+import { notRemoved } from "../certifications/records"
 import type { Db } from "../db/database"
 import { oneRow, type PageWindow } from "../db/paging"
 import { certifications } from "../db/schema/certifications"
@@ -79,7 +80,10 @@ export async function readWorkers(db: Db, window: PageWindow): Promise<WorkerRec
     .limit(window.limit)
 
   const ids = rows.map((row) => row.id)
-  const cards = await db.select().from(certifications).where(inArray(certifications.workerId, ids))
+  const cards = await db
+    .select()
+    .from(certifications)
+    .where(and(inArray(certifications.workerId, ids), notRemoved))
   const unsigned = await unsignedSiteRams(db, ids)
   const today = londonDate(Date.now())
   return rows.map((row) => {

@@ -19,7 +19,7 @@ const { admin } = company
 const IN_EXPORT: Record<string, ((data: any) => unknown[]) | string> = {
   assignments: (data) => data.assignments,
   attendance: (data) => data.attendance,
-  certifications: (data) => data.certifications,
+  certifications: (data) => [...data.certifications, ...data.removedCertifications],
   claim_decisions: (data) => data.claimDecisions,
   claim_receipts: (data) => data.claims.flatMap((claim: any) => claim.receipts),
   claims: (data) => data.claims,

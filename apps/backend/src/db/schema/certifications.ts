@@ -16,6 +16,8 @@ export const certifications = pgTable(
     expiresOn: date().notNull(),
     photoFileId: uuid().notNull(),
     verified: boolean().notNull().default(false),
+    /** The row is kept, or a late repeat of its request would add the card again. */
+    removedAt: instant(),
     createdAt: instant()
       .notNull()
       .default(sql`now()`),
@@ -28,7 +30,7 @@ export const certifications = pgTable(
     ...policies(
       workerMay("select"),
       allow("worker", sql`${ownRows} and not verified`, "insert"),
-      adminMay("select", "update", "delete"),
+      adminMay("select", "update"),
     ),
   ],
 )
