@@ -69,6 +69,7 @@ export function formatRecent(instant: Instant, now: Instant): string {
 /** "8 h 5 min" of true elapsed time, whatever the clocks did in between. */
 export function formatElapsed(from: Instant, to: Instant): string {
   const elapsedMs = new Date(to).getTime() - new Date(from).getTime()
-  const minutes = Math.max(0, Math.floor(elapsedMs / MINUTE_MS))
+  const minutes = Math.floor(elapsedMs / MINUTE_MS)
+  if (minutes < 1) return "under a minute"
   return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`
 }

@@ -27,6 +27,12 @@ test("field case: a shift across a clock change shows true elapsed time", () => 
   expect(daysBetween("2027-03-22", "2027-03-29")).toBe(7)
 })
 
+test("a visit of seconds, or one that the clock ran backwards in, is under a minute", () => {
+  expect(formatElapsed(0, 59_999)).toBe("under a minute")
+  expect(formatElapsed(120_000, 0)).toBe("under a minute")
+  expect(formatElapsed(0, 60_000)).toBe("1 min")
+})
+
 test("a shift is overdue after 14 hours", () => {
   expect(isOverdue("2027-01-05T07:00:00Z", "2027-01-05T21:00:00Z")).toBe(false)
   expect(isOverdue("2027-01-05T07:00:00Z", "2027-01-05T21:00:01Z")).toBe(true)

@@ -35,7 +35,7 @@ test("field case: a clock 2 h slow, and set back again mid-shift, keeps order an
   await see("All synced")
   phone.clockOffsetMs = -3 * HOUR
   await checkOut()
-  await seeStatus(/after 0 min/)
+  await seeStatus(/after under a minute/)
   const [first] = await visitsOf(worker)
   expect(first.reviewFlags).toContain("clock_skew")
   expect(Date.parse(first.checkOutAt)).toBeGreaterThanOrEqual(Date.parse(first.checkInAt))
