@@ -5,7 +5,7 @@ import { prepared } from "../db/prepared"
 import { files } from "../db/schema/files"
 import { found } from "../http/refusals"
 
-// The driver decodes a slice on the main thread. Larger ones bring on full garbage collections.
+// The driver decodes a slice on the main thread, so a check-in can wait that long behind one.
 export const SLICE_BYTES = 120 * 1024
 
 const sliceAt = prepared((db) => {
