@@ -29,7 +29,7 @@ export function HomeScreen({ navigation }: TabProps<"Home">): ReactElement {
   const { visit, query } = useVisit()
   const openVisit = whileOnSite(visit ?? null)
   const pending = useAssignments()?.filter(({ state }) => state === "pending").length
-  const knowsASite = Boolean(useRecords("sites").data?.items.length)
+  const knowsASite = useRecords("sites").data?.items.some((site) => site.active)
   const access = useLocationAccess()
   const shortfall = access && locationShortfall(access)
   const inviteIgnored = useStore(signInProgress, (progress) => progress.inviteIgnored)

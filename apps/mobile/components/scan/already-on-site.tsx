@@ -1,5 +1,5 @@
 import { formatRecent } from "@cwc/domain"
-import type { ReactElement } from "react"
+import { type ReactElement, useEffect, useEffectEvent } from "react"
 import { KEEP_APP_OPEN, NOT_REPORTED, REPORTED } from "@/components/sync/wording"
 import { ActionButton } from "@/components/ui/action-button"
 import { FullState } from "@/components/ui/full-state"
@@ -7,7 +7,7 @@ import { Notice } from "@/components/ui/notice"
 import { Page, PageScroll } from "@/components/ui/page"
 import { useNow } from "@/hooks/use-now"
 import { useVisit } from "@/hooks/use-visit"
-import type { Visit } from "@/services/attendance/visit"
+import { type Visit, whileOnSite } from "@/services/attendance/visit"
 
 interface AlreadyOnSiteProps {
   visit: Visit
@@ -15,11 +15,23 @@ interface AlreadyOnSiteProps {
   onDone: () => void
 }
 
-export function AlreadyOnSite({ visit, onCheckInAgain, onDone }: AlreadyOnSiteProps): ReactElement {
-  const { siteName, checkInAt } = visit
-  // It may be sent while this is on the screen.
-  const { reported } = useVisit().visit ?? visit
+export function AlreadyOnSite({
+  visit,
+  onCheckInAgain,
+  onDone,
+}: AlreadyOnSiteProps): ReactElement | null {
   const now = useNow()
+  const open = whileOnSite(useVisit().visit ?? null)
+  const stands = open?.clientId === visit.clientId
+
+  // The visit can be refused or ended while this is on the screen. Home says which, and why.
+  const leave = useEffectEvent(onDone)
+  useEffect(() => {
+    if (!stands) leave()
+  }, [stands])
+  if (!stands) return null
+
+  const { siteName, checkInAt, reported } = open
   const footer = (
     <>
       <ActionButton label="Check in again" weight="secondary" onPress={onCheckInAgain} />

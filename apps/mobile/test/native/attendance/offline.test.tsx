@@ -1,4 +1,5 @@
 import { expect, test } from "@jest/globals"
+import { screen } from "@testing-library/react-native"
 import {
   checkInAt,
   checkOut,
@@ -24,6 +25,7 @@ import {
   fenceIsDown,
   fenceIsUp,
   MINUTE,
+  namesOnRollCall,
   onSite,
   settle,
   visitsOf,
@@ -61,6 +63,51 @@ test("with no signal Home says that check-in works, and a second scan follows th
   await phone.setAirplaneMode(false)
   await see("On the fire roll call")
   await press("Done")
+})
+
+test("Already on site gives way to Home's warning when the waiting check-in is refused", async () => {
+  const seeded = await onSite()
+  const { company, site } = seeded
+  await checkOut()
+  await see("All synced")
+  await phone.setAirplaneMode(true)
+  await company.admin.post(`/admin/sites/${site.id}/rotate-qr`)
+  await checkInAt(site)
+  await scan(site.qrToken)
+  await see("Already on site")
+
+  await phone.setAirplaneMode(false)
+  await see(/You are not on the fire roll call/)
+  expect(screen.queryByText("On the fire roll call")).toBeNull()
+  expect(await namesOnRollCall(seeded)).toEqual([])
+})
+
+test("Already on site gives way to Home when an admin has checked the worker out", async () => {
+  const { company, worker, site } = await onSite()
+  await phone.setAirplaneMode(true)
+  const [{ id }] = await visitsOf(worker)
+  const checkOutAt = new Date().toISOString()
+  await company.admin.post(`/admin/attendance/${id}/check-out`, { checkOutAt })
+  await scan(site.qrToken)
+  await see("Already on site")
+
+  await phone.setAirplaneMode(false)
+  await seeStatus(/Your employer checked you out/)
+  expect(screen.queryByText("On the fire roll call")).toBeNull()
+})
+
+test("Home doesn't offer a check-in with no signal once the worker's only site is withdrawn", async () => {
+  const { company, site } = await onSite()
+  await company.admin.send("PATCH", `/admin/sites/${site.id}`, { active: false })
+  await restart()
+  const { records } = await require("@/services/session/session").currentAccount()
+  await eventually(() => expect(records.read("sites")).toMatchObject([{ active: false }]))
+  await checkOut()
+  await see("All synced")
+  await phone.setAirplaneMode(true)
+  await restart()
+  await see(/^No connection, last updated/)
+  expect(screen.queryByText("You can still check in.")).toBeNull()
 })
 
 test("Home's refresh waits until the check-in and its signature have gone", async () => {
