@@ -9,6 +9,7 @@ const serverTests = {
 
 export default defineConfig({
   test: {
+    globalSetup: "apps/backend/test/support/build-setup.ts",
     projects: [
       { test: { name: "domain", include: ["packages/domain/test/**/*.test.ts"] } },
       {

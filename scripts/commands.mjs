@@ -1,7 +1,12 @@
 import { spawnSync } from "node:child_process"
+import { readFileSync } from "node:fs"
+import { join } from "node:path"
 import { fileURLToPath } from "node:url"
 
 export const ROOT = fileURLToPath(new URL("..", import.meta.url))
+
+/** @type {{ version: string, dependencies: Record<string, string> }} */
+export const MANIFEST = JSON.parse(readFileSync(join(ROOT, "package.json"), "utf8"))
 
 /**
  * Progress goes to stderr, which leaves stdout to whoever reads `npm pack`'s.

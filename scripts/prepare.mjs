@@ -1,7 +1,7 @@
 import { existsSync, mkdirSync, realpathSync, unlinkSync } from "node:fs"
 import { join } from "node:path"
+import { ensureBuilt } from "./build/apps.mjs"
 import { ROOT } from "./commands.mjs"
-import { ensureWebBuild } from "./web-build.mjs"
 
 const { env } = process
 // npm runs this after a plain install too, which needs no build.
@@ -24,5 +24,5 @@ function undoLinkToClone() {
   mkdirSync(folder)
 }
 
-if (isPacking || isReadyingGitInstall) ensureWebBuild()
+if (isPacking || isReadyingGitInstall) await ensureBuilt()
 if (isReadyingGitInstall) undoLinkToClone()

@@ -1,7 +1,7 @@
 import { execSync } from "node:child_process"
 import { basename } from "node:path"
+import { ensureBuilt } from "./build/apps.mjs"
 import { announce, ROOT, succeeds } from "./commands.mjs"
-import { ensureWebBuild } from "./web-build.mjs"
 
 /** @type {Record<string, string>} */
 const SKIPPED_WITHOUT = {
@@ -18,7 +18,7 @@ function allButStampingTests() {
   return [...names].filter((name) => !name.startsWith("stamping")).join(" ")
 }
 
-ensureWebBuild()
+await ensureBuilt()
 // Only now is there a tsx, to read the tests' own TypeScript for finding their programs.
 const { register } = await import("tsx/esm/api")
 register()

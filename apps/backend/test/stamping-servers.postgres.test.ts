@@ -25,19 +25,19 @@ test("copies left by a killed server are made once by the two that follow it", a
     signings.push({ ...(await giveDocument(company, worker)), request: await signRequest(worker) })
   }
   const children = ps("-o", "pid=,args=", "--ppid", String(first.pid))
-  const press = Number.parseInt(children.find((line) => line.includes("cwc-stamping"))!)
+  const pdfWorker = Number.parseInt(children.find((line) => line.includes("cwc-stamping"))!)
 
   // Paused, so that the server dies with one copy in hand and the rest waiting.
-  process.kill(press, "SIGSTOP")
+  process.kill(pdfWorker, "SIGSTOP")
   try {
     for (const { id, request } of signings)
       await worker.api.post(`/assignments/${id}/sign`, request)
     await first.stop("SIGKILL")
   } finally {
-    process.kill(press, "SIGCONT")
+    process.kill(pdfWorker, "SIGCONT")
   }
   const stillRunning = () =>
-    ps("-o", "stat=", "-p", String(press)).filter((stat) => stat[0] !== "Z")
+    ps("-o", "stat=", "-p", String(pdfWorker)).filter((stat) => stat[0] !== "Z")
   await vi.waitFor(() => expect(stillRunning()).toEqual([]), { timeout: 20_000 })
 
   const [second] = await Promise.all([start(), start()])

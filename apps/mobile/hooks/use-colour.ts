@@ -8,7 +8,7 @@ type Token =
   | "divider"
   | "danger"
 
-/** A colour from global.css, for the few things that take no class name. */
+/** A colour from the theme, for the few things that take no class name. */
 export function useColour(token: Token): string {
   return String(useCSSVariable(`--color-${token}`) ?? "transparent")
 }

@@ -1,8 +1,7 @@
-import { fileURLToPath } from "node:url"
+import { MIGRATIONS_FOLDER } from "../paths"
 import { READABLE_COLUMNS } from "./readable-columns"
 import { DATABASE_ROLES } from "./scope"
 
-const migrationsFolder = fileURLToPath(new URL("../../migrations", import.meta.url))
 const allRoles = Object.values(DATABASE_ROLES).join(", ")
 
 // Roles belong to the whole cluster, so another database's server may be creating them too.
@@ -63,7 +62,7 @@ interface OwnerConnection {
 /** Brings a database of any earlier release, or an empty one, up to date. Safe to repeat. */
 export async function setUpDatabase(owner: OwnerConnection): Promise<void> {
   await owner.execute(CREATE_ROLES)
-  await owner.migrate({ migrationsFolder })
+  await owner.migrate({ migrationsFolder: MIGRATIONS_FOLDER })
   await owner.execute(FORCE_AND_GRANT)
   await owner.execute(STORE_FILES_AS_THEY_ARE)
 }

@@ -11,8 +11,8 @@ header {
   flex: 0 0 64px;
   height: 64px;
   border-radius: 14px;
-  background: var(--primary);
-  color: var(--primary-foreground);
+  background: var(--color-primary);
+  color: var(--color-primary-foreground);
 }
 ol {
   display: grid;
@@ -41,12 +41,12 @@ li::before {
   width: 32px;
   height: 32px;
   border-radius: 50%;
-  background: var(--muted);
+  background: var(--color-muted);
   font-weight: 700;
 }
 main > section {
   padding-top: 24px;
-  border-top: 1px solid var(--divider);
+  border-top: 1px solid var(--color-divider);
 }
 .button {
   width: fit-content;
@@ -80,7 +80,7 @@ main > section {
   padding-block: 4px;
 }
 .gate img {
-  border: 1px solid var(--divider);
+  border: 1px solid var(--color-divider);
   border-radius: 14px;
 }
 .gate > div {

@@ -4,6 +4,7 @@ import swaggerUi from "@fastify/swagger-ui"
 import type { FastifyInstance } from "fastify"
 import { jsonSchemaTransform } from "fastify-type-provider-zod"
 import backend from "../../package.json"
+import { builtFolder } from "../paths"
 
 const bearer = (description: string) => ({ type: "http", scheme: "bearer", description }) as const
 
@@ -24,6 +25,10 @@ export async function serveApiDocs(app: FastifyInstance): Promise<void> {
       },
     },
   })
-  await app.register(swaggerUi, { routePrefix: "/docs", theme: { title: `${APP_NAME} API` } })
+  await app.register(swaggerUi, {
+    routePrefix: "/docs",
+    baseDir: builtFolder("backend/static"),
+    theme: { title: `${APP_NAME} API` },
+  })
   app.get("/openapi.json", { schema: { hide: true } }, async () => app.swagger())
 }

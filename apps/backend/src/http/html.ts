@@ -1,6 +1,6 @@
-import { readFileSync } from "node:fs"
 import { APP_NAME } from "@cwc/domain"
 import escapeHtml from "escape-html"
+import { readAsset } from "../paths"
 import { Download } from "./download"
 
 /** Text that is already safe to put in a page. Only `html` and `trustedMarkup` make one. */
@@ -31,11 +31,11 @@ export function trustedMarkup(source: string): Markup {
 }
 
 /** Reads a stylesheet to put inside a page, so that a saved or printed page keeps its look. */
-export function stylesheet(file: URL): Markup {
-  return new Markup(`<style>${readFileSync(file, "utf8")}</style>`)
+export function stylesheet(name: string): Markup {
+  return new Markup(`<style>${readAsset(name)}</style>`)
 }
 
-const baseStyle = stylesheet(new URL("page.css", import.meta.url))
+const baseStyle = stylesheet("http/page.css")
 
 export function page(title: string, body: Markup, head: Markup = html``): Download {
   const { source } = html`<!doctype html>

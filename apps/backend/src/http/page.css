@@ -1,35 +1,7 @@
-/* The app's colours (apps/mobile/global.css); a test keeps the two in step. */
+@import "@cwc/theme/browser.css";
+
 :root {
   color-scheme: light dark;
-  --background: #ffffff;
-  --foreground: #0a0a0a;
-  --muted-foreground: #666666;
-  --primary: #171717;
-  --primary-foreground: #fafafa;
-  --muted: #f5f5f5;
-  --divider: #e5e5e5;
-  --outline: #737373;
-  --success: #166534;
-  --warning: #92400e;
-  --danger: #b91c1c;
-  --success-tint: rgba(34, 197, 94, 0.15);
-  --warning-tint: rgba(245, 158, 11, 0.15);
-  --danger-tint: rgba(239, 68, 68, 0.15);
-}
-
-@media screen and (prefers-color-scheme: dark) {
-  :root {
-    --background: #121212;
-    --foreground: #fafafa;
-    --muted-foreground: #999999;
-    --primary: #f5f5f5;
-    --primary-foreground: #171717;
-    --muted: #2a2a2a;
-    --divider: rgba(255, 255, 255, 0.15);
-    --success: #22c55e;
-    --warning: #f59e0b;
-    --danger: #f87171;
-  }
 }
 
 * {
@@ -40,8 +12,8 @@
   display: none !important;
 }
 body {
-  background: var(--background);
-  color: var(--foreground);
+  background: var(--color-background);
+  color: var(--color-foreground);
   font:
     1rem/1.5 -apple-system,
     "Segoe UI",
@@ -68,7 +40,7 @@ a {
   color: inherit;
 }
 .muted {
-  color: var(--muted-foreground);
+  color: var(--color-muted-foreground);
 }
 
 .button {
@@ -80,8 +52,8 @@ a {
   padding: 8px 16px;
   border: 0;
   border-radius: 14px;
-  background: var(--primary);
-  color: var(--primary-foreground);
+  background: var(--color-primary);
+  color: var(--color-primary-foreground);
   font: inherit;
   font-weight: 600;
   text-align: center;
@@ -89,8 +61,8 @@ a {
   cursor: pointer;
 }
 .button.secondary {
-  background: var(--muted);
-  color: var(--foreground);
+  background: var(--color-muted);
+  color: var(--color-foreground);
 }
 .button:active,
 .button:disabled {
@@ -100,13 +72,13 @@ a {
 .notice {
   padding: 12px 16px;
   border-radius: 14px;
-  background: var(--muted);
+  background: var(--color-muted);
 }
 .notice.warning {
-  background: var(--warning-tint);
-  color: var(--warning);
+  background: var(--color-warning-tint);
+  color: var(--color-warning);
 }
 .notice.danger {
-  background: var(--danger-tint);
-  color: var(--danger);
+  background: var(--color-danger-tint);
+  color: var(--color-danger);
 }

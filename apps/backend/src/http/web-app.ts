@@ -1,11 +1,8 @@
 import { readFile } from "node:fs/promises"
 import { join } from "node:path"
-import { fileURLToPath } from "node:url"
 import { INVITE_PATH, SIGNED_IN_PATH } from "@cwc/domain"
 import fastifyStatic from "@fastify/static"
 import type { FastifyInstance } from "fastify"
-
-export const WEB_BUILD_FOLDER = fileURLToPath(new URL("../../../mobile/dist/web", import.meta.url))
 
 /** Serves the app's web build, at the addresses that its links and sign-in lead to as well. */
 export async function serveWebApp(app: FastifyInstance, folder: string): Promise<void> {

@@ -42,8 +42,8 @@ h1 {
   z-index: 1;
   margin: 0 -16px;
   padding: 8px 16px;
-  border-bottom: 1px solid var(--divider);
-  background: var(--background);
+  border-bottom: 1px solid var(--color-divider);
+  background: var(--color-background);
 }
 #headline {
   font-size: 2rem;
@@ -51,13 +51,13 @@ h1 {
   line-height: 1.15;
 }
 #headline[data-tone="danger"] {
-  color: var(--danger);
+  color: var(--color-danger);
 }
 #headline[data-tone="warning"] {
-  color: var(--warning);
+  color: var(--color-warning);
 }
 #headline[data-tone="success"] {
-  color: var(--success);
+  color: var(--color-success);
 }
 #detail,
 #age,
@@ -68,7 +68,7 @@ section > p {
 #age {
   margin: 0 -16px 4px;
   padding: 2px 16px;
-  color: var(--muted-foreground);
+  color: var(--color-muted-foreground);
 }
 /* Solid in both themes: it has to be read in sunlight. */
 #age.stale {
@@ -97,14 +97,14 @@ section > p {
   min-width: 0;
   min-height: 48px;
   padding: 0 16px;
-  border: 1px solid var(--outline);
+  border: 1px solid var(--color-outline);
   border-radius: 14px;
   background: none;
   color: inherit;
   font: inherit;
 }
 #search::placeholder {
-  color: var(--muted-foreground);
+  color: var(--color-muted-foreground);
 }
 
 ul {
@@ -122,21 +122,21 @@ li label {
   gap: 16px;
   min-height: 64px;
   padding: 8px 16px;
-  border-bottom: 1px solid var(--divider);
+  border-bottom: 1px solid var(--color-divider);
   touch-action: manipulation;
   user-select: none;
 }
 li label:active {
-  background: var(--muted);
+  background: var(--color-muted);
 }
 li.ticked label {
-  background: var(--success-tint);
+  background: var(--color-success-tint);
 }
 li input {
   flex: none;
   width: 40px;
   height: 40px;
-  accent-color: var(--success);
+  accent-color: var(--color-success);
   scroll-margin: 180px 0 96px;
 }
 li input:disabled {
@@ -154,7 +154,7 @@ li small {
   line-height: 1.35;
 }
 li .caution {
-  color: var(--warning);
+  color: var(--color-warning);
   font-weight: 600;
 }
 
@@ -163,7 +163,7 @@ li .caution {
   bottom: 0;
   margin: auto -16px -12px;
   padding: 12px 16px;
-  background: var(--background);
+  background: var(--color-background);
 }
 #start {
   min-height: 64px;
@@ -180,9 +180,9 @@ dialog {
   width: min(24rem, 100% - 32px);
   margin: auto;
   padding: 24px;
-  border: 1px solid var(--divider);
+  border: 1px solid var(--color-divider);
   border-radius: 24px;
-  background: var(--background);
+  background: var(--color-background);
   color: inherit;
 }
 dialog::backdrop {
@@ -193,7 +193,7 @@ dialog form {
   gap: 16px;
 }
 #really-end {
-  color: var(--danger);
+  color: var(--color-danger);
 }
 
 @media screen {

@@ -67,7 +67,6 @@ export const rollCallPage = page(
         <button id="really-end" class="button secondary">End and clear ticks</button>
       </form>
     </dialog>`,
-  html`${stylesheet(new URL("page.css", import.meta.url))}
-    ${stylesheet(new URL("print.css", import.meta.url))}
+  html`${stylesheet("roll-call/page.css")} ${stylesheet("roll-call/print.css")}
     <script type="module" src="${SCRIPT_PATH}"></script>`,
 )

@@ -37,6 +37,6 @@ const showPage = defineRoute({
 export const wardenRoutes = [
   showList,
   showPage,
-  browserScriptRoute(SCRIPT_PATH, new URL("browser/main.ts", import.meta.url)),
-  browserScriptRoute(OFFLINE_SCRIPT_PATH, new URL("browser/service-worker.ts", import.meta.url)),
+  browserScriptRoute(SCRIPT_PATH, "roll-call/browser/main.js"),
+  browserScriptRoute(OFFLINE_SCRIPT_PATH, "roll-call/browser/service-worker.js"),
 ]

@@ -23,8 +23,8 @@ h1:focus {
   width: 64px;
   height: 64px;
   border-radius: 14px;
-  background: var(--primary);
-  color: var(--primary-foreground);
+  background: var(--color-primary);
+  color: var(--color-primary-foreground);
 }
 .logo svg {
   display: block;
@@ -40,19 +40,19 @@ input {
   width: 100%;
   min-height: 56px;
   padding: 0 16px;
-  border: 1px solid var(--outline);
+  border: 1px solid var(--color-outline);
   border-radius: 14px;
   background: transparent;
   color: inherit;
   font: inherit;
 }
 input:focus {
-  outline: 2px solid var(--foreground);
+  outline: 2px solid var(--color-foreground);
   outline-offset: -1px;
 }
 input[aria-invalid="true"] {
-  border-color: var(--danger);
-  outline-color: var(--danger);
+  border-color: var(--color-danger);
+  outline-color: var(--color-danger);
 }
 #code {
   min-height: 68px;
@@ -64,7 +64,7 @@ input[aria-invalid="true"] {
 }
 section > [role="alert"],
 [role="alert"] {
-  color: var(--danger);
+  color: var(--color-danger);
   font-size: 0.875rem;
   text-align: left;
 }
@@ -75,5 +75,5 @@ section > [role="alert"],
   min-height: 48px;
   margin-top: auto;
   background: none;
-  color: var(--muted-foreground);
+  color: var(--color-muted-foreground);
 }

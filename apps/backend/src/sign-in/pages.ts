@@ -8,7 +8,7 @@ import { LOGO } from "./logo"
 import { SIGN_IN_PATHS } from "./paths"
 import { redirectUris } from "./provider"
 
-const style = stylesheet(new URL("page.css", import.meta.url))
+const style = stylesheet("sign-in/page.css")
 
 function noticePage(title: string, advice: string, action: Markup = html``): Download {
   const body = html`<main>
@@ -90,7 +90,7 @@ export function pageRoutes(publicUrl: string): Route[] {
       return signInPage(`${client}?${new URLSearchParams(refusal)}`)
     },
   })
-  const script = new URL("browser/sign-in.ts", import.meta.url)
+  const script = "sign-in/browser/main.js"
   return [showPage, browserScriptRoute(SIGN_IN_PATHS.script, script)]
 }
 

@@ -3,7 +3,7 @@ import QRCode from "qrcode"
 import type { Download } from "../http/download"
 import { html, page, stylesheet, trustedMarkup } from "../http/html"
 
-const style = stylesheet(new URL("poster.css", import.meta.url))
+const style = stylesheet("sites/poster.css")
 
 export async function gatePoster(site: { name: string; qrToken: string }): Promise<Download> {
   // Level Q still reads with a quarter of the code under mud or glare.

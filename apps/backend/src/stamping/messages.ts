@@ -26,9 +26,9 @@ export interface StampedCopy {
 
 export type Flaw = "locked" | "no_pages" | "damaged" | "too_complex"
 
-export type PressRequest =
+export type PdfWorkerRequest =
   | { kind: "begin"; size: number }
   | { kind: "slice"; offset: number; bytes: Uint8Array }
   | { kind: "stamp"; stamp: Stamp; withOriginal: boolean }
 
-export type PressReply = { copy: StampedCopy } | { flaw: Flaw }
+export type PdfWorkerReply = { copy: StampedCopy } | { flaw: Flaw }

@@ -6,7 +6,7 @@ import { Refusal } from "../http/refusals"
 import { loggableError } from "../logging"
 import { claimJob, finishJob, type Job } from "./jobs"
 import type { Flaw } from "./messages"
-import { createPress } from "./press"
+import { createPdfWorker } from "./pdf-worker"
 import { readStamp, trialStamp } from "./stamps"
 
 const SWEEP_INTERVAL_MS = 5 * SECOND_MS
@@ -37,7 +37,7 @@ function* inSlices(bytes: Buffer): Generator<Buffer> {
 
 /** Makes the stamped copy of every signature that lacks one, from now until it is closed. */
 export function startStamping(database: Database, log: FastifyBaseLogger): Stamping {
-  const press = createPress()
+  const pdfWorker = createPdfWorker()
   const transact: Transact = (work) => database.transact({ role: "system" }, work)
   let sweeping: Promise<void> | undefined
   let wanted = false
@@ -55,7 +55,7 @@ export function startStamping(database: Database, log: FastifyBaseLogger): Stamp
       job.stampAttempts > TRIES_WITH_ORIGINAL
         ? null
         : { fileId, ...(await openFile(transact, fileId)) }
-    const reply = await press.stamp(original, order.stamp)
+    const reply = await pdfWorker.stamp(original, order.stamp)
     if ("flaw" in reply) throw Object.assign(new Error("Unstampable"), { code: reply.flaw })
     await transact((db) => finishJob(db, job, fileId, reply.copy))
   }
@@ -81,7 +81,7 @@ export function startStamping(database: Database, log: FastifyBaseLogger): Stamp
 
   return {
     async tryOn(pdf) {
-      const reply = await press.stamp(
+      const reply = await pdfWorker.stamp(
         { size: pdf.length, slices: inSlices(pdf) },
         await trialStamp(),
       )
@@ -91,7 +91,7 @@ export function startStamping(database: Database, log: FastifyBaseLogger): Stamp
     async close() {
       closed = true
       clearInterval(timer)
-      await Promise.all([press.close(), sweeping])
+      await Promise.all([pdfWorker.close(), sweeping])
     },
   }
 }

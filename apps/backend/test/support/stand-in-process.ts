@@ -9,7 +9,7 @@ export const COMMAND = resolve(root, "bin/construction-worker-check.mjs")
 
 /** Starts one of the server's modes as its own process, and waits until it says where it is. */
 export async function spawnServer(mode: string, env: Record<string, string> = {}) {
-  const child = spawn(process.execPath, [COMMAND, mode], {
+  const child = spawn(process.execPath, [resolve(root, `dist/apps/backend/${mode}.js`)], {
     env: { ...process.env, PORT: "0", OPERATOR_KEY, ...env },
     stdio: ["ignore", "pipe", "pipe"],
   })

@@ -1,13 +1,12 @@
 import { type ChildProcess, spawn } from "node:child_process"
 import { join } from "node:path"
 import { setTimeout as sleep } from "node:timers/promises"
-import { fileURLToPath } from "node:url"
 import { MINUTE_MS, SECOND_MS } from "@cwc/domain"
-import { build } from "esbuild"
-import { oneAtATime } from "../one-at-a-time"
-import type { PressReply, PressRequest, Stamp } from "./messages"
+import pLimit from "p-limit"
+import { builtFolder } from "../paths"
+import type { PdfWorkerReply, PdfWorkerRequest, Stamp } from "./messages"
 
-const FOLDER = fileURLToPath(new URL("press", import.meta.url))
+const PROGRAM = join(builtFolder("backend"), "pdf-worker.js")
 // One thread, since on Linux a lowered priority applies only to the thread that asked for it.
 const NODE_FLAGS = [
   "--single-threaded",
@@ -31,8 +30,8 @@ export interface Original {
  * Does the PDF work, one piece at a time, in a low-priority process that runs only while needed.
  * However slow or hungry a file turns out to be, it can't hold up or bring down the server.
  */
-export interface Press {
-  stamp(original: Original | null, stamp: Stamp): Promise<PressReply>
+export interface PdfWorker {
+  stamp(original: Original | null, stamp: Stamp): Promise<PdfWorkerReply>
   close(): Promise<void>
 }
 
@@ -42,22 +41,8 @@ interface Running {
   heldFileId?: string
 }
 
-async function compile(): Promise<string> {
-  const { outputFiles } = await build({
-    entryPoints: [join(FOLDER, "main.ts")],
-    absWorkingDir: FOLDER,
-    bundle: true,
-    packages: "external",
-    platform: "node",
-    format: "esm",
-    write: false,
-  })
-  return outputFiles.map((file) => file.text).join("")
-}
-
-function start(script: string): Running {
-  const child = spawn(process.execPath, [...NODE_FLAGS, "--input-type=module", "--eval", script], {
-    cwd: FOLDER,
+function start(): Running {
+  const child = spawn(process.execPath, [...NODE_FLAGS, PROGRAM], {
     serialization: "advanced",
     stdio: ["ignore", "ignore", "inherit", "ipc"],
   })
@@ -68,7 +53,7 @@ function start(script: string): Running {
 }
 
 /** Waits until the message is written. A process that has gone is noticed through `ended`. */
-function send({ child }: Running, request: PressRequest): Promise<unknown> {
+function send({ child }: Running, request: PdfWorkerRequest): Promise<unknown> {
   return new Promise((resolve) => child.send(request, resolve))
 }
 
@@ -88,14 +73,14 @@ async function exchange(
   running: Running,
   original: Original | null,
   stamp: Stamp,
-): Promise<PressReply> {
+): Promise<PdfWorkerReply> {
   if (original && (!original.fileId || original.fileId !== running.heldFileId)) {
     await load(running, original)
   }
   const { child, ended } = running
   const overtime = setTimeout(() => child.kill("SIGKILL"), TIME_LIMIT_MS)
   try {
-    const replied = new Promise<PressReply>((resolve) => child.once("message", resolve))
+    const replied = new Promise<PdfWorkerReply>((resolve) => child.once("message", resolve))
     void send(running, { kind: "stamp", stamp, withOriginal: original !== null })
     const outcome = await Promise.race([replied, ended])
     if (outcome && typeof outcome === "object") return outcome
@@ -107,9 +92,8 @@ async function exchange(
   }
 }
 
-export function createPress(): Press {
-  const inTurn = oneAtATime()
-  let script: string | undefined
+export function createPdfWorker(): PdfWorker {
+  const oneAtATime = pLimit(1)
   let running: Running | undefined
   let idle: NodeJS.Timeout | undefined
   let closed = false
@@ -121,11 +105,10 @@ export function createPress(): Press {
     await ending?.ended
   }
 
-  async function work(original: Original | null, stamp: Stamp): Promise<PressReply> {
-    script ??= await compile()
+  async function work(original: Original | null, stamp: Stamp): Promise<PdfWorkerReply> {
     if (closed) throw new Error("The server is closing")
     clearTimeout(idle)
-    if (!running?.child.connected) running = start(script)
+    if (!running?.child.connected) running = start()
     try {
       return await exchange(running, original, stamp)
     } finally {
@@ -134,7 +117,7 @@ export function createPress(): Press {
   }
 
   return {
-    stamp: (original, stamp) => inTurn(() => work(original, stamp)),
+    stamp: (original, stamp) => oneAtATime(() => work(original, stamp)),
     close() {
       closed = true
       return rest()

@@ -1,5 +1,5 @@
 import { constants, getPriority, setPriority } from "node:os"
-import type { PressRequest } from "../messages"
+import type { PdfWorkerRequest } from "../messages"
 import { stampPdf } from "./stamp-pdf"
 
 // This is a process of its own. It holds one original, and ends when the server's channel closes.
@@ -8,7 +8,7 @@ setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL))
 
 let original = new Uint8Array()
 
-process.on("message", async (request: PressRequest) => {
+process.on("message", async (request: PdfWorkerRequest) => {
   if (request.kind === "slice") return original.set(request.bytes, request.offset)
   if (request.kind === "begin") original = new Uint8Array(request.size)
   else process.send?.(await stampPdf(request.withOriginal ? original : null, request.stamp))

@@ -1,6 +1,6 @@
 import { hash } from "node:crypto"
 import { PDF, PdfArray, PdfDict, PdfName, PdfNumber, PDFPage, type PdfRef } from "@libpdf/core"
-import type { Flaw, PressReply, Stamp } from "../messages"
+import type { Flaw, PdfWorkerReply, Stamp } from "../messages"
 import { drawSignaturePage, PAGE } from "./signature-page"
 
 function flawIn(pdf: PDF): Flaw | undefined {
@@ -38,7 +38,7 @@ function appendPage(pdf: PDF): PDFPage {
 }
 
 /** Adds the signature page to the original or, given none, makes a PDF of that page alone. */
-export async function stampPdf(original: Uint8Array | null, stamp: Stamp): Promise<PressReply> {
+export async function stampPdf(original: Uint8Array | null, stamp: Stamp): Promise<PdfWorkerReply> {
   try {
     const pdf = original ? await PDF.load(original) : PDF.create()
     const flaw = original && flawIn(pdf)

@@ -1,0 +1,6 @@
+import { execFileSync } from "node:child_process"
+
+/** The server reads its pages' styles and scripts, and its PDF worker, from the build. */
+export function setup() {
+  execFileSync(process.execPath, ["scripts/build.mjs", "backend"], { stdio: "inherit" })
+}
