@@ -9,6 +9,7 @@ export function healthRoute(system: Db): Route {
     url: "/health",
     callers: [],
     answersHead: true,
+    operationId: "getHealth",
     summary: "Whether the server can reach its database",
     response: z.object({ status: z.literal("ok") }),
     async handle() {

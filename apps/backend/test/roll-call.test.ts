@@ -1,7 +1,7 @@
 import { DAY_MS } from "@cwc/domain"
 import { eq } from "drizzle-orm"
 import { afterAll, expect, test } from "vitest"
-import { rollCallLinks } from "../src/db/schema/sites"
+import { rollCallLinks } from "../src/db/schema/roll-call"
 import { apiClient } from "./support/api"
 import { checkIn, checkOut, hoursAgo } from "./support/check-in"
 import { startTestServer } from "./support/test-server"

@@ -61,7 +61,8 @@ async function filterFor(
 const listRecords = defineRoute({
   method: "GET",
   url: "/admin/attendance",
-  callers: ["admin"],
+  callers: ["owner"],
+  operationId: "listAttendance",
   summary: "The site record, newest first; as CSV, the whole range at once",
   query: recordQuerySchema,
   response: pageSchema(siteRecordSchema),
@@ -97,7 +98,8 @@ async function attendanceIdFor(db: Db, id: string): Promise<string> {
 const showDeclaration = defineRoute({
   method: "GET",
   url: "/admin/attendance/:id/declaration",
-  callers: ["admin"],
+  callers: ["owner"],
+  operationId: "printDeclaration",
   summary: "A check-in's declaration: the signature, and the exact words and versions agreed",
   params: idParams,
   response: declarationRecordSchema,
@@ -108,7 +110,8 @@ const showDeclaration = defineRoute({
 const closeRecord = defineRoute({
   method: "POST",
   url: "/admin/attendance/:id/check-out",
-  callers: ["admin"],
+  callers: ["owner"],
+  operationId: "closeAttendance",
   summary: "Check a worker out, which takes them off the fire roll call",
   params: idParams,
   body: z.object({ checkOutAt: instantSchema.optional().describe("By default, now.") }),

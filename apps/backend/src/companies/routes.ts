@@ -13,6 +13,7 @@ const createCompany = defineRoute({
   method: "POST",
   url: "/operator/companies",
   callers: ["operator"],
+  operationId: "createCompany",
   summary: "Create a company and its admin key",
   body: z.object({ name: lineSchema("the company's name", 120) }),
   response: z.object({ id: idSchema, name: z.string(), adminKey: adminKeySchema }),
@@ -29,7 +30,8 @@ const createCompany = defineRoute({
 const rotateAdminKey = defineRoute({
   method: "POST",
   url: "/admin/rotate-key",
-  callers: ["admin"],
+  callers: ["owner"],
+  operationId: "rotateAdminKey",
   summary: "Replace the company's admin key; the old one stops at once",
   response: z.object({ adminKey: adminKeySchema }),
   handle: ({ caller, transact }) =>

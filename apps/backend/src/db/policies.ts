@@ -1,3 +1,4 @@
+import { STAFF_ROLES } from "@cwc/domain"
 import { type SQL, sql } from "drizzle-orm"
 import { type PgPolicy, pgPolicy } from "drizzle-orm/pg-core"
 import { DATABASE_ROLES, SCOPE_SETTINGS } from "./scope"
@@ -12,15 +13,22 @@ const scoped = (setting: string): SQL =>
 export const scopedCompany = scoped(SCOPE_SETTINGS.companyId)
 export const scopedWorker = scoped(SCOPE_SETTINGS.workerId)
 export const scopedSite = scoped(SCOPE_SETTINGS.siteId)
+export const scopedSites = sql.raw(
+  `(select string_to_array(current_setting('${SCOPE_SETTINGS.siteIds}', true), ',')::uuid[])::uuid[]`,
+)
 
 export const companyRows = sql`company_id = ${scopedCompany}`
 export const ownRows = sql`worker_id = ${scopedWorker}`
 export const wardenSiteRows = sql`site_id = ${scopedSite}`
+export const managedSiteRows = sql`${companyRows} and site_id = any(${scopedSites})`
+/** Rows about anyone in the crew of a site manager's sites. */
+export const managedWorkerRows = sql`${companyRows} and worker_id in
+  (select s.worker_id from site_workers s where s.site_id = any(${scopedSites}) and s.withdrawn_at is null)`
 
 /** Lets one role run these commands on these rows. What no policy allows is refused. */
 export function allow(role: RequestRole, rows: SQL, ...commands: Command[]): PgPolicy[] {
   return commands.map((command) =>
-    pgPolicy(`${role}_${command}`, {
+    pgPolicy(`${DATABASE_ROLES[role].replace("cwc_", "")}_${command}`, {
       to: DATABASE_ROLES[role],
       for: command,
       ...(command === "insert" ? { withCheck: rows } : { using: rows }),
@@ -30,9 +38,13 @@ export function allow(role: RequestRole, rows: SQL, ...commands: Command[]): PgP
 
 export const workerMay = (...commands: Command[]): PgPolicy[] =>
   allow("worker", ownRows, ...commands)
-export const adminMay = (...commands: Command[]): PgPolicy[] =>
-  allow("admin", companyRows, ...commands)
-export const staffMayRead = (): PgPolicy[] => allow("worker", companyRows, "select")
+export const ownerMay = (...commands: Command[]): PgPolicy[] =>
+  allow("owner", companyRows, ...commands)
+export const payrollMay = (...commands: Command[]): PgPolicy[] =>
+  allow("payroll", companyRows, ...commands)
+export const staffMay = (...commands: Command[]): PgPolicy[] =>
+  STAFF_ROLES.flatMap((role) => allow(role, companyRows, ...commands))
+export const workersMayRead = (): PgPolicy[] => allow("worker", companyRows, "select")
 
 /** Every table lists its policies through this, which adds the system's own. */
 export function policies(...granted: PgPolicy[][]): PgPolicy[] {

@@ -58,7 +58,8 @@ async function storeVersion(
 const addDocument = defineRoute({
   method: "POST",
   url: "/admin/documents",
-  callers: ["admin"],
+  callers: ["owner"],
+  operationId: "addDocument",
   summary: "Add a PDF for workers to read and sign",
   maxFileBytes: FILE_RULES.document.maxBytes,
   body: uploadSchema,
@@ -75,7 +76,8 @@ const addDocument = defineRoute({
 const addVersion = defineRoute({
   method: "POST",
   url: "/admin/documents/:id/versions",
-  callers: ["admin"],
+  callers: ["owner"],
+  operationId: "addDocumentVersion",
   summary: "Issue a new version, which everyone assigned must sign again",
   maxFileBytes: FILE_RULES.document.maxBytes,
   params: idParams,
@@ -98,7 +100,8 @@ const addVersion = defineRoute({
 const listDocuments = defineRoute({
   method: "GET",
   url: "/admin/documents",
-  callers: ["admin"],
+  callers: ["owner"],
+  operationId: "listDocuments",
   summary: "The company's documents, newest first",
   query: pageQuerySchema,
   response: pageSchema(documentSchema),
@@ -122,7 +125,8 @@ const assignRequestSchema = z.object({
 const assignDocument = defineRoute({
   method: "POST",
   url: "/admin/assignments",
-  callers: ["admin"],
+  callers: ["owner"],
+  operationId: "assignDocument",
   summary: "Assign a document to workers; those who have it already are unaffected",
   bodyLimit: 512 * 1024,
   body: assignRequestSchema,
@@ -139,7 +143,8 @@ const assignDocument = defineRoute({
 const listAssignments = defineRoute({
   method: "GET",
   url: "/admin/assignments",
-  callers: ["admin"],
+  callers: ["owner"],
+  operationId: "listAssignments",
   summary: "Who has been given which document, and who has signed",
   query: pageQuerySchema.extend({ documentId: idSchema.optional(), workerId: idSchema.optional() }),
   response: pageSchema(assignmentSchema),

@@ -39,6 +39,7 @@ const upload = defineRoute({
   method: "POST",
   url: "/uploads",
   callers: ["worker"],
+  operationId: "uploadFile",
   summary: "Upload a signature, receipt or certification photo",
   maxFileBytes: Math.max(
     ...uploadPurposeSchema.options.map((purpose) => FILE_RULES[purpose].maxBytes),
@@ -74,7 +75,8 @@ const upload = defineRoute({
 const download = defineRoute({
   method: "GET",
   url: "/files/:id",
-  callers: ["worker", "admin"],
+  callers: ["worker", "owner"],
+  operationId: "downloadFile",
   summary: "A file, for its owner or their employer",
   params: idParams,
   async handle({ params, transact }) {

@@ -1,39 +1,50 @@
-import { and, eq, gt, sql } from "drizzle-orm"
+import type { StaffRole } from "@cwc/domain"
 import type { Db } from "../db/database"
-import { adminKeys } from "../db/schema/companies"
-import { rollCallLinks } from "../db/schema/sites"
 import type { Scope } from "../db/scope"
 import { sha256Hex } from "../secrets"
+import { Refusal } from "./refusals"
+import { findStaff } from "./staff-credentials"
+import { findWarden } from "./warden-links"
 import { tokenHolderFinder } from "./worker-tokens"
 
+/** The person, key or warden's link behind a request, for records that say who did something. */
+export interface Actor {
+  id: string
+  name: string
+}
+
+export type NamedCaller = Extract<Scope, { role: StaffRole | "warden" }> & { actor: Actor }
+
 /** Who a bearer credential belongs to, which is also the scope that their queries run in. */
-export type Caller = Exclude<Scope, { role: "system" }>
+export type Caller = NamedCaller | Extract<Scope, { role: "worker" | "operator" }>
 export type CallerRole = Caller["role"]
-
-async function findAdmin(system: Db, hash: string): Promise<Caller | undefined> {
-  const [key] = await system.select().from(adminKeys).where(eq(adminKeys.keyHash, hash))
-  return key && { role: "admin", companyId: key.companyId }
-}
-
-async function findWarden(system: Db, hash: string): Promise<Caller | undefined> {
-  const [link] = await system
-    .select()
-    .from(rollCallLinks)
-    .where(and(eq(rollCallLinks.secretHash, hash), gt(rollCallLinks.expiresAt, sql`now()`)))
-  return link && { role: "warden", companyId: link.companyId, siteId: link.siteId }
-}
 
 export type FindCaller = (
   roles: readonly CallerRole[],
   authorization: string | undefined,
 ) => Promise<Caller | undefined>
 
+/** The kind of credential that each role holds. These name the OpenAPI security schemes. */
+const CREDENTIALS = {
+  worker: "worker",
+  owner: "admin",
+  site_manager: "admin",
+  payroll: "admin",
+  warden: "warden",
+  operator: "operator",
+} as const satisfies Record<CallerRole, string>
+type Credential = (typeof CREDENTIALS)[CallerRole]
+
+export function credentialsFor(roles: readonly CallerRole[]): Credential[] {
+  return [...new Set(roles.map((role) => CREDENTIALS[role]))]
+}
+
 /** Looks every credential up afresh, so that revoking one takes effect on the next request. */
 export function callerFinder(system: Db, operatorKey: string): FindCaller {
   const operatorHash = sha256Hex(operatorKey)
-  const finders: Record<CallerRole, (hash: string) => Promise<Caller | undefined>> = {
+  const finders: Record<Credential, (hash: string) => Promise<Caller | undefined>> = {
     worker: tokenHolderFinder(system),
-    admin: (hash) => findAdmin(system, hash),
+    admin: (hash) => findStaff(system, hash),
     warden: (hash) => findWarden(system, hash),
     operator: async (hash) => (hash === operatorHash ? { role: "operator" } : undefined),
   }
@@ -41,8 +52,9 @@ export function callerFinder(system: Db, operatorKey: string): FindCaller {
     const bearer = /^Bearer +(\S+)$/i.exec(authorization ?? "")?.[1]
     if (!bearer) return undefined
     const hash = sha256Hex(bearer)
-    for (const role of roles) {
-      const caller = await finders[role](hash)
+    for (const credential of credentialsFor(roles)) {
+      const caller = await finders[credential](hash)
+      if (caller && !roles.includes(caller.role)) throw new Refusal("forbidden")
       if (caller) return caller
     }
     return undefined

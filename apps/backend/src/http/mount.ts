@@ -3,7 +3,7 @@ import type { FastifyInstance, FastifyRequest, FastifySchema } from "fastify"
 import type { Database } from "../db/database"
 import type { Services } from "../services"
 import { blankReader } from "./blanks"
-import type { Caller, CallerRole, FindCaller } from "./callers"
+import { type Caller, type CallerRole, credentialsFor, type FindCaller } from "./callers"
 import { Download } from "./download"
 import { multipartReader } from "./multipart"
 import { Refusal } from "./refusals"
@@ -28,11 +28,13 @@ interface Mounting {
 }
 
 function schemaOf(route: Route): FastifySchema {
+  const credentials = credentialsFor(route.callers)
   return {
+    operationId: route.operationId,
     summary: route.summary,
     hide: route.hidden,
-    tags: [route.callers[0] ?? "public"],
-    security: route.callers.map((role) => ({ [role]: [] })),
+    tags: [credentials[0] ?? "public"],
+    security: credentials.map((credential) => ({ [credential]: [] })),
     ...(route.maxFileBytes && { consumes: ["multipart/form-data"] }),
     ...(route.params && { params: route.params }),
     ...(route.query && { querystring: route.query }),

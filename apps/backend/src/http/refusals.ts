@@ -4,6 +4,7 @@ import { WORDING } from "@cwc/domain"
 const CATALOGUE = {
   malformed: [400, "That request couldn't be read."],
   unauthorized: [401, "Please sign in again."],
+  forbidden: [403, "Your role doesn't allow that."],
   wrong_site: [403, WORDING.wrongSite],
   deletion_requested: [403, WORDING.deletionStopsCheckIn],
   not_found: [404, "That record doesn't exist."],

@@ -29,6 +29,8 @@ interface RouteDefinition<
   url: string
   /** Who may call it. An empty list means anyone, with no caller and no database. */
   callers: readonly Role[]
+  /** The method's name in a generated client. Every route that isn't hidden has one. */
+  operationId?: string
   summary: string
   params?: Params
   query?: Query

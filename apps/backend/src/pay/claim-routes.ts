@@ -47,6 +47,7 @@ const listOwn = defineRoute({
   method: "GET",
   url: "/claims",
   callers: ["worker"],
+  operationId: "listMyClaims",
   summary: "The worker's expense claims, newest first",
   query: pageQuerySchema,
   response: pageSchema(claimSchema),
@@ -58,6 +59,7 @@ const submit = defineRoute({
   method: "POST",
   url: "/claims",
   callers: ["worker"],
+  operationId: "submitClaim",
   summary: "Submit an expense claim, once its receipts are uploaded",
   body: claimRequestSchema,
   response: claimSchema,
@@ -86,7 +88,8 @@ const submit = defineRoute({
 const listAll = defineRoute({
   method: "GET",
   url: "/admin/claims",
-  callers: ["admin"],
+  callers: ["owner"],
+  operationId: "listClaims",
   summary: "Expense claims, newest first",
   query: pageQuerySchema.extend({
     workerId: idSchema.optional(),
@@ -99,7 +102,8 @@ const listAll = defineRoute({
 const decide = defineRoute({
   method: "POST",
   url: "/admin/claims/:id/state",
-  callers: ["admin"],
+  callers: ["owner"],
+  operationId: "setClaimState",
   summary: "Approve or reject a claim, or mark it paid",
   params: idParams,
   body: z.object({ state: claimStateSchema, adminNote: adminNoteSchema.nullish() }),

@@ -23,7 +23,8 @@ import { readPayPeriod } from "./records"
 const addPeriod = defineRoute({
   method: "POST",
   url: "/admin/pay-periods",
-  callers: ["admin"],
+  callers: ["owner"],
+  operationId: "addPayPeriod",
   summary: "Log a worker's hours for them to confirm",
   body: z
     .object({
@@ -57,7 +58,8 @@ const addPeriod = defineRoute({
 const listPeriods = defineRoute({
   method: "GET",
   url: "/admin/pay-periods",
-  callers: ["admin"],
+  callers: ["owner"],
+  operationId: "listPayPeriods",
   summary: "Pay periods, latest first",
   query: pageQuerySchema.extend({
     workerId: idSchema.optional(),
@@ -70,7 +72,8 @@ const listPeriods = defineRoute({
 const correctHours = defineRoute({
   method: "PATCH",
   url: "/admin/pay-periods/:id",
-  callers: ["admin"],
+  callers: ["owner"],
+  operationId: "correctHours",
   summary: "Replace the hours of a period that is awaiting or disputed",
   params: idParams,
   body: z.object({ entries: entryListSchema, adminNote: adminNoteSchema.nullish() }),
@@ -91,7 +94,8 @@ const correctHours = defineRoute({
 const movePeriod = defineRoute({
   method: "POST",
   url: "/admin/pay-periods/:id/state",
-  callers: ["admin"],
+  callers: ["owner"],
+  operationId: "setPayPeriodState",
   summary: "Resolve a disputed period, which returns it to awaiting, or mark a confirmed one paid",
   params: idParams,
   body: z.object({ state: payPeriodStateSchema, adminNote: adminNoteSchema.nullish() }),

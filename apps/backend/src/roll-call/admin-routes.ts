@@ -4,7 +4,7 @@ import * as z from "zod"
 import { isoTime } from "../clock"
 import { onlyRow } from "../db/database"
 import { newestFirst, pageQuerySchema, toPage } from "../db/paging"
-import { rollCallLinks } from "../db/schema/sites"
+import { rollCallLinks } from "../db/schema/roll-call"
 import { found } from "../http/refusals"
 import { defineRoute, idParams } from "../http/route"
 import { newSecret, sha256Hex } from "../secrets"
@@ -25,7 +25,8 @@ const linkSchema = z.object({
 const showRollCall = defineRoute({
   method: "GET",
   url: "/admin/sites/:id/roll-call",
-  callers: ["admin"],
+  callers: ["owner"],
+  operationId: "getRollCall",
   summary: "The fire roll call: who is on site, who may be, and who has not been seen",
   params: idParams,
   response: rollCallSchema,
@@ -35,7 +36,8 @@ const showRollCall = defineRoute({
 const createLink = defineRoute({
   method: "POST",
   url: "/admin/sites/:id/roll-call-links",
-  callers: ["admin"],
+  callers: ["owner"],
+  operationId: "createRollCallLink",
   summary: "Make a fire warden's link to this site's roll call, good for 90 days",
   params: idParams,
   response: linkSchema.extend({
@@ -60,7 +62,8 @@ const createLink = defineRoute({
 const listLinks = defineRoute({
   method: "GET",
   url: "/admin/sites/:id/roll-call-links",
-  callers: ["admin"],
+  callers: ["owner"],
+  operationId: "listRollCallLinks",
   summary: "The site's roll-call links that still work",
   params: idParams,
   query: pageQuerySchema,
@@ -87,7 +90,8 @@ const listLinks = defineRoute({
 const revokeLink = defineRoute({
   method: "DELETE",
   url: "/admin/sites/:id/roll-call-links/:linkId",
-  callers: ["admin"],
+  callers: ["owner"],
+  operationId: "revokeRollCallLink",
   summary: "Revoke a roll-call link at once",
   params: idParams.extend({ linkId: idSchema }),
   response: linkSchema,

@@ -1,5 +1,5 @@
 import { eq } from "drizzle-orm"
-import { rollCallLinks } from "../db/schema/sites"
+import { rollCallLinks } from "../db/schema/roll-call"
 import { browserScriptRoute } from "../http/browser-script"
 import { found } from "../http/refusals"
 import { defineRoute } from "../http/route"
@@ -13,6 +13,7 @@ const showList = defineRoute({
   method: "GET",
   url: LIST_PATH,
   callers: ["warden"],
+  operationId: "getWardenList",
   summary: "The roll call of the one site that a warden's link is for",
   response: wardenRollCallSchema,
   handle: ({ caller, request, transact }) =>

@@ -57,6 +57,7 @@ export function startRoutes(signIn: SignIn): Route[] {
     method: "POST",
     url: "/auth/invite/resolve",
     callers: [],
+    operationId: "resolveInvite",
     summary: "Find an invitation, and say how to start signing in",
     body: inviteLookupSchema,
     response: signInStartSchema,
@@ -80,6 +81,7 @@ export function startRoutes(signIn: SignIn): Route[] {
     method: "GET",
     url: SIGN_IN_PATHS.discovery,
     callers: [],
+    operationId: "getOpenIdConfiguration",
     summary: "OpenID Connect discovery",
     response: discoverySchema,
     handle: async () =>
@@ -90,6 +92,7 @@ export function startRoutes(signIn: SignIn): Route[] {
     method: "GET",
     url: SIGN_IN_PATHS.authorize,
     callers: [],
+    operationId: "authorize",
     summary: "Start an authorization-code sign-in with PKCE, in a browser",
     query: authorizationSchema,
     // The hint goes round better-auth, which would store it with the authorization code.

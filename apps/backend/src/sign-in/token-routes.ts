@@ -24,6 +24,7 @@ export function tokenRoutes({ system, provider }: SignIn): Route[] {
     method: "POST",
     url: SIGN_IN_PATHS.token,
     callers: [],
+    operationId: "exchangeCode",
     summary: "Swap an authorization code for a worker's token (form-encoded)",
     body: z.object({
       grant_type: field,
@@ -55,6 +56,7 @@ export function tokenRoutes({ system, provider }: SignIn): Route[] {
     method: "POST",
     url: SIGN_IN_PATHS.revoke,
     callers: [],
+    operationId: "revokeToken",
     summary: "Sign one device out (form-encoded); an unknown token is a success too",
     body: z.object({ token: z.string() }),
     response: z.object({}),

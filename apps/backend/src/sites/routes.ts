@@ -12,6 +12,7 @@ const listOwnSites = defineRoute({
   method: "GET",
   url: "/sites",
   callers: ["worker"],
+  operationId: "listMySites",
   summary: "The worker's active sites, and the one they are on even if since withdrawn",
   query: pageQuerySchema,
   response: pageSchema(siteSchema),
@@ -38,7 +39,8 @@ const listOwnSites = defineRoute({
 const addSite = defineRoute({
   method: "POST",
   url: "/admin/sites",
-  callers: ["admin"],
+  callers: ["owner"],
+  operationId: "addSite",
   summary: "Add a site; its RAMS are assigned to its workers",
   bodyLimit: MEGABYTE,
   body: newSiteSchema,
@@ -50,7 +52,8 @@ const addSite = defineRoute({
 const listSites = defineRoute({
   method: "GET",
   url: "/admin/sites",
-  callers: ["admin"],
+  callers: ["owner"],
+  operationId: "listSites",
   summary: "The company's sites, newest first",
   query: pageQuerySchema,
   response: pageSchema(adminSiteSchema),
@@ -63,7 +66,8 @@ const listSites = defineRoute({
 const showSite = defineRoute({
   method: "GET",
   url: "/admin/sites/:id",
-  callers: ["admin"],
+  callers: ["owner"],
+  operationId: "getSite",
   summary: "One site",
   params: idParams,
   response: adminSiteSchema,
@@ -73,7 +77,8 @@ const showSite = defineRoute({
 const editSite = defineRoute({
   method: "PATCH",
   url: "/admin/sites/:id",
-  callers: ["admin"],
+  callers: ["owner"],
+  operationId: "editSite",
   summary: "Change a site. A list replaces the old one; new agreement text is a new version",
   params: idParams,
   bodyLimit: MEGABYTE,
@@ -89,7 +94,8 @@ const editSite = defineRoute({
 const rotateGateCode = defineRoute({
   method: "POST",
   url: "/admin/sites/:id/rotate-qr",
-  callers: ["admin"],
+  callers: ["owner"],
+  operationId: "rotateGateCode",
   summary: "Replace the gate code; the old poster stops working",
   params: idParams,
   response: adminSiteSchema,
@@ -103,7 +109,8 @@ const rotateGateCode = defineRoute({
 const showPoster = defineRoute({
   method: "GET",
   url: "/admin/sites/:id/poster",
-  callers: ["admin"],
+  callers: ["owner"],
+  operationId: "getPoster",
   summary: "The gate poster, as a self-contained A4 page",
   params: idParams,
   handle: async ({ params, transact }) =>

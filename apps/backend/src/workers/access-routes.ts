@@ -6,7 +6,8 @@ import { readWorker, workerRecordSchema } from "./records"
 const deactivateWorker = defineRoute({
   method: "POST",
   url: "/admin/workers/:id/deactivate",
-  callers: ["admin"],
+  callers: ["owner"],
+  operationId: "deactivateWorker",
   summary: "End a worker's access on every device, and keep their records",
   params: idParams,
   response: workerRecordSchema,
@@ -24,7 +25,8 @@ const deactivateWorker = defineRoute({
 const reactivateWorker = defineRoute({
   method: "POST",
   url: "/admin/workers/:id/reactivate",
-  callers: ["admin"],
+  callers: ["owner"],
+  operationId: "reactivateWorker",
   summary: "Let a deactivated worker sign in again",
   params: idParams,
   response: workerRecordSchema,

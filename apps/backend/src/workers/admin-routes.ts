@@ -30,7 +30,8 @@ const invitedWorkerSchema = workerRecordSchema.extend({
 const inviteWorker = defineRoute({
   method: "POST",
   url: "/admin/workers",
-  callers: ["admin"],
+  callers: ["owner"],
+  operationId: "inviteWorker",
   summary: "Add a worker and mail their invitation",
   body: workerDetailsSchema.extend({ email: inviteeEmailSchema }),
   response: invitedWorkerSchema,
@@ -52,7 +53,8 @@ const inviteWorker = defineRoute({
 const resendInvitation = defineRoute({
   method: "POST",
   url: "/admin/workers/:id/resend-invitation",
-  callers: ["admin"],
+  callers: ["owner"],
+  operationId: "resendInvitation",
   summary: "Mail a new invite link; the earlier link stops working",
   params: idParams,
   response: invitedWorkerSchema,
@@ -74,7 +76,8 @@ const resendInvitation = defineRoute({
 const listWorkers = defineRoute({
   method: "GET",
   url: "/admin/workers",
-  callers: ["admin"],
+  callers: ["owner"],
+  operationId: "listWorkers",
   summary: "The company's workers, newest first",
   query: pageQuerySchema.extend({
     deletionRequested: z
@@ -100,7 +103,8 @@ const listWorkers = defineRoute({
 const showWorker = defineRoute({
   method: "GET",
   url: "/admin/workers/:id",
-  callers: ["admin"],
+  callers: ["owner"],
+  operationId: "getWorker",
   summary: "One worker",
   params: idParams,
   response: workerRecordSchema,
@@ -110,7 +114,8 @@ const showWorker = defineRoute({
 const editWorker = defineRoute({
   method: "PATCH",
   url: "/admin/workers/:id",
-  callers: ["admin"],
+  callers: ["owner"],
+  operationId: "editWorker",
   summary: "Change a worker's details",
   params: idParams,
   body: workerDetailsSchema.partial().extend({

@@ -12,6 +12,7 @@ const requestDeletion = defineRoute({
   method: "POST",
   url: "/me/deletion",
   callers: ["worker"],
+  operationId: "requestDeletion",
   summary: "Ask the employer to delete my data; this stops further check-ins",
   body: deletionRequestSchema,
   response: workerSchema,
@@ -31,7 +32,8 @@ const requestDeletion = defineRoute({
 const cancelDeletion = defineRoute({
   method: "POST",
   url: "/admin/workers/:id/cancel-deletion",
-  callers: ["admin"],
+  callers: ["owner"],
+  operationId: "cancelDeletion",
   summary: "Cancel a worker's deletion request, so that they can check in again",
   params: idParams,
   response: workerRecordSchema,
@@ -48,7 +50,8 @@ const cancelDeletion = defineRoute({
 const eraseWorker = defineRoute({
   method: "POST",
   url: "/admin/workers/:id/erase",
-  callers: ["admin"],
+  callers: ["owner"],
+  operationId: "eraseWorker",
   summary: "Remove a worker with every record and file of theirs. This can't be undone",
   params: idParams,
   response: z.object({ id: idSchema, erased: z.literal(true) }),

@@ -5,6 +5,7 @@ const exportOwnData = defineRoute({
   method: "GET",
   url: "/me/export",
   callers: ["worker"],
+  operationId: "exportMyData",
   summary: "All that is held on the signed-in worker",
   response: workerExportSchema,
   handle: ({ caller, transact }) => transact((db) => exportWorker(db, caller.workerId)),
@@ -13,7 +14,8 @@ const exportOwnData = defineRoute({
 const exportWorkerData = defineRoute({
   method: "GET",
   url: "/admin/workers/:id/export",
-  callers: ["admin"],
+  callers: ["owner"],
+  operationId: "exportWorkerData",
   summary: "All that is held on one worker",
   params: idParams,
   response: workerExportSchema,

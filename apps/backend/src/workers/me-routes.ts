@@ -6,6 +6,7 @@ const readMe = defineRoute({
   method: "GET",
   url: "/me",
   callers: ["worker"],
+  operationId: "getMe",
   summary: "The signed-in worker",
   response: workerSchema,
   handle: ({ caller, transact }) => transact((db) => readWorker(db, caller.workerId)),

@@ -26,8 +26,8 @@ const forRoles =
 
 const anyone = forRoles()
 const worker = forRoles("worker")
-const admin = forRoles("admin")
-const workerOrAdmin = forRoles("worker", "admin")
+const admin = forRoles("owner")
+const workerOrAdmin = forRoles("worker", "owner")
 const warden = forRoles("warden")
 const operator = forRoles("operator")
 

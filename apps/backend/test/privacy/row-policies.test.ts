@@ -1,7 +1,7 @@
 import { sql } from "drizzle-orm"
 import { afterAll, describe, expect, test } from "vitest"
 import type { Db } from "../../src/db/database"
-import type { Scope } from "../../src/db/scope"
+import { DATABASE_ROLES, type Scope } from "../../src/db/scope"
 import { beginSignIn, completeSignIn, latestCode } from "../support/sign-in"
 import { startTestServer } from "../support/test-server"
 import { listAppTables, readEverything, rowsOf, type Table } from "./catalogue"
@@ -37,7 +37,7 @@ async function readableColumns({ role }: Scope, { name }: Table): Promise<string
   const [{ columns }] = await rowsOf(
     system,
     `select array(select attname::text from pg_attribute where attrelid = '${name}'::regclass
-       and attnum > 0 and has_column_privilege('cwc_${role}', attrelid, attnum, 'select')) as columns`,
+       and attnum > 0 and has_column_privilege('${DATABASE_ROLES[role]}', attrelid, attnum, 'select')) as columns`,
   )
   return columns
 }
@@ -61,7 +61,7 @@ function scopeOf({ role, actsFor }: Caller): Scope {
   if (role === "worker") return { role, companyId, workerId }
   return role === "warden"
     ? { role, companyId, siteId: actsFor.site.id }
-    : { role: "admin", companyId }
+    : { role: "owner", companyId }
 }
 
 test("the sample has rows in every table, so the checks below have something to miss", () => {
@@ -126,7 +126,7 @@ describe.each(callers.filter(({ role }) => role).map((caller) => [caller.name, c
   },
 )
 
-test.each(["worker", "admin", "warden"])(
+test.each(["worker", "owner", "warden"])(
   "the %s role reads nothing outside a scope",
   async (role) => {
     for (const table of tables) {

@@ -134,7 +134,7 @@ export function tracesIn(text: string, traces: string[]) {
 
 export interface Caller {
   name: string
-  role?: "worker" | "admin" | "warden" | "operator"
+  role?: "worker" | "owner" | "warden" | "operator"
   bearer?: string
   /** Whose records they use when acting for themselves. */
   actsFor?: Person
@@ -181,7 +181,7 @@ export async function buildWorld(server: Server) {
     mustNotSee: string[],
   ): Caller => ({
     name,
-    role: "admin",
+    role: "owner",
     bearer: admin.bearer,
     actsFor,
     mustNotSee,

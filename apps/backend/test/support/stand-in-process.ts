@@ -4,12 +4,12 @@ import { resolve } from "node:path"
 import { OPERATOR_KEY, serverAt } from "./api"
 
 // From the working folder, since Jest, Vitest and Playwright disagree about `import.meta`.
-const root = process.cwd().replace(/[\\/]apps[\\/]\w+$/, "")
-export const COMMAND = resolve(root, "bin/construction-worker-check.mjs")
+export const PROJECT_ROOT = process.cwd().replace(/[\\/]apps[\\/]\w+$/, "")
+export const COMMAND = resolve(PROJECT_ROOT, "bin/construction-worker-check.mjs")
 
 /** Starts one of the server's modes as its own process, and waits until it says where it is. */
 export async function spawnServer(mode: string, env: Record<string, string> = {}) {
-  const child = spawn(process.execPath, [resolve(root, `dist/apps/backend/${mode}.js`)], {
+  const child = spawn(process.execPath, [resolve(PROJECT_ROOT, `dist/apps/backend/${mode}.js`)], {
     env: { ...process.env, PORT: "0", OPERATOR_KEY, ...env },
     stdio: ["ignore", "pipe", "pipe"],
   })

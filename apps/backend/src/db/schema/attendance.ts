@@ -14,7 +14,7 @@ import {
   uuid,
 } from "drizzle-orm/pg-core"
 import { instant, ownedReference, workerColumns } from "../columns"
-import { adminMay, allow, policies, wardenSiteRows, workerMay } from "../policies"
+import { ownerMay, allow, policies, wardenSiteRows, workerMay } from "../policies"
 import { citesOwnFile } from "./files"
 import { siteWorkers } from "./sites"
 import { belongsToWorker } from "./workers"
@@ -84,7 +84,7 @@ export const attendance = pgTable(
     ),
     ...policies(
       workerMay("select", "insert", "update"),
-      adminMay("select", "update"),
+      ownerMay("select", "update"),
       allow("warden", wardenSiteRows, "select"),
     ),
   ],
@@ -108,6 +108,6 @@ export const declarations = pgTable(
     belongsToWorker(t),
     ownedReference([t.workerId, t.attendanceId], [attendance.workerId, attendance.id]),
     citesOwnFile(t.workerId, t.signatureFileId),
-    ...policies(workerMay("select", "insert"), adminMay("select")),
+    ...policies(workerMay("select", "insert"), ownerMay("select")),
   ],
 )

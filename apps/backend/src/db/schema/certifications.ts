@@ -1,7 +1,7 @@
 import { sql } from "drizzle-orm"
 import { boolean, date, index, pgTable, text, unique, uuid } from "drizzle-orm/pg-core"
 import { instant, workerColumns } from "../columns"
-import { adminMay, allow, ownRows, policies, workerMay } from "../policies"
+import { ownerMay, allow, ownRows, policies, workerMay } from "../policies"
 import { citesOwnFile } from "./files"
 import { belongsToWorker } from "./workers"
 
@@ -30,7 +30,7 @@ export const certifications = pgTable(
     ...policies(
       workerMay("select"),
       allow("worker", sql`${ownRows} and not verified`, "insert"),
-      adminMay("select", "update"),
+      ownerMay("select", "update"),
     ),
   ],
 )

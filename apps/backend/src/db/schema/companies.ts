@@ -1,7 +1,7 @@
 import { sql } from "drizzle-orm"
 import { pgTable, text, uuid } from "drizzle-orm/pg-core"
 import { instant } from "../columns"
-import { adminMay, allow, policies, scopedCompany } from "../policies"
+import { ownerMay, allow, policies, scopedCompany } from "../policies"
 
 export const companies = pgTable(
   "companies",
@@ -15,7 +15,7 @@ export const companies = pgTable(
   () =>
     policies(
       allow("worker", sql`id = ${scopedCompany}`, "select"),
-      allow("admin", sql`id = ${scopedCompany}`, "select"),
+      allow("owner", sql`id = ${scopedCompany}`, "select"),
       allow("operator", sql`true`, "insert"),
     ),
 )
@@ -29,5 +29,5 @@ export const adminKeys = pgTable(
       .unique()
       .references(() => companies.id),
   },
-  () => policies(adminMay("select", "update"), allow("operator", sql`true`, "insert")),
+  () => policies(ownerMay("select", "update"), allow("operator", sql`true`, "insert")),
 )

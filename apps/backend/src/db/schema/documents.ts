@@ -2,7 +2,7 @@ import type { DocumentType } from "@cwc/domain"
 import { sql } from "drizzle-orm"
 import { index, integer, pgTable, primaryKey, text, unique, uuid } from "drizzle-orm/pg-core"
 import { companyColumns, instant, ownedReference, workerColumns } from "../columns"
-import { adminMay, allow, ownRows, policies, staffMayRead, workerMay } from "../policies"
+import { ownerMay, allow, ownRows, policies, workersMayRead, workerMay } from "../policies"
 import { companies } from "./companies"
 import { citesOwnFile, files } from "./files"
 import { belongsToWorker } from "./workers"
@@ -23,7 +23,7 @@ export const documents = pgTable(
   (t) => [
     unique().on(t.companyId, t.id),
     index().on(t.companyId, t.createdAt, t.id),
-    ...policies(staffMayRead(), adminMay("select", "insert", "update")),
+    ...policies(workersMayRead(), ownerMay("select", "insert", "update")),
   ],
 )
 
@@ -41,7 +41,7 @@ export const documentVersions = pgTable(
     primaryKey({ columns: [t.documentId, t.version] }),
     ownedReference([t.companyId, t.documentId], [documents.companyId, documents.id]),
     ownedReference([t.companyId, t.fileId], [files.companyId, files.id]),
-    ...policies(staffMayRead(), adminMay("select", "insert")),
+    ...policies(workersMayRead(), ownerMay("select", "insert")),
   ],
 )
 
@@ -62,7 +62,7 @@ export const assignments = pgTable(
     index().on(t.companyId, t.createdAt, t.id),
     belongsToWorker(t),
     ownedReference([t.companyId, t.documentId], [documents.companyId, documents.id]),
-    ...policies(workerMay("select"), adminMay("select", "insert")),
+    ...policies(workerMay("select"), ownerMay("select", "insert")),
   ],
 )
 
@@ -100,7 +100,7 @@ export const documentSignatures = pgTable(
     ...policies(
       workerMay("select"),
       allow("worker", sql`${ownRows} and stamped_file_id is null`, "insert"),
-      adminMay("select"),
+      ownerMay("select"),
     ),
   ],
 )

@@ -3,7 +3,7 @@ import { sql } from "drizzle-orm"
 import type { AnyPgColumn, ForeignKeyBuilder } from "drizzle-orm/pg-core"
 import { check, index, pgTable, primaryKey, text, unique, uuid } from "drizzle-orm/pg-core"
 import { bytes, companyColumns, instant, ownedReference } from "../columns"
-import { adminMay, allow, companyRows, ownRows, policies } from "../policies"
+import { ownerMay, allow, companyRows, ownRows, policies } from "../policies"
 import { belongsToWorker } from "./workers"
 
 /** A file with no worker is one of the company's documents, which all its workers may read. */
@@ -38,8 +38,8 @@ export const files = pgTable(
     ...policies(
       allow("worker", sql`${companyRows} and (${ownRows} or worker_id is null)`, "select"),
       allow("worker", sql`${ownRows} and purpose <> 'stamped_copy'`, "insert"),
-      adminMay("select"),
-      allow("admin", sql`${companyRows} and worker_id is null`, "insert"),
+      ownerMay("select"),
+      allow("owner", sql`${companyRows} and worker_id is null`, "insert"),
     ),
   ],
 )

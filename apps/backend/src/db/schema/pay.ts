@@ -13,7 +13,7 @@ import {
   uuid,
 } from "drizzle-orm/pg-core"
 import { instant, ownedReference, workerColumns } from "../columns"
-import { adminMay, allow, companyRows, ownRows, policies, workerMay } from "../policies"
+import { ownerMay, allow, companyRows, ownRows, policies, workerMay } from "../policies"
 import { citesOwnFile } from "./files"
 import { belongsToSite } from "./sites"
 import { belongsToWorker } from "./workers"
@@ -30,7 +30,7 @@ export const payPeriods = pgTable(
     unique().on(t.workerId, t.id),
     index().on(t.companyId, t.start, t.id),
     belongsToWorker(t),
-    ...policies(workerMay("select"), adminMay("select", "insert")),
+    ...policies(workerMay("select"), ownerMay("select", "insert")),
   ],
 )
 
@@ -54,7 +54,7 @@ export const hoursEntries = pgTable(
     belongsToWorker(t),
     belongsToSite(t),
     partOfPeriod(t),
-    ...policies(workerMay("select"), adminMay("select", "insert", "delete")),
+    ...policies(workerMay("select"), ownerMay("select", "insert", "delete")),
   ],
 )
 
@@ -85,8 +85,8 @@ export const periodSteps = pgTable(
     ...policies(
       workerMay("select"),
       allow("worker", answersTheStepBefore, "insert"),
-      adminMay("select"),
-      allow("admin", sql`${companyRows} and client_id is null and state <> 'confirmed'`, "insert"),
+      ownerMay("select"),
+      allow("owner", sql`${companyRows} and client_id is null and state <> 'confirmed'`, "insert"),
     ),
   ],
 )
@@ -112,7 +112,7 @@ export const claims = pgTable(
     unique().on(t.workerId, t.clientId),
     index().on(t.companyId, t.createdAt, t.id),
     belongsToWorker(t),
-    ...policies(workerMay("select", "insert"), adminMay("select")),
+    ...policies(workerMay("select", "insert"), ownerMay("select")),
   ],
 )
 
@@ -140,7 +140,7 @@ export const claimReceipts = pgTable(
     ...policies(
       workerMay("select"),
       allow("worker", ofUndecidedClaim, "insert"),
-      adminMay("select"),
+      ownerMay("select"),
     ),
   ],
 )
@@ -161,6 +161,6 @@ export const claimDecisions = pgTable(
     index().on(t.workerId),
     belongsToWorker(t),
     partOfClaim(t),
-    ...policies(workerMay("select"), adminMay("select", "insert")),
+    ...policies(workerMay("select"), ownerMay("select", "insert")),
   ],
 )

@@ -14,11 +14,11 @@ import {
 } from "drizzle-orm/pg-core"
 import { companyColumns, instant, ownedReference } from "../columns"
 import {
-  adminMay,
+  ownerMay,
   allow,
   policies,
   scopedSite,
-  staffMayRead,
+  workersMayRead,
   wardenSiteRows,
   workerMay,
 } from "../policies"
@@ -44,14 +44,14 @@ export const sites = pgTable(
   (t) => [
     unique().on(t.companyId, t.id),
     ...policies(
-      staffMayRead(),
-      adminMay("select", "insert", "update"),
+      workersMayRead(),
+      ownerMay("select", "insert", "update"),
       allow("warden", sql`id = ${scopedSite}`, "select"),
     ),
   ],
 )
 
-const siteColumns = { ...companyColumns, siteId: uuid().notNull() }
+export const siteColumns = { ...companyColumns, siteId: uuid().notNull() }
 
 export function belongsToSite(t: Record<"companyId" | "siteId", AnyPgColumn>): ForeignKeyBuilder {
   return ownedReference([t.companyId, t.siteId], [sites.companyId, sites.id])
@@ -68,7 +68,7 @@ export const siteAgreements = pgTable(
   (t) => [
     primaryKey({ columns: [t.siteId, t.version] }),
     belongsToSite(t),
-    ...policies(staffMayRead(), adminMay("select", "insert")),
+    ...policies(workersMayRead(), ownerMay("select", "insert")),
   ],
 )
 
@@ -86,7 +86,7 @@ export const gateCodes = pgTable(
       .on(t.siteId)
       .where(sql`withdrawn_at is null`),
     belongsToSite(t),
-    ...policies(staffMayRead(), adminMay("select", "insert", "update")),
+    ...policies(workersMayRead(), ownerMay("select", "insert", "update")),
   ],
 )
 
@@ -104,7 +104,7 @@ export const siteWorkers = pgTable(
     belongsToWorker(t),
     ...policies(
       workerMay("select"),
-      adminMay("select", "insert", "update"),
+      ownerMay("select", "insert", "update"),
       allow("warden", wardenSiteRows, "select"),
     ),
   ],
@@ -120,24 +120,6 @@ export const siteRams = pgTable(
     primaryKey({ columns: [t.siteId, t.documentId] }),
     belongsToSite(t),
     ownedReference([t.companyId, t.documentId], [documents.companyId, documents.id]),
-    ...policies(staffMayRead(), adminMay("select", "insert", "delete")),
-  ],
-)
-
-export const rollCallLinks = pgTable(
-  "roll_call_links",
-  {
-    id: uuid().primaryKey().defaultRandom(),
-    ...siteColumns,
-    secretHash: text().notNull().unique(),
-    expiresAt: instant().notNull(),
-    createdAt: instant()
-      .notNull()
-      .default(sql`now()`),
-  },
-  (t) => [
-    index().on(t.siteId),
-    belongsToSite(t),
-    ...policies(adminMay("select", "insert", "delete"), allow("warden", wardenSiteRows, "select")),
+    ...policies(workersMayRead(), ownerMay("select", "insert", "delete")),
   ],
 )

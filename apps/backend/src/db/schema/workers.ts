@@ -3,7 +3,7 @@ import type { AnyPgColumn, ForeignKeyBuilder } from "drizzle-orm/pg-core"
 import { boolean, index, pgTable, primaryKey, text, unique, uuid } from "drizzle-orm/pg-core"
 import { instant, ownedReference, workerColumns } from "../columns"
 import {
-  adminMay,
+  ownerMay,
   allow,
   policies,
   scopedCompany,
@@ -46,7 +46,7 @@ export const workers = pgTable(
     index().on(t.companyId, t.createdAt, t.id),
     ...policies(
       allow("worker", sql`id = ${scopedWorker}`, "select"),
-      adminMay("select", "insert", "update", "delete"),
+      ownerMay("select", "insert", "update", "delete"),
       allow("warden", seenAtWardenSite, "select"),
     ),
   ],
@@ -74,7 +74,7 @@ export const workerTokens = pgTable(
   (t) => [
     belongsToWorker(t),
     index().on(t.workerId),
-    ...policies(workerMay("select"), adminMay("select", "delete")),
+    ...policies(workerMay("select"), ownerMay("select", "delete")),
   ],
 )
 
@@ -90,6 +90,6 @@ export const deletionRequests = pgTable(
   (t) => [
     primaryKey({ columns: [t.workerId, t.clientId] }),
     belongsToWorker(t),
-    ...policies(workerMay("select", "insert"), adminMay("select", "update")),
+    ...policies(workerMay("select", "insert"), ownerMay("select", "update")),
   ],
 )

@@ -1,7 +1,8 @@
-const STAND_IN = "../../../../backend/test/support/stand-in-process.ts"
+const SUPPORT = "../../../../backend/test/support"
 
 /** One stand-in serves the whole run. Workers start after this, and inherit its address. */
 module.exports = async () => {
-  globalThis.standIn = await require(STAND_IN).spawnStandIn()
+  require(`${SUPPORT}/build-setup.ts`).setup()
+  globalThis.standIn = await require(`${SUPPORT}/stand-in-process.ts`).spawnStandIn()
   process.env.STAND_IN_URL = globalThis.standIn.url
 }
