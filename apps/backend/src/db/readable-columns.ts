@@ -7,6 +7,12 @@ import type { RequestRole } from "./policies"
 export const READABLE_COLUMNS: [role: RequestRole, table: string, columns: string][] = [
   ["worker", "gate_codes", "company_id, site_id, token_sha256, withdrawn_at"],
   ["warden", "sites", "company_id, id, name"],
+  [
+    "site_manager",
+    "workers",
+    "company_id, id, full_name, trade, required_cert_types, deactivated_at, created_at",
+  ],
+  ["payroll", "workers", "company_id, id, full_name, trade, deactivated_at, created_at"],
   ["warden", "workers", "company_id, id, full_name, trade, deactivated_at"],
   [
     "warden",

@@ -5,9 +5,11 @@ import { instant, ownedReference, workerColumns } from "../columns"
 import {
   ownerMay,
   allow,
+  payrollMay,
   policies,
   scopedCompany,
   scopedSite,
+  scopedSites,
   scopedWorker,
   workerMay,
 } from "../policies"
@@ -17,6 +19,11 @@ import { companies } from "./companies"
 // there, so this covers everyone who has ever checked in at the site.
 const seenAtWardenSite = sql`company_id = ${scopedCompany}
   and id in (select s.worker_id from site_workers s where s.site_id = ${scopedSite})`
+
+const inCrewOrVisitedManagedSite = sql`company_id = ${scopedCompany}
+  and id in (select s.worker_id from site_workers s where s.site_id = any(${scopedSites})
+    and (s.withdrawn_at is null or exists
+      (select from attendance a where a.worker_id = s.worker_id and a.site_id = s.site_id)))`
 
 export const workers = pgTable(
   "workers",
@@ -47,6 +54,8 @@ export const workers = pgTable(
     ...policies(
       allow("worker", sql`id = ${scopedWorker}`, "select"),
       ownerMay("select", "insert", "update", "delete"),
+      allow("site_manager", inCrewOrVisitedManagedSite, "select"),
+      payrollMay("select"),
       allow("warden", seenAtWardenSite, "select"),
     ),
   ],
