@@ -1,5 +1,5 @@
 import { type Fix, reportableCheckOutFix, type Site } from "@cwc/domain"
-import { createInTurn } from "@/lib/in-turn"
+import pLimit from "p-limit"
 import { newId, sha256Hex } from "@/services/device/crypto"
 import type { PayloadOf } from "@/services/queue/action"
 import type { Queue } from "@/services/queue/queue"
@@ -30,7 +30,7 @@ export async function checkOutByHand(attendance: AttendanceService, visit: Visit
 }
 
 export function createAttendanceService(queue: Queue, records: Records): AttendanceService {
-  const inTurn = createInTurn()
+  const oneAtATime = pLimit(1)
   const openVisit = (): Visit | null =>
     whileOnSite(latestVisit(records.read("attendance"), queue.state.getState().actions))
   const siteOf = (visit: Visit): Site | undefined =>
@@ -47,7 +47,7 @@ export function createAttendanceService(queue: Queue, records: Records): Attenda
       return () => stops.forEach((stop) => stop())
     },
     checkIn: ({ clientId, site, qrToken, signaturePng, fix }) =>
-      inTurn(async () =>
+      oneAtATime(async () =>
         queue.add({
           kind: "checkIn",
           clientId,
@@ -64,7 +64,7 @@ export function createAttendanceService(queue: Queue, records: Records): Attenda
         }),
       ),
     checkOut: (visit, method, fix) =>
-      inTurn(async () => {
+      oneAtATime(async () => {
         if (openVisit()?.clientId !== visit.clientId) return
         const site = siteOf(visit)
         await queue.add({

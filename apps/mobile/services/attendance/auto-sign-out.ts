@@ -7,9 +7,9 @@ import {
   MINUTE_MS,
   SECOND_MS,
 } from "@cwc/domain"
+import pLimit from "p-limit"
 import * as z from "zod"
 import { createStore, type StoreApi } from "zustand/vanilla"
-import { createInTurn } from "@/lib/in-turn"
 import { parseJson } from "@/lib/parse-json"
 import { armGeofence, disarmGeofence } from "@/services/device/geofence"
 import { keyValue } from "@/services/device/key-value"
@@ -68,7 +68,7 @@ function provesLeaving(visit: Visit, boundary: Boundary, { fix, takenAt }: Timed
 /** Keeps one geofence registered for exactly as long as the worker is on a site. */
 export function startAutoSignOut(attendance: AttendanceService): AutoSignOut {
   const watch = createStore<Watch>(() => "off")
-  const inTurn = createInTurn()
+  const oneAtATime = pLimit(1)
   let stopped = false
 
   async function arm(visit: Visit): Promise<void> {
@@ -125,18 +125,18 @@ export function startAutoSignOut(attendance: AttendanceService): AutoSignOut {
   let registeredFor = fenceKey()
   const stopListening = attendance.onChange(() => {
     const key = fenceKey()
-    if (key !== registeredFor) void inTurn(register)
+    if (key !== registeredFor) void oneAtATime(register)
     registeredFor = key
   })
 
   return {
     watch,
-    restore: () => inTurn(register),
-    handleExit: () => inTurn(() => decide().then(register, giveUp)),
+    restore: () => oneAtATime(register),
+    handleExit: () => oneAtATime(() => decide().then(register, giveUp)),
     async stop() {
       stopped = true
       stopListening()
-      await inTurn(register)
+      await oneAtATime(register)
       await keyValue.remove(UNDECIDED_KEY)
     },
   }

@@ -1,7 +1,7 @@
 import { SECOND_MS, type SignInStart } from "@cwc/domain"
 import { AuthRequest, exchangeCodeAsync, TokenError } from "expo-auth-session"
+import pLimit from "p-limit"
 import * as z from "zod"
-import { createInTurn } from "@/lib/in-turn"
 import { parseJson } from "@/lib/parse-json"
 import { withinTime } from "@/lib/time-limit"
 import { isTemporary } from "@/services/api/failure"
@@ -94,13 +94,13 @@ async function exchange(redirectUrl: string): Promise<SignedIn | null> {
   return { token: tokens.accessToken, revocationEndpoint, clientId }
 }
 
-const inTurn = createInTurn()
+const oneAtATime = pLimit(1)
 
 /** Null if the worker cancelled, or the URL isn't the pending sign-in's, as when it arrives twice. */
 export async function finishSignIn(redirectUrl: string): Promise<SignedIn | null> {
   if (redirectUrl.replace(/\/?([?#].*)?$/, "") !== REDIRECT_URI) return null
   // One at a time: a code sent twice makes the server withdraw the token that it gave for it.
-  return inTurn(() => exchange(redirectUrl))
+  return oneAtATime(() => exchange(redirectUrl))
 }
 
 /** Rejects when it is worth trying again. The library's own call throws on an empty reply. */

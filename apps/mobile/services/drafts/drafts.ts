@@ -1,6 +1,6 @@
 import { extensionOf } from "@cwc/domain"
+import pLimit from "p-limit"
 import { createStore, type StoreApi } from "zustand/vanilla"
-import { createInTurn } from "@/lib/in-turn"
 import { parseJson } from "@/lib/parse-json"
 import { messageOf } from "@/lib/words"
 import { diskFull } from "@/services/disk-full"
@@ -44,7 +44,7 @@ export async function openDrafts({ keyValue, files }: Storage, workerId: string)
     `${placeOf(id)}/${receipt.id}.${extensionOf(receipt.type)}`
   const state = createStore<DraftsState>(() => ({ held: {}, unreadableCount: 0 }))
   const find: Drafts["find"] = (id) => state.getState().held[id]?.draft
-  const inTurn = createInTurn()
+  const oneAtATime = pLimit(1)
 
   function hold(draft: Draft, saving: Saving): void {
     state.setState(({ held }) => ({ held: { ...held, [draft.id]: { draft, saving } } }))
@@ -76,7 +76,7 @@ export async function openDrafts({ keyValue, files }: Storage, workerId: string)
     }
     hold(draft, { is: "saving" })
     try {
-      await inTurn(() => keyValue.set(placeOf(id), JSON.stringify(draft))).catch(diskFull)
+      await oneAtATime(() => keyValue.set(placeOf(id), JSON.stringify(draft))).catch(diskFull)
       report({ is: "saved" })
     } catch (error) {
       report({ is: "failed", message: messageOf(error) })
@@ -92,7 +92,7 @@ export async function openDrafts({ keyValue, files }: Storage, workerId: string)
     change,
     fileName,
     keepFiles: (id, receipts) =>
-      inTurn(async () => {
+      oneAtATime(async () => {
         for (const receipt of receipts) await files.write(fileName(id, receipt), receipt.bytes)
         return receipts.map(({ id, type, name }) => ({ id, type, name }))
       }).catch(diskFull),
@@ -112,7 +112,7 @@ export async function openDrafts({ keyValue, files }: Storage, workerId: string)
       await files.remove(fileName(id, receipt))
     },
     remove: (id) =>
-      inTurn(async () => {
+      oneAtATime(async () => {
         await keyValue.remove(placeOf(id))
         state.setState(({ held: { [id]: _removed, ...held } }) => ({ held }))
         await files.removeFolder(placeOf(id))

@@ -1,6 +1,6 @@
 import { extensionOf, fileTypeSchema } from "@cwc/domain"
+import pLimit from "p-limit"
 import * as z from "zod"
-import { createInTurn } from "@/lib/in-turn"
 import { parseJson } from "@/lib/parse-json"
 import { newId } from "@/services/device/crypto"
 import { files } from "@/services/device/files"
@@ -35,11 +35,11 @@ export const BLANK_CARD_FORM: CardForm = {
 }
 
 // A write under way must not land after the form has been forgotten.
-const inTurn = createInTurn()
+const oneAtATime = pLimit(1)
 
 export function keepCardForm(cache: CacheFolder, form: CardForm): Promise<void> {
   const bytes = new TextEncoder().encode(JSON.stringify(form))
-  return inTurn(() => cache.write(FIELDS_FILE, bytes)).catch(diskFull)
+  return oneAtATime(() => cache.write(FIELDS_FILE, bytes)).catch(diskFull)
 }
 
 export async function keepCardPhoto(
@@ -47,16 +47,16 @@ export async function keepCardPhoto(
   { bytes, type }: Pick<Picked, "bytes" | "type">,
 ): Promise<CardPhoto> {
   const file = `${FOLDER}/${newId()}.${extensionOf(type)}`
-  await inTurn(() => cache.write(file, bytes)).catch(diskFull)
+  await oneAtATime(() => cache.write(file, bytes)).catch(diskFull)
   return { file, type }
 }
 
 export async function keptCardForm(cache: CacheFolder): Promise<CardForm> {
-  const bytes = await inTurn(() => files.read(cache.pathTo(FIELDS_FILE))).catch(() => undefined)
+  const bytes = await oneAtATime(() => files.read(cache.pathTo(FIELDS_FILE))).catch(() => undefined)
   return parseJson(cardFormSchema, new TextDecoder().decode(bytes)) ?? BLANK_CARD_FORM
 }
 
 export function forgetCardForm(cache: CacheFolder): void {
   // Signing out clears whatever is left.
-  inTurn(() => files.removeFolder(cache.pathTo(FOLDER))).catch(() => {})
+  oneAtATime(() => files.removeFolder(cache.pathTo(FOLDER))).catch(() => {})
 }

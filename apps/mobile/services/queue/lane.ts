@@ -5,7 +5,7 @@ const FIRST_WAITS_MS = [5 * SECOND_MS, 30 * SECOND_MS, 2 * MINUTE_MS]
 const LONGEST_WAIT_MS = 10 * MINUTE_MS
 
 /** After `failed`, the count of failures in a row sets the wait. */
-export type Turn = "sent" | "idle" | { failed: number }
+export type Outcome = "sent" | "idle" | { failed: number }
 
 export type LaneState = { is: "idle" } | { is: "sending" } | { is: "waiting"; until: number }
 
@@ -25,32 +25,32 @@ export async function settled(lanes: readonly Lane[]): Promise<void> {
     await Promise.all(lanes.map((lane) => lane.running()))
 }
 
-/** Takes turns one at a time until there is nothing to send, backing off after each failure. */
+/** Sends one request at a time until none is left, backing off after each failure. */
 export function createLane(
-  takeTurn: () => Promise<Turn>,
+  sendNext: () => Promise<Outcome>,
   clock: Clock,
   onState: (state: LaneState) => void,
 ): Lane {
   let run: Promise<void> | undefined
   let cancelWait: (() => void) | undefined
-  // A call that arrives mid-turn may know something that the turn did not, such as a new signal.
-  let calledMidTurn: "wake" | "nudge" | undefined
+  // A call that arrives mid-request may know something newer, such as a new signal.
+  let calledMidSend: "wake" | "nudge" | undefined
   let stopped = false
 
-  async function takeTurns(): Promise<void> {
+  async function drain(): Promise<void> {
     onState({ is: "sending" })
-    let turn: Turn
+    let outcome: Outcome
     do {
-      calledMidTurn = undefined
-      turn = await takeTurn()
+      calledMidSend = undefined
+      outcome = await sendNext()
     } while (
       !stopped &&
-      (turn === "sent" || calledMidTurn === "wake" || (turn === "idle" && calledMidTurn))
+      (outcome === "sent" || calledMidSend === "wake" || (outcome === "idle" && calledMidSend))
     )
 
     run = undefined
-    if (stopped || typeof turn === "string") return onState({ is: "idle" })
-    const waitMs = FIRST_WAITS_MS[turn.failed - 1] ?? LONGEST_WAIT_MS
+    if (stopped || typeof outcome === "string") return onState({ is: "idle" })
+    const waitMs = FIRST_WAITS_MS[outcome.failed - 1] ?? LONGEST_WAIT_MS
     cancelWait = clock.after(waitMs, wake)
     onState({ is: "waiting", until: clock.now() + waitMs })
   }
@@ -62,14 +62,14 @@ export function createLane(
 
   function wake(): void {
     endWait()
-    if (run) calledMidTurn = "wake"
-    else if (!stopped) run = Promise.resolve().then(takeTurns)
+    if (run) calledMidSend = "wake"
+    else if (!stopped) run = Promise.resolve().then(drain)
   }
 
   return {
     wake,
     nudge() {
-      if (run) calledMidTurn ??= "nudge"
+      if (run) calledMidSend ??= "nudge"
       else if (!cancelWait) wake()
     },
     running: () => run,

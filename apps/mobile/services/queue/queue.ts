@@ -1,6 +1,6 @@
+import pLimit from "p-limit"
 import { createStore, type StoreApi } from "zustand/vanilla"
 import type { Clock } from "@/lib/clock"
-import { createInTurn } from "@/lib/in-turn"
 import { messageOf } from "@/lib/words"
 import { ApiFailure } from "@/services/api/failure"
 import { diskFull } from "@/services/disk-full"
@@ -12,7 +12,7 @@ import {
   createActionStore,
   type Storage,
 } from "./action-store"
-import { createLane, settled, type Turn } from "./lane"
+import { createLane, settled, type Outcome } from "./lane"
 import { firstIn, type QueueState } from "./queue-state"
 import { type Sender, sendStep } from "./send-step"
 
@@ -57,7 +57,7 @@ export async function openQueue(options: QueueOptions): Promise<Queue> {
     actions().filter((action) => action.clientId !== clientId)
   const inFlight = new Map<LaneName, AbortController>()
   const abortRequests = (): void => inFlight.forEach((controller) => controller.abort())
-  const inTurn = createInTurn()
+  const oneAtATime = pLimit(1)
   let lastSequence = stored.actions.at(-1)?.sequence ?? 0
   let closed = false
   const sentButOnDisk = new Set<string>()
@@ -90,7 +90,7 @@ export async function openQueue(options: QueueOptions): Promise<Queue> {
     state.setState({ actions: next ? updated : others(action.clientId) })
   }
 
-  async function recordFailure(action: Action, error: unknown): Promise<Turn> {
+  async function recordFailure(action: Action, error: unknown): Promise<Outcome> {
     const failed = { ...action, attempts: action.attempts + 1, lastError: messageOf(error) }
     const isRefusal = error instanceof ApiFailure && error.kind === "refused"
     const refused =
@@ -103,7 +103,7 @@ export async function openQueue(options: QueueOptions): Promise<Queue> {
     return refused ? "sent" : { failed: failed.attempts }
   }
 
-  async function takeTurn(name: LaneName): Promise<Turn> {
+  async function sendNext(name: LaneName): Promise<Outcome> {
     // On a weak signal, a more urgent lane gets all of it.
     await settled(lanes.slice(0, LANES.indexOf(name)))
     const action = firstIn(name, actions())
@@ -121,14 +121,14 @@ export async function openQueue(options: QueueOptions): Promise<Queue> {
       if (next) lanes[LANES.indexOf(next.lane)]?.nudge()
       return "sent"
     } catch (error) {
-      // In turn, or a claim resubmitted as it is being refused would be dropped as a repeat.
-      return controller.signal.aborted ? "sent" : inTurn(() => recordFailure(action, error))
+      // After any save, or a claim resubmitted as it is being refused would be dropped as a repeat.
+      return controller.signal.aborted ? "sent" : oneAtATime(() => recordFailure(action, error))
     }
   }
 
   const lanes = LANES.map((name) =>
     createLane(
-      () => takeTurn(name),
+      () => sendNext(name),
       clock,
       (laneState) =>
         state.setState((current) => ({ lanes: { ...current.lanes, [name]: laneState } })),
@@ -159,14 +159,14 @@ export async function openQueue(options: QueueOptions): Promise<Queue> {
   return {
     state,
     fileName: store.fileName,
-    add: (action) => inTurn(() => save(action)),
+    add: (action) => oneAtATime(() => save(action)),
     async sync() {
       lanes.forEach((lane) => lane.wake())
-      await inTurn(removeSent).catch(() => {})
+      await oneAtATime(removeSent).catch(() => {})
       await settled(lanes)
     },
     dismiss: (clientId) =>
-      inTurn(async () => {
+      oneAtATime(async () => {
         if (!actions().some((action) => action.clientId === clientId && action.refused)) return
         await store.remove(clientId)
         state.setState({ actions: others(clientId) })
@@ -177,7 +177,7 @@ export async function openQueue(options: QueueOptions): Promise<Queue> {
       abortRequests()
       await settled(lanes)
       // A save that had begun finishes first.
-      await inTurn(async () => {})
+      await oneAtATime(async () => {})
     },
   }
 }

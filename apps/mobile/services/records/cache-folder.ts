@@ -1,10 +1,10 @@
-import { createInTurn } from "@/lib/in-turn"
+import pLimit from "p-limit"
 import { files } from "@/services/device/files"
 
 const ROOT = "cache"
 
 // Shared with the wipe, so that a write under way can't land after it.
-const inTurn = createInTurn()
+const oneAtATime = pLimit(1)
 
 /** Copies of what the server holds on one worker. Nothing here is the only copy. */
 export interface CacheFolder {
@@ -18,12 +18,12 @@ export function cacheFolderOf(workerId: string, signedOut: AbortSignal): CacheFo
   return {
     pathTo,
     write: (name, bytes) =>
-      inTurn(async () => {
+      oneAtATime(async () => {
         if (!signedOut.aborted) await files.write(pathTo(name), bytes)
       }),
   }
 }
 
 export function wipeCaches(): Promise<void> {
-  return inTurn(() => files.removeFolder(ROOT))
+  return oneAtATime(() => files.removeFolder(ROOT))
 }

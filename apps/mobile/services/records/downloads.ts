@@ -1,5 +1,5 @@
 import { extensionOf, type FileType } from "@cwc/domain"
-import { createInTurn } from "@/lib/in-turn"
+import pLimit from "p-limit"
 import { files } from "@/services/device/files"
 import { diskFull } from "@/services/disk-full"
 import type { CacheFolder } from "./cache-folder"
@@ -30,7 +30,7 @@ export function createDownloads(
   folder: CacheFolder,
 ): Downloads {
   const underWay = new Map<string, Promise<string>>()
-  const inTurn = createInTurn()
+  const oneAtATime = pLimit(1)
   let clearedOut = false
 
   async function fetchIfAbsent(file: ServerFile): Promise<string> {
@@ -58,7 +58,7 @@ export function createDownloads(
   return {
     fetch,
     keepOffline: (urls) =>
-      inTurn(async () => {
+      oneAtATime(async () => {
         const wanted = urls.map((url): ServerFile => ({ url, type: "application/pdf" }))
         if (!clearedOut) await clearOut(wanted)
         clearedOut = true

@@ -1,7 +1,7 @@
 import { type Page, pageSchema, SECOND_MS } from "@cwc/domain"
 import { QueryClient, type QueryFunctionContext } from "@tanstack/react-query"
+import pLimit from "p-limit"
 import * as z from "zod"
-import { createInTurn } from "@/lib/in-turn"
 import { parseJson } from "@/lib/parse-json"
 import { files } from "@/services/device/files"
 import type { CacheFolder } from "./cache-folder"
@@ -45,7 +45,7 @@ export async function openRecords(
     client.getQueryData([name])
 
   const unsaved = new Set<ResourceName>()
-  const inTurn = createInTurn()
+  const oneAtATime = pLimit(1)
 
   function save(name: ResourceName, page: Page<unknown> | undefined): Promise<void> {
     const text = JSON.stringify({ format: FORMAT, savedAt: Date.now(), page })
@@ -94,7 +94,7 @@ export async function openRecords(
       void client.prefetchQuery(query(name))
     },
     saveAccepted: () =>
-      inTurn(async () => {
+      oneAtATime(async () => {
         for (const name of unsaved) {
           const page = cached(name)
           await save(name, page)

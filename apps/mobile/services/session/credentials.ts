@@ -1,5 +1,5 @@
+import pLimit from "p-limit"
 import * as z from "zod"
-import { createInTurn } from "@/lib/in-turn"
 import { parseJson } from "@/lib/parse-json"
 import { deleteSecret, readSecret, writeSecret } from "@/services/device/secrets"
 import { revokeToken, type SignedIn } from "@/services/device/sign-in-browser"
@@ -30,14 +30,14 @@ export function forgetCredentials(): Promise<void> {
   return deleteSecret(CURRENT_KEY)
 }
 
-const inTurn = createInTurn()
+const oneAtATime = pLimit(1)
 
 async function readRetired(): Promise<SignedIn[]> {
   return parseJson(z.array(signedInSchema), await readSecret(RETIRED_KEY)) ?? []
 }
 
 function changeRetired(change: (tokens: SignedIn[]) => SignedIn[]): Promise<void> {
-  return inTurn(async () => {
+  return oneAtATime(async () => {
     const tokens = change(await readRetired())
     await (tokens.length > 0
       ? writeSecret(RETIRED_KEY, JSON.stringify(tokens))

@@ -1,6 +1,6 @@
 import { workerSchema } from "@cwc/domain"
+import pLimit from "p-limit"
 import { createStore } from "zustand/vanilla"
-import { createInTurn } from "@/lib/in-turn"
 import { disarmGeofence } from "@/services/device/geofence"
 import { keyValue } from "@/services/device/key-value"
 import type { SignedIn } from "@/services/device/sign-in-browser"
@@ -30,11 +30,11 @@ const ENDED_BY_SERVER_KEY = "signed-out-by-server"
 export const session = createStore<Session>(() => ({ is: "opening" }))
 
 // Launch, a background task, a link and a 401 can all arrive together.
-const inTurn = createInTurn()
+const oneAtATime = pLimit(1)
 const become = (next: Session): void => session.setState(next, true)
 
 function end(token: string, byServer: boolean): Promise<void> {
-  return inTurn(async () => {
+  return oneAtATime(async () => {
     const current = session.getState()
     if (current.is !== "signed-in" || current.credentials.token !== token) return
     // A full disk must not keep someone signed in. The forgotten token then lapses by itself.
@@ -61,7 +61,7 @@ async function open(credentials: Credentials): Promise<Account> {
 
 /** The signed-in worker's account, opened from disk on the first call. */
 export function currentAccount(): Promise<Account | null> {
-  return inTurn(async () => {
+  return oneAtATime(async () => {
     const current = session.getState()
     if (current.is === "signed-in") return current.account
     if (current.is === "signed-out") return null
@@ -81,7 +81,7 @@ export function currentAccount(): Promise<Account | null> {
 
 export async function startSession(signedIn: SignedIn): Promise<void> {
   const me = await connect(signedIn.token).get("/me", workerSchema)
-  await inTurn(async () => {
+  await oneAtATime(async () => {
     const account = await open(await saveCredentials(signedIn, me.id).catch(diskFull))
     await account.records.accept("me", me)
     await account.records.saveAccepted().catch(() => {})
