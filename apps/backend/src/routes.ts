@@ -1,3 +1,4 @@
+import { accessLogRoutes } from "./access-log/routes"
 import { adminAttendanceRoutes } from "./attendance/admin-routes"
 import { attendanceRoutes } from "./attendance/worker-routes"
 import { certificationRoutes } from "./certifications/routes"
@@ -12,6 +13,7 @@ import { periodRoutes } from "./pay/period-routes"
 import { adminRollCallRoutes } from "./roll-call/admin-routes"
 import { wardenRoutes } from "./roll-call/warden-routes"
 import { siteRoutes } from "./sites/routes"
+import { keyRoutes } from "./staff/key-routes"
 import { workerAccessRoutes } from "./workers/access-routes"
 import { adminWorkerRoutes } from "./workers/admin-routes"
 import { deletionRoutes } from "./workers/deletion-routes"
@@ -21,6 +23,8 @@ import { meRoutes } from "./workers/me-routes"
 /** Every route that needs a credential. None of them can reach the database unscoped. */
 export const scopedRoutes: readonly Route[] = [
   ...companyRoutes,
+  ...keyRoutes,
+  ...accessLogRoutes,
   ...adminWorkerRoutes,
   ...workerAccessRoutes,
   ...deletionRoutes,

@@ -1,7 +1,8 @@
+import { STAFF_ROLES } from "@cwc/domain"
 import { sql } from "drizzle-orm"
 import { pgTable, text, uuid } from "drizzle-orm/pg-core"
 import { instant } from "../columns"
-import { ownerMay, allow, policies, scopedCompany } from "../policies"
+import { allow, policies, scopedCompany } from "../policies"
 
 export const companies = pgTable(
   "companies",
@@ -15,19 +16,7 @@ export const companies = pgTable(
   () =>
     policies(
       allow("worker", sql`id = ${scopedCompany}`, "select"),
-      allow("owner", sql`id = ${scopedCompany}`, "select"),
+      ...STAFF_ROLES.map((role) => allow(role, sql`id = ${scopedCompany}`, "select")),
       allow("operator", sql`true`, "insert"),
     ),
-)
-
-export const adminKeys = pgTable(
-  "admin_keys",
-  {
-    keyHash: text().primaryKey(),
-    companyId: uuid()
-      .notNull()
-      .unique()
-      .references(() => companies.id),
-  },
-  () => policies(ownerMay("select", "update"), allow("operator", sql`true`, "insert")),
 )
