@@ -12,12 +12,16 @@ import { Refusal } from "./http/refusals"
 import type { Route } from "./http/route"
 import { enforceSchemas } from "./http/schemas"
 import { sendSecurityHeaders } from "./http/security-headers"
+import { createJobRunner } from "./jobs/runner"
+import { scheduleSweeps } from "./jobs/sweeps"
 import { logResponse } from "./logging"
 import type { Mailer } from "./mail/mailer"
+import { startOutbox } from "./mail/outbox"
 import { scopedRoutes } from "./routes"
 import type { Services } from "./services"
 import { serveSignIn } from "./sign-in/serve-sign-in"
 import { startStamping } from "./stamping/service"
+import { sweeps } from "./sweeps"
 
 /** Long enough for the largest upload on a weak signal. */
 const REQUEST_TIMEOUT_MS = 10 * 60_000
@@ -64,10 +68,13 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     throw new Refusal("not_found", "There is nothing at that address.")
   })
 
-  const stamping = startStamping(database, app.log)
-  // These hooks run last to first, so stamping ends while the database is still open.
-  app.addHook("onClose", () => stamping.close())
-  const services: Services = { publicUrl, mailer, stamping }
+  const jobs = createJobRunner(app.log)
+  const outbox = startOutbox({ jobs, system: database.system, mailer, secret, log: app.log })
+  const stamping = startStamping(jobs, database)
+  // These hooks run last to first, so jobs end while the database is still open.
+  app.addHook("onClose", () => Promise.all([jobs.close(), stamping.close()]))
+  const services: Services = { publicUrl, mailer, outbox, stamping }
+  await scheduleSweeps(sweeps, { jobs, database, services })
   const findCaller = callerFinder(database.system, options.operatorKey)
   const mountOn = (scope: FastifyInstance, route: Route): void =>
     mountRoute(scope, route, { database, services, findCaller })

@@ -1,4 +1,5 @@
 import type { Mailer } from "./mail/mailer"
+import type { Outbox } from "./mail/outbox"
 import type { Stamping } from "./stamping/service"
 
 /** What any handler may use. The database is not here: a handler reaches it through its scope. */
@@ -6,5 +7,6 @@ export interface Services {
   /** The origin that people reach this server at, with no trailing slash. */
   publicUrl: string
   mailer: Mailer
+  outbox: Outbox
   stamping: Stamping
 }

@@ -1,3 +1,6 @@
+/** Mail services refuse a burst of connections, which is what the start of a shift would make. */
+export const MAIL_CONNECTIONS = 3
+
 /** Plain text only, so that nothing a user typed can become markup. */
 export interface Mail {
   to: string

@@ -1,15 +1,11 @@
-import { SECOND_MS } from "@cwc/domain"
-import type { FastifyBaseLogger } from "fastify"
 import type { Database, Transact } from "../db/database"
 import { openFile, SLICE_BYTES } from "../files/open"
 import { Refusal } from "../http/refusals"
-import { loggableError } from "../logging"
+import type { JobRunner } from "../jobs/runner"
 import { claimJob, finishJob, type Job } from "./jobs"
 import type { Flaw } from "./messages"
 import { createPdfWorker } from "./pdf-worker"
 import { readStamp, trialStamp } from "./stamps"
-
-const SWEEP_INTERVAL_MS = 5 * SECOND_MS
 
 /** After this many tries, about five minutes' worth, the worker gets the signature page alone. */
 export const TRIES_WITH_ORIGINAL = 5
@@ -24,7 +20,7 @@ const FLAW_MESSAGES: Record<Flaw, string> = {
 export interface Stamping {
   /** Refuses, with the cause, a PDF that could not be stamped once signed. */
   tryOn(pdf: Buffer): Promise<void>
-  /** Says that there is a new signature, so that it need not wait for the next sweep. */
+  /** Says that there is a new signature, so that it need not wait for the next poll. */
   wake(): void
   close(): Promise<void>
 }
@@ -36,16 +32,9 @@ function* inSlices(bytes: Buffer): Generator<Buffer> {
 }
 
 /** Makes the stamped copy of every signature that lacks one, from now until it is closed. */
-export function startStamping(database: Database, log: FastifyBaseLogger): Stamping {
+export function startStamping(jobs: JobRunner, database: Database): Stamping {
   const pdfWorker = createPdfWorker()
   const transact: Transact = (work) => database.transact({ role: "system" }, work)
-  let sweeping: Promise<void> | undefined
-  let wanted = false
-  let closed = false
-
-  function report(error: unknown, signatureId?: string): void {
-    if (!closed) log.error({ failure: loggableError(error), signatureId }, "stamping failed")
-  }
 
   async function makeCopy(job: Job): Promise<void> {
     const order = await readStamp(transact, job)
@@ -60,24 +49,12 @@ export function startStamping(database: Database, log: FastifyBaseLogger): Stamp
     await transact((db) => finishJob(db, job, fileId, reply.copy))
   }
 
-  async function sweep(): Promise<void> {
-    while (wanted && !closed) {
-      wanted = false
-      const job = await claimJob(database.system).catch(report)
-      if (!job) continue
-      await makeCopy(job).catch((error: unknown) => report(error, job.id))
-      wanted = true
-    }
-    sweeping = undefined
-  }
-
-  function wake(): void {
-    wanted = true
-    sweeping ??= sweep()
-  }
-
-  const timer = setInterval(wake, SWEEP_INTERVAL_MS).unref()
-  wake()
+  const queue = jobs.addQueue({
+    name: "stamping",
+    concurrency: 1,
+    claim: () => claimJob(database.system),
+    run: makeCopy,
+  })
 
   return {
     async tryOn(pdf) {
@@ -87,11 +64,7 @@ export function startStamping(database: Database, log: FastifyBaseLogger): Stamp
       )
       if ("flaw" in reply) throw new Refusal("bad_file", FLAW_MESSAGES[reply.flaw])
     },
-    wake,
-    async close() {
-      closed = true
-      clearInterval(timer)
-      await Promise.all([pdfWorker.close(), sweeping])
-    },
+    wake: () => queue.wake(),
+    close: () => pdfWorker.close(),
   }
 }

@@ -1,0 +1,120 @@
+import { randomUUID } from "node:crypto"
+import { EventEmitter, once } from "node:events"
+import { DAY_MS, SECOND_MS } from "@cwc/domain"
+import { eq, ne, type SQL } from "drizzle-orm"
+import type { FastifyBaseLogger } from "fastify"
+import type { Db } from "../db/database"
+import type { MailKind } from "../db/mail-states"
+import { mailOutbox } from "../db/schema/jobs"
+import { fromNow } from "../jobs/from-now"
+import type { JobRunner, Queue } from "../jobs/runner"
+import { loggableError } from "../logging"
+import {
+  type ClaimedMail,
+  claimMail,
+  dropIfReplaced,
+  keepingClaim,
+  recordFailure,
+  recordSent,
+} from "./delivery"
+import { failureOf, type MailFailure } from "./failures"
+import { MAIL_CONNECTIONS, type Mail, type Mailer } from "./mailer"
+import { mailSealer } from "./sealing"
+
+const GIVE_UP_AFTER_MS = 3 * DAY_MS
+const FIRST_TRY_WAIT_MS = 3 * SECOND_MS
+
+export interface OutgoingMail extends Mail {
+  kind: MailKind
+  companyId: string
+  /** The worker that it is to or about. Erasing them removes it, sent or not. */
+  workerId?: string
+  giveUpAfterMs?: number
+}
+
+export interface Outbox {
+  /** Stores mail in the caller's transaction, to be sent once that commits. Gives its id. */
+  queue(db: Db, mail: OutgoingMail): Promise<string>
+  /** Waits up to three seconds to learn how the first try went. Call it after the commit. */
+  firstTry(mailId: string): Promise<"sent" | "failed" | "unfinished">
+  /** Waits until every mail that is due has been tried. */
+  drain(): Promise<void>
+}
+
+interface OutboxOptions {
+  jobs: JobRunner
+  system: Db
+  mailer: Mailer
+  secret: string
+  log: FastifyBaseLogger
+}
+
+export function startOutbox({ jobs, system, mailer, secret, log }: OutboxOptions): Outbox {
+  const sealer = mailSealer(secret)
+  const tries = new EventEmitter().setMaxListeners(0)
+
+  async function send(claimed: ClaimedMail): Promise<MailFailure | undefined> {
+    if (claimed.expired) return { cause: claimed.cause ?? "expired", final: true }
+    const mail = claimed.sealedMail && (await sealer.open(claimed.sealedMail))
+    if (!mail) return { cause: "secret_changed", final: true }
+    try {
+      await keepingClaim(system, claimed, mailer.send(mail))
+      return undefined
+    } catch (error) {
+      log.error({ failure: loggableError(error), jobId: claimed.id }, "mail not sent")
+      return failureOf(error)
+    }
+  }
+
+  async function run(claimed: ClaimedMail): Promise<void> {
+    if (await dropIfReplaced(system, claimed)) return
+    const failure = await send(claimed)
+    await (failure ? recordFailure(system, claimed, failure) : recordSent(system, claimed))
+    tries.emit(claimed.id)
+  }
+
+  const addQueue = (kinds: SQL, concurrency: number): Queue =>
+    jobs.addQueue({ name: "mail", concurrency, claim: () => claimMail(system, kinds), run })
+  // Other mail never has every connection, so a code doesn't wait behind it.
+  const codes = addQueue(eq(mailOutbox.kind, "sign_in_code"), MAIL_CONNECTIONS)
+  const others = addQueue(ne(mailOutbox.kind, "sign_in_code"), MAIL_CONNECTIONS - 1)
+
+  return {
+    async queue(db, mail) {
+      const { kind, companyId, workerId, giveUpAfterMs = GIVE_UP_AFTER_MS } = mail
+      // Made here because most roles may not read the row back.
+      const id = randomUUID()
+      await db.insert(mailOutbox).values({
+        id,
+        kind,
+        companyId,
+        workerId,
+        recipient: kind === "erasure_notice" ? null : mail.to,
+        sealedMail: await sealer.seal(mail),
+        expiresAt: fromNow(giveUpAfterMs),
+      })
+      const queue = kind === "sign_in_code" ? codes : others
+      queue.wake()
+      return id
+    },
+
+    async firstTry(mailId) {
+      async function read(): ReturnType<Outbox["firstTry"]> {
+        const [mail] = await system
+          .select({ status: mailOutbox.status, cause: mailOutbox.cause })
+          .from(mailOutbox)
+          .where(eq(mailOutbox.id, mailId))
+        if (!mail || mail.cause) return "failed"
+        return mail.status === "sent" ? "sent" : "unfinished"
+      }
+      const signal = AbortSignal.timeout(FIRST_TRY_WAIT_MS)
+      const triedOrTimedOut = once(tries, mailId, { signal }).catch(() => {})
+      const outcome = await read()
+      return outcome === "unfinished" ? triedOrTimedOut.then(read) : outcome
+    },
+
+    async drain() {
+      await Promise.all([codes.drain(), others.drain()])
+    },
+  }
+}

@@ -1,0 +1,64 @@
+import { DAY_MS, HOUR_MS, idSchema, instantSchema } from "@cwc/domain"
+import { and, desc, eq, lt } from "drizzle-orm"
+import * as z from "zod"
+import type { Db } from "../db/database"
+import { isAnyOf } from "../db/filters"
+import { MAIL_CAUSES, MAIL_KINDS, MAIL_STATUSES, type MailCause } from "../db/mail-states"
+import type { PageWindow } from "../db/paging"
+import { mailOutbox } from "../db/schema/jobs"
+import { fromNow } from "../jobs/from-now"
+import type { Sweep } from "../jobs/sweeps"
+
+const KEPT_MS = 30 * DAY_MS
+
+export const mailRecordSchema = z
+  .object({
+    id: idSchema,
+    kind: z.enum(MAIL_KINDS),
+    workerId: idSchema.nullable(),
+    to: z.string().nullable().describe("Null once sent, and always for an erasure notice."),
+    status: z.enum(MAIL_STATUSES),
+    cause: z.string().nullable().describe("Why the last try failed, as a sentence."),
+    queuedAt: instantSchema,
+    sentAt: instantSchema.nullable(),
+  })
+  .meta({ id: "Mail" })
+export type MailRecord = z.infer<typeof mailRecordSchema>
+
+const { id, kind, workerId, recipient, status, cause, queuedAt, sentAt } = mailOutbox
+const columns = { id, kind, workerId, to: recipient, status, cause, queuedAt, sentAt }
+
+function inWords(row: MailRecord & { cause: MailCause | null }): MailRecord {
+  return { ...row, cause: row.cause && MAIL_CAUSES[row.cause] }
+}
+
+export async function readMail(db: Db, window: PageWindow): Promise<MailRecord[]> {
+  const rows = await db
+    .select(columns)
+    .from(mailOutbox)
+    .where(window.where)
+    .orderBy(...window.orderBy)
+    .limit(window.limit)
+  return rows.map(inWords)
+}
+
+/** Each worker's newest invitation of the last 30 days, by worker id. */
+export async function latestInvitations(
+  db: Db,
+  workerIds: string[],
+): Promise<Map<string | null, MailRecord>> {
+  const rows = await db
+    .selectDistinctOn([workerId], columns)
+    .from(mailOutbox)
+    .where(and(isAnyOf(workerId, workerIds), eq(kind, "invitation")))
+    .orderBy(workerId, desc(queuedAt))
+  return new Map(rows.map((row) => [row.workerId, inWords(row)]))
+}
+
+export const oldMailSweep: Sweep = {
+  name: "old mail",
+  everyMs: HOUR_MS,
+  async run(transact) {
+    await transact((db) => db.delete(mailOutbox).where(lt(queuedAt, fromNow(-KEPT_MS))))
+  },
+}

@@ -1,0 +1,5 @@
+import type { Sweep } from "./jobs/sweeps"
+import { oldMailSweep } from "./mail/records"
+
+/** Everything that the servers do on a timetable. */
+export const sweeps: readonly Sweep[] = [oldMailSweep]
