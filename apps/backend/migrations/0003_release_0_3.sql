@@ -19,6 +19,29 @@ CREATE TABLE "access_log_workers" (
 );
 --> statement-breakpoint
 ALTER TABLE "access_log_workers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "mail_outbox" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"company_id" uuid NOT NULL,
+	"worker_id" uuid,
+	"kind" text NOT NULL,
+	"recipient" text,
+	"sealed_mail" text,
+	"status" text DEFAULT 'waiting' NOT NULL,
+	"cause" text,
+	"attempts" integer DEFAULT 0 NOT NULL,
+	"due_at" timestamp(3) with time zone DEFAULT 'epoch' NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL,
+	"queued_at" timestamp(3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	"sent_at" timestamp(3) with time zone
+);
+--> statement-breakpoint
+ALTER TABLE "mail_outbox" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "sweep_schedule" (
+	"name" text PRIMARY KEY NOT NULL,
+	"due_at" timestamp(3) with time zone DEFAULT 'epoch' NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sweep_schedule" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "staff" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"full_name" text NOT NULL,
@@ -50,10 +73,15 @@ ALTER TABLE "admin_keys" ADD COLUMN "created_at" timestamp(3) with time zone DEF
 ALTER TABLE "access_log" ADD CONSTRAINT "access_log_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "access_log_workers" ADD CONSTRAINT "access_log_workers_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "access_log_workers" ADD CONSTRAINT "access_log_workers_entry_id_fk" FOREIGN KEY ("company_id","entry_id") REFERENCES "public"."access_log"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mail_outbox" ADD CONSTRAINT "mail_outbox_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mail_outbox" ADD CONSTRAINT "mail_outbox_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff" ADD CONSTRAINT "staff_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_tokens" ADD CONSTRAINT "staff_tokens_staff_id_fk" FOREIGN KEY ("company_id","staff_id") REFERENCES "public"."staff"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "access_log_company_id_day_index" ON "access_log" USING btree ("company_id","day");--> statement-breakpoint
 CREATE INDEX "access_log_workers_worker_id_index" ON "access_log_workers" USING btree ("worker_id");--> statement-breakpoint
+CREATE INDEX "mail_outbox_worker_id_queued_at_index" ON "mail_outbox" USING btree ("worker_id","queued_at");--> statement-breakpoint
+CREATE INDEX "mail_outbox_company_id_queued_at_id_index" ON "mail_outbox" USING btree ("company_id","queued_at","id");--> statement-breakpoint
+CREATE INDEX "mail_outbox_waiting" ON "mail_outbox" USING btree ("due_at","queued_at") WHERE status = 'waiting';--> statement-breakpoint
 CREATE INDEX "staff_tokens_staff_id_index" ON "staff_tokens" USING btree ("staff_id");--> statement-breakpoint
 ALTER TABLE "admin_keys" ADD CONSTRAINT "admin_keys_companyId_id_unique" UNIQUE("company_id","id");--> statement-breakpoint
 CREATE POLICY "admin_insert" ON "admin_keys" AS PERMISSIVE FOR INSERT TO "cwc_admin" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
@@ -79,6 +107,16 @@ CREATE POLICY "payroll_insert" ON "access_log_workers" AS PERMISSIVE FOR INSERT 
 CREATE POLICY "warden_insert" ON "access_log_workers" AS PERMISSIVE FOR INSERT TO "cwc_warden" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "admin_select" ON "access_log_workers" AS PERMISSIVE FOR SELECT TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "worker_select" ON "access_log_workers" AS PERMISSIVE FOR SELECT TO "cwc_worker" USING (worker_id = nullif(current_setting('cwc.worker_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "system_all" ON "mail_outbox" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
+CREATE POLICY "admin_insert" ON "mail_outbox" AS PERMISSIVE FOR INSERT TO "cwc_admin" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "site_manager_insert" ON "mail_outbox" AS PERMISSIVE FOR INSERT TO "cwc_site_manager" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "payroll_insert" ON "mail_outbox" AS PERMISSIVE FOR INSERT TO "cwc_payroll" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "worker_insert" ON "mail_outbox" AS PERMISSIVE FOR INSERT TO "cwc_worker" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and (worker_id = nullif(current_setting('cwc.worker_id', true), '')::uuid or worker_id is null));--> statement-breakpoint
+CREATE POLICY "operator_insert" ON "mail_outbox" AS PERMISSIVE FOR INSERT TO "cwc_operator" WITH CHECK (worker_id is null);--> statement-breakpoint
+CREATE POLICY "admin_select" ON "mail_outbox" AS PERMISSIVE FOR SELECT TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "site_manager_select" ON "mail_outbox" AS PERMISSIVE FOR SELECT TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and worker_id in
+  (select s.worker_id from site_workers s where s.site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]) and s.withdrawn_at is null) and kind = 'invitation');--> statement-breakpoint
+CREATE POLICY "system_all" ON "sweep_schedule" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
 CREATE POLICY "system_all" ON "staff" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
 CREATE POLICY "admin_select" ON "staff" AS PERMISSIVE FOR SELECT TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "admin_insert" ON "staff" AS PERMISSIVE FOR INSERT TO "cwc_admin" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
