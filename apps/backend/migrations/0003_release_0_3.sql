@@ -19,6 +19,24 @@ CREATE TABLE "access_log_workers" (
 );
 --> statement-breakpoint
 ALTER TABLE "access_log_workers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "attendance_corrections" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"worker_id" uuid NOT NULL,
+	"site_id" uuid NOT NULL,
+	"attendance_id" uuid NOT NULL,
+	"at" timestamp(3) with time zone NOT NULL,
+	"by" text,
+	"reason" text NOT NULL,
+	"started_at" timestamp(3) with time zone NOT NULL,
+	"ended_at" timestamp(3) with time zone,
+	"check_in_source" text NOT NULL,
+	"check_out_source" text,
+	"check_in_by" text,
+	"check_out_by" text
+);
+--> statement-breakpoint
+ALTER TABLE "attendance_corrections" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "mail_outbox" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -65,29 +83,74 @@ CREATE TABLE "staff_tokens" (
 --> statement-breakpoint
 ALTER TABLE "staff_tokens" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "admin_keys" DROP CONSTRAINT "admin_keys_companyId_unique";--> statement-breakpoint
+ALTER TABLE "attendance" ALTER COLUMN "ppe" DROP NOT NULL;--> statement-breakpoint
+ALTER TABLE "attendance" ALTER COLUMN "rams_ack" DROP NOT NULL;--> statement-breakpoint
+ALTER TABLE "attendance" ALTER COLUMN "fit_for_work" DROP NOT NULL;--> statement-breakpoint
+ALTER TABLE "attendance" ALTER COLUMN "master_agreement_accepted" DROP NOT NULL;--> statement-breakpoint
+ALTER TABLE "attendance" ALTER COLUMN "agreement_version" DROP NOT NULL;--> statement-breakpoint
+ALTER TABLE "attendance" ALTER COLUMN "rams" DROP NOT NULL;--> statement-breakpoint
+ALTER TABLE "attendance" ALTER COLUMN "signature_sha256" DROP NOT NULL;--> statement-breakpoint
+ALTER TABLE "attendance" ADD COLUMN "site_name" text DEFAULT '' NOT NULL;--> statement-breakpoint
+ALTER TABLE "attendance" ADD COLUMN "check_in_source" text DEFAULT 'phone' NOT NULL;--> statement-breakpoint
+ALTER TABLE "attendance" ADD COLUMN "check_in_by" text;--> statement-breakpoint
+ALTER TABLE "attendance" ADD COLUMN "entry_client_id" uuid;--> statement-breakpoint
+ALTER TABLE "attendance" ADD COLUMN "entered_at" timestamp(3) with time zone;--> statement-breakpoint
+ALTER TABLE "attendance" ADD COLUMN "check_out_source" text;--> statement-breakpoint
+ALTER TABLE "attendance" ADD COLUMN "check_out_by" text;--> statement-breakpoint
+ALTER TABLE "attendance" ADD COLUMN "reviewed_at" timestamp(3) with time zone;--> statement-breakpoint
+ALTER TABLE "attendance" ADD COLUMN "reviewed_by" text;--> statement-breakpoint
+ALTER TABLE "attendance" ADD COLUMN "shown" jsonb;--> statement-breakpoint
 ALTER TABLE "admin_keys" ADD COLUMN "id" uuid DEFAULT gen_random_uuid() NOT NULL;--> statement-breakpoint
 ALTER TABLE "admin_keys" ADD COLUMN "name" text DEFAULT 'Company key' NOT NULL;--> statement-breakpoint
 ALTER TABLE "admin_keys" ADD COLUMN "role" text DEFAULT 'owner' NOT NULL;--> statement-breakpoint
 ALTER TABLE "admin_keys" ADD COLUMN "site_ids" uuid[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE "admin_keys" ADD COLUMN "created_at" timestamp(3) with time zone DEFAULT now() NOT NULL;--> statement-breakpoint
+ALTER TABLE "site_agreements" ADD COLUMN "translations" jsonb DEFAULT '{}'::jsonb NOT NULL;--> statement-breakpoint
+ALTER TABLE "sites" ADD COLUMN "former_names" text[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
+ALTER TABLE "sites" ADD COLUMN "required_ppe" text[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
+ALTER TABLE "sites" ADD COLUMN "assembly_point" text;--> statement-breakpoint
 ALTER TABLE "access_log" ADD CONSTRAINT "access_log_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "access_log_workers" ADD CONSTRAINT "access_log_workers_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "access_log_workers" ADD CONSTRAINT "access_log_workers_entry_id_fk" FOREIGN KEY ("company_id","entry_id") REFERENCES "public"."access_log"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance_corrections" ADD CONSTRAINT "attendance_corrections_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance_corrections" ADD CONSTRAINT "attendance_corrections_attendance_id_fk" FOREIGN KEY ("worker_id","attendance_id") REFERENCES "public"."attendance"("worker_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mail_outbox" ADD CONSTRAINT "mail_outbox_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mail_outbox" ADD CONSTRAINT "mail_outbox_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff" ADD CONSTRAINT "staff_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_tokens" ADD CONSTRAINT "staff_tokens_staff_id_fk" FOREIGN KEY ("company_id","staff_id") REFERENCES "public"."staff"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "access_log_company_id_day_index" ON "access_log" USING btree ("company_id","day");--> statement-breakpoint
 CREATE INDEX "access_log_workers_worker_id_index" ON "access_log_workers" USING btree ("worker_id");--> statement-breakpoint
+CREATE INDEX "attendance_corrections_worker_id_attendance_id_index" ON "attendance_corrections" USING btree ("worker_id","attendance_id");--> statement-breakpoint
 CREATE INDEX "mail_outbox_worker_id_queued_at_index" ON "mail_outbox" USING btree ("worker_id","queued_at");--> statement-breakpoint
 CREATE INDEX "mail_outbox_company_id_queued_at_id_index" ON "mail_outbox" USING btree ("company_id","queued_at","id");--> statement-breakpoint
 CREATE INDEX "mail_outbox_waiting" ON "mail_outbox" USING btree ("due_at","queued_at") WHERE status = 'waiting';--> statement-breakpoint
 CREATE INDEX "staff_tokens_staff_id_index" ON "staff_tokens" USING btree ("staff_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "attendance_worker_id_entry_client_id_index" ON "attendance" USING btree ("worker_id","entry_client_id") WHERE entry_client_id is not null;--> statement-breakpoint
+CREATE INDEX "attendance_to_review" ON "attendance" USING btree ("company_id","started_at") WHERE review_flags <> '{}' and reviewed_at is null;--> statement-breakpoint
 ALTER TABLE "admin_keys" ADD CONSTRAINT "admin_keys_companyId_id_unique" UNIQUE("company_id","id");--> statement-breakpoint
+CREATE POLICY "site_manager_select" ON "attendance" AS PERMISSIVE FOR SELECT TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "site_manager_update" ON "attendance" AS PERMISSIVE FOR UPDATE TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "payroll_select" ON "attendance" AS PERMISSIVE FOR SELECT TO "cwc_payroll" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "site_manager_select" ON "declarations" AS PERMISSIVE FOR SELECT TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid
+  and (select true from attendance a where a.id = declarations.attendance_id));--> statement-breakpoint
 CREATE POLICY "admin_insert" ON "admin_keys" AS PERMISSIVE FOR INSERT TO "cwc_admin" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "admin_delete" ON "admin_keys" AS PERMISSIVE FOR DELETE TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "site_manager_select" ON "companies" AS PERMISSIVE FOR SELECT TO "cwc_site_manager" USING (id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "payroll_select" ON "companies" AS PERMISSIVE FOR SELECT TO "cwc_payroll" USING (id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "site_manager_select" ON "gate_codes" AS PERMISSIVE FOR SELECT TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "site_manager_insert" ON "gate_codes" AS PERMISSIVE FOR INSERT TO "cwc_site_manager" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "site_manager_update" ON "gate_codes" AS PERMISSIVE FOR UPDATE TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "site_manager_select" ON "site_agreements" AS PERMISSIVE FOR SELECT TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "site_manager_insert" ON "site_agreements" AS PERMISSIVE FOR INSERT TO "cwc_site_manager" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "site_manager_select" ON "site_rams" AS PERMISSIVE FOR SELECT TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "site_manager_insert" ON "site_rams" AS PERMISSIVE FOR INSERT TO "cwc_site_manager" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "site_manager_delete" ON "site_rams" AS PERMISSIVE FOR DELETE TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "site_manager_select" ON "site_workers" AS PERMISSIVE FOR SELECT TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "site_manager_insert" ON "site_workers" AS PERMISSIVE FOR INSERT TO "cwc_site_manager" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "site_manager_update" ON "site_workers" AS PERMISSIVE FOR UPDATE TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "site_manager_select" ON "sites" AS PERMISSIVE FOR SELECT TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "site_manager_update" ON "sites" AS PERMISSIVE FOR UPDATE TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "payroll_select" ON "sites" AS PERMISSIVE FOR SELECT TO "cwc_payroll" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "site_manager_select" ON "workers" AS PERMISSIVE FOR SELECT TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid
   and id in (select s.worker_id from site_workers s where s.site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[])
     and (s.withdrawn_at is null or exists
@@ -107,6 +170,14 @@ CREATE POLICY "payroll_insert" ON "access_log_workers" AS PERMISSIVE FOR INSERT 
 CREATE POLICY "warden_insert" ON "access_log_workers" AS PERMISSIVE FOR INSERT TO "cwc_warden" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "admin_select" ON "access_log_workers" AS PERMISSIVE FOR SELECT TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "worker_select" ON "access_log_workers" AS PERMISSIVE FOR SELECT TO "cwc_worker" USING (worker_id = nullif(current_setting('cwc.worker_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "system_all" ON "attendance_corrections" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
+CREATE POLICY "worker_select" ON "attendance_corrections" AS PERMISSIVE FOR SELECT TO "cwc_worker" USING (worker_id = nullif(current_setting('cwc.worker_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "worker_insert" ON "attendance_corrections" AS PERMISSIVE FOR INSERT TO "cwc_worker" WITH CHECK (worker_id = nullif(current_setting('cwc.worker_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "admin_select" ON "attendance_corrections" AS PERMISSIVE FOR SELECT TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "admin_insert" ON "attendance_corrections" AS PERMISSIVE FOR INSERT TO "cwc_admin" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "site_manager_select" ON "attendance_corrections" AS PERMISSIVE FOR SELECT TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "site_manager_insert" ON "attendance_corrections" AS PERMISSIVE FOR INSERT TO "cwc_site_manager" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "payroll_select" ON "attendance_corrections" AS PERMISSIVE FOR SELECT TO "cwc_payroll" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "system_all" ON "mail_outbox" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
 CREATE POLICY "admin_insert" ON "mail_outbox" AS PERMISSIVE FOR INSERT TO "cwc_admin" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "site_manager_insert" ON "mail_outbox" AS PERMISSIVE FOR INSERT TO "cwc_site_manager" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint

@@ -1,23 +1,15 @@
 import * as z from "zod"
-import { HOUR_MS, type Instant } from "./dates"
-import { idSchema, instantSchema, sha256Schema, versionSchema } from "./fields"
-import { fileUrlSchema } from "./files"
+import { signedAnswersSchema } from "./declaration"
+import { idSchema, instantSchema } from "./fields"
+import { GATE_CODE_MAX_LENGTH } from "./gate-link"
 import { fixSchema } from "./location"
-import { GATE_CODE_MAX_LENGTH } from "./site"
 import { WORDING } from "./wording"
 
 /** Every request carries the phone's clock here, in ISO 8601, so that skew can be measured. */
 export const DEVICE_TIME_HEADER = "x-device-time"
 
-export const OVERDUE_AFTER_MS = 14 * HOUR_MS
-export const MAX_RAMS_PER_SITE = 50
-
-/** Longer than any shift: the worker has probably gone without checking out. */
-export function isOverdue(checkInAt: Instant, now: Instant): boolean {
-  return new Date(now).getTime() - new Date(checkInAt).getTime() > OVERDUE_AFTER_MS
-}
-
-const reviewFlagSchema = z.enum([
+/** Installed apps reject a record with a flag that they don't know, so this list can't grow. */
+const phoneFlagSchema = z.enum([
   "no_fix",
   "outside_boundary",
   "mocked_location",
@@ -26,88 +18,70 @@ const reviewFlagSchema = z.enum([
   "access_withdrawn",
   "signature_pending",
 ])
+
+export const reviewFlagSchema = z.enum([
+  ...phoneFlagSchema.options,
+  "earlier_version",
+  "no_declaration",
+])
 export type ReviewFlag = z.infer<typeof reviewFlagSchema>
+
+export function isPhoneFlag(flag: ReviewFlag): flag is z.infer<typeof phoneFlagSchema> {
+  return flag in phoneFlagSchema.enum
+}
 
 const checkOutMethodSchema = z.enum(["manual", "auto_geofence", "admin"])
 export type CheckOutMethod = z.infer<typeof checkOutMethodSchema>
 
-export const attendanceSchema = z.object({
-  id: idSchema,
-  clientId: idSchema,
-  workerId: idSchema,
-  siteId: idSchema,
-  siteName: z.string(),
-  state: z.enum(["on_site", "off_site"]),
-  checkInAt: instantSchema,
-  checkInLat: z.number().nullable(),
-  checkInLng: z.number().nullable(),
-  checkInAccuracyM: z.number().nullable(),
-  checkOutAt: instantSchema.nullable(),
-  checkOutLat: z.number().nullable(),
-  checkOutLng: z.number().nullable(),
-  checkOutMethod: checkOutMethodSchema.nullable(),
-  reviewFlags: z.array(reviewFlagSchema),
-  syncedAt: instantSchema,
-})
+export const timeSourceSchema = z
+  .enum(["phone", "stated", "entered", "guessed"])
+  .describe("Seen by the phone, stated later by the worker, entered by someone else, or guessed.")
+export type TimeSource = z.infer<typeof timeSourceSchema>
+
+export const attendanceSchema = z
+  .object({
+    id: idSchema,
+    clientId: idSchema,
+    workerId: idSchema,
+    siteId: idSchema,
+    siteName: z.string().describe("As it was at check-in."),
+    state: z.enum(["on_site", "off_site"]),
+    checkInAt: instantSchema,
+    checkInLat: z.number().nullable(),
+    checkInLng: z.number().nullable(),
+    checkInAccuracyM: z.number().nullable(),
+    checkOutAt: instantSchema.nullable(),
+    checkOutLat: z.number().nullable(),
+    checkOutLng: z.number().nullable(),
+    checkOutMethod: checkOutMethodSchema.nullable(),
+    reviewFlags: z.array(phoneFlagSchema),
+    syncedAt: instantSchema,
+    // The defaults let a phone open records that it saved before these fields existed.
+    checkInSource: timeSourceSchema.default("phone"),
+    checkOutSource: timeSourceSchema.nullable().default(null),
+    checkInBy: z.string().nullable().default(null).describe("Who else entered the check-in."),
+    checkOutBy: z.string().nullable().default(null).describe("Who else entered the check-out."),
+  })
+  .meta({ id: "Attendance" })
 export type Attendance = z.infer<typeof attendanceSchema>
-
-const ramsShownSchema = z.array(z.object({ documentId: idSchema, version: versionSchema }))
-export type RamsShown = z.infer<typeof ramsShownSchema>
-
-const declarationAnswersSchema = z.object({
-  ppe: z.literal(true, "Confirm that you are wearing the right PPE."),
-  ramsAck: z.literal(true, "Acknowledge the site's RAMS."),
-  fitForWork: z.literal(true, WORDING.unfitForWork),
-  masterAgreementAccepted: z.literal(true, "Accept the site's master safety agreement."),
-})
 
 export const checkInRequestSchema = z.object({
   clientId: idSchema,
   qrToken: z.string(WORDING.wrongSite).trim().max(GATE_CODE_MAX_LENGTH, WORDING.wrongSite),
   checkInAt: instantSchema,
   fix: fixSchema.nullable().default(null),
-  declaration: declarationAnswersSchema.extend({
-    agreementVersion: versionSchema,
-    rams: ramsShownSchema.max(MAX_RAMS_PER_SITE),
-    signatureSha256: sha256Schema,
-  }),
+  declaration: signedAnswersSchema,
 })
 export type CheckInRequest = z.infer<typeof checkInRequestSchema>
 
 export const checkOutRequestSchema = z.object({
   clientId: idSchema,
-  checkOutAt: instantSchema,
+  checkOutAt: instantSchema.describe("When the worker left, by the phone's clock."),
   method: checkOutMethodSchema.exclude(["admin"], "The method must be manual or auto_geofence."),
   fix: fixSchema.nullable().default(null),
+  source: timeSourceSchema
+    .exclude(["entered"], "The source must be phone, stated or guessed.")
+    .optional()
+    .describe("phone (the default): leaving now. stated: a time given later. guessed: not known."),
 })
 export type CheckOutRequest = z.infer<typeof checkOutRequestSchema>
-
-export const declarationRequestSchema = z.object({
-  clientId: idSchema,
-  attendanceId: idSchema.describe("The attendance's id, or its check-in's clientId."),
-  signatureUrl: fileUrlSchema,
-  signedAt: instantSchema,
-})
-export type DeclarationRequest = z.infer<typeof declarationRequestSchema>
-
-export const declarationSchema = z.object({
-  id: idSchema,
-  attendanceId: idSchema,
-  ppe: z.boolean(),
-  ramsAck: z.boolean(),
-  fitForWork: z.boolean(),
-  masterAgreementAccepted: z.boolean(),
-  agreementVersion: versionSchema,
-  rams: ramsShownSchema,
-  signatureUrl: fileUrlSchema,
-  signedAt: instantSchema,
-})
-export type Declaration = z.infer<typeof declarationSchema>
-
-/** What each answer means. The site record quotes these, so a rewording needs a stored version. */
-export const DECLARATION_STATEMENTS = {
-  ppe: "I am wearing the required PPE.",
-  ramsAck: "I have read and will follow the site RAMS.",
-  fitForWork: "I am well, rested and free of drink or drugs.",
-  masterAgreementAccepted: "I accept the site's master safety agreement.",
-} as const

@@ -2,26 +2,43 @@ import * as z from "zod"
 import { boundarySchema } from "./boundary"
 import { documentSchema } from "./documents"
 import { idSchema, sha256Schema, versionSchema } from "./fields"
-
-/** Starts every gate code, so that the app can turn away other QR codes without a request. */
-export const GATE_CODE_PREFIX = "cwc-gate-"
-export const GATE_CODE_MAX_LENGTH = 128
+import { GATE_CODE_MAX_LENGTH, GATE_CODE_PREFIX } from "./gate-link"
+import { type Language, languageSchema } from "./language"
+import { ppeListSchema } from "./ppe"
 
 export function looksLikeGateCode(scanned: string): boolean {
   return scanned.startsWith(GATE_CODE_PREFIX) && scanned.length <= GATE_CODE_MAX_LENGTH
 }
 
+const agreementTranslationsSchema = z.partialRecord(languageSchema.exclude(["en"]), z.string())
+export type AgreementTranslations = z.infer<typeof agreementTranslationsSchema>
+
 /** A site as a worker sees it: enough to check a scan offline, not enough to forge one. */
-export const siteSchema = z.object({
-  id: idSchema,
-  companyId: idSchema,
-  name: z.string(),
-  qrTokenSha256: sha256Schema,
-  boundary: boundarySchema,
-  active: z.boolean(),
-  masterAgreementText: z.string(),
-  agreementVersion: versionSchema,
-  ramsDocIds: z.array(idSchema),
-  rams: z.array(documentSchema),
-})
+export const siteSchema = z
+  .object({
+    id: idSchema,
+    companyId: idSchema,
+    name: z.string(),
+    qrTokenSha256: sha256Schema,
+    boundary: boundarySchema,
+    active: z.boolean(),
+    masterAgreementText: z.string().describe("In English."),
+    agreementVersion: versionSchema,
+    ramsDocIds: z.array(idSchema),
+    rams: z.array(documentSchema),
+    // The defaults let a phone open a list that it saved before these fields existed.
+    agreementTranslations: agreementTranslationsSchema.default({}),
+    requiredPpe: ppeListSchema.default([]),
+    assemblyPoint: z.string().nullable().default(null),
+  })
+  .meta({ id: "Site" })
 export type Site = z.infer<typeof siteSchema>
+
+/** The agreement that a reader of this language is shown: the English, if it has no translation. */
+export function agreementIn(
+  site: Pick<Site, "masterAgreementText" | "agreementTranslations">,
+  language: Language,
+): { language: Language; text: string } {
+  const text = language !== "en" && site.agreementTranslations[language]
+  return text ? { language, text } : { language: "en", text: site.masterAgreementText }
+}

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto"
-import type { Attendance, CheckInRequest } from "@cwc/domain"
+import { type Attendance, type CheckInRequest, DECLARATION_STATEMENTS } from "@cwc/domain"
 import { and, eq, getTableColumns, isNull, or, sql } from "drizzle-orm"
 import { isoTime, type PhoneClock, type TrueTime, trueTime } from "../clock"
 import type { CommitWith, Db } from "../db/database"
@@ -65,7 +65,20 @@ function openRecord(
     reviewFlags: doubtsAt(gate, request, made),
     declarationId: null,
     syncedAt: isoTime(now),
+    checkInSource: "phone",
+    checkInBy: null,
+    entryClientId: null,
+    enteredAt: null,
+    reviewedAt: null,
+    reviewedBy: null,
     ...request.declaration,
+    shown: {
+      language: "en",
+      statements: DECLARATION_STATEMENTS,
+      requiredPpe: [],
+      fullName: gate.fullName,
+      ...request.declaration.shown,
+    },
     ...STILL_OPEN,
   }
 }

@@ -1,5 +1,6 @@
 import {
   DECLARATION_STATEMENTS,
+  type Declaration,
   declarationSchema,
   documentSchema,
   idSchema,
@@ -14,7 +15,7 @@ import { documentVersions } from "../db/schema/documents"
 import { siteAgreements } from "../db/schema/sites"
 import { fileUrl } from "../files/urls"
 import { found } from "../http/refusals"
-import { type AttendanceRow, readAttendance, readDeclarations } from "./records"
+import { answerColumns, readAttendance, readDeclarations } from "./records"
 
 const { id, rams, signatureUrl, signedAt } = declarationSchema.shape
 
@@ -33,7 +34,10 @@ export const declarationRecordSchema = declarationSchema.extend({
 })
 type DeclarationRecord = z.infer<typeof declarationRecordSchema>
 
-async function ramsAgreed(db: Db, { rams }: AttendanceRow): Promise<DeclarationRecord["rams"]> {
+async function ramsAgreed(
+  db: Db,
+  { rams }: Pick<Declaration, "rams">,
+): Promise<DeclarationRecord["rams"]> {
   const shown = rams.map(({ documentId, version }) =>
     and(eq(documentVersions.documentId, documentId), eq(documentVersions.version, version)),
   )
@@ -52,6 +56,7 @@ export async function readDeclarationRecord(
 ): Promise<DeclarationRecord> {
   const thisOne = oneRow(eq(attendance.id, attendanceId))
   const record = found(await readAttendance(db, thisOne))
+  const answers = found(await db.select(answerColumns).from(attendance).where(thisOne.where))
   const [signed] = await readDeclarations(db, thisOne)
   const agreement = found(
     await db
@@ -60,17 +65,19 @@ export async function readDeclarationRecord(
       .where(
         and(
           eq(siteAgreements.siteId, record.siteId),
-          eq(siteAgreements.version, record.agreementVersion),
+          eq(siteAgreements.version, answers.agreementVersion),
         ),
       ),
   )
   return {
     ...record,
+    ...answers,
+    signatureSha256: record.signatureSha256 ?? "",
     id: record.declarationId,
     attendanceId,
     statements: DECLARATION_STATEMENTS,
     masterAgreementText: agreement.text,
-    rams: await ramsAgreed(db, record),
+    rams: await ramsAgreed(db, answers),
     signatureUrl: signed?.signatureUrl ?? null,
     signedAt: signed?.signedAt ?? null,
   }

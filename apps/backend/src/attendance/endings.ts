@@ -1,4 +1,4 @@
-import { type CheckOutMethod, type Fix, isOverdue, type ReviewFlag } from "@cwc/domain"
+import { type CheckOutMethod, type CheckOutRequest, isOverdue, type ReviewFlag } from "@cwc/domain"
 import { and, eq, isNotNull, isNull, or, sql } from "drizzle-orm"
 import { isoTime } from "../clock"
 import type { Db } from "../db/database"
@@ -16,6 +16,8 @@ export const STILL_OPEN = {
   checkOutLat: null,
   checkOutLng: null,
   checkOutMethod: null,
+  checkOutSource: null,
+  checkOutBy: null,
 }
 export type Ending = Pick<AttendanceRow, keyof typeof STILL_OPEN | "reviewFlags">
 const ENDING_FIELDS = [...Object.keys(STILL_OPEN), "reviewFlags"] as (keyof Ending)[]
@@ -26,7 +28,7 @@ interface Departure {
   at: number
   method: CheckOutMethod
   flags?: ReviewFlag[]
-  fromPhone?: { clientId: string; checkOutAt: string; fix: Fix | null }
+  fromPhone?: CheckOutRequest
 }
 
 const notBefore = (start: string, at: number): string => isoTime(Math.max(Date.parse(start), at))
@@ -42,6 +44,8 @@ export function ending(start: Start, { at, method, flags = [], fromPhone }: Depa
     checkOutLat: fromPhone?.fix?.lat ?? null,
     checkOutLng: fromPhone?.fix?.lng ?? null,
     checkOutMethod: method,
+    checkOutSource: fromPhone ? (fromPhone.source ?? "phone") : "entered",
+    checkOutBy: null,
     reviewFlags: [...new Set([...kept, ...flags])],
   }
 }
@@ -53,7 +57,11 @@ export function missedIfOverdue(start: Start, at: number): ReviewFlag[] {
 /** With no word from the worker, a shift is taken to end when their next one starts. */
 export function guessedEnding(start: Start, nextStart: number, endGuess: EndGuess): Ending {
   const flags = missedIfOverdue(start, nextStart)
-  return { ...ending(start, { at: nextStart, method: "manual", flags }), endGuess }
+  return {
+    ...ending(start, { at: nextStart, method: "manual", flags }),
+    endGuess,
+    checkOutSource: "guessed",
+  }
 }
 
 const updateEnding = prepared((db) =>

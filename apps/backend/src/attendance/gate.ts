@@ -13,7 +13,7 @@ import { turnOn } from "../db/locks"
 import { prepared } from "../db/prepared"
 import { documentVersions } from "../db/schema/documents"
 import { gateCodes, sites, siteWorkers } from "../db/schema/sites"
-import { deletionRequests } from "../db/schema/workers"
+import { deletionRequests, workers } from "../db/schema/workers"
 import { Refusal } from "../http/refusals"
 import { sha256Hex } from "../secrets"
 
@@ -23,6 +23,7 @@ const WITHDRAWAL_GRACE_MS = DAY_MS
 export interface Gate {
   siteId: string
   siteName: string
+  fullName: string
   boundary: Boundary
   agreementVersion: number
   /** When the code, the assignment or the site was first withdrawn. */
@@ -34,6 +35,7 @@ export interface Gate {
 const gateAsJson = jsonRow({
   siteId: sites.id,
   siteName: sites.name,
+  fullName: sql<string>`(select ${workers.fullName} from ${workers} where ${workers.id} = ${siteWorkers.workerId})`,
   boundary: sites.boundary,
   agreementVersion: sites.agreementVersion,
   withdrawnAt: isoText(

@@ -1,9 +1,8 @@
-import type { Attendance, Declaration } from "@cwc/domain"
+import { type Attendance, type Declaration, isPhoneFlag, type RamsShown } from "@cwc/domain"
 import { eq, getTableColumns, isNotNull, isNull, type SQL, sql } from "drizzle-orm"
 import type { Db } from "../db/database"
 import type { PageWindow } from "../db/paging"
 import { attendance, declarations } from "../db/schema/attendance"
-import { sites } from "../db/schema/sites"
 import { workers } from "../db/schema/workers"
 import { fileUrl } from "../files/urls"
 
@@ -12,7 +11,6 @@ export type AttendanceRow = typeof attendance.$inferSelect
 // Plain SQL, because Drizzle leaves table names off the columns of a one-table select.
 export const recordColumns = {
   ...getTableColumns(attendance),
-  siteName: sql<string>`(select s.name from ${sites} s where s.id = attendance.site_id)`,
   declarationId: sql<string | null>`(
     select d.id from ${declarations} d where d.attendance_id = attendance.id)`,
 }
@@ -23,7 +21,10 @@ export function toAttendance<Row extends StoredAttendance>(row: Row): Row & Atte
   return {
     state: row.checkOutAt ? "off_site" : "on_site",
     ...row,
-    reviewFlags: row.declarationId ? row.reviewFlags : [...row.reviewFlags, "signature_pending"],
+    reviewFlags: (row.declarationId
+      ? row.reviewFlags
+      : [...row.reviewFlags, "signature_pending" as const]
+    ).filter(isPhoneFlag),
   }
 }
 
@@ -50,12 +51,12 @@ export async function readAttendance(db: Db, window: PageWindow): Promise<NamedA
 }
 
 export const answerColumns = {
-  ppe: attendance.ppe,
-  ramsAck: attendance.ramsAck,
-  fitForWork: attendance.fitForWork,
-  masterAgreementAccepted: attendance.masterAgreementAccepted,
-  agreementVersion: attendance.agreementVersion,
-  rams: attendance.rams,
+  ppe: sql<boolean>`${attendance.ppe}`,
+  ramsAck: sql<boolean>`${attendance.ramsAck}`,
+  fitForWork: sql<boolean>`${attendance.fitForWork}`,
+  masterAgreementAccepted: sql<boolean>`${attendance.masterAgreementAccepted}`,
+  agreementVersion: sql<number>`${attendance.agreementVersion}`,
+  rams: sql<RamsShown>`${attendance.rams}`,
 }
 
 export async function readDeclarations(db: Db, window: PageWindow): Promise<Declaration[]> {

@@ -6,7 +6,15 @@ import type { RequestRole } from "./policies"
  */
 export const READABLE_COLUMNS: [role: RequestRole, table: string, columns: string][] = [
   ["worker", "gate_codes", "company_id, site_id, token_sha256, withdrawn_at"],
-  ["warden", "sites", "company_id, id, name"],
+  ["payroll", "sites", "company_id, id, name, deactivated_at"],
+  [
+    "payroll",
+    "attendance",
+    `company_id, id, worker_id, client_id, site_id, site_name, started_at, ended_at, end_guess,
+    check_in_at, check_in_source, check_in_by, entered_at, check_out_at, check_out_source, check_out_by,
+    check_out_method, review_flags, reviewed_at, reviewed_by, synced_at`,
+  ],
+  ["warden", "sites", "company_id, id, name, assembly_point"],
   [
     "site_manager",
     "workers",
@@ -17,6 +25,6 @@ export const READABLE_COLUMNS: [role: RequestRole, table: string, columns: strin
   [
     "warden",
     "attendance",
-    "company_id, id, worker_id, site_id, started_at, ended_at, end_guess, check_out_method, synced_at",
+    "company_id, id, worker_id, site_id, started_at, ended_at, end_guess, check_out_method, synced_at, check_in_by, entered_at, check_out_by, check_out_source",
   ],
 ]

@@ -5,7 +5,6 @@ import type { Db } from "../db/database"
 import { newestFirst, type PageQuery, toPage } from "../db/paging"
 import { attendance, declarations } from "../db/schema/attendance"
 import { assignments, documentSignatures, documentVersions } from "../db/schema/documents"
-import { sites } from "../db/schema/sites"
 import { fileUrl } from "../files/urls"
 
 type Kind = SigningHistoryEntry["kind"]
@@ -37,14 +36,13 @@ export async function readSigningHistory(
     .select({
       id: declarations.id,
       kind: sql<Kind>`'declaration'`.as("kind"),
-      title: sites.name,
-      version: attendance.agreementVersion,
+      title: attendance.siteName,
+      version: sql<number>`${attendance.agreementVersion}`,
       signedAt: declarations.signedAt,
       stampedFileId: sql<string | null>`null`,
     })
     .from(declarations)
     .innerJoin(attendance, eq(attendance.id, declarations.attendanceId))
-    .innerJoin(sites, eq(sites.id, attendance.siteId))
     .where(eq(declarations.workerId, workerId))
 
   const history = unionAll(ofDocuments, ofDeclarations).as("history")

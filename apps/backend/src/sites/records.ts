@@ -27,6 +27,7 @@ export async function readSites(db: Db, window: PageWindow): Promise<SiteRecord[
       ...getTableColumns(sites),
       qrTokenSha256: gateCodes.tokenSha256,
       masterAgreementText: siteAgreements.text,
+      agreementTranslations: siteAgreements.translations,
       ramsDocIds: sql<string[]>`array(${ramsOfSite})`,
     })
     .from(sites)

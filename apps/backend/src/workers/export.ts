@@ -1,6 +1,5 @@
 import {
   assignmentSchema,
-  attendanceSchema,
   certificationSchema,
   claimSchema,
   claimStateSchema,
@@ -14,11 +13,12 @@ import {
 } from "@cwc/domain"
 import { asc, eq, type SQLWrapper } from "drizzle-orm"
 import * as z from "zod"
-import { readAttendance, readDeclarations } from "../attendance/records"
+import { exportedVisitSchema, exportVisits } from "../attendance/export"
+import { readDeclarations } from "../attendance/records"
 import { readCertifications } from "../certifications/records"
 import type { Db } from "../db/database"
 import type { PageWindow } from "../db/paging"
-import { attendance, declarations } from "../db/schema/attendance"
+import { declarations } from "../db/schema/attendance"
 import { certifications } from "../db/schema/certifications"
 import { assignments } from "../db/schema/documents"
 import { files } from "../db/schema/files"
@@ -31,12 +31,6 @@ import { readClaims, readPayPeriods } from "../pay/records"
 import { readWorker, workerRecordSchema } from "./records"
 
 const optionalText = z.string().nullable()
-const answersSchema = declarationSchema.omit({
-  id: true,
-  attendanceId: true,
-  signatureUrl: true,
-  signedAt: true,
-})
 
 export const workerExportSchema = z.object({
   exportedAt: instantSchema,
@@ -48,13 +42,7 @@ export const workerExportSchema = z.object({
   sites: z.array(
     z.object({ id: idSchema, name: z.string(), withdrawnAt: instantSchema.nullable() }),
   ),
-  attendance: z.array(
-    attendanceSchema.extend({
-      ...answersSchema.shape,
-      startedAt: instantSchema.describe("checkInAt, corrected for the phone's clock."),
-      endedAt: instantSchema.nullable(),
-    }),
-  ),
+  attendance: z.array(exportedVisitSchema),
   declarations: z.array(declarationSchema),
   assignments: z.array(assignmentSchema),
   certifications: z.array(certificationSchema),
@@ -125,7 +113,7 @@ export async function exportWorker(
       .innerJoin(sites, eq(sites.id, siteWorkers.siteId))
       .where(theirs(siteWorkers))
       .orderBy(sites.createdAt),
-    attendance: await readAttendance(db, all(attendance, attendance.startedAt)),
+    attendance: await exportVisits(db, workerId),
     declarations: await readDeclarations(db, all(declarations, declarations.signedAt)),
     assignments: await readAssignments(db, all(assignments, assignments.createdAt)),
     certifications: cards.filter((card) => !card.removedAt),

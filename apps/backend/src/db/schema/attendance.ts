@@ -1,4 +1,12 @@
-import type { CheckOutMethod, RamsShown, ReviewFlag } from "@cwc/domain"
+import type {
+  CheckOutMethod,
+  Language,
+  PpeItem,
+  RamsShown,
+  ReviewFlag,
+  Statements,
+  TimeSource,
+} from "@cwc/domain"
 import { sql } from "drizzle-orm"
 import {
   boolean,
@@ -14,13 +22,30 @@ import {
   uuid,
 } from "drizzle-orm/pg-core"
 import { instant, ownedReference, workerColumns } from "../columns"
-import { ownerMay, allow, policies, wardenSiteRows, workerMay } from "../policies"
+import {
+  allow,
+  companyRows,
+  managedSiteRows,
+  ownerMay,
+  payrollMay,
+  policies,
+  wardenSiteRows,
+  workerMay,
+} from "../policies"
 import { citesOwnFile } from "./files"
 import { siteWorkers } from "./sites"
 import { belongsToWorker } from "./workers"
 
 /** Why the server closed a record itself: a newer check-in followed it, or had got here first. */
 export type EndGuess = "superseded" | "arrived_late"
+
+/** The words on the screen that the worker signed. */
+export interface WordsShown {
+  language: Language
+  statements: Statements
+  requiredPpe: PpeItem[]
+  fullName: string
+}
 
 /** `checkInAt` and `checkOutAt` are as the phone gave them; `startedAt` and `endedAt` are true time. */
 export const attendance = pgTable(
@@ -30,6 +55,8 @@ export const attendance = pgTable(
     ...workerColumns,
     clientId: uuid().notNull(),
     siteId: uuid().notNull(),
+    /** As it was shown at check-in. */
+    siteName: text().notNull().default(""),
     startedAt: instant().notNull(),
     endedAt: instant(),
     endGuess: text().$type<EndGuess>(),
@@ -39,6 +66,14 @@ export const attendance = pgTable(
     checkInLat: doublePrecision(),
     checkInLng: doublePrecision(),
     checkInAccuracyM: doublePrecision(),
+    checkInSource: text().$type<TimeSource>().notNull().default("phone"),
+    checkInBy: text(),
+    /** The request and time with which someone on the gate signed the worker in. */
+    entryClientId: uuid(),
+    enteredAt: instant(),
+    checkOutSource: text().$type<TimeSource>(),
+    checkOutBy: text(),
+    /** Set once the worker's own check-out has arrived, whether or not its time counts. */
     checkOutClientId: uuid(),
     checkOutAt: instant(),
     checkOutLat: doublePrecision(),
@@ -46,13 +81,17 @@ export const attendance = pgTable(
     checkOutMethod: text().$type<CheckOutMethod>(),
     /** `signature_pending` is not stored: it holds while there is no declaration row. */
     reviewFlags: text().array().$type<ReviewFlag[]>().notNull(),
-    ppe: boolean().notNull(),
-    ramsAck: boolean().notNull(),
-    fitForWork: boolean().notNull(),
-    masterAgreementAccepted: boolean().notNull(),
-    agreementVersion: integer().notNull(),
-    rams: jsonb().$type<RamsShown>().notNull(),
-    signatureSha256: text().notNull(),
+    reviewedAt: instant(),
+    reviewedBy: text(),
+    // These eight are null while the visit has only been entered by someone else.
+    ppe: boolean(),
+    ramsAck: boolean(),
+    fitForWork: boolean(),
+    masterAgreementAccepted: boolean(),
+    agreementVersion: integer(),
+    rams: jsonb().$type<RamsShown>(),
+    shown: jsonb().$type<WordsShown>(),
+    signatureSha256: text(),
     syncedAt: instant()
       .notNull()
       .default(sql`now()`),
@@ -72,6 +111,12 @@ export const attendance = pgTable(
     index()
       .on(t.siteId, t.syncedAt)
       .where(sql`end_guess = 'arrived_late'`),
+    uniqueIndex()
+      .on(t.workerId, t.entryClientId)
+      .where(sql`entry_client_id is not null`),
+    index("attendance_to_review")
+      .on(t.companyId, t.startedAt)
+      .where(sql`review_flags <> '{}' and reviewed_at is null`),
     check(
       "attendance_ends_after_it_starts",
       sql`check_out_at >= check_in_at and ended_at >= started_at`,
@@ -85,10 +130,50 @@ export const attendance = pgTable(
     ...policies(
       workerMay("select", "insert", "update"),
       ownerMay("select", "update"),
+      allow("site_manager", managedSiteRows, "select", "update"),
+      payrollMay("select"),
       allow("warden", wardenSiteRows, "select"),
     ),
   ],
 )
+
+/** Append-only: times that a visit once had, or was given, and that don't count. */
+export const attendanceCorrections = pgTable(
+  "attendance_corrections",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    ...workerColumns,
+    siteId: uuid().notNull(),
+    attendanceId: uuid().notNull(),
+    at: instant().notNull(),
+    /** Null where the worker's own phone made the change. */
+    by: text(),
+    reason: text().notNull(),
+    startedAt: instant().notNull(),
+    endedAt: instant(),
+    checkInSource: text().$type<TimeSource>().notNull(),
+    checkOutSource: text().$type<TimeSource>(),
+    checkInBy: text(),
+    checkOutBy: text(),
+  },
+  (t) => [
+    index().on(t.workerId, t.attendanceId),
+    belongsToWorker(t),
+    ownedReference([t.workerId, t.attendanceId], [attendance.workerId, attendance.id]).onDelete(
+      "cascade",
+    ),
+    ...policies(
+      workerMay("select", "insert"),
+      ownerMay("select", "insert"),
+      allow("site_manager", managedSiteRows, "select", "insert"),
+      payrollMay("select"),
+    ),
+  ],
+)
+
+// The attendance table's own policy keeps this to the manager's sites.
+const ofVisibleAttendance = sql`${companyRows}
+  and (select true from attendance a where a.id = declarations.attendance_id)`
 
 /** The signature on an attendance's answers. It follows the check-in, which must not wait for it. */
 export const declarations = pgTable(
@@ -108,6 +193,10 @@ export const declarations = pgTable(
     belongsToWorker(t),
     ownedReference([t.workerId, t.attendanceId], [attendance.workerId, attendance.id]),
     citesOwnFile(t.workerId, t.signatureFileId),
-    ...policies(workerMay("select", "insert"), ownerMay("select")),
+    ...policies(
+      workerMay("select", "insert"),
+      ownerMay("select"),
+      allow("site_manager", ofVisibleAttendance, "select"),
+    ),
   ],
 )

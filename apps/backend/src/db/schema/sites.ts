@@ -1,4 +1,4 @@
-import type { Boundary } from "@cwc/domain"
+import type { AgreementTranslations, Boundary, PpeItem } from "@cwc/domain"
 import { sql } from "drizzle-orm"
 import type { AnyPgColumn, ForeignKeyBuilder } from "drizzle-orm/pg-core"
 import {
@@ -16,8 +16,12 @@ import { companyColumns, instant, ownedReference } from "../columns"
 import {
   ownerMay,
   allow,
+  companyRows,
+  managedSiteRows,
+  payrollMay,
   policies,
   scopedSite,
+  scopedSites,
   workersMayRead,
   wardenSiteRows,
   workerMay,
@@ -34,6 +38,10 @@ export const sites = pgTable(
       .notNull()
       .references(() => companies.id),
     name: text().notNull(),
+    /** A phone with an old list of sites may still show one of these. */
+    formerNames: text().array().notNull().default([]),
+    requiredPpe: text().array().$type<PpeItem[]>().notNull().default([]),
+    assemblyPoint: text(),
     boundary: jsonb().$type<Boundary>().notNull(),
     agreementVersion: integer().notNull(),
     deactivatedAt: instant(),
@@ -46,6 +54,8 @@ export const sites = pgTable(
     ...policies(
       workersMayRead(),
       ownerMay("select", "insert", "update"),
+      allow("site_manager", sql`${companyRows} and id = any(${scopedSites})`, "select", "update"),
+      payrollMay("select"),
       allow("warden", sql`id = ${scopedSite}`, "select"),
     ),
   ],
@@ -64,11 +74,16 @@ export const siteAgreements = pgTable(
     ...siteColumns,
     version: integer().notNull(),
     text: text().notNull(),
+    translations: jsonb().$type<AgreementTranslations>().notNull().default({}),
   },
   (t) => [
     primaryKey({ columns: [t.siteId, t.version] }),
     belongsToSite(t),
-    ...policies(workersMayRead(), ownerMay("select", "insert")),
+    ...policies(
+      workersMayRead(),
+      ownerMay("select", "insert"),
+      allow("site_manager", managedSiteRows, "select", "insert"),
+    ),
   ],
 )
 
@@ -86,7 +101,11 @@ export const gateCodes = pgTable(
       .on(t.siteId)
       .where(sql`withdrawn_at is null`),
     belongsToSite(t),
-    ...policies(workersMayRead(), ownerMay("select", "insert", "update")),
+    ...policies(
+      workersMayRead(),
+      ownerMay("select", "insert", "update"),
+      allow("site_manager", managedSiteRows, "select", "insert", "update"),
+    ),
   ],
 )
 
@@ -105,6 +124,7 @@ export const siteWorkers = pgTable(
     ...policies(
       workerMay("select"),
       ownerMay("select", "insert", "update"),
+      allow("site_manager", managedSiteRows, "select", "insert", "update"),
       allow("warden", wardenSiteRows, "select"),
     ),
   ],
@@ -120,6 +140,10 @@ export const siteRams = pgTable(
     primaryKey({ columns: [t.siteId, t.documentId] }),
     belongsToSite(t),
     ownedReference([t.companyId, t.documentId], [documents.companyId, documents.id]),
-    ...policies(workersMayRead(), ownerMay("select", "insert", "delete")),
+    ...policies(
+      workersMayRead(),
+      ownerMay("select", "insert", "delete"),
+      allow("site_manager", managedSiteRows, "select", "insert", "delete"),
+    ),
   ],
 )
