@@ -4,7 +4,7 @@ import { SignatureCanvas } from "@/components/device/signature-canvas"
 import type { Drawing } from "@/components/device/signature-types"
 import { ActionButton } from "@/components/ui/action-button"
 import { AppText } from "@/components/ui/app-text"
-import { isSignature } from "@/lib/signature"
+import { judgeMark, type Mark } from "@/lib/signature"
 
 interface SignatureBoxProps {
   /** The picture once the mark counts as a signature; null until then, and after Clear. */
@@ -13,14 +13,19 @@ interface SignatureBoxProps {
   onDrawingChange: (drawing: boolean) => void
 }
 
+const OBJECTIONS = {
+  "too-small": "That's too small. Sign your name.",
+  swipe: "A line isn't a signature. Sign your name.",
+}
+
 export function SignatureBox({ onChange, onDrawingChange }: SignatureBoxProps): ReactElement {
   const [sheetNumber, setSheetNumber] = useState(0)
-  const [mark, setMark] = useState<"none" | "too-small" | "signed">("none")
+  const [mark, setMark] = useState<Mark | null>(null)
 
   function judge(drawing: Drawing | null): void {
-    const png = drawing && isSignature(drawing.strokes) ? drawing.png : null
-    setMark(png ? "signed" : drawing ? "too-small" : "none")
-    onChange(png)
+    const judged = drawing && judgeMark(drawing.strokes)
+    setMark(judged)
+    onChange(drawing && judged === "signature" ? drawing.png : null)
   }
 
   function clear(): void {
@@ -31,9 +36,9 @@ export function SignatureBox({ onChange, onDrawingChange }: SignatureBoxProps): 
   return (
     <View>
       <View className="flex-row flex-wrap items-center justify-between pl-4">
-        {mark === "too-small" ? (
+        {mark && mark !== "signature" ? (
           <AppText role="alert" look="secondary" tone="danger" className="shrink grow basis-32">
-            That's too small. Sign your name.
+            {OBJECTIONS[mark]}
           </AppText>
         ) : (
           <AppText look="caption" tone="muted">
@@ -44,7 +49,7 @@ export function SignatureBox({ onChange, onDrawingChange }: SignatureBoxProps): 
           label="Clear"
           glyph="rotate-ccw"
           weight="quiet"
-          disabled={mark === "none"}
+          disabled={!mark}
           onPress={clear}
         />
       </View>

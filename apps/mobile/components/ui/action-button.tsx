@@ -1,8 +1,8 @@
 import { cva } from "class-variance-authority"
 import type { ReactElement } from "react"
-import { Pressable } from "react-native"
 import { classes } from "@/lib/classes"
 import { AppText } from "./app-text"
+import { GuardedPressable } from "./double-tap-guard"
 import { Glyph, type GlyphName } from "./glyph"
 import type { Tone } from "./tone"
 
@@ -46,7 +46,7 @@ export function ActionButton(props: ActionButtonProps): ReactElement {
   const { label, onPress, weight = "main", glyph, disabled, busyLabel, className } = props
   const inactive = Boolean(disabled || busyLabel)
   return (
-    <Pressable
+    <GuardedPressable
       role="button"
       disabled={inactive}
       onPress={onPress}
@@ -61,6 +61,6 @@ export function ActionButton(props: ActionButtonProps): ReactElement {
       >
         {busyLabel || label}
       </AppText>
-    </Pressable>
+    </GuardedPressable>
   )
 }

@@ -4,6 +4,7 @@ import { Keyboard, Platform, ScrollView, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { useTask } from "@/hooks/use-task"
 import { ActionButton, type ActionButtonProps } from "./action-button"
+import { DoubleTapGuard } from "./double-tap-guard"
 import { Notice } from "./notice"
 
 export interface DialogAnswer extends Pick<ActionButtonProps, "label" | "weight"> {
@@ -80,20 +81,23 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
               {task.error && <Notice tone="danger" title={task.error} />}
             </ScrollView>
             <View className="gap-2 p-4">
-              {favoursCancel && <ActionButton label={cancelLabel} onPress={cancel} />}
-              {answers.map((answer) => (
-                <ActionButton
-                  key={answer.label}
-                  label={answer.label}
-                  weight={answer.weight}
-                  disabled={task.busy}
-                  busyLabel={task.busy && answer.label === chosen && answer.busyLabel}
-                  onPress={() => choose(answer)}
-                />
-              ))}
-              {!favoursCancel && (
-                <ActionButton label={cancelLabel} weight="secondary" onPress={cancel} />
-              )}
+              {/* An answer can bring up a second question in the same place. */}
+              <DoubleTapGuard key={title}>
+                {favoursCancel && <ActionButton label={cancelLabel} onPress={cancel} />}
+                {answers.map((answer) => (
+                  <ActionButton
+                    key={answer.label}
+                    label={answer.label}
+                    weight={answer.weight}
+                    disabled={task.busy}
+                    busyLabel={task.busy && answer.label === chosen && answer.busyLabel}
+                    onPress={() => choose(answer)}
+                  />
+                ))}
+                {!favoursCancel && (
+                  <ActionButton label={cancelLabel} weight="secondary" onPress={cancel} />
+                )}
+              </DoubleTapGuard>
             </View>
           </AlertDialog.Content>
         </AlertDialog.Overlay>

@@ -1,6 +1,7 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from "react"
-import { Pressable, View } from "react-native"
+import { View } from "react-native"
 import { AppText } from "./app-text"
+import { GuardedPressable } from "./double-tap-guard"
 import { Glyph, type GlyphName } from "./glyph"
 
 interface RowProps {
@@ -36,10 +37,10 @@ export function Row({ title, detail, glyph, danger, trailing, onPress }: RowProp
   )
   if (!onPress) return <View className={ROW}>{content}</View>
   return (
-    <Pressable role="button" onPress={onPress} className={`${ROW} active:bg-muted`}>
+    <GuardedPressable role="button" onPress={onPress} className={`${ROW} active:bg-muted`}>
       {content}
       <Glyph name="chevron-right" tone="muted" />
-    </Pressable>
+    </GuardedPressable>
   )
 }
 

@@ -1,7 +1,8 @@
 import { type ReactElement, type ReactNode, useEffect } from "react"
-import { Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from "react-native"
+import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { AppText } from "./app-text"
+import { DoubleTapGuard, GuardedPressable } from "./double-tap-guard"
 import { RoundButton } from "./round-button"
 
 interface SheetProps {
@@ -31,32 +32,34 @@ export function Sheet({
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" className="flex-1 bg-scrim">
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={onClose}
-          className="grow"
-          style={{ minHeight: insets.top + 24 }}
-        />
-        <View className="shrink rounded-t-sheet bg-card" style={{ paddingBottom: insets.bottom }}>
-          <View className="flex-row items-center py-2 pr-2 pl-4">
-            <AppText role="heading" aria-level={2} look="heading" className="flex-1">
-              {title}
-            </AppText>
-            <RoundButton label="Close" glyph="x" onPress={onClose} />
+      <DoubleTapGuard>
+        <KeyboardAvoidingView behavior="padding" className="flex-1 bg-scrim">
+          <GuardedPressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={onClose}
+            className="grow"
+            style={{ minHeight: insets.top + 24 }}
+          />
+          <View className="shrink rounded-t-sheet bg-card" style={{ paddingBottom: insets.bottom }}>
+            <View className="flex-row items-center py-2 pr-2 pl-4">
+              <AppText role="heading" aria-level={2} look="heading" className="flex-1">
+                {title}
+              </AppText>
+              <RoundButton label="Close" glyph="x" onPress={onClose} />
+            </View>
+            <ScrollView
+              tabIndex={0}
+              scrollEnabled={scrollEnabled}
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="gap-4 px-4 pb-4"
+            >
+              {children}
+            </ScrollView>
+            {footer ? <View className="gap-2 px-4 pb-3">{footer}</View> : null}
           </View>
-          <ScrollView
-            tabIndex={0}
-            scrollEnabled={scrollEnabled}
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="gap-4 px-4 pb-4"
-          >
-            {children}
-          </ScrollView>
-          {footer ? <View className="gap-2 px-4 pb-3">{footer}</View> : null}
-        </View>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </DoubleTapGuard>
     </Modal>
   )
 }

@@ -194,7 +194,9 @@ const events = {
   async pickDate(day: string) {
     await tell("date", day)
     const confirm = screen.queryByRole("button", { name: "Use this date" })
-    if (confirm) await fireEvent.press(confirm)
+    if (!confirm) return
+    await screen.findByRole("button", { name: "Use this date", disabled: false })
+    await fireEvent.press(confirm)
   },
 }
 

@@ -68,11 +68,11 @@ export const button = (name: Words) => screen.getByRole("button", { name })
 export const seeStatus = (text: RegExp) =>
   eventually(() => expect(screen.getByTestId("site-status")).toHaveTextContent(text))
 
-/** Waits until the button is there and enabled. */
+/** Waits until the button is there and enabled. Of two with one name, a dialog's comes last. */
 export async function press(name: Words) {
-  await fireEvent.press(
-    await eventually(() => screen.getByRole("button", { name, disabled: false })),
-  )
+  const topmost = () => screen.getAllByRole("button", { name }).at(-1)!
+  await eventually(() => expect(topmost()).toBeEnabled())
+  await fireEvent.press(topmost())
 }
 
 export async function type(label: Words, text: string) {
@@ -154,6 +154,6 @@ export async function checkInAt(site: { name: string; qrToken: string }) {
 export async function checkOut() {
   await press("Check out")
   await see(/^Leaving /)
-  await fireEvent.press(screen.getAllByRole("button", { name: "Check out" }).at(-1)!)
+  await press("Check out")
   await seeStatus(/^Not on site/)
 }
