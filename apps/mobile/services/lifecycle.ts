@@ -1,9 +1,11 @@
 import { focusManager } from "@tanstack/react-query"
 import { AppState } from "react-native"
+import { withBackgroundTime } from "@/services/device/background-time"
 import { onBackgroundWake, scheduleBackgroundWake } from "@/services/device/background-wake"
 import { onGeofenceExit } from "@/services/device/geofence"
 import { onLink } from "@/services/device/links"
 import { onNetworkChange } from "@/services/device/network"
+import type { Account } from "@/services/session/account"
 import { revokeRetiredTokens } from "@/services/session/credentials"
 import { currentAccount } from "@/services/session/session"
 import { followLink } from "@/services/session/sign-in"
@@ -14,14 +16,24 @@ export async function catchUp(): Promise<void> {
   await Promise.all([account?.queue.sync(), account?.autoSignOut.restore(), revokeRetiredTokens()])
 }
 
+function whenWoken(by: string, work: (account: Account | null) => Promise<void>): Promise<void> {
+  return withBackgroundTime(async () => {
+    const account = await currentAccount()
+    account?.log.note("app.woken", { by, app: AppState.currentState })
+    await work(account)
+    await account?.log.flush()
+  })
+}
+
 /** For the entry file: the system may start the app for one of these, with no screen. */
 export function defineBackgroundWork(): void {
-  onBackgroundWake(catchUp)
-  onGeofenceExit(async () => {
-    const account = await currentAccount()
-    await account?.autoSignOut.handleExit()
-    await account?.queue.sync()
-  })
+  onBackgroundWake(() => whenWoken("schedule", catchUp))
+  onGeofenceExit(() =>
+    whenWoken("exit", async (account) => {
+      await account?.autoSignOut.handleExit()
+      await account?.queue.sync()
+    }),
+  )
 }
 
 async function onReconnect(): Promise<void> {

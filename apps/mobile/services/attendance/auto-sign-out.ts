@@ -11,15 +11,20 @@ import pLimit from "p-limit"
 import * as z from "zod"
 import { createStore, type StoreApi } from "zustand/vanilla"
 import { parseJson } from "@/lib/parse-json"
+import { withinTime } from "@/lib/time-limit"
+import type { NoteDecision } from "@/services/decision-log"
 import { armGeofence, disarmGeofence } from "@/services/device/geofence"
 import { keyValue } from "@/services/device/key-value"
-import type { TimedFix } from "@/services/device/location"
+import { locationAccess, type TimedFix } from "@/services/device/location"
 import type { AttendanceService } from "./attendance"
 import { readFreshFix } from "./fix"
+import { locationShortfall } from "./location-shortfall"
 import type { Visit } from "./visit"
 
-/** Android gives the exit task 15 s in all, and the check-out must reach the disk within them. */
-const EXIT_FIX_WAIT_MS = 9 * SECOND_MS
+/** A precise fix often takes 10 s on an iPhone, and longer from a pocket. */
+const EXIT_FIX_WAIT_MS = MINUTE_MS
+/** Android promises the exit task only 15 s, so the fence must be back within them. */
+const REARM_AFTER_MS = 12 * SECOND_MS
 /** Re-arming can itself raise an exit. Without an end, that would amount to tracking. */
 const MAX_UNDECIDED_EXITS = 5
 const QUIET_SPELL_MS = 10 * MINUTE_MS
@@ -34,6 +39,14 @@ const undecidedSchema = z.object({
   lastAt: z.number(),
 })
 type Undecided = z.infer<typeof undecidedSchema>
+
+type Verdict =
+  | "left"
+  | "not-proved"
+  | "no-fresh-fix"
+  | "too-many-exits"
+  | "not-on-site"
+  | "not-saved"
 
 /** "manual": the worker is on site and nothing will sign them out for them. */
 export type Watch = "off" | "watching" | "manual"
@@ -66,55 +79,79 @@ function provesLeaving(visit: Visit, boundary: Boundary, { fix, takenAt }: Timed
 }
 
 /** Keeps one geofence registered for exactly as long as the worker is on a site. */
-export function startAutoSignOut(attendance: AttendanceService): AutoSignOut {
+export function startAutoSignOut(attendance: AttendanceService, note: NoteDecision): AutoSignOut {
   const watch = createStore<Watch>(() => "off")
   const oneAtATime = pLimit(1)
   let stopped = false
+  let deciding: Promise<Verdict> | null = null
 
-  async function arm(visit: Visit): Promise<void> {
+  /** Gives what stopped it, or null once the fence is registered. */
+  async function arm(visit: Visit): Promise<string | null> {
     const site = attendance.siteOf(visit)
-    if (!site) throw new Error("The site's boundary isn't on this phone")
-    if ((await undecidedExits(visit)).count >= MAX_UNDECIDED_EXITS)
-      throw new Error("Too many undecided exits")
+    if (!site) return "no-boundary"
+    if ((await undecidedExits(visit)).count >= MAX_UNDECIDED_EXITS) return "too-many-exits"
+    // Registration succeeds with location off or approximate, and then nothing ever fires.
+    const shortfall = locationShortfall(await locationAccess())
+    if (shortfall) return `location-${shortfall.lacks}`
     await armGeofence(geofenceFor(site.boundary))
+    return null
+  }
+
+  async function become(next: Watch, obstacle: string | null): Promise<void> {
+    if (next !== "watching") await disarmGeofence()
+    if (next !== watch.getState()) note(`fence.${next}`, obstacle ? { obstacle } : {})
+    watch.setState(next, true)
   }
 
   async function register(): Promise<void> {
     const visit = stopped ? null : attendance.openVisit()
-    const next: Watch = visit
-      ? await arm(visit).then(
-          () => "watching" as const,
-          () => "manual" as const,
-        )
-      : "off"
-    if (next !== "watching") await disarmGeofence()
-    watch.setState(next, true)
+    if (!visit) return become("off", null)
+    const obstacle = await arm(visit).catch(() => "refused-by-system")
+    await become(obstacle ? "manual" : "watching", obstacle)
   }
 
-  async function decide(): Promise<void> {
+  async function decide(): Promise<Verdict> {
     const visit = attendance.openVisit()
     const site = visit && attendance.siteOf(visit)
-    if (stopped || !site) return
+    if (stopped || !site) return "not-on-site"
     const undecided = await undecidedExits(visit)
-    if (undecided.count >= MAX_UNDECIDED_EXITS) return
+    if (undecided.count >= MAX_UNDECIDED_EXITS) return "too-many-exits"
 
     // Counted before the read, so that neither a kill nor a full disk can make the reads endless.
     await saveUndecided(undecided, undecided.count + 1)
+    note("exit.reading", { attempt: undecided.count + 1 })
     const timed = await readFreshFix(EXIT_FIX_WAIT_MS)
-    if (!timed) return
-    if (provesLeaving(visit, site.boundary, timed))
-      return attendance.checkOut(visit, "auto_geofence", timed.fix)
+    if (stopped) return "not-on-site"
+    if (!timed) return "no-fresh-fix"
+    note("exit.fix", { accuracyM: Math.round(timed.fix.accuracyM) })
+    if (provesLeaving(visit, site.boundary, timed)) {
+      await attendance.checkOut(visit, "auto_geofence", timed.fix)
+      return "left"
+    }
 
     // A lone false alarm, answered by a fix on the site, ends the run instead of adding to it.
     const isLone = Date.now() - undecided.lastAt > QUIET_SPELL_MS
     if (undecided.count > 0 && isLone && metresOutside(site.boundary, timed.fix) === 0)
       await saveUndecided(undecided, 0)
+    return "not-proved"
   }
 
-  /** An exit that couldn't be saved would only be raised again. The next `restore` retries. */
-  async function giveUp(): Promise<void> {
-    await disarmGeofence()
-    watch.setState("manual", true)
+  async function decideAndNote(): Promise<Verdict> {
+    const verdict = await decide().catch((): Verdict => "not-saved")
+    note("exit.decided", { verdict })
+    deciding = null
+    return verdict
+  }
+
+  async function handleExit(): Promise<void> {
+    // An exit raised during a read shares it, and so gives a slow fix more time instead of a new start.
+    const verdict = deciding ?? decideAndNote()
+    deciding = verdict
+    if (!(await withinTime(REARM_AFTER_MS, verdict))) await oneAtATime(register)
+    // An exit that couldn't be saved would only be raised again. The next `restore` retries.
+    await oneAtATime(
+      (await verdict) === "not-saved" ? () => become("manual", "not-saved") : register,
+    )
   }
 
   function fenceKey(): string {
@@ -132,7 +169,7 @@ export function startAutoSignOut(attendance: AttendanceService): AutoSignOut {
   return {
     watch,
     restore: () => oneAtATime(register),
-    handleExit: () => oneAtATime(() => decide().then(register, giveUp)),
+    handleExit,
     async stop() {
       stopped = true
       stopListening()

@@ -1,7 +1,6 @@
 import type { Geofence } from "@cwc/domain"
 import { GeofencingEventType, startGeofencingAsync } from "expo-location"
 import { defineTask, unregisterTaskAsync } from "expo-task-manager"
-import { locationAccess } from "./location"
 
 const EXIT_TASK = "site-exit"
 
@@ -17,11 +16,6 @@ export function onGeofenceExit(handler: () => Promise<void>): void {
 
 /** Replaces any earlier fence, which also lets the system report an exit again. */
 export async function armGeofence({ lat, lng, radiusM }: Geofence): Promise<void> {
-  // Registration succeeds with location off or approximate, and then nothing ever fires.
-  const { background, precise, servicesOn } = await locationAccess()
-  if (background !== "granted" || !precise || !servicesOn) {
-    throw new Error("Auto sign-out needs precise location, switched on and allowed all the time.")
-  }
   await startGeofencingAsync(EXIT_TASK, [
     {
       identifier: "site",

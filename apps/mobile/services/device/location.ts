@@ -2,6 +2,7 @@ import type { Fix } from "@cwc/domain"
 import * as Location from "expo-location"
 import { Platform } from "react-native"
 import { withinTime } from "@/lib/time-limit"
+import { keyValue } from "./key-value"
 import { type Permission, permissionFrom } from "./permission"
 
 export interface LocationAccess {
@@ -30,18 +31,27 @@ const FRESH_FIX: Location.LocationOptions & PositionOptions = {
   maximumAge: 0,
 }
 
+const ASKED_FOR_BACKGROUND_KEY = "background-location-asked"
+
+/** iOS asks only once, but after a restart it reports a refusal as "undetermined". */
+async function backgroundPermission(): Promise<Permission> {
+  const reported = permissionFrom(await Location.getBackgroundPermissionsAsync())
+  if (Platform.OS !== "ios" || reported !== "undetermined") return reported
+  return (await keyValue.get(ASKED_FOR_BACKGROUND_KEY)) ? "blocked" : reported
+}
+
 /** Reads no position. */
 export async function locationAccess(): Promise<LocationAccess> {
   const [foreground, background, servicesOn] = await Promise.all([
     Location.getForegroundPermissionsAsync(),
-    hasBackgroundLocation ? Location.getBackgroundPermissionsAsync() : null,
+    hasBackgroundLocation ? backgroundPermission() : ("unsupported" as const),
     Location.hasServicesEnabledAsync(),
   ])
   const approximate =
     foreground.ios?.accuracy === "reduced" || foreground.android?.accuracy === "coarse"
   return {
     foreground: permissionFrom(foreground),
-    background: background ? permissionFrom(background) : "unsupported",
+    background,
     precise: foreground.granted && !approximate,
     servicesOn,
   }
@@ -49,11 +59,16 @@ export async function locationAccess(): Promise<LocationAccess> {
 
 export async function requestForegroundLocation(): Promise<void> {
   await Location.requestForegroundPermissionsAsync()
+  // iOS repeats this question after "Allow once" or a reset, and may then ask the second one too.
+  await keyValue.remove(ASKED_FOR_BACKGROUND_KEY)
 }
 
 /** Android 11 and later answer this in Settings: read `locationAccess` again on return. */
 export async function requestBackgroundLocation(): Promise<void> {
-  if (hasBackgroundLocation) await Location.requestBackgroundPermissionsAsync()
+  if (!hasBackgroundLocation) return
+  await Location.requestBackgroundPermissionsAsync()
+  // A full disk must not hide the answer that was just given.
+  await keyValue.set(ASKED_FOR_BACKGROUND_KEY, "yes").catch(() => {})
 }
 
 // For "unknown", iOS gives a negative number and Android gives zero.

@@ -2,6 +2,7 @@ import { systemClock } from "@/lib/clock"
 import { type Api, createApi } from "@/services/api/client"
 import { type AttendanceService, createAttendanceService } from "@/services/attendance/attendance"
 import { type AutoSignOut, startAutoSignOut } from "@/services/attendance/auto-sign-out"
+import { createDecisionLog, type DecisionLog } from "@/services/decision-log"
 import { files } from "@/services/device/files"
 import { keyValue } from "@/services/device/key-value"
 import { SERVER_URL } from "@/services/device/server-address"
@@ -19,6 +20,7 @@ export interface Account {
   workerId: string
   api: Api
   cache: CacheFolder
+  log: DecisionLog
   records: Records
   downloads: Downloads
   queue: Queue
@@ -42,6 +44,7 @@ export function connect(token?: string, onSignedOut?: () => void): Api {
 export async function openAccount(workerId: string, api: Api): Promise<Account> {
   const closing = new AbortController()
   const cache = cacheFolderOf(workerId, closing.signal)
+  const log = createDecisionLog(cache, files)
   // Home refreshes as it comes back into view, which is just when a check-in is setting off.
   // The site list doesn't wait: someone at a gate may need it to get in.
   const fromServer: ReadFromServer = (name, cancelled) =>
@@ -66,7 +69,7 @@ export async function openAccount(workerId: string, api: Api): Promise<Account> 
   })
   await dropSubmittedDrafts(drafts, queue, records)
   const attendance = createAttendanceService(queue, records)
-  const autoSignOut = startAutoSignOut(attendance)
+  const autoSignOut = startAutoSignOut(attendance, log.note)
   const download = (url: string): Promise<Uint8Array> =>
     givingWay(queue.state, closing.signal, (signal) => api.download(url, signal))
 
@@ -74,6 +77,7 @@ export async function openAccount(workerId: string, api: Api): Promise<Account> 
     workerId,
     api,
     cache,
+    log,
     records,
     downloads: createDownloads(download, cache),
     queue,

@@ -1,9 +1,11 @@
 import { formatRecent } from "@cwc/domain"
 import { expect, test } from "@jest/globals"
+import { Platform } from "react-native"
 import { skipTime } from "../doubles/clock"
 import { ON_SITE, eventually, outsideBy, phone, restart, see, seeStatus } from "../support/app"
 import {
   fenceIsUp,
+  holdFixes,
   HOUR,
   leaveAndReturn,
   MINUTE,
@@ -12,6 +14,7 @@ import {
   SECOND,
   seeNoReminder,
   seeReminder,
+  settle,
   visitsOf,
 } from "../support/attendance"
 
@@ -129,15 +132,34 @@ test("false alarms spread over a shift don't switch auto sign-out off", async ()
   expect(await visitsOf(worker)).toMatchObject([{ checkOutMethod: "auto_geofence" }])
 })
 
-test("a fix that never comes is given up within Android's 15 s, and the fence goes back", async () => {
+test.each([10, 40])("a fix that takes %i s still signs the worker out", async (seconds) => {
+  const { worker } = await onSite()
+  await phone.kill()
+  phone.position = outsideBy(200)
+  const release = holdFixes()
+  const exit = phone.leaveGeofence()
+  while (phone.locationReads < 2) await settle()
+  skipTime(seconds * SECOND)
+  await settle()
+  expect(phone.process.backgroundTime.size).toBe(Platform.OS === "ios" ? 1 : 0)
+  release()
+  await exit
+  expect(await visitsOf(worker)).toMatchObject([{ checkOutMethod: "auto_geofence" }])
+  expect([phone.fence, phone.locationReads]).toEqual([null, 2])
+  await eventually(() => expect(phone.process.backgroundTime.size).toBe(0))
+})
+
+test("while a fix is awaited the fence goes back within Android's 15 s, so a kill loses nothing", async () => {
   const { worker } = await onSite()
   await phone.kill()
   phone.position = "hangs"
   const exit = phone.leaveGeofence()
-  while (phone.locationReads < 2) await new Promise((resolve) => setImmediate(resolve))
-  skipTime(10 * SECOND)
-  await exit
+  while (phone.locationReads < 2) await settle()
+  skipTime(13 * SECOND)
+  await settle()
   expect(phone.fence?.spent).toBe(false)
+  skipTime(MINUTE)
+  await exit
   expect(await visitsOf(worker)).toMatchObject([{ state: "on_site" }])
 })
 

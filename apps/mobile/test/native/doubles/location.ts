@@ -1,5 +1,5 @@
 import { Platform } from "react-native"
-import { permissionResponse, prompt } from "./permissions"
+import { permissionResponse, prompt, responseFor } from "./permissions"
 import { type Fence, native, never, setAppState, state } from "./state"
 
 export const Accuracy = { Lowest: 1, Low: 2, Balanced: 3, High: 4, Highest: 5 }
@@ -18,6 +18,9 @@ function foreground() {
 
 function background() {
   const response = permissionResponse("backgroundLocation")
+  // iOS remembers a refusal, but reports it only until the app is next started.
+  if (isIos && !response.granted)
+    return responseFor(state.process.askedForBackgroundLocation ? "blocked" : "undetermined")
   const orphaned = response.granted && state.permissions.location !== "granted"
   return orphaned ? permissionResponse("location") : response
 }
@@ -37,10 +40,10 @@ export const requestForegroundPermissionsAsync = native(() => {
 
 export const requestBackgroundPermissionsAsync = native(() => {
   if (state.permissions.location !== "granted") return permissionResponse("location")
-  if (isIos && state.allowedOnce) {
-    // After "Allow once", iOS refuses without showing anything.
-    state.permissions.backgroundLocation = "blocked"
-  } else if (isIos) {
+  state.process.askedForBackgroundLocation = true
+  // After "Allow once", iOS refuses without showing anything.
+  if (isIos && state.allowedOnce) return background()
+  if (isIos) {
     prompt("backgroundLocation")
   } else {
     // Android asks on a page in Settings, so the app leaves the foreground.

@@ -1,10 +1,12 @@
+import type { PermissionResponse, PermissionStatus } from "expo"
 import { Platform } from "react-native"
-import { type PermissionName, state } from "./state"
+import { type Grant, type PermissionName, state } from "./state"
 
-export function permissionResponse(name: PermissionName) {
-  const grant = state.permissions[name]
+export const permissionResponse = (name: PermissionName) => responseFor(state.permissions[name])
+
+export function responseFor(grant: Grant): PermissionResponse {
   return {
-    status: grant === "blocked" ? "denied" : grant,
+    status: (grant === "blocked" ? "denied" : grant) as PermissionStatus,
     granted: grant === "granted",
     canAskAgain: grant !== "blocked",
     expires: "never",

@@ -1,4 +1,5 @@
 import { afterAll, afterEach, jest } from "@jest/globals"
+import type * as Expo from "expo"
 import { installClock } from "./clock"
 import { fetch as phoneFetch } from "./fetch"
 import { phone } from "./phone"
@@ -11,6 +12,15 @@ const DOUBLES: Record<string, () => unknown> = {
   "@expo/vector-icons/Feather": () => asDefault(() => null),
   "@react-native-async-storage/async-storage": () => asDefault(require("./storage").asyncStorage),
   "@react-native-community/datetimepicker": () => require("./date-picker"),
+  expo() {
+    const expo = jest.requireActual<typeof Expo>("expo")
+    const isIos = require("react-native").Platform.OS === "ios"
+    const requireOptionalNativeModule = (name: string) =>
+      name === "BackgroundTime" && isIos
+        ? require("./tasks").backgroundTime
+        : expo.requireOptionalNativeModule(name)
+    return { ...expo, requireOptionalNativeModule }
+  },
   "expo-background-task": () => require("./tasks").backgroundTask,
   "expo-camera": () => require("./camera"),
   "expo-crypto": () => require("./system").crypto,

@@ -54,6 +54,9 @@ export function newProcess() {
     tasks: new Map<string, (body: any) => Promise<unknown>>(),
     timers: new Map<any, Timer>(),
     requests: new Set<AbortController>(),
+    /** The background tasks that the app holds. With none, iOS may suspend it once off the screen. */
+    backgroundTime: new Set<string>(),
+    askedForBackgroundLocation: false,
   }
 }
 

@@ -1,6 +1,7 @@
+import type { BackgroundTimeModule } from "@/services/device/background-time"
 import { native, state } from "./state"
 
-const { tasks } = state.process
+const { tasks, backgroundTime: held } = state.process
 
 export const taskManager = {
   defineTask: (name: string, task: (body: any) => Promise<unknown>) => void tasks.set(name, task),
@@ -17,4 +18,9 @@ export const backgroundTask = {
     if (!tasks.has(name)) throw new Error(`Task '${name}' is not defined.`)
     state.wakeTask = name
   }),
+}
+
+export const backgroundTime: BackgroundTimeModule = {
+  begin: native((name) => void held.add(name)),
+  end: native((name) => void held.delete(name)),
 }
