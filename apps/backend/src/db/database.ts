@@ -1,28 +1,28 @@
-import type { PgDatabase, PgQueryResultHKT } from "drizzle-orm/pg-core"
+import { type PgDatabase, PgDialect, type PgQueryResultHKT } from "drizzle-orm/pg-core"
 import type { Scope } from "./scope"
 
 export type Db = PgDatabase<PgQueryResultHKT>
 
-export const DRIZZLE_OPTIONS = { casing: "snake_case" } as const
+export const dialect = new PgDialect({ casing: "snake_case" })
 
-/**
- * Sends a transaction's last statements and its commit in one round trip. They must be `prepared`
- * and executed at once: a statement sent after the commit has no scope, and sees nothing.
- */
-export type CommitWith = <T>(lastStatements: () => Promise<T>) => Promise<T>
+/** Queries name their own tables, so Drizzle is given none. */
+export type NoSchema = Record<string, never>
 
-type Work<T> = (db: Db, commitWith: CommitWith) => Promise<T>
+export type Work<T> = (db: Db) => Promise<T>
 
-/** Runs a transaction whose scope is already chosen. */
+/** Runs work whose scope is already chosen. */
 export type Transact = <T>(work: Work<T>) => Promise<T>
 
+/** These share one pool, so work that awaits another of them can wait on itself for ever. */
 export interface Database {
-  /**
-   * Sees every company, so it is only for finding out who is calling, sign-in and sweeps.
-   * Never use it inside `transact`: the embedded database would wait on itself.
-   */
-  system: Db
+  /** Runs `work` as one transaction, and runs it again if it loses a deadlock. */
   transact<T>(scope: Scope, work: Work<T>): Promise<T>
+  /** Commits each of `work`'s statements on its own, which saves a round trip. */
+  autocommit<T>(scope: Scope, work: Work<T>): Promise<T>
+  /** Sees every company, so it is only for finding out who is calling, sign-in and sweeps. */
+  system: Db
+  /** Runs SQL as the database's owner, for the job queue, which makes tables of its own. */
+  asOwner(text: string, values?: unknown[]): Promise<{ rows: unknown[] }>
   close(): Promise<void>
 }
 

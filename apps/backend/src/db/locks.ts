@@ -1,11 +1,13 @@
 import { type SQL, sql, type SQLWrapper } from "drizzle-orm"
 import type { Db } from "./database"
 
-/** Makes transactions about one record take turns. Unlike a row lock, it needs no right to update. */
-export function turnOn(id: SQLWrapper | string): SQL {
+/** Locks a record until the transaction ends. Unlike a row lock, it needs no right to update. */
+export function recordLock(id: SQLWrapper | string): SQL {
   return sql`pg_advisory_xact_lock(uuid_hash_extended(${id}::uuid, 0))`
 }
 
-export async function takeTurnOn(db: Db, id: string): Promise<void> {
-  await db.execute(sql`select ${turnOn(id)}`)
+export async function lockRecord(db: Db, id: string): Promise<void> {
+  await db.execute(sql`select ${recordLock(id)}`)
 }
+
+export { lockRecord as takeTurnOn, recordLock as turnOn }

@@ -26,15 +26,17 @@ export const SCOPE_SETTINGS = {
   siteIds: "cwc.site_ids",
 } as const
 
-const IDS = /^[0-9a-f,-]*$/
+/** The settings that confine a transaction, in the order of `scopeValues`. */
+const SCOPE_NAMES = ["role", ...Object.values(SCOPE_SETTINGS)]
+const SCOPE_FIELDS = Object.keys(SCOPE_SETTINGS)
 
-/** SQL that confines the current transaction. SET takes no parameters, so ids are checked here. */
-export function enterScopeSql(scope: Scope): string[] {
-  const settings = Object.entries(SCOPE_SETTINGS).flatMap(([name, setting]) => {
-    if (!(name in scope)) return []
-    const ids = String(scope[name as keyof Scope])
-    if (!IDS.test(ids)) throw new Error(`A scope's ${name} must hold only UUIDs`)
-    return `set local ${setting} = '${ids}'`
-  })
-  return [`set local role ${DATABASE_ROLES[scope.role]}`, ...settings]
+export function scopeValues(scope: Scope): string[] {
+  const ids = SCOPE_FIELDS.map((field) => String(scope[field as keyof Scope] ?? ""))
+  return [DATABASE_ROLES[scope.role], ...ids]
+}
+
+/** A statement that takes `scopeValues`, confines the current transaction, and returns no row. */
+export function enterScopeSql(...otherSettings: string[]): string {
+  const settings = SCOPE_NAMES.map((name, index) => `set_config('${name}', $${index + 1}, true)`)
+  return `select where num_nulls(${[...settings, ...otherSettings].join(", ")}) > 0`
 }

@@ -1,26 +1,11 @@
 import { MIGRATIONS_FOLDER } from "../paths"
 import { READABLE_COLUMNS } from "./readable-columns"
+import { ALL_ROLES, CHECK_PRIVILEGES, CREATE_ROLES, GRANT_SCHEMA } from "./roles"
 import { DATABASE_ROLES } from "./scope"
 
-const allRoles = Object.values(DATABASE_ROLES).join(", ")
-
-// Roles belong to the whole cluster, so another database's server may be creating them too.
-const CREATE_ROLES = `
-do $$ declare wanted text; begin
-  foreach wanted in array '{${allRoles}}'::text[] loop
-    begin
-      if to_regrole(wanted) is null then execute format('create role %I nologin', wanted); end if;
-    exception when duplicate_object or unique_violation then null; end;
-    begin
-      if not pg_has_role(wanted, 'usage') then
-        execute format('grant %I to current_user', wanted);
-      end if;
-    exception when unique_violation then null; end;
-    if exists (select from pg_roles where rolname = wanted and (rolsuper or rolbypassrls)) then
-      raise 'The role % must not be able to bypass row-level security', wanted;
-    end if;
-  end loop;
-end $$`
+// Servers that start together wait for each other. The lock lasts only as long as its transaction,
+// since a pooler would hand a session's lock on to someone else.
+const BEGIN_ALONE = `begin; select pg_advisory_xact_lock(${0x637763});`
 
 const NARROW_READS = READABLE_COLUMNS.map(
   ([role, table, columns]) => `
@@ -36,7 +21,7 @@ do $$ declare entry record; begin
   loop
     execute format('alter table %s force row level security', entry.name);
   end loop;
-  revoke all on all tables in schema public from ${allRoles};
+  revoke all on all tables in schema public from ${ALL_ROLES};
   grant select, insert, update, delete on all tables in schema public to ${DATABASE_ROLES.system};
   for entry in select tablename, cmd, unnest(roles) as grantee from pg_policies
     where schemaname = 'public' and cmd <> 'ALL'
@@ -61,8 +46,12 @@ interface OwnerConnection {
 
 /** Brings a database of any earlier release, or an empty one, up to date. Safe to repeat. */
 export async function setUpDatabase(owner: OwnerConnection): Promise<void> {
-  await owner.execute(CREATE_ROLES)
+  const runAlone = (...steps: string[]): Promise<unknown> =>
+    owner.execute(`${BEGIN_ALONE} ${steps.join(";")}; commit`)
+
+  await runAlone(CHECK_PRIVILEGES, CREATE_ROLES, GRANT_SCHEMA)
+  await owner.execute(BEGIN_ALONE)
+  // Drizzle commits once it has migrated.
   await owner.migrate({ migrationsFolder: MIGRATIONS_FOLDER })
-  await owner.execute(FORCE_AND_GRANT)
-  await owner.execute(STORE_FILES_AS_THEY_ARE)
+  await runAlone(FORCE_AND_GRANT, STORE_FILES_AS_THEY_ARE)
 }
