@@ -37,6 +37,17 @@ CREATE TABLE "attendance_corrections" (
 );
 --> statement-breakpoint
 ALTER TABLE "attendance_corrections" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "idempotency_keys" (
+	"company_id" uuid NOT NULL,
+	"key_hash" text NOT NULL,
+	"scope" text DEFAULT concat(current_user, ' ', current_setting('cwc.site_ids', true)) NOT NULL,
+	"request_hash" text,
+	"answer" text,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "idempotency_keys_company_id_key_hash_pk" PRIMARY KEY("company_id","key_hash")
+);
+--> statement-breakpoint
+ALTER TABLE "idempotency_keys" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "mail_outbox" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -114,6 +125,7 @@ ALTER TABLE "access_log_workers" ADD CONSTRAINT "access_log_workers_worker_id_fk
 ALTER TABLE "access_log_workers" ADD CONSTRAINT "access_log_workers_entry_id_fk" FOREIGN KEY ("company_id","entry_id") REFERENCES "public"."access_log"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance_corrections" ADD CONSTRAINT "attendance_corrections_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance_corrections" ADD CONSTRAINT "attendance_corrections_attendance_id_fk" FOREIGN KEY ("worker_id","attendance_id") REFERENCES "public"."attendance"("worker_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mail_outbox" ADD CONSTRAINT "mail_outbox_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mail_outbox" ADD CONSTRAINT "mail_outbox_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff" ADD CONSTRAINT "staff_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -178,6 +190,16 @@ CREATE POLICY "admin_insert" ON "attendance_corrections" AS PERMISSIVE FOR INSER
 CREATE POLICY "site_manager_select" ON "attendance_corrections" AS PERMISSIVE FOR SELECT TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "site_manager_insert" ON "attendance_corrections" AS PERMISSIVE FOR INSERT TO "cwc_site_manager" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "payroll_select" ON "attendance_corrections" AS PERMISSIVE FOR SELECT TO "cwc_payroll" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "system_all" ON "idempotency_keys" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
+CREATE POLICY "admin_select" ON "idempotency_keys" AS PERMISSIVE FOR SELECT TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "admin_insert" ON "idempotency_keys" AS PERMISSIVE FOR INSERT TO "cwc_admin" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "admin_update" ON "idempotency_keys" AS PERMISSIVE FOR UPDATE TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "site_manager_select" ON "idempotency_keys" AS PERMISSIVE FOR SELECT TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and scope = concat(current_user, ' ', current_setting('cwc.site_ids', true)));--> statement-breakpoint
+CREATE POLICY "site_manager_insert" ON "idempotency_keys" AS PERMISSIVE FOR INSERT TO "cwc_site_manager" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and scope = concat(current_user, ' ', current_setting('cwc.site_ids', true)));--> statement-breakpoint
+CREATE POLICY "site_manager_update" ON "idempotency_keys" AS PERMISSIVE FOR UPDATE TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and scope = concat(current_user, ' ', current_setting('cwc.site_ids', true)));--> statement-breakpoint
+CREATE POLICY "payroll_select" ON "idempotency_keys" AS PERMISSIVE FOR SELECT TO "cwc_payroll" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and scope = concat(current_user, ' ', current_setting('cwc.site_ids', true)));--> statement-breakpoint
+CREATE POLICY "payroll_insert" ON "idempotency_keys" AS PERMISSIVE FOR INSERT TO "cwc_payroll" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and scope = concat(current_user, ' ', current_setting('cwc.site_ids', true)));--> statement-breakpoint
+CREATE POLICY "payroll_update" ON "idempotency_keys" AS PERMISSIVE FOR UPDATE TO "cwc_payroll" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and scope = concat(current_user, ' ', current_setting('cwc.site_ids', true)));--> statement-breakpoint
 CREATE POLICY "system_all" ON "mail_outbox" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
 CREATE POLICY "admin_insert" ON "mail_outbox" AS PERMISSIVE FOR INSERT TO "cwc_admin" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "site_manager_insert" ON "mail_outbox" AS PERMISSIVE FOR INSERT TO "cwc_site_manager" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint

@@ -64,3 +64,14 @@ test("the stand-in's faults hit the worker routes only", async () => {
 test("text stays text in a page", () => {
   expect(html`<p title="${'"'}">${"<b>"}</p>`.source).toBe('<p title="&quot;">&lt;b&gt;</p>')
 })
+
+test("an unknown query parameter is refused by name, except where links and OIDC add their own", async () => {
+  const mistyped = await company.admin.send("GET", "/admin/assignments?workerID=1")
+  expect(mistyped.status).toBe(422)
+  expect(mistyped.body.error.message).toMatch(/no query parameter "workerID"\. It takes .*workerId/)
+  const { api } = await company.addWorker()
+  expect((await api.send("GET", "/me?full=1")).body.error.message).toMatch(/It takes none/)
+  for (const path of ["/.well-known/openid-configuration", "/health"]) {
+    expect((await server.anonymous.send("GET", `${path}?utm_source=mail`)).status).toBe(200)
+  }
+})

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto"
 import { type Attendance, type CheckInRequest, DECLARATION_STATEMENTS } from "@cwc/domain"
 import { and, eq, getTableColumns, isNull, or, sql } from "drizzle-orm"
 import { isoTime, type PhoneClock, type TrueTime, trueTime } from "../clock"
-import type { CommitWith, Db } from "../db/database"
+import type { Db } from "../db/database"
 import { jsonRow } from "../db/json-rows"
 import { oneRow } from "../db/paging"
 import { prepared } from "../db/prepared"
@@ -83,10 +83,8 @@ function openRecord(
   }
 }
 
-/** Two round trips: one to read all that bears on it, and one to write and commit. */
 export async function checkIn(
   db: Db,
-  commitWith: CommitWith,
   worker: WorkerKey,
   request: CheckInRequest,
   clock: PhoneClock,
@@ -111,11 +109,9 @@ export async function checkIn(
   if (open && !afterOpen) {
     Object.assign(record, guessedEnding(record, Date.parse(open.startedAt), "arrived_late"))
   }
-  await commitWith(() =>
-    Promise.all([
+  await Promise.all([
       afterOpen && storeEnding(db, open.id, guessedEnding(open, made.at, "superseded")),
       insertRow(db).execute({ ...record, rams: JSON.stringify(record.rams) }),
-    ]),
-  )
+    ])
   return toAttendance(record)
 }

@@ -70,7 +70,7 @@ export async function signDeclaration(
   const id = randomUUID()
   const signedAt = isoTime(Date.parse(request.signedAt))
   const values = { id, fileId: fileIdIn(signatureUrl), ...worker, ...request, signedAt }
-  const [row] = await transact((db, commitWith) => commitWith(() => signCited(db).execute(values)))
+  const [row] = await transact((db) => signCited(db).execute(values))
   if (!row?.cited.isStored) {
     return transact((db) => originalOrRefusal(db, worker, request, row?.cited))
   }

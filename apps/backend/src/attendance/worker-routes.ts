@@ -26,7 +26,7 @@ const postCheckIn = defineRoute({
   response: attendanceSchema,
   handle({ caller, body, request, transact }) {
     const clock = phoneClockOf(request)
-    return transact((db, commitWith) => checkIn(db, commitWith, caller, body, clock))
+    return transact((db) => checkIn(db, caller, body, clock))
   },
 })
 
@@ -38,7 +38,7 @@ const postDeclaration = defineRoute({
   summary: "Add the uploaded signature to a check-in",
   body: declarationRequestSchema,
   response: declarationSchema,
-  handle: ({ caller, body, transact }) => signDeclaration(transact, caller, body),
+  handle: ({ caller, body, autocommit }) => signDeclaration(autocommit, caller, body),
 })
 
 const postCheckOut = defineRoute({

@@ -112,18 +112,6 @@ export class Connection {
     return this.#send(statement, values)
   }
 
-  /** Statements with no parameters, which may begin and end their own transaction, as the owner. */
-  async runScript(text: string): Promise<unknown[]> {
-    const opening = `set local role none; select where num_nulls(${settingsSql(true).join(", ")}) > 0`
-    try {
-      const results = await this.#answer(this.#client.query(`${opening}; ${text}`))
-      return [results].flat().flatMap(({ rows }) => rows)
-    } catch (error) {
-      await this.#rollBack()
-      throw error
-    }
-  }
-
   /** Fails whatever is waiting on it, without waiting for the other end to agree. */
   destroy(): void {
     this.#client.connection.stream.destroy()

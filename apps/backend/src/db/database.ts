@@ -21,8 +21,6 @@ export interface Database {
   autocommit<T>(scope: Scope, work: Work<T>): Promise<T>
   /** Sees every company, so it is only for finding out who is calling, sign-in and sweeps. */
   system: Db
-  /** Runs SQL as the database's owner, for the job queue, which makes tables of its own. */
-  asOwner(text: string, values?: unknown[]): Promise<{ rows: unknown[] }>
   close(): Promise<void>
 }
 

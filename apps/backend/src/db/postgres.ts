@@ -9,7 +9,7 @@ import { setUpDatabase } from "./setup"
 import { runTransaction } from "./transactions"
 
 const SYSTEM = scopeValues({ role: "system" })
-const OWNER = ["none", ...SYSTEM.slice(1)]
+
 
 async function setUp(connectionString: string): Promise<void> {
   const owner = new pg.Client({ connectionString, connectionTimeoutMillis: CONNECT_LIMIT_MS })
@@ -48,12 +48,6 @@ export async function openPostgres(
     transact,
     autocommit: (scope, work) =>
       withConnection((connection) => connection.autocommit(scopeValues(scope), work)),
-    asOwner: (text, values) =>
-      withConnection(async (connection) =>
-        values?.length
-          ? connection.query(OWNER, { text }, values)
-          : { rows: await connection.runScript(text) },
-      ),
     close,
   }
 }

@@ -41,10 +41,7 @@ export async function openFile(transact: Transact, id: string): Promise<OpenFile
   async function* readSlices(): AsyncGenerator<Buffer> {
     if (base) yield* base.slices
     for (let start = 1; start <= ownSize; start += SLICE_BYTES) {
-      const rows = await transact((db, commitWith) =>
-        commitWith(() => sliceAt(db).execute({ id, start })),
-      )
-      yield found(rows).slice
+      yield found(await transact((db) => sliceAt(db).execute({ id, start }))).slice
     }
   }
   return { type, size: ownSize + (base?.size ?? 0), slices: readSlices() }

@@ -46,7 +46,7 @@ const upload = defineRoute({
   ),
   body: z.object({ clientId: idSchema, purpose: uploadPurposeSchema, file: filePartSchema }),
   response: uploadResultSchema,
-  async handle({ caller, body: { clientId, purpose, file }, transact }) {
+  async handle({ caller, body: { clientId, purpose, file }, autocommit }) {
     const findOriginal = (db: Db): Promise<{ id: string }[]> =>
       db
         .select({ id: files.id })
@@ -56,14 +56,12 @@ const upload = defineRoute({
     const stored = await acceptFile(purpose, file).then(
       async (accepted) => {
         const row = { clientId, purpose, sha256: sha256Hex(file), ...caller, ...accepted }
-        const [inserted] = await transact((db, commitWith) =>
-          commitWith(() => insertUpload(db).execute(row)),
-        )
-        return inserted ?? found(await transact(findOriginal))
+        const [inserted] = await autocommit((db) => insertUpload(db).execute(row))
+        return inserted ?? found(await autocommit(findOriginal))
       },
       async (refusal: unknown) => {
         // A repeat gets its original, whatever it carries this time.
-        const [original] = await transact(findOriginal)
+        const [original] = await autocommit(findOriginal)
         if (!original) throw refusal
         return original
       },
@@ -79,8 +77,8 @@ const download = defineRoute({
   operationId: "downloadFile",
   summary: "A file, for its owner or their employer",
   params: idParams,
-  async handle({ params, transact }) {
-    const { type, size, slices } = await openFile(transact, params.id)
+  async handle({ params, autocommit }) {
+    const { type, size, slices } = await openFile(autocommit, params.id)
     return new Download(type, Readable.from(slices, { objectMode: false }), {
       "content-length": String(size),
       "cache-control": "private, no-store",

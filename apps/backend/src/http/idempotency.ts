@@ -9,6 +9,7 @@ import { inSavepoint } from "../db/transactions"
 import { sha256Hex } from "../secrets"
 import type { NamedCaller } from "./callers"
 import { Download } from "./download"
+import { Provisional } from "./provisional"
 import { Refusal } from "./refusals"
 import type { Route } from "./route"
 
@@ -70,18 +71,24 @@ interface KeyedRequest {
  * Carries out a request unless its key has been used. The key, the handler's writes and the answer
  * are one transaction, so a request that is refused or cut off leaves its key free.
  */
-export function answerOnce(
+export async function answerOnce(
   transact: Transact,
   { key, caller: { companyId, actor }, request, response }: KeyedRequest,
   handle: (transact: Transact) => Promise<unknown>,
-): Promise<Download> {
+): Promise<unknown> {
   const keyHash = sha256Hex(`${actor.id} ${key}`)
   const { routeOptions, params, query, body } = request
   const content = canonical([key, routeOptions.url, params, query, body])
   const requestHash = sha256Hex(JSON.stringify(content))
   const named = and(eq(idempotencyKeys.companyId, companyId), eq(idempotencyKeys.keyHash, keyHash))
 
-  return transact(async (db) => {
+  const store = (db: Db, answer: unknown): Promise<unknown> =>
+    db
+      .update(idempotencyKeys)
+      .set({ answer: JSON.stringify(response.parse(answer), withoutSecrets) })
+      .where(and(named, eq(idempotencyKeys.requestHash, requestHash)))
+
+  const result = await transact(async (db) => {
     // A repeat that arrives meanwhile waits at this insert until the first has ended.
     const [claimed] = await db
       .insert(idempotencyKeys)
@@ -94,13 +101,15 @@ export function answerOnce(
     }
 
     const oneAtATime = pLimit(1)
-    const answer = response.parse(await handle((work) => oneAtATime(() => inSavepoint(db, work))))
-    await db
-      .update(idempotencyKeys)
-      .set({ answer: JSON.stringify(answer, withoutSecrets) })
-      .where(named)
-    return new Download(JSON_TYPE, JSON.stringify(answer))
+    const handled = await handle((work) => oneAtATime(() => inSavepoint(db, work)))
+    await store(db, handled instanceof Provisional ? handled.answer : handled)
+    return handled
   })
+  if (!(result instanceof Provisional)) return result
+
+  const settled: unknown = await result.settle()
+  await transact((db) => store(db, settled))
+  return settled
 }
 
 /** Any stored answer may name a worker who is being erased. The keys stay, so nothing is redone. */

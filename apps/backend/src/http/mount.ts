@@ -1,13 +1,14 @@
 import { errorBodySchema, MEGABYTE } from "@cwc/domain"
 import type { FastifyInstance, FastifyRequest, FastifySchema } from "fastify"
-import type { Database } from "../db/database"
-import type { Services } from "../services"
 import { blankReader } from "./blanks"
-import { type Caller, type CallerRole, credentialsFor, type FindCaller } from "./callers"
+import { type Caller, type CallerRole, credentialsFor } from "./callers"
 import { Download } from "./download"
+import { honoursIdempotencyKey, idempotencyHeaderSchema } from "./idempotency"
+import { knownParametersOnly } from "./known-parameters"
 import { multipartReader } from "./multipart"
 import { Refusal } from "./refusals"
 import type { Route } from "./route"
+import { type Mounting, runRoute } from "./run-route"
 
 export const DEFAULT_BODY_LIMIT = 64 * 1024
 
@@ -21,12 +22,6 @@ declare module "fastify" {
   }
 }
 
-interface Mounting {
-  database: Database
-  services: Services
-  findCaller: FindCaller
-}
-
 function schemaOf(route: Route): FastifySchema {
   const credentials = credentialsFor(route.callers)
   return {
@@ -38,17 +33,12 @@ function schemaOf(route: Route): FastifySchema {
     ...(route.maxFileBytes && { consumes: ["multipart/form-data"] }),
     ...(route.params && { params: route.params }),
     ...(route.query && { querystring: route.query }),
+    ...(honoursIdempotencyKey(route) && { headers: idempotencyHeaderSchema }),
     ...(route.body && { body: route.body }),
     response: { ...(route.response && { 200: route.response }), "4xx": errorBodySchema },
   }
 }
 
-function scopeOf({ caller }: FastifyRequest): Caller {
-  if (!caller) throw new Error("A public route has no scope")
-  return caller
-}
-
-/** The one place where a request is tied to its caller, and its queries to the caller's scope. */
 export function mountRoute(app: FastifyInstance, route: Route, mounting: Mounting): void {
   const { callers, maxFileBytes, bodyLimit = DEFAULT_BODY_LIMIT } = route
 
@@ -73,20 +63,11 @@ export function mountRoute(app: FastifyInstance, route: Route, mounting: Mountin
         : `That request is over the ${bodyLimit / 1024} KB limit.`,
     },
     onRequest: callers.length > 0 ? [authenticate] : [],
+    // OIDC requires that extra parameters be ignored, and mail programs add their own to links.
+    preParsing: callers.length > 0 ? [knownParametersOnly(route)] : [],
     preValidation: [...(maxFileBytes ? [multipartReader(maxFileBytes)] : []), blankReader(route)],
     async handler(request, reply) {
-      const { caller, params, query, body } = request
-      const result = await route.handle({
-        // A public route's type gives its handler no caller to use.
-        caller: caller as Caller,
-        transact: (work) => mounting.database.transact(scopeOf(request), work),
-        params,
-        query,
-        body,
-        services: mounting.services,
-        request,
-        reply,
-      })
+      const result = await runRoute(route, request, reply, mounting)
       if (!(result instanceof Download)) return result
       return reply.type(result.type).headers(result.headers).send(result.content)
     },

@@ -5,11 +5,14 @@ import type { Transact } from "../db/database"
 import type { Services } from "../services"
 import type { Caller, CallerRole } from "./callers"
 import type { Download } from "./download"
+import type { Provisional } from "./provisional"
 
-/** What a handler is given. `transact` is its only way to the database, and is already scoped. */
+/** What a handler is given. Its two ways to the database are already confined to the caller. */
 export interface RouteContext<Role extends CallerRole, Params, Query, Body> {
   caller: Caller & { role: Role }
   transact: Transact
+  /** Commits each statement on its own, which saves a round trip. */
+  autocommit: Transact
   params: Params
   query: Query
   body: Body
@@ -45,9 +48,11 @@ interface RouteDefinition<
   answersHead?: boolean
   /** Leaves a page or script out of the OpenAPI document. */
   hidden?: boolean
+  /** Slow checks go here, because with an Idempotency-Key all of `handle` is one transaction. */
+  checkBody?(context: { body: z.output<Body>; services: Services }): Promise<void>
   handle(
     context: RouteContext<Role, z.output<Params>, z.output<Query>, z.output<Body>>,
-  ): Promise<z.output<Response> | Download>
+  ): Promise<z.output<Response> | Provisional<z.output<Response>> | Download>
 }
 
 export type Route = RouteDefinition<CallerRole, z.ZodType, z.ZodType, z.ZodType, z.ZodType>

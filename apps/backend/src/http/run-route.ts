@@ -3,6 +3,7 @@ import type { Database, Transact } from "../db/database"
 import type { Services } from "../services"
 import type { Caller, FindCaller } from "./callers"
 import { answerOnce, honoursIdempotencyKey } from "./idempotency"
+import { Provisional } from "./provisional"
 import type { Route } from "./route"
 
 export interface Mounting {
@@ -44,5 +45,6 @@ export async function runRoute(
   if (key && caller && "actor" in caller && route.response && honoursIdempotencyKey(route)) {
     return answerOnce(transact, { key, caller, request, response: route.response }, handle)
   }
-  return handle(transact, (work) => database.autocommit(scopeOf(request), work))
+  const result = await handle(transact, (work) => database.autocommit(scopeOf(request), work))
+  return result instanceof Provisional ? result.settle() : result
 }
