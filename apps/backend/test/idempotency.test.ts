@@ -69,7 +69,11 @@ test("a secret is shown once, and is not stored for the repeat", async () => {
   const creates = [
     ["/admin/keys", { name: "Payroll export", role: "payroll" }, "key"],
     [`/admin/sites/${site.id}/roll-call-links`, {}, "url"],
-    ["/admin/workers", { fullName: "Al Sample", email: "al@example.com", trade: "Joiner" }, "inviteUrl"],
+    [
+      "/admin/workers",
+      { fullName: "Al Sample", email: "al@example.com", trade: "Joiner" },
+      "inviteUrl",
+    ],
   ] as const
   for (const [path, body, field] of creates) {
     const key = newKey()

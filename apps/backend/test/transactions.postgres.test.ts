@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto"
 import { setTimeout as sleep } from "node:timers/promises"
-import { sql } from "drizzle-orm"
 import { afterAll, expect, test } from "vitest"
 import { lockRecord } from "../src/db/locks"
 import { prepared } from "../src/db/prepared"

@@ -110,8 +110,8 @@ export async function checkIn(
     Object.assign(record, guessedEnding(record, Date.parse(open.startedAt), "arrived_late"))
   }
   await Promise.all([
-      afterOpen && storeEnding(db, open.id, guessedEnding(open, made.at, "superseded")),
-      insertRow(db).execute({ ...record, rams: JSON.stringify(record.rams) }),
-    ])
+    afterOpen && storeEnding(db, open.id, guessedEnding(open, made.at, "superseded")),
+    insertRow(db).execute({ ...record, rams: JSON.stringify(record.rams) }),
+  ])
   return toAttendance(record)
 }

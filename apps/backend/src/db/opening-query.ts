@@ -1,13 +1,15 @@
 import pg from "pg"
 
-declare module "pg" {
-  // The methods that pg's own extensions override. Its types leave them out.
-  interface Query<R extends QueryResultRow, I extends any[]> {
-    prepare(connection: Connection): void
-    requiresPreparation(): boolean
-    handleCommandComplete(message: unknown, connection: Connection): void
-  }
+/** pg's query, with the methods that its extensions override. Its own types leave those out. */
+interface ExtensibleQuery extends pg.Submittable {
+  prepare(connection: pg.Connection): void
+  requiresPreparation(): boolean
+  handleCommandComplete(message: unknown, connection: pg.Connection): void
 }
+const Query = pg.Query as unknown as new (
+  config: pg.QueryConfig,
+  callback: (error: Error | null, result: pg.QueryResult) => void,
+) => ExtensibleQuery
 
 /** A statement that returns no rows. One with a name must already be prepared on the connection. */
 export interface OpeningStatement {
@@ -20,7 +22,7 @@ export interface OpeningStatement {
  * A query with the statements that open its transaction in front of it. They travel in one packet
  * and get one answer. Unless one of them is `begin`, PostgreSQL commits them all before it answers.
  */
-class OpeningQuery extends pg.Query {
+class OpeningQuery extends Query {
   opening: readonly OpeningStatement[] = []
   #completed = 0
 

@@ -23,8 +23,8 @@ class Client extends pg.Client {
 }
 
 export interface Pool {
-  /** Waits for a free connection, which is the caller's alone until `use` ends. */
-  withConnection<T>(use: (connection: Connection) => Promise<T>): Promise<T>
+  /** Waits for a free connection, which is the caller's alone until `work` ends. */
+  withConnection<T>(work: (connection: Connection) => Promise<T>): Promise<T>
   close(): Promise<void>
 }
 
@@ -77,10 +77,10 @@ export function openPool(connectionString: string, size: number): Pool {
   const watching = setInterval(dropSilentConnections, SECOND_MS).unref()
 
   return {
-    async withConnection(use) {
+    async withConnection(work) {
       const client = await acquire(performance.now() + QUEUE_LIMIT_MS)
       try {
-        return await use(connections.get(client) ?? (await adopt(client)))
+        return await work(connections.get(client) ?? (await adopt(client)))
       } finally {
         client.release(!connections.has(client))
       }

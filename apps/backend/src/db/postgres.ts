@@ -10,7 +10,6 @@ import { runTransaction } from "./transactions"
 
 const SYSTEM = scopeValues({ role: "system" })
 
-
 async function setUp(connectionString: string): Promise<void> {
   const owner = new pg.Client({ connectionString, connectionTimeoutMillis: CONNECT_LIMIT_MS })
   await owner.on("error", () => {}).connect()
