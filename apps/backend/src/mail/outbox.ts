@@ -9,6 +9,7 @@ import { mailOutbox } from "../db/schema/jobs"
 import { fromNow } from "../jobs/from-now"
 import type { JobRunner, Queue } from "../jobs/runner"
 import { loggableError } from "../logging"
+import { createSealer } from "../sealing"
 import {
   type ClaimedMail,
   claimMail,
@@ -19,7 +20,6 @@ import {
 } from "./delivery"
 import { failureOf, type MailFailure } from "./failures"
 import { MAIL_CONNECTIONS, type Mail, type Mailer } from "./mailer"
-import { mailSealer } from "./sealing"
 
 const GIVE_UP_AFTER_MS = 3 * DAY_MS
 const FIRST_TRY_WAIT_MS = 3 * SECOND_MS
@@ -50,7 +50,8 @@ interface OutboxOptions {
 }
 
 export function startOutbox({ jobs, system, mailer, secret, log }: OutboxOptions): Outbox {
-  const sealer = mailSealer(secret)
+  // Waiting mail holds codes and invite links.
+  const sealer = createSealer<Mail>(secret, "mail")
   const tries = new EventEmitter().setMaxListeners(0)
 
   async function send(claimed: ClaimedMail): Promise<MailFailure | undefined> {
@@ -90,7 +91,7 @@ export function startOutbox({ jobs, system, mailer, secret, log }: OutboxOptions
         companyId,
         workerId,
         recipient: kind === "erasure_notice" ? null : mail.to,
-        sealedMail: await sealer.seal(mail),
+        sealedMail: await sealer.seal({ to: mail.to, subject: mail.subject, text: mail.text }),
         expiresAt: fromNow(giveUpAfterMs),
       })
       const queue = kind === "sign_in_code" ? codes : others

@@ -1,4 +1,5 @@
 import { and, eq, gt, lte, sql } from "drizzle-orm"
+import type { FastifyInstance } from "fastify"
 import { type Db, onlyRow } from "../db/database"
 import { rateLimitCounts as counts } from "../db/schema/sign-in"
 import { Refusal } from "../http/refusals"
@@ -14,6 +15,12 @@ export class TooManyTries extends Refusal {
     super("rate_limited", `Too many tries. Try again in ${wait}.`)
     this.retryAfterSeconds = retryAfterSeconds
   }
+}
+
+export function sendRetryAfter(app: FastifyInstance): void {
+  app.addHook("onError", async (_request, reply, error) => {
+    if (error instanceof TooManyTries) reply.header("retry-after", error.retryAfterSeconds)
+  })
 }
 
 export interface Limiter {

@@ -1,10 +1,9 @@
 import { idSchema } from "@cwc/domain"
 import * as z from "zod"
-
-const CODE_HINT = "Enter the 6-digit code from the e-mail."
+import { typedCodeSchema } from "./mailed-codes"
 
 const attemptSchema = z.object({
-  /** The sign-in page's query, as better-auth signed it. */
+  /** The sign-in page's query, which holds the authorization request. */
   oauthQuery: z.string(),
   /** A sealed hint, or an address. */
   loginHint: z.string(),
@@ -14,12 +13,7 @@ export const sendCodeSchema = attemptSchema.extend({ replace: z.boolean().defaul
 export const codeSentSchema = z.object({ sentTo: z.string(), loginHint: z.string() })
 export type CodeSent = z.infer<typeof codeSentSchema>
 
-export const checkCodeSchema = attemptSchema.extend({
-  code: z
-    .string(CODE_HINT)
-    .overwrite((typed) => typed.normalize("NFKC").replace(/\D/g, ""))
-    .length(6, CODE_HINT),
-})
+export const checkCodeSchema = attemptSchema.extend({ code: typedCodeSchema })
 export const codeAcceptedSchema = z.object({
   redirectUrl: z.string(),
   choice: z
@@ -32,6 +26,6 @@ export const codeAcceptedSchema = z.object({
 export type CodeAccepted = z.infer<typeof codeAcceptedSchema>
 
 export const chooseEmployerSchema = z.object({
-  ticket: z.string().regex(/^\w+$/),
+  ticket: z.string(),
   companyId: idSchema,
 })

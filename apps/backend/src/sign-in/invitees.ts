@@ -1,5 +1,4 @@
 import { type InviteLookup, inviteLookupSchema } from "@cwc/domain"
-import { symmetricDecrypt, symmetricEncrypt } from "better-auth/crypto"
 import { and, eq, isNull, type SQL } from "drizzle-orm"
 import type { Db } from "../db/database"
 import { companies } from "../db/schema/companies"
@@ -18,7 +17,8 @@ export interface Employment {
 /** Whoever an address or an invite link stands for. An address may have several employers. */
 export interface Invitee {
   /** A link is counted apart from its address, so a stranger who knows that can't block it. */
-  key: string
+  account: string
+  holdsLink: boolean
   employments: [Employment, ...Employment[]]
 }
 
@@ -36,32 +36,33 @@ export function activeEmployments(system: Db, ...filters: SQL[]): Promise<Employ
     .orderBy(workers.createdAt, workers.id)
 }
 
-export async function findInvitee(
-  { system, limiter, keyedHash }: SignIn,
+async function findByAddress({ system, limiter }: SignIn, email: string, network: string): Promise<Invitee> {
+  // Taken first, or a caller past the limit could still tell a match from a miss.
+  await limiter.take("missesByNetwork", network)
+  const [first, ...others] = await activeEmployments(system, eq(workers.email, email))
+  if (!first) throw new Refusal("no_invitation")
+  await limiter.giveBack("missesByNetwork", network)
+  return { account: `address:${email}`, holdsLink: false, employments: [first, ...others] }
+}
+
+/** A link can't be guessed, so misses need no limit, and none can block a real link. */
+async function findByLink({ system }: SignIn, inviteToken: string): Promise<Invitee> {
+  const [invited] = await activeEmployments(system, eq(workers.inviteTokenHash, sha256Hex(inviteToken)))
+  if (!invited) throw new Refusal("no_invitation")
+  return { account: `link:${invited.workerId}`, holdsLink: true, employments: [invited] }
+}
+
+export function findInvitee(
+  signIn: SignIn,
   { email, inviteToken = "" }: InviteLookup,
   network: string,
 ): Promise<Invitee> {
-  // Taken first, or a caller past the limit could still tell a match from a miss.
-  await limiter.take("missesByNetwork", network)
-  const [first, ...others] = await activeEmployments(
-    system,
-    email ? eq(workers.email, email) : eq(workers.inviteTokenHash, sha256Hex(inviteToken)),
-  )
-  if (!first) throw new Refusal("no_invitation")
-  await limiter.giveBack("missesByNetwork", network)
-  return { key: keyedHash("invitee", email ?? first.workerId), employments: [first, ...others] }
-}
-
-/** A login hint travels in URLs, so ours is encrypted: no address lands in a history or a log. */
-export function sealHint({ secret }: SignIn, lookup: InviteLookup): Promise<string> {
-  return symmetricEncrypt({ key: secret, data: JSON.stringify(lookup) })
+  return email ? findByAddress(signIn, email, network) : findByLink(signIn, inviteToken)
 }
 
 /** Reads a hint of ours, or else an address, as typed or as an outside client gave it. */
-export async function readHint({ secret }: SignIn, hint: string): Promise<InviteLookup> {
-  const { data, error } = inviteLookupSchema.safeParse(
-    await symmetricDecrypt({ key: secret, data: hint }).then(JSON.parse, () => ({ email: hint })),
-  )
+export async function readHint({ hints }: SignIn, hint: string): Promise<InviteLookup> {
+  const { data, error } = inviteLookupSchema.safeParse((await hints.open(hint)) ?? { email: hint })
   if (error) throw new Refusal("invalid", error.issues[0]?.message)
   return data
 }

@@ -4,9 +4,10 @@ import { browserScriptRoute } from "../http/browser-script"
 import type { Download } from "../http/download"
 import { html, type Markup, page, stylesheet } from "../http/html"
 import { defineRoute, type Route } from "../http/route"
+import { backToClient } from "./client"
+import type { SignIn } from "./context"
 import { LOGO } from "./logo"
 import { SIGN_IN_PATHS } from "./paths"
-import { redirectUris } from "./provider"
 
 const style = stylesheet("sign-in/page.css")
 
@@ -73,21 +74,21 @@ function signInPage(cancelUrl: string): Download {
   )
 }
 
-export function pageRoutes(publicUrl: string): Route[] {
+export function pageRoutes({ publicUrl, requests }: SignIn): Route[] {
   const showPage = defineRoute({
     method: "GET",
     url: SIGN_IN_PATHS.page,
     callers: [],
     summary: "The page where a worker enters their code",
     hidden: true,
-    query: z.object({ redirect_uri: z.string().default(""), state: z.string().optional() }),
-    async handle({ query: { redirect_uri: client, state }, reply }) {
-      if (!redirectUris(publicUrl).includes(client)) {
+    query: z.object({ request: z.string().default("") }),
+    async handle({ query, reply }) {
+      const request = await requests.open(query.request)
+      if (!request) {
         reply.code(400)
         return refusedRequestPage()
       }
-      const refusal = { error: "access_denied", iss: publicUrl, ...(state && { state }) }
-      return signInPage(`${client}?${new URLSearchParams(refusal)}`)
+      return signInPage(backToClient(publicUrl, request, { error: "access_denied" }))
     },
   })
   const script = "sign-in/browser/main.js"

@@ -1,57 +1,23 @@
 import { inviteLookupSchema, signInStartSchema } from "@cwc/domain"
-import * as z from "zod"
 import { Download } from "../http/download"
 import { defineRoute, type Route } from "../http/route"
 import { networkOf } from "../rate-limits/network"
+import { authorizationQuerySchema, faultIn } from "./authorization-request"
+import { backToClient, CLIENT_ID, isRedirectUri, SCOPE } from "./client"
 import type { SignIn } from "./context"
-import { findInvitee, sealHint } from "./invitees"
+import { findInvitee } from "./invitees"
 import { refusedRequestPage } from "./pages"
 import { SIGN_IN_PATHS } from "./paths"
-import { CLIENT_ID, REFUSED_PATH, SCOPES } from "./provider"
 
-const names = z.array(z.string())
-
-// better-auth also advertises endpoints that are not mounted; leaving them out here drops them.
-const discoverySchema = z.object({
-  issuer: z.string(),
-  authorization_endpoint: z.string(),
-  token_endpoint: z.string(),
-  revocation_endpoint: z.string(),
-  scopes_supported: names,
-  response_types_supported: names,
-  response_modes_supported: names,
-  grant_types_supported: names,
-  subject_types_supported: names,
-  token_endpoint_auth_methods_supported: names,
-  code_challenge_methods_supported: names,
-  authorization_response_iss_parameter_supported: z.boolean(),
-})
-
-const parameter = z.string().max(1024).optional()
-
-const authorizationSchema = z.object({
-  response_type: parameter,
-  client_id: parameter,
-  redirect_uri: parameter,
-  scope: parameter,
-  state: parameter,
-  code_challenge: parameter,
-  code_challenge_method: parameter,
-  login_hint: parameter,
-  // Every sign-in asks for a code, so no other prompt changes anything.
-  prompt: z.literal("none").optional().catch(undefined),
-})
-
-/** Only the parameters that were given, for passing on to better-auth. */
-export function asParameters(given: Record<string, string | undefined>): URLSearchParams {
-  return new URLSearchParams(
-    Object.entries(given).filter((entry): entry is [string, string] => entry[1] !== undefined),
-  )
+/** The hint goes in the fragment, which browsers don't send, since it may be a plain address. */
+function pageUrl(request: string, hint: string | undefined): string {
+  const fragment = hint ? `#${new URLSearchParams({ hint })}` : ""
+  return `${SIGN_IN_PATHS.page}?${new URLSearchParams({ request })}${fragment}`
 }
 
 /** From an address or an invite link as far as the sign-in page. */
 export function startRoutes(signIn: SignIn): Route[] {
-  const { publicUrl, provider, limiter } = signIn
+  const { publicUrl, limiter, hints, requests } = signIn
 
   const resolveInvite = defineRoute({
     method: "POST",
@@ -64,28 +30,17 @@ export function startRoutes(signIn: SignIn): Route[] {
     async handle({ body, request }) {
       const network = networkOf(request.ip)
       const invitee = await findInvitee(signIn, body, network)
-      await limiter.take("lookUpsByInviteeOnNetwork", invitee.key, network)
+      await limiter.take("lookUpsByAccountOnNetwork", invitee.account, network)
       return {
         issuer: publicUrl,
         authorizationEndpoint: publicUrl + SIGN_IN_PATHS.authorize,
         tokenEndpoint: publicUrl + SIGN_IN_PATHS.token,
         revocationEndpoint: publicUrl + SIGN_IN_PATHS.revoke,
         clientId: CLIENT_ID,
-        scopes: SCOPES,
-        authorizationParams: { login_hint: await sealHint(signIn, body) },
+        scopes: [SCOPE],
+        authorizationParams: { login_hint: await hints.seal(body) },
       }
     },
-  })
-
-  const discover = defineRoute({
-    method: "GET",
-    url: SIGN_IN_PATHS.discovery,
-    callers: [],
-    operationId: "getOpenIdConfiguration",
-    summary: "OpenID Connect discovery",
-    response: discoverySchema,
-    handle: async () =>
-      discoverySchema.parse(await (await provider.call(SIGN_IN_PATHS.discovery)).json()),
   })
 
   const authorize = defineRoute({
@@ -94,20 +49,22 @@ export function startRoutes(signIn: SignIn): Route[] {
     callers: [],
     operationId: "authorize",
     summary: "Start an authorization-code sign-in with PKCE, in a browser",
-    query: authorizationSchema,
-    // The hint goes round better-auth, which would store it with the authorization code.
-    async handle({ query: { login_hint: hint, ...query }, reply }) {
-      const answer = await provider.call(`${SIGN_IN_PATHS.authorize}?${asParameters(query)}`)
-      const { url } = z.object({ url: z.string().default(REFUSED_PATH) }).parse(await answer.json())
-      if (url.startsWith(REFUSED_PATH)) {
+    query: authorizationQuerySchema,
+    async handle({ query, reply }) {
+      const { redirect_uri: redirectUri, code_challenge: codeChallenge = "", state, nonce } = query
+      if (query.client_id !== CLIENT_ID || !isRedirectUri(publicUrl, redirectUri)) {
         reply.code(400)
         return refusedRequestPage()
       }
-      const fragment = url.startsWith(SIGN_IN_PATHS.page) && hint && asParameters({ hint })
-      reply.code(302).header("location", fragment ? `${url}#${fragment}` : url)
+      const request = { redirectUri, codeChallenge, state, nonce, acceptedAt: Date.now() }
+      const fault = faultIn(query)
+      const next = fault
+        ? backToClient(publicUrl, request, fault)
+        : pageUrl(await requests.seal(request), query.login_hint)
+      reply.code(302).header("location", next)
       return new Download("text/plain", "")
     },
   })
 
-  return [resolveInvite, discover, authorize]
+  return [resolveInvite, authorize]
 }

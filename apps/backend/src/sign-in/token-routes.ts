@@ -1,25 +1,27 @@
-import { eq } from "drizzle-orm"
+import type { FastifyReply } from "fastify"
 import * as z from "zod"
-import { workers, workerTokens } from "../db/schema/workers"
 import { Download } from "../http/download"
 import { defineRoute, type Route } from "../http/route"
 import { sha256Hex } from "../secrets"
-import { issueWorkerToken } from "../workers/tokens"
-import { closeAttempt } from "./attempts"
+import { exchangeAuthorizationCode, revokeToken } from "./authorization-codes"
+import { oauthError } from "./authorization-request"
+import { CLIENT_ID, SCOPE } from "./client"
 import type { SignIn } from "./context"
-import { activeEmployments } from "./invitees"
 import { SIGN_IN_PATHS } from "./paths"
-import { asParameters } from "./start-routes"
 
 const field = z.string().optional()
-const grantSchema = z.object({ attemptId: z.string(), scope: z.string() })
-const ACCESS_ENDED = JSON.stringify({
-  error: "invalid_grant",
-  error_description: "this worker can no longer sign in",
-})
+
+const tokensSchema = z
+  .object({ access_token: z.string(), id_token: z.string(), token_type: z.string(), scope: z.string() })
+  .meta({ id: "Tokens" })
+
+function refuse(reply: FastifyReply, error: string, description: string): Download {
+  reply.code(400)
+  return new Download("application/json", JSON.stringify(oauthError(error, description)))
+}
 
 /** These take OAuth's form-encoded bodies, and the exchange is refused in OAuth's error format. */
-export function tokenRoutes({ system, provider }: SignIn): Route[] {
+export function tokenRoutes({ system, transact, idTokens }: SignIn): Route[] {
   const exchange = defineRoute({
     method: "POST",
     url: SIGN_IN_PATHS.token,
@@ -33,22 +35,27 @@ export function tokenRoutes({ system, provider }: SignIn): Route[] {
       code: field,
       code_verifier: field,
     }),
-    response: z.object({ access_token: z.string(), token_type: z.string(), scope: z.string() }),
-    async handle({ body, reply }) {
-      const answer = await provider.call(SIGN_IN_PATHS.token, asParameters(body))
-      if (!answer.ok) {
-        reply.code(answer.status)
-        return new Download("application/json", await answer.text())
+    response: tokensSchema,
+    async handle({ body, request, reply }) {
+      const { code, code_verifier: codeVerifier, redirect_uri: redirectUri } = body
+      if (body.grant_type !== "authorization_code") {
+        return refuse(reply, "unsupported_grant_type", "grant_type must be authorization_code")
       }
-      const { attemptId, scope } = grantSchema.parse(await answer.json())
-      const workerId = await closeAttempt(system, attemptId)
-      const [worker] = workerId ? await activeEmployments(system, eq(workers.id, workerId)) : []
-      if (!worker) {
-        reply.code(400)
-        return new Download("application/json", ACCESS_ENDED)
+      if (body.client_id !== CLIENT_ID) return refuse(reply, "invalid_client", "unknown client_id")
+      if (!code || !codeVerifier || !redirectUri) {
+        return refuse(reply, "invalid_request", "code, code_verifier and redirect_uri are required")
       }
-      const token = await issueWorkerToken(system, { ...worker, id: worker.workerId })
-      return { access_token: token, token_type: "Bearer", scope }
+      const userAgent = request.headers["user-agent"]
+      const granted = await transact((db) =>
+        exchangeAuthorizationCode(db, { code, codeVerifier, redirectUri, userAgent }),
+      )
+      if (!granted) return refuse(reply, "invalid_grant", "the code is wrong, used or expired")
+      return {
+        access_token: granted.token,
+        id_token: await idTokens.issue(granted.identity),
+        token_type: "Bearer",
+        scope: SCOPE,
+      }
     },
   })
 
@@ -61,7 +68,7 @@ export function tokenRoutes({ system, provider }: SignIn): Route[] {
     body: z.object({ token: z.string() }),
     response: z.object({}),
     async handle({ body }) {
-      await system.delete(workerTokens).where(eq(workerTokens.tokenHash, sha256Hex(body.token)))
+      await revokeToken(system, sha256Hex(body.token))
       return {}
     },
   })

@@ -6,7 +6,6 @@ import {
   allow,
   companyRows,
   managedWorkerRows,
-  ownerMay,
   ownRows,
   policies,
   staffMay,
@@ -50,7 +49,8 @@ export const mailOutbox = pgTable(
       staffMay("insert"),
       allow("worker", sql`${companyRows} and (${ownRows} or worker_id is null)`, "insert"),
       allow("operator", sql`worker_id is null`, "insert"),
-      ownerMay("select"),
+      // A code may be for another employer of the same address, so only its failure is shown.
+      allow("owner", sql`${companyRows} and (kind <> 'sign_in_code' or cause is not null)`, "select"),
       allow("site_manager", sql`${managedWorkerRows} and kind = 'invitation'`, "select"),
     ),
   ],

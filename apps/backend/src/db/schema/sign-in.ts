@@ -1,81 +1,50 @@
-import { boolean, index, integer, pgTable, text, timestamp } from "drizzle-orm/pg-core"
+import { sql } from "drizzle-orm"
+import { index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core"
 import { instant, workerColumns } from "../columns"
 import { policies } from "../policies"
+import { mailOutbox } from "./jobs"
 import { belongsToWorker } from "./workers"
 
-// All but the last table are better-auth's, cut down to the columns that it uses here.
-// They hold no address or name, and their rows last only while a sign-in is under way.
-
-const moment = { withTimezone: true } as const
-const libraryColumns = {
-  id: text().primaryKey(),
-  createdAt: timestamp(moment).notNull().defaultNow(),
-  updatedAt: timestamp(moment).notNull().defaultNow(),
-}
-
-/** better-auth's "user" is one try at signing in, under a made-up address. */
-export const signInAttempts = pgTable(
-  "sign_in_attempts",
+/** A code belongs to the mail that carries it, and so goes when its worker is erased. */
+export const mailedCodes = pgTable(
+  "mailed_codes",
   {
-    ...libraryColumns,
+    mailId: uuid()
+      .primaryKey()
+      .references(() => mailOutbox.id, { onDelete: "cascade" }),
+    accountHash: text().notNull(),
+    attemptHash: text().notNull(),
+    codeHash: text().notNull(),
+    wrongTries: integer().notNull().default(0),
+    /** Counted apart, so that a stranger can't use up the tries of the device that asked. */
+    wrongTriesElsewhere: integer().notNull().default(0),
+  },
+  (t) => [index().on(t.accountHash), ...policies()],
+)
+
+export const authorizationCodes = pgTable(
+  "authorization_codes",
+  {
+    codeHash: text().primaryKey(),
     ...workerColumns,
-    email: text().notNull(),
-    emailVerified: boolean().notNull().default(true),
-    inviteeKey: text().notNull(),
+    /** Of the secret that lets the sign-in page choose among the address's employers. */
+    ticketHash: text().notNull().unique(),
+    redirectUri: text().notNull(),
+    codeChallenge: text().notNull(),
+    nonce: text(),
+    /** Of the token that the code was exchanged for, which a replay revokes. */
+    tokenHash: text(),
+    issuedAt: instant()
+      .notNull()
+      .default(sql`now()`),
   },
-  (t) => [
-    belongsToWorker(t),
-    index().on(t.workerId),
-    index().on(t.email),
-    index().on(t.inviteeKey),
-    ...policies(),
-  ],
+  (t) => [belongsToWorker(t), index().on(t.workerId), ...policies()],
 )
 
-const attemptColumns = {
-  ...libraryColumns,
-  userId: text()
-    .notNull()
-    .references(() => signInAttempts.id, { onDelete: "cascade" }),
-  expiresAt: timestamp(moment).notNull(),
-}
-
-/** Mailed codes and authorization codes, both hashed. */
-export const signInCodes = pgTable(
-  "sign_in_codes",
-  { ...attemptColumns, identifier: text().notNull(), value: text().notNull() },
-  (t) => [index().on(t.identifier), index().on(t.userId), ...policies()],
-)
-
-export const signInSessions = pgTable(
-  "sign_in_sessions",
-  // The last two stay empty: better-auth is never shown the caller's headers.
-  { ...attemptColumns, token: text().notNull().unique(), ipAddress: text(), userAgent: text() },
-  (t) => [index().on(t.userId), ...policies()],
-)
-
-/** better-auth's access token, which is swapped for a worker's token within the same request. */
-export const signInGrants = pgTable(
-  "sign_in_grants",
-  {
-    ...attemptColumns,
-    token: text().notNull(),
-    clientId: text().notNull(),
-    sessionId: text(),
-    authorizationCodeId: text(),
-    scopes: text().array().notNull(),
-  },
-  (t) => [index().on(t.userId), ...policies()],
-)
-
-export const signInClients = pgTable(
-  "sign_in_clients",
-  {
-    id: text().primaryKey(),
-    clientId: text().notNull().unique(),
-    tokenEndpointAuthMethod: text().notNull(),
-    skipConsent: boolean().notNull(),
-  },
+/** The key that signs ID tokens: one for each AUTH_SECRET, and encrypted with it. */
+export const signingKeys = pgTable(
+  "signing_keys",
+  { secretHash: text().primaryKey(), sealedKey: text().notNull() },
   () => policies(),
 )
 
