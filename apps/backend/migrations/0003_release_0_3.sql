@@ -71,6 +71,37 @@ CREATE TABLE "sweep_schedule" (
 );
 --> statement-breakpoint
 ALTER TABLE "sweep_schedule" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "authorization_codes" (
+	"code_hash" text PRIMARY KEY NOT NULL,
+	"company_id" uuid NOT NULL,
+	"worker_id" uuid NOT NULL,
+	"ticket_hash" text NOT NULL,
+	"address_hash" text NOT NULL,
+	"redirect_uri" text NOT NULL,
+	"code_challenge" text NOT NULL,
+	"nonce" text,
+	"token_hash" text,
+	"issued_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "authorization_codes_ticketHash_unique" UNIQUE("ticket_hash")
+);
+--> statement-breakpoint
+ALTER TABLE "authorization_codes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "mailed_codes" (
+	"mail_id" uuid PRIMARY KEY NOT NULL,
+	"account_hash" text NOT NULL,
+	"attempt_hash" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"wrong_tries" integer DEFAULT 0 NOT NULL,
+	"wrong_tries_elsewhere" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "mailed_codes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "signing_keys" (
+	"secret_hash" text PRIMARY KEY NOT NULL,
+	"sealed_key" text NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "signing_keys" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "staff" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"full_name" text NOT NULL,
@@ -128,6 +159,8 @@ ALTER TABLE "attendance_corrections" ADD CONSTRAINT "attendance_corrections_atte
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mail_outbox" ADD CONSTRAINT "mail_outbox_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mail_outbox" ADD CONSTRAINT "mail_outbox_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "authorization_codes" ADD CONSTRAINT "authorization_codes_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mailed_codes" ADD CONSTRAINT "mailed_codes_mail_id_mail_outbox_id_fk" FOREIGN KEY ("mail_id") REFERENCES "public"."mail_outbox"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff" ADD CONSTRAINT "staff_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_tokens" ADD CONSTRAINT "staff_tokens_staff_id_fk" FOREIGN KEY ("company_id","staff_id") REFERENCES "public"."staff"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "access_log_company_id_day_index" ON "access_log" USING btree ("company_id","day");--> statement-breakpoint
@@ -136,6 +169,8 @@ CREATE INDEX "attendance_corrections_worker_id_attendance_id_index" ON "attendan
 CREATE INDEX "mail_outbox_worker_id_queued_at_index" ON "mail_outbox" USING btree ("worker_id","queued_at");--> statement-breakpoint
 CREATE INDEX "mail_outbox_company_id_queued_at_id_index" ON "mail_outbox" USING btree ("company_id","queued_at","id");--> statement-breakpoint
 CREATE INDEX "mail_outbox_waiting" ON "mail_outbox" USING btree ("due_at","queued_at") WHERE status = 'waiting';--> statement-breakpoint
+CREATE INDEX "authorization_codes_worker_id_index" ON "authorization_codes" USING btree ("worker_id");--> statement-breakpoint
+CREATE INDEX "mailed_codes_account_hash_index" ON "mailed_codes" USING btree ("account_hash");--> statement-breakpoint
 CREATE INDEX "staff_tokens_staff_id_index" ON "staff_tokens" USING btree ("staff_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "attendance_worker_id_entry_client_id_index" ON "attendance" USING btree ("worker_id","entry_client_id") WHERE entry_client_id is not null;--> statement-breakpoint
 CREATE INDEX "attendance_to_review" ON "attendance" USING btree ("company_id","started_at") WHERE review_flags <> '{}' and reviewed_at is null;--> statement-breakpoint
@@ -206,10 +241,13 @@ CREATE POLICY "site_manager_insert" ON "mail_outbox" AS PERMISSIVE FOR INSERT TO
 CREATE POLICY "payroll_insert" ON "mail_outbox" AS PERMISSIVE FOR INSERT TO "cwc_payroll" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "worker_insert" ON "mail_outbox" AS PERMISSIVE FOR INSERT TO "cwc_worker" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and (worker_id = nullif(current_setting('cwc.worker_id', true), '')::uuid or worker_id is null));--> statement-breakpoint
 CREATE POLICY "operator_insert" ON "mail_outbox" AS PERMISSIVE FOR INSERT TO "cwc_operator" WITH CHECK (worker_id is null);--> statement-breakpoint
-CREATE POLICY "admin_select" ON "mail_outbox" AS PERMISSIVE FOR SELECT TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "admin_select" ON "mail_outbox" AS PERMISSIVE FOR SELECT TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and (kind <> 'sign_in_code' or cause is not null));--> statement-breakpoint
 CREATE POLICY "site_manager_select" ON "mail_outbox" AS PERMISSIVE FOR SELECT TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and worker_id in
   (select s.worker_id from site_workers s where s.site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]) and s.withdrawn_at is null) and kind = 'invitation');--> statement-breakpoint
 CREATE POLICY "system_all" ON "sweep_schedule" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
+CREATE POLICY "system_all" ON "authorization_codes" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
+CREATE POLICY "system_all" ON "mailed_codes" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
+CREATE POLICY "system_all" ON "signing_keys" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
 CREATE POLICY "system_all" ON "staff" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
 CREATE POLICY "admin_select" ON "staff" AS PERMISSIVE FOR SELECT TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "admin_insert" ON "staff" AS PERMISSIVE FOR INSERT TO "cwc_admin" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint

@@ -7,6 +7,7 @@ import { adminDocumentRoutes } from "./documents/admin-routes"
 import { documentRoutes } from "./documents/worker-routes"
 import { fileRoutes } from "./files/routes"
 import type { Route } from "./http/route"
+import { mailRoutes } from "./mail/routes"
 import { claimRoutes } from "./pay/claim-routes"
 import { adminPeriodRoutes } from "./pay/period-admin-routes"
 import { periodRoutes } from "./pay/period-routes"
@@ -30,6 +31,7 @@ export const scopedRoutes: readonly Route[] = [
   ...deletionRoutes,
   ...exportRoutes,
   ...meRoutes,
+  ...mailRoutes,
   ...fileRoutes,
   ...documentRoutes,
   ...adminDocumentRoutes,

@@ -1,7 +1,7 @@
 import compress from "@fastify/compress"
 import multipart from "@fastify/multipart"
 import Fastify, { type FastifyInstance, type FastifyServerOptions, LogController } from "fastify"
-import type { Database } from "./db/database"
+import type { Database, Transact } from "./db/database"
 import { healthRoute } from "./health"
 import { serveApiDocs } from "./http/api-docs"
 import { acceptEmptyJson } from "./http/blanks"
@@ -17,8 +17,11 @@ import { scheduleSweeps } from "./jobs/sweeps"
 import { logResponse } from "./logging"
 import type { Mailer } from "./mail/mailer"
 import { startOutbox } from "./mail/outbox"
+import { databaseLimiter, NO_LIMITS, sendRetryAfter } from "./rate-limits/limiter"
 import { scopedRoutes } from "./routes"
+import { keyedHasher } from "./secrets"
 import type { Services } from "./services"
+import { createMailedCodes } from "./sign-in/mailed-codes"
 import { serveSignIn } from "./sign-in/serve-sign-in"
 import { startStamping } from "./stamping/service"
 import { sweeps } from "./sweeps"
@@ -61,6 +64,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   })
   app.addHook("onResponse", logResponse)
   app.decorateRequest("caller")
+  sendRetryAfter(app)
   acceptEmptyJson(app)
   enforceSchemas(app)
   app.setErrorHandler(sendError)
@@ -73,7 +77,11 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   const stamping = startStamping(jobs, database)
   // These hooks run last to first, so jobs end while the database is still open.
   app.addHook("onClose", () => Promise.all([jobs.close(), stamping.close()]))
-  const services: Services = { publicUrl, mailer, outbox, stamping }
+  const transact: Transact = (work) => database.transact({ role: "system" }, work)
+  const keyedHash = keyedHasher(secret)
+  const limiter = rateLimits ? databaseLimiter(database.system, keyedHash) : NO_LIMITS
+  const codes = createMailedCodes({ transact, outbox, limiter, keyedHash })
+  const services: Services = { publicUrl, mailer, outbox, codes, limiter, stamping }
   await scheduleSweeps(sweeps, { jobs, database, services })
   const findCaller = callerFinder(database.system, options.operatorKey)
   const mountOn = (scope: FastifyInstance, route: Route): void =>
@@ -89,9 +97,10 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   mount(healthRoute(database.system))
   await app.register(serveSignIn, {
     system: database.system,
+    transact,
     publicUrl,
     secret,
-    rateLimits,
+    limiter,
     mountOn,
   })
   scopedRoutes.forEach(mount)

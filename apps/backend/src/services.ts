@@ -1,5 +1,7 @@
 import type { Mailer } from "./mail/mailer"
 import type { Outbox } from "./mail/outbox"
+import type { Limiter } from "./rate-limits/limiter"
+import type { MailedCodes } from "./sign-in/mailed-codes"
 import type { Stamping } from "./stamping/service"
 
 /** What any handler may use. The database is not here: a handler reaches it through its scope. */
@@ -8,5 +10,7 @@ export interface Services {
   publicUrl: string
   mailer: Mailer
   outbox: Outbox
+  codes: MailedCodes
+  limiter: Limiter
   stamping: Stamping
 }

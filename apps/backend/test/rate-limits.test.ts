@@ -55,6 +55,18 @@ test("a network that keeps missing is refused for matches too, until its time is
   expect((await resolve(email, network)).status).toBe(200)
 })
 
+test("an invite link works on a network that has used up its look-ups", async () => {
+  const { email, inviteUrl } = await company.inviteWorker()
+  const router = newNetwork()
+  await countLetThrough(LIMITS.missesByNetwork.tries, () => resolve("nobody@example.com", router))
+  expect((await resolve(email, router)).status).toBe(429)
+
+  const flow = await beginSignIn(server, { inviteToken: inviteTokenIn(inviteUrl)! }, router)
+  const readCode = () => latestCode(server, email)
+  const redirectUrl = await completeSignIn(flow.authorizationUrl, readCode, router)
+  expect((await flow.exchange(redirectUrl)).status).toBe(200)
+})
+
 test("a stranger runs out of mails and guesses, and the worker's code still works", async () => {
   const { email } = await company.inviteWorker()
   const own = await openPage(email)
@@ -85,7 +97,7 @@ test("many networks together are capped too, and the invite link still gets in",
     guesses += await countLetThrough(10, () => page.checkCode("000000"))
     mails += await countLetThrough(5, () => page.sendCode(true))
   }
-  expect([mails, guesses]).toEqual([LIMITS.mailsByInvitee.tries, LIMITS.guessesByInvitee.tries])
+  expect([mails, guesses]).toEqual([LIMITS.mailsByAccount.tries, LIMITS.guessesByAccount.tries])
 
   const flow = await beginSignIn(server, { inviteToken: inviteTokenIn(inviteUrl)! })
   const redirectUrl = await completeSignIn(flow.authorizationUrl, () => latestCode(server, email))

@@ -16,7 +16,11 @@ async function sendThrough(hostname: string, options = {}, tlsBroken = false) {
   onTestFinished(smtp.stop)
   smtp.state.tlsBroken = tlsBroken
   const url = Object.assign(new URL(smtp.url), { hostname, search: "requireTLS=false" })
-  const failure = await createSmtpMailer(url, { name: "", address: "site@example.com" })
+  const failure = await createSmtpMailer(
+    url,
+    { name: "", address: "site@example.com" },
+    "example.com",
+  )
     .send({ to: "sam@example.com", subject: "", text: "" })
     .catch((error) => error)
   return { failure, ...smtp.state, mails: smtp.received.length }

@@ -8,13 +8,14 @@ export interface MailFailure {
 }
 
 const smtpErrorSchema = z
-  .object({ code: z.string(), command: z.string(), responseCode: z.number() })
+  .object({ code: z.string(), message: z.string(), command: z.string(), responseCode: z.number() })
   .partial()
   .catch({})
 
 export function failureOf(error: unknown): MailFailure {
-  const { code, command, responseCode } = smtpErrorSchema.parse(error)
-  if (code === "ETLS") return { cause: "insecure", final: false }
+  const { code, message = "", command, responseCode } = smtpErrorSchema.parse(error)
+  const tlsFailed = code === "ETLS" || (code === "ESOCKET" && /certificate|SSL/.test(message))
+  if (tlsFailed) return { cause: "insecure", final: false }
   if (!responseCode) return { cause: "unreachable", final: false }
   if (responseCode < 500) return { cause: "deferred", final: false }
   if (code === "EAUTH" || responseCode === 530) return { cause: "login_refused", final: false }

@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, idSchema, instantSchema } from "@cwc/domain"
-import { and, desc, eq, lt } from "drizzle-orm"
+import { and, desc, eq, lt, ne } from "drizzle-orm"
 import * as z from "zod"
 import type { Db } from "../db/database"
 import { isAnyOf } from "../db/filters"
@@ -42,7 +42,7 @@ export async function readMail(db: Db, window: PageWindow): Promise<MailRecord[]
   return rows.map(inWords)
 }
 
-/** Each worker's newest invitation of the last 30 days, by worker id. */
+/** Each worker's newest invitation, by worker id. */
 export async function latestInvitations(
   db: Db,
   workerIds: string[],
@@ -59,6 +59,8 @@ export const oldMailSweep: Sweep = {
   name: "old mail",
   everyMs: HOUR_MS,
   async run(transact) {
-    await transact((db) => db.delete(mailOutbox).where(lt(queuedAt, fromNow(-KEPT_MS))))
+    const isOld = lt(queuedAt, fromNow(-KEPT_MS))
+    // An invitation stays, since it shows the office whether its worker was ever reached.
+    await transact((db) => db.delete(mailOutbox).where(and(isOld, ne(kind, "invitation"))))
   },
 }

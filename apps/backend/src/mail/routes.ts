@@ -14,7 +14,7 @@ const listMail = defineRoute({
   url: "/admin/mail",
   callers: ["owner", "site_manager"],
   operationId: "listOutgoingMail",
-  summary: "What became of the last 30 days' mail, newest first",
+  summary: "What became of the company's mail, newest first",
   query: pageQuerySchema.extend({
     status: z.enum(MAIL_STATUSES).optional(),
     kind: z.enum(MAIL_KINDS).optional(),

@@ -21,7 +21,7 @@ function stopBecause(fault: string): (error: Error) => never {
 const settings = readSettings(serveSettings)
 const { PUBLIC_URL, HOST } = settings
 const sender = settings.MAIL_FROM ?? { name: APP_NAME, address: `no-reply@${PUBLIC_URL.hostname}` }
-const mailer = createSmtpMailer(settings.SMTP_URL, sender)
+const mailer = createSmtpMailer(settings.SMTP_URL, sender, PUBLIC_URL.hostname)
 
 const app = await createServer({
   database: await openPostgres(settings.DATABASE_URL).catch(

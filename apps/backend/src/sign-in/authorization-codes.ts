@@ -20,12 +20,18 @@ const isUsable = sql<boolean>`${codes.tokenHash} is null and ${codes.issuedAt} >
 
 export async function issueAuthorizationCode(
   system: Db,
-  { workerId, companyId }: Employment,
+  { workerId, companyId, email }: Employment,
   { redirectUri, codeChallenge, nonce }: AuthorizationRequest,
 ): Promise<{ code: string; ticket: string }> {
   const [code, ticket] = [newSecret(), newSecret()]
-  const hashes = { codeHash: sha256Hex(code), ticketHash: sha256Hex(ticket) }
-  await system.insert(codes).values({ ...hashes, workerId, companyId, redirectUri, codeChallenge, nonce })
+  const hashes = {
+    codeHash: sha256Hex(code),
+    ticketHash: sha256Hex(ticket),
+    addressHash: sha256Hex(email),
+  }
+  await system
+    .insert(codes)
+    .values({ ...hashes, workerId, companyId, redirectUri, codeChallenge, nonce })
   return { code, ticket }
 }
 
@@ -33,11 +39,13 @@ export async function issueAuthorizationCode(
 export async function switchEmployer(system: Db, ticket: string, companyId: string): Promise<void> {
   const isTheirs = and(eq(codes.ticketHash, sha256Hex(ticket)), isUsable)
   const [proven] = await system
-    .select({ email: workers.email })
+    .select({ email: workers.email, addressHash: codes.addressHash })
     .from(codes)
     .innerJoin(workers, eq(workers.id, codes.workerId))
     .where(isTheirs)
-  if (!proven?.email) throw new Refusal("sign_in_expired")
+  if (!proven || sha256Hex(proven.email) !== proven.addressHash) {
+    throw new Refusal("sign_in_expired")
+  }
   const [chosen] = await activeEmployments(
     system,
     eq(workers.email, proven.email),
@@ -65,9 +73,9 @@ export async function exchangeAuthorizationCode(
     eq(codes.codeChallenge, hash("sha256", exchange.codeVerifier, "base64url")),
     eq(codes.redirectUri, exchange.redirectUri),
   )
-  const { workerId, tokenHash, nonce, issuedAt } = codes
+  const { workerId, addressHash, tokenHash, nonce, issuedAt } = codes
   const [code] = await db
-    .select({ workerId, tokenHash, nonce, issuedAt, isUsable })
+    .select({ workerId, addressHash, tokenHash, nonce, issuedAt, isUsable })
     .from(codes)
     .where(isGiven)
     .for("update")
@@ -75,13 +83,19 @@ export async function exchangeAuthorizationCode(
   if (!code?.isUsable) return undefined
 
   const [worker] = await db
-    .select({ id: workers.id, companyId: workers.companyId, subject: workers.authSubject })
+    .select()
     .from(workers)
     .where(and(eq(workers.id, code.workerId), isNull(workers.deactivatedAt)))
-  if (!worker) return undefined
-  const token = await issueWorkerToken(db, worker, exchange.userAgent)
-  await db.update(codes).set({ tokenHash: sha256Hex(token) }).where(isGiven)
-  return { token, identity: { subject: worker.subject, nonce: code.nonce, provenAt: code.issuedAt } }
+  if (!worker || sha256Hex(worker.email) !== code.addressHash) return undefined
+  const token = await issueWorkerToken(db, worker)
+  await db
+    .update(codes)
+    .set({ tokenHash: sha256Hex(token) })
+    .where(isGiven)
+  return {
+    token,
+    identity: { subject: worker.authSubject, nonce: code.nonce, provenAt: code.issuedAt },
+  }
 }
 
 export async function revokeToken(db: Db, tokenHash: string): Promise<void> {

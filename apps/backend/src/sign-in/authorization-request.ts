@@ -5,7 +5,11 @@ import type { Sealer } from "../sealing"
 
 const S256_CHALLENGE = /^[\w-]{43}$/
 
-const parameter = z.string().max(1024).regex(/^\P{Cc}*$/u).optional()
+const parameter = z
+  .string()
+  .max(1024)
+  .regex(/^\P{Cc}*$/u)
+  .optional()
 
 export const authorizationQuerySchema = z.object({
   response_type: parameter,

@@ -84,7 +84,7 @@ export function codeRoutes(signIn: SignIn): Route[] {
     hidden: true,
     body: checkCodeSchema,
     response: codeAcceptedSchema,
-    async handle({ body, request }) {
+    async handle({ body, request, services }) {
       const { authorization, user } = await readAttempt(signIn, body, request)
       await services.codes.check({ ...user, code: body.code })
 

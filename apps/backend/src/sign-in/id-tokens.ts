@@ -13,7 +13,14 @@ export const ID_TOKEN_ALGORITHM = "RS256"
 
 /** Parsing a private key with this leaves its public part. */
 export const publicKeySchema = z
-  .object({ kty: z.string(), kid: z.string(), alg: z.string(), use: z.string(), n: z.string(), e: z.string() })
+  .object({
+    kty: z.string(),
+    kid: z.string(),
+    alg: z.string(),
+    use: z.string(),
+    n: z.string(),
+    e: z.string(),
+  })
   .meta({ id: "SigningKey" })
 
 export interface Identity {
@@ -51,7 +58,10 @@ export function createIdTokens(system: Db, publicUrl: string, secret: string): I
   }
 
   async function loadKey(): Promise<JWK> {
-    const [stored] = await system.select().from(signingKeys).where(eq(signingKeys.secretHash, secretHash))
+    const [stored] = await system
+      .select()
+      .from(signingKeys)
+      .where(eq(signingKeys.secretHash, secretHash))
     const key = await sealer.open((stored ?? (await storeNewKey())).sealedKey)
     if (!key) throw new Error("The stored signing key can't be read")
     return key

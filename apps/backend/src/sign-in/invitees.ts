@@ -36,7 +36,11 @@ export function activeEmployments(system: Db, ...filters: SQL[]): Promise<Employ
     .orderBy(workers.createdAt, workers.id)
 }
 
-async function findByAddress({ system, limiter }: SignIn, email: string, network: string): Promise<Invitee> {
+async function findByAddress(
+  { system, limiter }: SignIn,
+  email: string,
+  network: string,
+): Promise<Invitee> {
   // Taken first, or a caller past the limit could still tell a match from a miss.
   await limiter.take("missesByNetwork", network)
   const [first, ...others] = await activeEmployments(system, eq(workers.email, email))
@@ -47,9 +51,16 @@ async function findByAddress({ system, limiter }: SignIn, email: string, network
 
 /** A link can't be guessed, so misses need no limit, and none can block a real link. */
 async function findByLink({ system }: SignIn, inviteToken: string): Promise<Invitee> {
-  const [invited] = await activeEmployments(system, eq(workers.inviteTokenHash, sha256Hex(inviteToken)))
+  const [invited] = await activeEmployments(
+    system,
+    eq(workers.inviteTokenHash, sha256Hex(inviteToken)),
+  )
   if (!invited) throw new Refusal("no_invitation")
-  return { account: `link:${invited.workerId}`, holdsLink: true, employments: [invited] }
+  return {
+    account: `link:${invited.workerId}:${invited.email}`,
+    holdsLink: true,
+    employments: [invited],
+  }
 }
 
 export function findInvitee(

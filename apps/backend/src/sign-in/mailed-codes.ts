@@ -64,7 +64,12 @@ const { mailId, accountHash, attemptHash, codeHash, wrongTries, wrongTriesElsewh
 function isFresh(db: Db, ...mailFilters: SQL[]): SQL {
   const { id, sentAt, queuedAt } = mailOutbox
   const recent = sql`coalesce(${sentAt}, ${queuedAt}) > ${fromNow(-CODE_MINUTES * MINUTE_MS)}`
-  return exists(db.select({ id }).from(mailOutbox).where(and(eq(id, mailId), recent, ...mailFilters)))
+  return exists(
+    db
+      .select({ id })
+      .from(mailOutbox)
+      .where(and(eq(id, mailId), recent, ...mailFilters)),
+  )
 }
 
 async function hasCodeOnItsWay(db: Db, attempt: string): Promise<boolean> {
@@ -77,10 +82,7 @@ async function hasCodeOnItsWay(db: Db, attempt: string): Promise<boolean> {
  * Android can close the page while the worker reads their mail. They then start again holding an
  * earlier attempt's code, so the account's other codes are honoured too.
  */
-async function redeem(
-  db: Db,
-  hashes: Hashes,
-): Promise<"accepted" | "wrong_code" | "code_expired"> {
+async function redeem(db: Db, hashes: Hashes): Promise<"accepted" | "wrong_code" | "code_expired"> {
   const isOwn = sql<boolean>`(${attemptHash} = ${hashes.attempt})`
   const triesLeft = sql<number>`case when ${isOwn} then ${TRIES} - ${wrongTries}
     else ${TRIES_ELSEWHERE} - ${wrongTriesElsewhere} end`
@@ -108,7 +110,12 @@ async function redeem(
   return live.some((code) => code.isOwn && code.triesLeft > 1) ? "wrong_code" : "code_expired"
 }
 
-export function createMailedCodes({ transact, outbox, limiter, keyedHash }: CodeOptions): MailedCodes {
+export function createMailedCodes({
+  transact,
+  outbox,
+  limiter,
+  keyedHash,
+}: CodeOptions): MailedCodes {
   // Narrowest first, so that a caller who is already refused uses up nobody else's tries.
   async function spend(kind: "mails" | "guesses", user: CodeUser): Promise<void> {
     await limiter.take(`${kind}ByAccountOnNetwork`, user.account, user.network)

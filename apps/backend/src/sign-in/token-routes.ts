@@ -12,7 +12,12 @@ import { SIGN_IN_PATHS } from "./paths"
 const field = z.string().optional()
 
 const tokensSchema = z
-  .object({ access_token: z.string(), id_token: z.string(), token_type: z.string(), scope: z.string() })
+  .object({
+    access_token: z.string(),
+    id_token: z.string(),
+    token_type: z.string(),
+    scope: z.string(),
+  })
   .meta({ id: "Tokens" })
 
 function refuse(reply: FastifyReply, error: string, description: string): Download {

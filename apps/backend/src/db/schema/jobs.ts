@@ -2,14 +2,7 @@ import { sql } from "drizzle-orm"
 import { index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core"
 import { instant } from "../columns"
 import type { MailCause, MailKind, MailStatus } from "../mail-states"
-import {
-  allow,
-  companyRows,
-  managedWorkerRows,
-  ownRows,
-  policies,
-  staffMay,
-} from "../policies"
+import { allow, companyRows, managedWorkerRows, ownRows, policies, staffMay } from "../policies"
 import { companies } from "./companies"
 import { belongsToWorker } from "./workers"
 
@@ -50,7 +43,11 @@ export const mailOutbox = pgTable(
       allow("worker", sql`${companyRows} and (${ownRows} or worker_id is null)`, "insert"),
       allow("operator", sql`worker_id is null`, "insert"),
       // A code may be for another employer of the same address, so only its failure is shown.
-      allow("owner", sql`${companyRows} and (kind <> 'sign_in_code' or cause is not null)`, "select"),
+      allow(
+        "owner",
+        sql`${companyRows} and (kind <> 'sign_in_code' or cause is not null)`,
+        "select",
+      ),
       allow("site_manager", sql`${managedWorkerRows} and kind = 'invitation'`, "select"),
     ),
   ],

@@ -77,4 +77,3 @@ export const signInClients = pgTable(
   },
   () => policies(),
 )
-

@@ -29,6 +29,8 @@ export const authorizationCodes = pgTable(
     ...workerColumns,
     /** Of the secret that lets the sign-in page choose among the address's employers. */
     ticketHash: text().notNull().unique(),
+    /** Of the address that was proven. The code is void if the worker's address then changes. */
+    addressHash: text().notNull(),
     redirectUri: text().notNull(),
     codeChallenge: text().notNull(),
     nonce: text(),
