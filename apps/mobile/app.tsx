@@ -1,14 +1,11 @@
 import "./global.css"
-import { PortalHost } from "@rn-primitives/portal"
-import { QueryClientProvider } from "@tanstack/react-query"
 import { StatusBar } from "expo-status-bar"
 import { type ReactElement, useEffect } from "react"
 import { View } from "react-native"
 import { SafeAreaProvider } from "react-native-safe-area-context"
 import { useStore } from "zustand"
 import { CrashGuard } from "@/components/crash-guard"
-import { AccountContext } from "@/hooks/use-account"
-import { SignedInStack } from "@/navigation/signed-in-stack"
+import { SignedInScreens } from "@/components/device/signed-in-screens"
 import { SignInScreen } from "@/screens/sign-in"
 import { TroubleScreen } from "@/screens/trouble"
 import { catchUp, followPhoneEvents } from "@/services/lifecycle"
@@ -21,14 +18,7 @@ function SessionScreens(): ReactElement | null {
     return <TroubleScreen title="The app can't read its storage" onRetry={() => void catchUp()} />
   if (current.is === "signed-out") return <SignInScreen endedByServer={current.byServer} />
   const { account } = current
-  return (
-    <AccountContext key={account.workerId} value={account}>
-      <QueryClientProvider client={account.records.client}>
-        <SignedInStack />
-        <PortalHost />
-      </QueryClientProvider>
-    </AccountContext>
-  )
+  return <SignedInScreens key={account.workerId} account={account} />
 }
 
 export function App(): ReactElement {
