@@ -28,7 +28,9 @@ export const idempotencyHeaderSchema = z.looseObject({
     ),
 })
 
-export function honoursIdempotencyKey({ method, callers, response }: Route): boolean {
+export function honoursIdempotencyKey(route: Route): boolean {
+  const { method, callers, response } = route
+  if (route.ignoresIdempotencyKey) return false
   return method === "POST" && !!response && STAFF_ROLES.some((role) => callers.includes(role))
 }
 

@@ -48,6 +48,8 @@ interface RouteDefinition<
   answersHead?: boolean
   /** Leaves a page or script out of the OpenAPI document. */
   hidden?: boolean
+  /** For a staff POST that creates nothing, and whose handler needs a second connection. */
+  ignoresIdempotencyKey?: boolean
   /** Slow checks go here, because with an Idempotency-Key all of `handle` is one transaction. */
   checkBody?(context: { body: z.output<Body>; services: Services }): Promise<void>
   handle(
