@@ -29,7 +29,7 @@ if (!MODES.includes(mode) || extra.length > 0) giveUp(USAGE)
 
 // A clone builds whatever has changed. The package has no build script, and comes built.
 if (existsSync(join(ROOT, "scripts/build.mjs"))) {
-  const apps = mode === "stand-in" ? "backend" : ""
+  const apps = mode === "stand-in" ? "backend web" : ""
   const isBuilt = succeeds(`"${process.execPath}" scripts/build.mjs ${apps}`, "stderr")
   if (!isBuilt) giveUp("The build failed.")
 }

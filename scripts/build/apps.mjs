@@ -16,6 +16,7 @@ const BUILDERS = {
       "Building the worker's app (about a minute)",
       "npm run export:web -w apps/mobile --global=false",
     ),
+  web: async () => (await import("./web.mjs")).buildWeb(),
 }
 
 /** Builds each named app, unless its build in place was made from these same sources. */
