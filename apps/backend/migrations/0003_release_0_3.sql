@@ -71,6 +71,58 @@ CREATE TABLE "sweep_schedule" (
 );
 --> statement-breakpoint
 ALTER TABLE "sweep_schedule" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "roll_call_marks" (
+	"id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"site_id" uuid NOT NULL,
+	"position" bigint NOT NULL,
+	"start_client_id" uuid NOT NULL,
+	"at" timestamp(3) with time zone NOT NULL,
+	"by" text NOT NULL,
+	"content" jsonb NOT NULL,
+	"worker_id" uuid,
+	"visitor_id" uuid,
+	"list_size" integer,
+	CONSTRAINT "roll_call_marks_site_id_id_company_id_pk" PRIMARY KEY("site_id","id","company_id"),
+	CONSTRAINT "roll_call_marks_siteId_position_unique" UNIQUE("site_id","position")
+);
+--> statement-breakpoint
+ALTER TABLE "roll_call_marks" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "roll_call_people" (
+	"company_id" uuid NOT NULL,
+	"site_id" uuid NOT NULL,
+	"mark_id" uuid NOT NULL,
+	"worker_id" uuid,
+	"visitor_id" uuid,
+	"person" jsonb NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "roll_call_people" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "roll_call_phones" (
+	"id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"site_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"last_heard_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "roll_call_phones_site_id_id_pk" PRIMARY KEY("site_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "roll_call_phones" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "visitors" (
+	"id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"site_id" uuid NOT NULL,
+	"full_name" text NOT NULL,
+	"organisation" text,
+	"arrived_at" timestamp(3) with time zone NOT NULL,
+	"entered_by" text NOT NULL,
+	"left_at" timestamp(3) with time zone,
+	"signed_out_by" text,
+	CONSTRAINT "visitors_site_id_id_company_id_pk" PRIMARY KEY("site_id","id","company_id"),
+	CONSTRAINT "visitors_leave_after_arriving" CHECK (left_at >= arrived_at)
+);
+--> statement-breakpoint
+ALTER TABLE "visitors" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "authorization_codes" (
 	"code_hash" text PRIMARY KEY NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -147,6 +199,9 @@ ALTER TABLE "admin_keys" ADD COLUMN "name" text DEFAULT 'Company key' NOT NULL;-
 ALTER TABLE "admin_keys" ADD COLUMN "role" text DEFAULT 'owner' NOT NULL;--> statement-breakpoint
 ALTER TABLE "admin_keys" ADD COLUMN "site_ids" uuid[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE "admin_keys" ADD COLUMN "created_at" timestamp(3) with time zone DEFAULT now() NOT NULL;--> statement-breakpoint
+ALTER TABLE "roll_call_links" ADD COLUMN "label" text;--> statement-breakpoint
+ALTER TABLE "roll_call_links" ADD COLUMN "can_sign_in" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "roll_call_links" ADD COLUMN "last_opened_at" timestamp(3) with time zone;--> statement-breakpoint
 ALTER TABLE "site_agreements" ADD COLUMN "translations" jsonb DEFAULT '{}'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "sites" ADD COLUMN "former_names" text[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE "sites" ADD COLUMN "required_ppe" text[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
@@ -159,6 +214,14 @@ ALTER TABLE "attendance_corrections" ADD CONSTRAINT "attendance_corrections_atte
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mail_outbox" ADD CONSTRAINT "mail_outbox_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mail_outbox" ADD CONSTRAINT "mail_outbox_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roll_call_marks" ADD CONSTRAINT "roll_call_marks_site_id_fk" FOREIGN KEY ("company_id","site_id") REFERENCES "public"."sites"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roll_call_marks" ADD CONSTRAINT "roll_call_marks_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roll_call_marks" ADD CONSTRAINT "roll_call_marks_visitor_id_fk" FOREIGN KEY ("site_id","visitor_id","company_id") REFERENCES "public"."visitors"("site_id","id","company_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roll_call_people" ADD CONSTRAINT "roll_call_people_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roll_call_people" ADD CONSTRAINT "roll_call_people_mark_id_fk" FOREIGN KEY ("site_id","mark_id","company_id") REFERENCES "public"."roll_call_marks"("site_id","id","company_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roll_call_people" ADD CONSTRAINT "roll_call_people_visitor_id_fk" FOREIGN KEY ("site_id","visitor_id","company_id") REFERENCES "public"."visitors"("site_id","id","company_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roll_call_phones" ADD CONSTRAINT "roll_call_phones_site_id_fk" FOREIGN KEY ("company_id","site_id") REFERENCES "public"."sites"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visitors" ADD CONSTRAINT "visitors_site_id_fk" FOREIGN KEY ("company_id","site_id") REFERENCES "public"."sites"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "authorization_codes" ADD CONSTRAINT "authorization_codes_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mailed_codes" ADD CONSTRAINT "mailed_codes_mail_id_mail_outbox_id_fk" FOREIGN KEY ("mail_id") REFERENCES "public"."mail_outbox"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff" ADD CONSTRAINT "staff_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -169,6 +232,14 @@ CREATE INDEX "attendance_corrections_worker_id_attendance_id_index" ON "attendan
 CREATE INDEX "mail_outbox_worker_id_queued_at_index" ON "mail_outbox" USING btree ("worker_id","queued_at");--> statement-breakpoint
 CREATE INDEX "mail_outbox_company_id_queued_at_id_index" ON "mail_outbox" USING btree ("company_id","queued_at","id");--> statement-breakpoint
 CREATE INDEX "mail_outbox_waiting" ON "mail_outbox" USING btree ("due_at","queued_at") WHERE status = 'waiting';--> statement-breakpoint
+CREATE INDEX "roll_call_marks_site_id_at_index" ON "roll_call_marks" USING btree ("site_id","at");--> statement-breakpoint
+CREATE INDEX "roll_call_marks_worker_id_index" ON "roll_call_marks" USING btree ("worker_id");--> statement-breakpoint
+CREATE INDEX "roll_call_marks_visitor_id_index" ON "roll_call_marks" USING btree ("visitor_id");--> statement-breakpoint
+CREATE INDEX "roll_call_people_mark_id_index" ON "roll_call_people" USING btree ("mark_id");--> statement-breakpoint
+CREATE INDEX "roll_call_people_worker_id_index" ON "roll_call_people" USING btree ("worker_id");--> statement-breakpoint
+CREATE INDEX "roll_call_people_visitor_id_index" ON "roll_call_people" USING btree ("visitor_id");--> statement-breakpoint
+CREATE INDEX "visitors_site_id_left_at_index" ON "visitors" USING btree ("site_id","left_at");--> statement-breakpoint
+CREATE INDEX "visitors_site_id_arrived_at_index" ON "visitors" USING btree ("site_id","arrived_at");--> statement-breakpoint
 CREATE INDEX "authorization_codes_worker_id_index" ON "authorization_codes" USING btree ("worker_id");--> statement-breakpoint
 CREATE INDEX "mailed_codes_account_hash_index" ON "mailed_codes" USING btree ("account_hash");--> statement-breakpoint
 CREATE INDEX "staff_tokens_staff_id_index" ON "staff_tokens" USING btree ("staff_id");--> statement-breakpoint
@@ -187,6 +258,11 @@ CREATE POLICY "payroll_select" ON "companies" AS PERMISSIVE FOR SELECT TO "cwc_p
 CREATE POLICY "site_manager_select" ON "gate_codes" AS PERMISSIVE FOR SELECT TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "site_manager_insert" ON "gate_codes" AS PERMISSIVE FOR INSERT TO "cwc_site_manager" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "site_manager_update" ON "gate_codes" AS PERMISSIVE FOR UPDATE TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "admin_update" ON "roll_call_links" AS PERMISSIVE FOR UPDATE TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "site_manager_select" ON "roll_call_links" AS PERMISSIVE FOR SELECT TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "site_manager_insert" ON "roll_call_links" AS PERMISSIVE FOR INSERT TO "cwc_site_manager" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "site_manager_update" ON "roll_call_links" AS PERMISSIVE FOR UPDATE TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "site_manager_delete" ON "roll_call_links" AS PERMISSIVE FOR DELETE TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "site_manager_select" ON "site_agreements" AS PERMISSIVE FOR SELECT TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "site_manager_insert" ON "site_agreements" AS PERMISSIVE FOR INSERT TO "cwc_site_manager" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "site_manager_select" ON "site_rams" AS PERMISSIVE FOR SELECT TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
@@ -245,6 +321,33 @@ CREATE POLICY "admin_select" ON "mail_outbox" AS PERMISSIVE FOR SELECT TO "cwc_a
 CREATE POLICY "site_manager_select" ON "mail_outbox" AS PERMISSIVE FOR SELECT TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and worker_id in
   (select s.worker_id from site_workers s where s.site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]) and s.withdrawn_at is null) and kind = 'invitation');--> statement-breakpoint
 CREATE POLICY "system_all" ON "sweep_schedule" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
+CREATE POLICY "system_all" ON "roll_call_marks" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
+CREATE POLICY "admin_select" ON "roll_call_marks" AS PERMISSIVE FOR SELECT TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "site_manager_select" ON "roll_call_marks" AS PERMISSIVE FOR SELECT TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "warden_select" ON "roll_call_marks" AS PERMISSIVE FOR SELECT TO "cwc_warden" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = nullif(current_setting('cwc.site_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "warden_insert" ON "roll_call_marks" AS PERMISSIVE FOR INSERT TO "cwc_warden" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = nullif(current_setting('cwc.site_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "worker_select" ON "roll_call_marks" AS PERMISSIVE FOR SELECT TO "cwc_worker" USING (worker_id = nullif(current_setting('cwc.worker_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "system_all" ON "roll_call_people" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
+CREATE POLICY "admin_select" ON "roll_call_people" AS PERMISSIVE FOR SELECT TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "site_manager_select" ON "roll_call_people" AS PERMISSIVE FOR SELECT TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "warden_insert" ON "roll_call_people" AS PERMISSIVE FOR INSERT TO "cwc_warden" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = nullif(current_setting('cwc.site_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "worker_select" ON "roll_call_people" AS PERMISSIVE FOR SELECT TO "cwc_worker" USING (worker_id = nullif(current_setting('cwc.worker_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "system_all" ON "roll_call_phones" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
+CREATE POLICY "warden_select" ON "roll_call_phones" AS PERMISSIVE FOR SELECT TO "cwc_warden" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = nullif(current_setting('cwc.site_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "warden_insert" ON "roll_call_phones" AS PERMISSIVE FOR INSERT TO "cwc_warden" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = nullif(current_setting('cwc.site_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "warden_update" ON "roll_call_phones" AS PERMISSIVE FOR UPDATE TO "cwc_warden" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = nullif(current_setting('cwc.site_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "warden_delete" ON "roll_call_phones" AS PERMISSIVE FOR DELETE TO "cwc_warden" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = nullif(current_setting('cwc.site_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "system_all" ON "visitors" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
+CREATE POLICY "admin_delete" ON "visitors" AS PERMISSIVE FOR DELETE TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "admin_select" ON "visitors" AS PERMISSIVE FOR SELECT TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "admin_insert" ON "visitors" AS PERMISSIVE FOR INSERT TO "cwc_admin" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "admin_update" ON "visitors" AS PERMISSIVE FOR UPDATE TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "site_manager_select" ON "visitors" AS PERMISSIVE FOR SELECT TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "site_manager_insert" ON "visitors" AS PERMISSIVE FOR INSERT TO "cwc_site_manager" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "site_manager_update" ON "visitors" AS PERMISSIVE FOR UPDATE TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "warden_select" ON "visitors" AS PERMISSIVE FOR SELECT TO "cwc_warden" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = nullif(current_setting('cwc.site_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "warden_insert" ON "visitors" AS PERMISSIVE FOR INSERT TO "cwc_warden" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = nullif(current_setting('cwc.site_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "warden_update" ON "visitors" AS PERMISSIVE FOR UPDATE TO "cwc_warden" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = nullif(current_setting('cwc.site_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "system_all" ON "authorization_codes" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
 CREATE POLICY "system_all" ON "mailed_codes" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
 CREATE POLICY "system_all" ON "signing_keys" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint

@@ -25,6 +25,6 @@ export const READABLE_COLUMNS: [role: RequestRole, table: string, columns: strin
   [
     "warden",
     "attendance",
-    "company_id, id, worker_id, site_id, started_at, ended_at, end_guess, check_out_method, synced_at, check_in_by, entered_at, check_out_by, check_out_source",
+    "company_id, id, worker_id, site_id, started_at, ended_at, end_guess, check_out_method, synced_at, check_in_by, entered_at, client_id, check_in_at, clock_correction_ms",
   ],
 ]
