@@ -199,6 +199,14 @@ ALTER TABLE "admin_keys" ADD COLUMN "name" text DEFAULT 'Company key' NOT NULL;-
 ALTER TABLE "admin_keys" ADD COLUMN "role" text DEFAULT 'owner' NOT NULL;--> statement-breakpoint
 ALTER TABLE "admin_keys" ADD COLUMN "site_ids" uuid[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE "admin_keys" ADD COLUMN "created_at" timestamp(3) with time zone DEFAULT now() NOT NULL;--> statement-breakpoint
+ALTER TABLE "assignments" ADD COLUMN "by_hand" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "assignments" ADD COLUMN "withdrawn_at" timestamp(3) with time zone;--> statement-breakpoint
+ALTER TABLE "document_signatures" ADD COLUMN "phone_signed_at" timestamp(3) with time zone;--> statement-breakpoint
+ALTER TABLE "documents" ADD COLUMN "site_id" uuid;--> statement-breakpoint
+ALTER TABLE "claim_decisions" ADD COLUMN "actor_name" text;--> statement-breakpoint
+ALTER TABLE "pay_periods" ADD COLUMN "settled" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "period_steps" ADD COLUMN "actor_name" text;--> statement-breakpoint
+ALTER TABLE "period_steps" ADD COLUMN "entries_before" jsonb;--> statement-breakpoint
 ALTER TABLE "roll_call_links" ADD COLUMN "label" text;--> statement-breakpoint
 ALTER TABLE "roll_call_links" ADD COLUMN "can_sign_in" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "roll_call_links" ADD COLUMN "last_opened_at" timestamp(3) with time zone;--> statement-breakpoint
@@ -245,16 +253,71 @@ CREATE INDEX "mailed_codes_account_hash_index" ON "mailed_codes" USING btree ("a
 CREATE INDEX "staff_tokens_staff_id_index" ON "staff_tokens" USING btree ("staff_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "attendance_worker_id_entry_client_id_index" ON "attendance" USING btree ("worker_id","entry_client_id") WHERE entry_client_id is not null;--> statement-breakpoint
 CREATE INDEX "attendance_to_review" ON "attendance" USING btree ("company_id","started_at") WHERE review_flags <> '{}' and reviewed_at is null;--> statement-breakpoint
+CREATE INDEX "pay_periods_unsettled" ON "pay_periods" USING btree ("company_id","start","id") WHERE not settled;--> statement-breakpoint
+CREATE INDEX "pay_periods_worker_id_end_index" ON "pay_periods" USING btree ("worker_id","end");--> statement-breakpoint
 ALTER TABLE "admin_keys" ADD CONSTRAINT "admin_keys_companyId_id_unique" UNIQUE("company_id","id");--> statement-breakpoint
 CREATE POLICY "site_manager_select" ON "attendance" AS PERMISSIVE FOR SELECT TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "site_manager_update" ON "attendance" AS PERMISSIVE FOR UPDATE TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "payroll_select" ON "attendance" AS PERMISSIVE FOR SELECT TO "cwc_payroll" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "site_manager_select" ON "declarations" AS PERMISSIVE FOR SELECT TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid
   and (select true from attendance a where a.id = declarations.attendance_id));--> statement-breakpoint
+CREATE POLICY "worker_update" ON "certifications" AS PERMISSIVE FOR UPDATE TO "cwc_worker" USING (worker_id = nullif(current_setting('cwc.worker_id', true), '')::uuid and removed_at is null) WITH CHECK (worker_id = nullif(current_setting('cwc.worker_id', true), '')::uuid and removed_at is not null);--> statement-breakpoint
+CREATE POLICY "site_manager_select" ON "certifications" AS PERMISSIVE FOR SELECT TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and worker_id in
+  (select s.worker_id from site_workers s where s.site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]) and s.withdrawn_at is null));--> statement-breakpoint
+CREATE POLICY "site_manager_update" ON "certifications" AS PERMISSIVE FOR UPDATE TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and worker_id in
+  (select s.worker_id from site_workers s where s.site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]) and s.withdrawn_at is null));--> statement-breakpoint
 CREATE POLICY "admin_insert" ON "admin_keys" AS PERMISSIVE FOR INSERT TO "cwc_admin" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "admin_delete" ON "admin_keys" AS PERMISSIVE FOR DELETE TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "site_manager_select" ON "companies" AS PERMISSIVE FOR SELECT TO "cwc_site_manager" USING (id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "payroll_select" ON "companies" AS PERMISSIVE FOR SELECT TO "cwc_payroll" USING (id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "admin_update" ON "assignments" AS PERMISSIVE FOR UPDATE TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "site_manager_select" ON "assignments" AS PERMISSIVE FOR SELECT TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and worker_id in
+  (select s.worker_id from site_workers s where s.site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]) and s.withdrawn_at is null) and (
+  (by_hand and company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and document_id in (select d.id from documents d)) or (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid
+  and document_id in (select d.id from documents d where d.site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[])))
+  or (worker_id, document_id) in (select s.worker_id, r.document_id
+    from site_workers s join site_rams r using (site_id) where s.site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]))));--> statement-breakpoint
+CREATE POLICY "site_manager_insert" ON "assignments" AS PERMISSIVE FOR INSERT TO "cwc_site_manager" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and worker_id in
+  (select s.worker_id from site_workers s where s.site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]) and s.withdrawn_at is null) and (
+  (by_hand and company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and document_id in (select d.id from documents d)) or (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid
+  and document_id in (select d.id from documents d where d.site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[])))
+  or (worker_id, document_id) in (select s.worker_id, r.document_id
+    from site_workers s join site_rams r using (site_id) where s.site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]))));--> statement-breakpoint
+CREATE POLICY "site_manager_update" ON "assignments" AS PERMISSIVE FOR UPDATE TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and worker_id in
+  (select s.worker_id from site_workers s where s.site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]) and s.withdrawn_at is null) and (
+  (by_hand and company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and document_id in (select d.id from documents d)) or (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid
+  and document_id in (select d.id from documents d where d.site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[])))
+  or (worker_id, document_id) in (select s.worker_id, r.document_id
+    from site_workers s join site_rams r using (site_id) where s.site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]))));--> statement-breakpoint
+CREATE POLICY "site_manager_select" ON "document_signatures" AS PERMISSIVE FOR SELECT TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid
+  and exists (select from assignments a where a.id = document_signatures.assignment_id));--> statement-breakpoint
+CREATE POLICY "site_manager_select" ON "document_versions" AS PERMISSIVE FOR SELECT TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and document_id in (select d.id from documents d));--> statement-breakpoint
+CREATE POLICY "site_manager_insert" ON "document_versions" AS PERMISSIVE FOR INSERT TO "cwc_site_manager" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid
+  and document_id in (select d.id from documents d where d.site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[])));--> statement-breakpoint
+CREATE POLICY "site_manager_select" ON "documents" AS PERMISSIVE FOR SELECT TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and (site_id is null
+  or site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]) or id in (select r.document_id from site_rams r)));--> statement-breakpoint
+CREATE POLICY "site_manager_insert" ON "documents" AS PERMISSIVE FOR INSERT TO "cwc_site_manager" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "site_manager_update" ON "documents" AS PERMISSIVE FOR UPDATE TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "site_manager_select" ON "files" AS PERMISSIVE FOR SELECT TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and case purpose
+  when 'document' then id in (select v.file_id from document_versions v)
+  when 'certification' then (select true from certifications c where c.worker_id = files.worker_id and files.id in (c.photo_file_id) limit 1)
+  else (select true from document_signatures c where c.worker_id = files.worker_id and files.id in (c.signature_file_id, c.stamped_file_id) limit 1)
+    or (select true from declarations c where c.worker_id = files.worker_id and files.id in (c.signature_file_id) limit 1) end);--> statement-breakpoint
+CREATE POLICY "site_manager_insert" ON "files" AS PERMISSIVE FOR INSERT TO "cwc_site_manager" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and worker_id is null);--> statement-breakpoint
+CREATE POLICY "payroll_select" ON "files" AS PERMISSIVE FOR SELECT TO "cwc_payroll" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and (select true from claim_receipts c where c.worker_id = files.worker_id and files.id in (c.file_id) limit 1));--> statement-breakpoint
+CREATE POLICY "payroll_select" ON "claim_decisions" AS PERMISSIVE FOR SELECT TO "cwc_payroll" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "payroll_insert" ON "claim_decisions" AS PERMISSIVE FOR INSERT TO "cwc_payroll" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "payroll_select" ON "claim_receipts" AS PERMISSIVE FOR SELECT TO "cwc_payroll" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "payroll_select" ON "claims" AS PERMISSIVE FOR SELECT TO "cwc_payroll" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "payroll_select" ON "hours_entries" AS PERMISSIVE FOR SELECT TO "cwc_payroll" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "payroll_insert" ON "hours_entries" AS PERMISSIVE FOR INSERT TO "cwc_payroll" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "payroll_delete" ON "hours_entries" AS PERMISSIVE FOR DELETE TO "cwc_payroll" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "admin_update" ON "pay_periods" AS PERMISSIVE FOR UPDATE TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "payroll_select" ON "pay_periods" AS PERMISSIVE FOR SELECT TO "cwc_payroll" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "payroll_insert" ON "pay_periods" AS PERMISSIVE FOR INSERT TO "cwc_payroll" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "payroll_update" ON "pay_periods" AS PERMISSIVE FOR UPDATE TO "cwc_payroll" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "payroll_select" ON "period_steps" AS PERMISSIVE FOR SELECT TO "cwc_payroll" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "payroll_insert" ON "period_steps" AS PERMISSIVE FOR INSERT TO "cwc_payroll" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and client_id is null and state <> 'confirmed');--> statement-breakpoint
 CREATE POLICY "site_manager_select" ON "gate_codes" AS PERMISSIVE FOR SELECT TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "site_manager_insert" ON "gate_codes" AS PERMISSIVE FOR INSERT TO "cwc_site_manager" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "site_manager_update" ON "gate_codes" AS PERMISSIVE FOR UPDATE TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
@@ -357,4 +420,9 @@ CREATE POLICY "admin_insert" ON "staff" AS PERMISSIVE FOR INSERT TO "cwc_admin" 
 CREATE POLICY "admin_update" ON "staff" AS PERMISSIVE FOR UPDATE TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "admin_delete" ON "staff" AS PERMISSIVE FOR DELETE TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "operator_insert" ON "staff" AS PERMISSIVE FOR INSERT TO "cwc_operator" WITH CHECK (true);--> statement-breakpoint
-CREATE POLICY "system_all" ON "staff_tokens" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);
+CREATE POLICY "system_all" ON "staff_tokens" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
+ALTER POLICY "worker_insert" ON "period_steps" TO cwc_worker WITH CHECK (worker_id = nullif(current_setting('cwc.worker_id', true), '')::uuid and state in ('confirmed', 'disputed')
+  and admin_note is null and actor_name is null and entries_before is null
+  and exists (select from period_steps asked
+    where asked.period_id = period_steps.period_id and asked.position = period_steps.position - 1
+      and asked.state = 'awaiting' and asked.revision = period_steps.revision));

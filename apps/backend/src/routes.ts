@@ -1,14 +1,20 @@
 import { accessLogRoutes } from "./access-log/routes"
 import { adminAttendanceRoutes } from "./attendance/admin-routes"
 import { attendanceRoutes } from "./attendance/worker-routes"
+import { adminCertificationRoutes } from "./certifications/admin-routes"
 import { certificationRoutes } from "./certifications/routes"
 import { companyRoutes } from "./companies/routes"
 import { adminDocumentRoutes } from "./documents/admin-routes"
+import { assignmentRoutes } from "./documents/assignment-routes"
+import { registerRoutes } from "./documents/register-routes"
 import { documentRoutes } from "./documents/worker-routes"
 import { fileRoutes } from "./files/routes"
 import type { Route } from "./http/route"
 import { mailRoutes } from "./mail/routes"
+import { adminClaimRoutes } from "./pay/claim-admin-routes"
 import { claimRoutes } from "./pay/claim-routes"
+import { draftRoutes } from "./pay/draft-routes"
+import { payListRoutes } from "./pay/list-routes"
 import { adminPeriodRoutes } from "./pay/period-admin-routes"
 import { periodRoutes } from "./pay/period-routes"
 import { adminRollCallRoutes } from "./roll-call/admin-routes"
@@ -35,10 +41,16 @@ export const scopedRoutes: readonly Route[] = [
   ...fileRoutes,
   ...documentRoutes,
   ...adminDocumentRoutes,
+  ...assignmentRoutes,
+  ...registerRoutes,
   ...periodRoutes,
   ...adminPeriodRoutes,
+  ...draftRoutes,
   ...claimRoutes,
+  ...adminClaimRoutes,
+  ...payListRoutes,
   ...certificationRoutes,
+  ...adminCertificationRoutes,
   ...siteRoutes,
   ...attendanceRoutes,
   ...adminAttendanceRoutes,

@@ -6,6 +6,7 @@ import { assignments } from "../src/db/schema/documents"
 import { files } from "../src/db/schema/files"
 import { workers } from "../src/db/schema/workers"
 import { form } from "./support/api"
+import { hoursAgo, slowClock } from "./support/check-in"
 import { giveDocument, sign, signRequest, stampedCopyUrl } from "./support/records"
 import { photoJpeg, samplePdf } from "./support/sample-files"
 import { startTestServer } from "./support/test-server"
@@ -137,3 +138,14 @@ test("each employer lists and reissues only its own documents", async () => {
   const answer = await admin.send("POST", `/admin/documents/${id}/versions`, form({}, pdf))
   expect(answer.status).toBe(404)
 })
+
+test.each([3, -30, 200_000])(
+  "a signature from a clock %i hours slow is dated truly",
+  async (hours) => {
+    const worker = await company.addWorker()
+    const { id } = await giveDocument(company, worker, pdf)
+    const request = await signRequest(worker, { signedAt: hoursAgo(hours + 1) })
+    const { signedAt } = await worker.api.post(`/assignments/${id}/sign`, request, slowClock(hours))
+    expect(Math.abs(Date.parse(signedAt) - Date.parse(hoursAgo(1)))).toBeLessThan(30_000)
+  },
+)

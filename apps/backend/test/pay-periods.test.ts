@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto"
+import { eq } from "drizzle-orm"
 import { afterAll, expect, test } from "vitest"
-import { hoursEntries, periodSteps } from "../src/db/schema/pay"
+import { hoursEntries, payPeriods, periodSteps } from "../src/db/schema/pay"
 import { hoursAgo } from "./support/check-in"
 import { periodRequest } from "./support/records"
 import { startTestServer } from "./support/test-server"
@@ -16,7 +17,13 @@ const otherSite = await other.addSite([])
 
 const reason = "Saturday is missing"
 const entry = (date, hours, siteId = site.id) => ({ date, hours, siteId })
-const addPeriod = (who = worker) => admin.post("/admin/pay-periods", periodRequest(who, site))
+let yearsUsed = 0
+function addPeriod(who = worker) {
+  const year = 2025 - yearsUsed++
+  const [start, end] = [`${year}-03-23`, `${year}-03-29`]
+  const entries = [entry(start, 7.1), entry(end, 7.2)]
+  return admin.post("/admin/pay-periods", { workerId: who.id, start, end, entries })
+}
 const answer = (period, verb, details = {}) =>
   worker.api.send("POST", `/pay-periods/${period.id}/${verb}`, {
     clientId: randomUUID(),
@@ -27,12 +34,12 @@ const answer = (period, verb, details = {}) =>
 const move = (period, state, adminNote?) =>
   admin.send("POST", `/admin/pay-periods/${period.id}/state`, { state, adminNote })
 const correct = (period) =>
-  admin.send("PATCH", `/admin/pay-periods/${period.id}`, { entries: [entry("2026-03-28", 8)] })
+  admin.send("PATCH", `/admin/pay-periods/${period.id}`, { entries: [entry(period.end, 8)] })
 const states = (period) => period.history.map((step) => step.state)
 
 test("field case: a pay period across a clock change keeps its dates", async () => {
   const owner = await company.addWorker()
-  await addPeriod(owner)
+  await admin.post("/admin/pay-periods", periodRequest(owner, site))
   expect((await owner.api.get("/pay-periods")).items).toMatchObject([
     {
       start: "2026-03-23",
@@ -160,6 +167,97 @@ test("the database itself lets a worker do no more than answer", async () => {
   await expectDenied(insertStep({ state: "paid" }))
   await expectDenied(insertStep({ revision: 2 }))
   await expectDenied(insertStep({ adminNote: "Agreed" }))
+  await expectDenied(insertStep({ actorName: "Olive Office" }))
   await server.database.transact(scope, insertStep({}))
   await expectDenied(insertStep({ position: 2, state: "disputed" }))
+})
+
+test("the timeline keeps every reason and note, and each changed day's before and after", async () => {
+  const period = await addPeriod()
+  const { start, end } = period
+  const setHours = (entries, adminNote) =>
+    admin.patch(`/admin/pay-periods/${period.id}`, { entries, adminNote })
+  await answer(period, "dispute")
+  await setHours([entry(start, 7.1), entry(end, 9)], "Checked the gate")
+  const resolved = (await move(period, "resolved", "Sorry about that")).body
+  await answer(resolved, "dispute", { reason: "I was off on Monday" })
+  const { history } = await setHours([entry(end, 9)], "Monday taken off")
+
+  const by = expect.any(String)
+  expect(history).toMatchObject([
+    { state: "awaiting", by },
+    {
+      disputeReason: reason,
+      corrections: [
+        { by, adminNote: "Checked the gate", days: [{ date: end, before: 7.2, after: 9 }] },
+      ],
+    },
+    { state: "resolved", by, adminNote: "Sorry about that" },
+    { state: "awaiting" },
+    {
+      disputeReason: "I was off on Monday",
+      corrections: [{ days: [{ date: start, before: 7.1, after: 0 }] }],
+    },
+  ])
+})
+
+test("field case: a week posted twice, even at once, is refused and names the other period", async () => {
+  const who = await company.addWorker()
+  const post = (details = {}) =>
+    admin.send("POST", "/admin/pay-periods", periodRequest(who, site, details))
+  const answers = await Promise.all([post(), post(), post(), post()])
+  expect(answers.map(({ status }) => status).sort()).toEqual([200, 409, 409, 409])
+
+  const { id } = (await who.api.get("/pay-periods")).items[0]
+  const sharingADay = await post({ start: "2026-03-29", end: "2026-04-04", entries: [] })
+  expect(sharingADay.body.error.message).toContain(`23 Mar 2026 to 29 Mar 2026 (period ${id})`)
+  expect((await post({ start: "2026-03-30", end: "2026-04-05", entries: [] })).status).toBe(200)
+})
+
+test("periods that already overlap can still be read, corrected, confirmed and voided", async () => {
+  const [first, second] = [await addPeriod(), await addPeriod()]
+  const dates = { start: first.start, end: first.end }
+  await server.database.system.update(payPeriods).set(dates).where(eq(payPeriods.id, second.id))
+  const { items } = await admin.get(`/admin/pay-periods?from=${first.start}&to=${first.end}`)
+  expect(items).toMatchObject([dates, dates])
+  expect((await answer((await correct(first)).body, "confirm")).body.state).toBe("confirmed")
+  expect((await move(second, "void", "Posted twice")).body.state).toBe("void")
+})
+
+test("a void period keeps its reason, can't be paid or answered, and frees its dates", async () => {
+  const [period, clientId] = [await addPeriod(), randomUUID()]
+  await answer(period, "confirm", { clientId })
+  expect((await move(period, "void")).status).toBe(422)
+  await move(period, "void", "Wrong worker")
+  for (const refused of [
+    move(period, "paid"),
+    correct(period),
+    answer(period, "confirm", { clientId }),
+  ]) {
+    expect((await refused).status).toBe(409)
+  }
+  const listed = async (api, path) => (await api.get(path)).items.find(({ id }) => id === period.id)
+  expect(await listed(worker.api, "/pay-periods")).toBeUndefined()
+  expect(await listed(admin, "/admin/pay-periods")).toBeUndefined()
+  const voided = { state: "void", adminNote: "Wrong worker", totalHours: 14.3 }
+  expect(await listed(worker.api, "/pay-periods?includeVoid=true")).toMatchObject(voided)
+  expect(await listed(admin, "/admin/pay-periods?state=void")).toMatchObject(voided)
+  expect((await admin.post("/admin/pay-periods", period)).state).toBe("awaiting")
+})
+
+test("many are marked paid together or not at all, and a paid one can't be voided", async () => {
+  const periods = [await addPeriod(), await addPeriod()]
+  const pay = () =>
+    admin.send("POST", "/admin/pay-periods/mark-paid", { ids: periods.map(({ id }) => id) })
+  await answer(periods[0], "confirm")
+  expect((await pay()).body.error.message).toMatch(/awaiting .* number 2 in the list/)
+  await answer(periods[1], "confirm")
+  const twice = await Promise.all([pay(), pay()])
+  expect(twice.map(({ body }) => body.paid).sort()).toEqual([0, 2])
+  expect(states(await admin.get(`/admin/pay-periods/${periods[0].id}`))).toEqual([
+    "awaiting",
+    "confirmed",
+    "paid",
+  ])
+  expect((await move(periods[0], "void", "Too late")).status).toBe(409)
 })

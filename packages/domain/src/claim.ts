@@ -1,11 +1,12 @@
 import * as z from "zod"
-import { londonDate } from "./dates"
+import { daysBetween, londonDate } from "./dates"
 import { calendarDateSchema, idSchema, instantSchema, paragraphSchema } from "./fields"
 import { fileTypeSchema, fileUrlSchema } from "./files"
 import { formatPence } from "./money"
 
 export const MAX_CLAIM_PENCE = 1_000_000
 export const MAX_RECEIPTS = 5
+const OLDEST_CLAIM_YEARS = 6
 
 export const claimCategorySchema = z.enum(
   ["travel", "tools", "materials", "accommodation", "other"],
@@ -30,21 +31,30 @@ export function claimSteps(from: ClaimState, to: ClaimState): ClaimState[] | nul
   return ADMIN_STEPS[`${from}>${to}`] ?? null
 }
 
-export const claimSchema = z.object({
-  id: idSchema,
-  clientId: idSchema,
-  workerId: idSchema,
-  date: calendarDateSchema,
-  category: claimCategorySchema,
-  amountPence: z.int(),
-  currency: z.literal("GBP"),
-  description: z.string(),
-  receiptUrls: z.array(fileUrlSchema),
-  receipts: z.array(z.object({ url: fileUrlSchema, type: fileTypeSchema })),
-  state: claimStateSchema,
-  adminNote: z.string().nullable(),
-  history: z.array(z.object({ state: claimStateSchema, at: instantSchema })),
-})
+export const claimSchema = z
+  .object({
+    id: idSchema,
+    clientId: idSchema,
+    workerId: idSchema,
+    date: calendarDateSchema,
+    category: claimCategorySchema,
+    amountPence: z.int(),
+    currency: z.literal("GBP"),
+    description: z.string(),
+    receiptUrls: z.array(fileUrlSchema),
+    receipts: z.array(z.object({ url: fileUrlSchema, type: fileTypeSchema })),
+    state: claimStateSchema,
+    adminNote: z.string().nullable(),
+    history: z.array(
+      z.object({
+        state: claimStateSchema,
+        at: instantSchema,
+        by: z.string().optional().describe("The member of staff or key that made the change."),
+        adminNote: z.string().optional(),
+      }),
+    ),
+  })
+  .meta({ id: "Claim" })
 export type Claim = z.infer<typeof claimSchema>
 
 const AMOUNT_HINT = `The amount must be from ${formatPence(1)} to ${formatPence(MAX_CLAIM_PENCE)}.`
@@ -61,10 +71,12 @@ export function receiptListSchema<Receipt extends z.ZodType>(
 
 export const claimRequestSchema = z.object({
   clientId: idSchema,
-  date: calendarDateSchema.refine(
-    (date) => date <= londonDate(Date.now()),
-    "The date can't be in the future.",
-  ),
+  date: calendarDateSchema
+    .refine((date) => date <= londonDate(Date.now()), "The date can't be in the future.")
+    .refine(
+      (date) => daysBetween(date, londonDate(Date.now())) <= OLDEST_CLAIM_YEARS * 366,
+      `That date is more than ${OLDEST_CLAIM_YEARS} years ago. Check the year.`,
+    ),
   category: claimCategorySchema,
   amountPence: z.int(AMOUNT_HINT).min(1, AMOUNT_HINT).max(MAX_CLAIM_PENCE, AMOUNT_HINT),
   currency: z.literal("GBP", "Claims are in pounds sterling (GBP).").optional(),

@@ -1,6 +1,7 @@
 import * as z from "zod"
 import type { Certification } from "./certification"
 import { daysBetween, formatDate } from "./dates"
+import type { SafetyDocument } from "./documents"
 
 const EXPIRING_WITHIN_DAYS = 30
 
@@ -21,9 +22,16 @@ export interface ComplianceFacts {
   today: string
 }
 
-/** "First Aid", "first-aid" and "FIRSTAID" are one type of card. */
+/** "First Aid", "first-aid" and "FIRSTAID certificate" are one type of card. */
 function typeKey(type: string): string {
-  return type.toLowerCase().replace(/[\s.,_/()-]/g, "")
+  return type
+    .toLowerCase()
+    .replace(/\s(card|cert|certificate|ticket)[\s.]*$/, "")
+    .replace(/[\s.,_/()-]/g, "")
+}
+
+export function isSameCardType(one: string, other: string): boolean {
+  return typeKey(one) === typeKey(other)
 }
 
 /** One card of each type: a renewal replaces the card that expires sooner. */
@@ -41,13 +49,24 @@ export function cardStanding(expiresOn: string, today: string): CardStanding {
   return daysLeft <= EXPIRING_WITHIN_DAYS ? "expiring" : "valid"
 }
 
+/** Which of the RAMS of a worker's sites they have not signed in the current version. */
+export function unsignedRamsTitles(
+  siteRams: readonly Pick<SafetyDocument, "id" | "version" | "title">[],
+  signed: readonly Pick<SafetyDocument, "id" | "version">[],
+): string[] {
+  const unsigned = siteRams.filter(
+    (rams) => !signed.some(({ id, version }) => id === rams.id && version >= rams.version),
+  )
+  return [...new Set(unsigned.map((rams) => rams.title))].sort()
+}
+
 export function assessCompliance(facts: ComplianceFacts): Compliance {
   const cards = currentCards(facts.certifications)
   const required =
     facts.requiredCertTypes.length > 0 ? facts.requiredCertTypes : cards.map((card) => card.type)
 
   const failings = required.flatMap((type) => {
-    const card = cards.find((held) => typeKey(held.type) === typeKey(type))
+    const card = cards.find((held) => isSameCardType(held.type, type))
     if (!card) return [`${type} is required but has not been added.`]
     const expired = cardStanding(card.expiresOn, facts.today) === "expired"
     return expired ? [`${card.type} expired on ${formatDate(card.expiresOn)}.`] : []

@@ -15,36 +15,46 @@ export const DOCUMENT_TYPE_LABELS: Record<DocumentType, string> = {
   policy: "Policy",
 }
 
-export const documentSchema = z.object({
-  id: idSchema,
-  companyId: idSchema,
-  type: documentTypeSchema,
-  title: z.string(),
-  version: versionSchema,
-  fileUrl: fileUrlSchema,
-})
+export const documentSchema = z
+  .object({
+    id: idSchema,
+    companyId: idSchema,
+    type: documentTypeSchema,
+    title: z.string(),
+    version: versionSchema,
+    fileUrl: fileUrlSchema,
+  })
+  .meta({ id: "Document" })
 export type SafetyDocument = z.infer<typeof documentSchema>
 
-const signedCopySchema = z.object({
-  documentVersion: versionSchema,
-  signedAt: instantSchema,
-  signatureUrl: fileUrlSchema,
-  stampedCopyUrl: fileUrlSchema.nullable(),
-})
+const signedCopySchema = z
+  .object({
+    documentVersion: versionSchema,
+    signedAt: instantSchema,
+    signatureUrl: fileUrlSchema,
+    stampedCopyUrl: fileUrlSchema.nullable(),
+  })
+  .meta({ id: "SignedCopy" })
 export type SignedCopy = z.infer<typeof signedCopySchema>
 
-/** `state`, `signedAt` and the two urls describe the document's current version only. */
-export const assignmentSchema = z.object({
-  id: idSchema,
-  documentId: idSchema,
-  workerId: idSchema,
-  state: z.enum(["pending", "signed"]),
-  signedAt: instantSchema.nullable(),
-  signatureUrl: fileUrlSchema.nullable(),
-  stampedCopyUrl: fileUrlSchema.nullable(),
-  document: documentSchema,
-  signedCopies: z.array(signedCopySchema).describe("Every version signed, newest first."),
-})
+/**
+ * `state`, `signedAt` and the two urls describe the version in `document`. That is the current one,
+ * or the last one signed if the assignment has been withdrawn.
+ */
+export const assignmentSchema = z
+  .object({
+    id: idSchema,
+    documentId: idSchema,
+    workerId: idSchema,
+    state: z.enum(["pending", "signed"]),
+    signedAt: instantSchema.nullable(),
+    signatureUrl: fileUrlSchema.nullable(),
+    stampedCopyUrl: fileUrlSchema.nullable(),
+    document: documentSchema,
+    signedCopies: z.array(signedCopySchema).describe("Every version signed, newest first."),
+    withdrawn: z.boolean().default(false).describe("The worker is no longer asked to sign it."),
+  })
+  .meta({ id: "Assignment" })
 export type Assignment = z.infer<typeof assignmentSchema>
 
 export const signRequestSchema = z.object({
@@ -55,12 +65,15 @@ export const signRequestSchema = z.object({
 })
 export type SignRequest = z.infer<typeof signRequestSchema>
 
-export const signingHistoryEntrySchema = z.object({
-  id: idSchema,
-  kind: z.enum(["declaration", "document"]),
-  title: z.string().describe("The site's name, or the document's title."),
-  version: versionSchema.describe("Of the site's agreement, or of the document."),
-  signedAt: instantSchema,
-  stampedCopyUrl: fileUrlSchema.nullable(),
-})
+export const signingHistoryEntrySchema = z
+  .object({
+    id: idSchema,
+    clientId: idSchema.optional(),
+    kind: z.enum(["declaration", "document"]),
+    title: z.string().describe("The site's name, or the document's title."),
+    version: versionSchema.describe("Of the site's agreement, or of the document."),
+    signedAt: instantSchema,
+    stampedCopyUrl: fileUrlSchema.nullable(),
+  })
+  .meta({ id: "SigningHistoryEntry" })
 export type SigningHistoryEntry = z.infer<typeof signingHistoryEntrySchema>

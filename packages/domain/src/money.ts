@@ -20,8 +20,10 @@ export function readTypedAmount(typed: string): Reading<number> {
   const text = typed
     .normalize("NFKC")
     .toLowerCase()
-    .replace(/£|gbp|pounds?/g, "")
     .trim()
+    // "12£50" and "12 pounds 50" put the currency where the point goes.
+    .replace(/(\d) ?(?:£|pounds?) ?(\d\d(?: ?p)?)$/, "$1.$2")
+    .replace(/^(?:£|gbp|\s)+|(?:£|gbp|pounds?|\s)+$/g, "")
   const onlyPence = /^(\d+) ?p$/.exec(typed.trim().toLowerCase())
   if (onlyPence) return { ok: true, value: Number(onlyPence[1]) }
 

@@ -1,3 +1,5 @@
+import { getDaysInMonth } from "date-fns/getDaysInMonth"
+import { parseISO } from "date-fns/parseISO"
 import { isRealDate } from "./dates"
 import type { Reading } from "./fields"
 
@@ -44,4 +46,14 @@ export function readTypedDate(typed: string): Reading<string> {
     return { ok: false, message: "That date doesn't exist. Check the day, month and year." }
   }
   return { ok: true, value: date }
+}
+
+/** Many cards give only a month, such as 03/2028, and are good until its last day. */
+export function readTypedExpiry(typed: string): Reading<string> {
+  const parts = splitDate(typed)
+  if (parts.length !== 2) return readTypedDate(typed)
+  const [month, year] = /^\d{4}$/.test(parts[0] ?? "") ? parts.reverse() : parts
+  const first = readTypedDate(`1/${month}/${year}`)
+  if (!first.ok) return { ok: false, message: "Enter the expiry date, like 25/03/2028 or 03/2028." }
+  return { ok: true, value: `${first.value.slice(0, 8)}${getDaysInMonth(parseISO(first.value))}` }
 }

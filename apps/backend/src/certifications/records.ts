@@ -1,11 +1,11 @@
-import type { Certification } from "@cwc/domain"
-import { isNull } from "drizzle-orm"
+import type { Certification, Page } from "@cwc/domain"
+import { isNull, type SQL } from "drizzle-orm"
 import type { Db } from "../db/database"
-import type { PageWindow } from "../db/paging"
+import { newestFirst, type PageQuery, type PageWindow, toPage } from "../db/paging"
 import { certifications } from "../db/schema/certifications"
 import { fileUrl } from "../files/urls"
 
-export type CertificationRecord = Certification & { createdAt: string; removedAt: string | null }
+export type CertificationRecord = Certification & { createdAt: string }
 
 export const notRemoved = isNull(certifications.removedAt)
 
@@ -20,4 +20,18 @@ export async function readCertifications(
     .orderBy(...window.orderBy)
     .limit(window.limit)
   return rows.map(({ photoFileId, ...card }) => ({ ...card, photoUrl: fileUrl(photoFileId) }))
+}
+
+export async function readCertificationPage(
+  db: Db,
+  query: PageQuery,
+  ...filters: (SQL | undefined)[]
+): Promise<Page<Certification>> {
+  const window = newestFirst(
+    query,
+    [certifications.createdAt, certifications.id],
+    notRemoved,
+    ...filters,
+  )
+  return toPage(await readCertifications(db, window), query, (card) => card.createdAt)
 }

@@ -1,26 +1,24 @@
-import {
-  type Certification,
-  certificationRequestSchema,
-  certificationSchema,
-  idSchema,
-  type Page,
-  pageSchema,
-} from "@cwc/domain"
-import { and, eq, sql } from "drizzle-orm"
-import * as z from "zod"
+import { certificationRequestSchema, certificationSchema, pageSchema } from "@cwc/domain"
+import { and, eq, or, type SQL, sql } from "drizzle-orm"
 import type { Db } from "../db/database"
-import { eqIfGiven } from "../db/filters"
-import { newestFirst, oneRow, type PageQuery, pageQuerySchema, toPage } from "../db/paging"
+import { isAnyOf } from "../db/filters"
+import { oneRow, pageQuerySchema } from "../db/paging"
 import { certifications } from "../db/schema/certifications"
 import { ownUpload } from "../files/own-uploads"
 import { found } from "../http/refusals"
 import { defineRoute, idParams } from "../http/route"
-import { notRemoved, readCertifications } from "./records"
+import { notRemoved, readCertificationPage, readCertifications } from "./records"
 
-async function readPage(db: Db, query: PageQuery, workerId?: string): Promise<Page<Certification>> {
-  const held = eqIfGiven(certifications.workerId, workerId)
-  const window = newestFirst(query, [certifications.createdAt, certifications.id], held, notRemoved)
-  return toPage(await readCertifications(db, window), query, (card) => card.createdAt)
+/** A phone that is offline knows a new card only by the clientId that it gave it. */
+function knownAs(ids: readonly string[]): SQL | undefined {
+  return or(isAnyOf(certifications.id, ids), isAnyOf(certifications.clientId, ids))
+}
+
+async function removeCards(db: Db, ids: readonly string[]): Promise<void> {
+  await db
+    .update(certifications)
+    .set({ removedAt: sql`now()` })
+    .where(and(knownAs(ids), notRemoved))
 }
 
 const listOwn = defineRoute({
@@ -31,7 +29,10 @@ const listOwn = defineRoute({
   summary: "The worker's certifications, newest first",
   query: pageQuerySchema,
   response: pageSchema(certificationSchema),
-  handle: ({ caller, query, transact }) => transact((db) => readPage(db, query, caller.workerId)),
+  handle: ({ caller, query, transact }) =>
+    transact((db) =>
+      readCertificationPage(db, query, eq(certifications.workerId, caller.workerId)),
+    ),
 })
 
 const add = defineRoute({
@@ -53,6 +54,7 @@ const add = defineRoute({
       const [original] = await readCertifications(db, thisWrite)
       if (original) return original
       const photo = await ownUpload(db, "certification", body.photoUrl)
+      if (body.replaces) await removeCards(db, body.replaces)
       await db
         .insert(certifications)
         .values({ ...body, ...caller, photoFileId: photo.id })
@@ -61,51 +63,19 @@ const add = defineRoute({
     }),
 })
 
-const listAll = defineRoute({
-  method: "GET",
-  url: "/admin/certifications",
-  callers: ["owner"],
-  operationId: "listCertifications",
-  summary: "The certifications of one worker or of all, newest first",
-  query: pageQuerySchema.extend({ workerId: idSchema.optional() }),
-  response: pageSchema(certificationSchema),
-  handle: ({ query, transact }) => transact((db) => readPage(db, query, query.workerId)),
-})
-
-const verify = defineRoute({
+const removeOwn = defineRoute({
   method: "POST",
-  url: "/admin/certifications/:id/verify",
-  callers: ["owner"],
-  operationId: "verifyCertification",
-  summary: "Record that the card has been checked",
+  url: "/certifications/:id/remove",
+  callers: ["worker"],
+  operationId: "removeMyCertification",
+  summary: "Remove one of the worker's own cards, by its id or clientId. A repeat changes nothing.",
   params: idParams,
   response: certificationSchema,
   handle: ({ params, transact }) =>
     transact(async (db) => {
-      const card = and(eq(certifications.id, params.id), notRemoved)
-      await db.update(certifications).set({ verified: true }).where(card)
-      return found(await readCertifications(db, oneRow(card)))
+      await removeCards(db, [params.id])
+      return found(await readCertifications(db, oneRow(knownAs([params.id]))))
     }),
 })
 
-const remove = defineRoute({
-  method: "DELETE",
-  url: "/admin/certifications/:id",
-  callers: ["owner"],
-  operationId: "removeCertification",
-  summary: "Remove a card that was entered wrongly, so that it stops counting",
-  params: idParams,
-  response: z.object({ id: idSchema }),
-  handle: ({ params, transact }) =>
-    transact(async (db) =>
-      found(
-        await db
-          .update(certifications)
-          .set({ removedAt: sql`now()` })
-          .where(and(eq(certifications.id, params.id), notRemoved))
-          .returning(),
-      ),
-    ),
-})
-
-export const certificationRoutes = [listOwn, add, listAll, verify, remove]
+export const certificationRoutes = [listOwn, add, removeOwn]

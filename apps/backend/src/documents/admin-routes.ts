@@ -1,29 +1,34 @@
+import { randomUUID } from "node:crypto"
 import {
-  assignmentSchema,
   documentSchema,
   documentTypeSchema,
   FILE_RULES,
   idSchema,
+  instantSchema,
   lineSchema,
   pageSchema,
 } from "@cwc/domain"
-import { eq, sql } from "drizzle-orm"
+import { desc, eq, sql } from "drizzle-orm"
 import * as z from "zod"
 import { type Db, onlyRow } from "../db/database"
 import { eqIfGiven } from "../db/filters"
 import { newestFirst, pageQuerySchema, toPage } from "../db/paging"
-import { assignments, documents, documentVersions } from "../db/schema/documents"
+import { documents, documentVersions } from "../db/schema/documents"
 import { files } from "../db/schema/files"
-import { workers } from "../db/schema/workers"
+import { sites } from "../db/schema/sites"
 import { acceptFile } from "../files/accept"
+import { fileUrl } from "../files/urls"
+import type { Caller } from "../http/callers"
+import { Refusal } from "../http/refusals"
 import { requireIds } from "../http/require-ids"
 import { defineRoute, filePartSchema, idParams } from "../http/route"
 import { sha256Hex } from "../secrets"
 import type { Services } from "../services"
-import { assignDocuments } from "./assign"
-import { type DocumentRecord, readAssignments, readDocument, readDocuments } from "./records"
+import { type DocumentRecord, readDocument, readDocuments } from "./records"
 
-const MAX_WORKERS_AT_ONCE = 10_000
+const officeDocumentSchema = documentSchema
+  .extend({ siteId: idSchema.nullable(), createdAt: instantSchema })
+  .meta({ id: "OfficeDocument" })
 
 const uploadSchema = z.object({
   type: documentTypeSchema,
@@ -31,7 +36,13 @@ const uploadSchema = z.object({
   file: filePartSchema,
 })
 
-async function requireStampable(file: Buffer, services: Services): Promise<void> {
+async function requireStampable({
+  body: { file },
+  services,
+}: {
+  body: { file: Buffer }
+  services: Services
+}): Promise<void> {
   await acceptFile("document", file)
   await services.stamping.tryOn(file)
 }
@@ -43,31 +54,47 @@ async function storeVersion(
   content: Buffer,
 ): Promise<DocumentRecord> {
   const sha256 = sha256Hex(content)
-  const file = onlyRow(
-    await db
-      .insert(files)
-      .values({ companyId, purpose: "document", type: "application/pdf", sha256, content })
-      .returning({ id: files.id }),
-  )
-  await db
-    .insert(documentVersions)
-    .values({ companyId, documentId: id, version, title, fileId: file.id })
+  // A site manager can't read the file back until a version cites it.
+  const fileId = randomUUID()
+  await db.insert(files).values({
+    id: fileId,
+    companyId,
+    purpose: "document",
+    type: "application/pdf",
+    sha256,
+    content,
+  })
+  await db.insert(documentVersions).values({ companyId, documentId: id, version, title, fileId })
   return readDocument(db, id)
+}
+
+/** A site manager's document always belongs to one of their sites. */
+function owningSite(caller: Caller, named: string | undefined): string | undefined {
+  if (named || caller.role !== "site_manager") return named
+  if (caller.siteIds.length === 1) return caller.siteIds[0]
+  throw new Refusal("invalid", "Say which of your sites the document is for, as siteId.")
 }
 
 const addDocument = defineRoute({
   method: "POST",
   url: "/admin/documents",
-  callers: ["owner"],
+  callers: ["owner", "site_manager"],
   operationId: "addDocument",
   summary: "Add a PDF for workers to read and sign",
   maxFileBytes: FILE_RULES.document.maxBytes,
-  body: uploadSchema,
-  response: documentSchema,
-  async handle({ caller: { companyId }, body: { type, title, file }, transact, services }) {
-    await requireStampable(file, services)
+  body: uploadSchema.extend({
+    siteId: idSchema.optional().describe("The site whose managers may revise it."),
+  }),
+  response: officeDocumentSchema,
+  checkBody: requireStampable,
+  async handle({ caller, body: { type, title, file, ...body }, transact }) {
+    const siteId = owningSite(caller, body.siteId)
     return transact(async (db) => {
-      const added = await db.insert(documents).values({ companyId, type, version: 1 }).returning()
+      if (siteId) await requireIds(db, "site", sites.id, [siteId])
+      const added = await db
+        .insert(documents)
+        .values({ companyId: caller.companyId, siteId, type, version: 1 })
+        .returning()
       return storeVersion(db, onlyRow(added), title, file)
     })
   },
@@ -76,22 +103,28 @@ const addDocument = defineRoute({
 const addVersion = defineRoute({
   method: "POST",
   url: "/admin/documents/:id/versions",
-  callers: ["owner"],
+  callers: ["owner", "site_manager"],
   operationId: "addDocumentVersion",
   summary: "Issue a new version, which everyone assigned must sign again",
   maxFileBytes: FILE_RULES.document.maxBytes,
   params: idParams,
   body: uploadSchema.partial({ type: true, title: true }),
-  response: documentSchema,
-  async handle({ params, body: { type, title, file }, transact, services }) {
-    const before = await transact((db) => readDocument(db, params.id))
-    await requireStampable(file, services)
+  response: officeDocumentSchema,
+  checkBody: requireStampable,
+  async handle({ params, body: { type, title, file }, transact }) {
     return transact(async (db) => {
+      const before = await readDocument(db, params.id)
       const raised = await db
         .update(documents)
         .set({ type, version: sql`${documents.version} + 1` })
         .where(eq(documents.id, params.id))
         .returning()
+      if (raised.length === 0) {
+        throw new Refusal(
+          "forbidden",
+          "That document isn't your site's own, so only an owner can revise it.",
+        )
+      }
       return storeVersion(db, onlyRow(raised), title ?? before.title, file)
     })
   },
@@ -100,70 +133,44 @@ const addVersion = defineRoute({
 const listDocuments = defineRoute({
   method: "GET",
   url: "/admin/documents",
-  callers: ["owner"],
+  callers: ["owner", "site_manager"],
   operationId: "listDocuments",
   summary: "The company's documents, newest first",
-  query: pageQuerySchema,
-  response: pageSchema(documentSchema),
+  query: pageQuerySchema.extend({ type: documentTypeSchema.optional() }),
+  response: pageSchema(officeDocumentSchema),
   async handle({ query, transact }) {
-    const window = newestFirst(query, [documents.createdAt, documents.id])
+    const window = newestFirst(
+      query,
+      [documents.createdAt, documents.id],
+      eqIfGiven(documents.type, query.type),
+    )
     return toPage(await transact((db) => readDocuments(db, window)), query, (row) => row.createdAt)
   },
 })
 
-const assignRequestSchema = z.object({
-  documentId: idSchema,
-  workerIds: z
-    .array(idSchema)
-    .min(1, "Name at least one worker.")
-    .max(
-      MAX_WORKERS_AT_ONCE,
-      `Name at most ${MAX_WORKERS_AT_ONCE.toLocaleString("en-GB")} workers at a time.`,
-    ),
-})
-
-const assignDocument = defineRoute({
-  method: "POST",
-  url: "/admin/assignments",
-  callers: ["owner"],
-  operationId: "assignDocument",
-  summary: "Assign a document to workers; those who have it already are unaffected",
-  bodyLimit: 512 * 1024,
-  body: assignRequestSchema,
-  response: assignRequestSchema,
-  handle: ({ caller, body: { documentId, workerIds }, transact }) =>
+const getDocument = defineRoute({
+  method: "GET",
+  url: "/admin/documents/:id",
+  callers: ["owner", "site_manager"],
+  operationId: "getDocument",
+  summary: "A document with all its versions, newest first",
+  params: idParams,
+  response: officeDocumentSchema.extend({
+    versions: z.array(documentSchema.pick({ version: true, title: true, fileUrl: true })),
+  }),
+  handle: ({ params, transact }) =>
     transact(async (db) => {
-      await requireIds(db, "document", documents.id, [documentId])
-      await requireIds(db, "worker", workers.id, workerIds)
-      await assignDocuments(db, caller.companyId, [documentId], workerIds)
-      return { documentId, workerIds: [...new Set(workerIds)] }
+      const document = await readDocument(db, params.id)
+      const versions = await db
+        .select()
+        .from(documentVersions)
+        .where(eq(documentVersions.documentId, params.id))
+        .orderBy(desc(documentVersions.version))
+      return {
+        ...document,
+        versions: versions.map((row) => ({ ...row, fileUrl: fileUrl(row.fileId) })),
+      }
     }),
 })
 
-const listAssignments = defineRoute({
-  method: "GET",
-  url: "/admin/assignments",
-  callers: ["owner"],
-  operationId: "listAssignments",
-  summary: "Who has been given which document, and who has signed",
-  query: pageQuerySchema.extend({ documentId: idSchema.optional(), workerId: idSchema.optional() }),
-  response: pageSchema(assignmentSchema),
-  async handle({ query, transact }) {
-    const window = newestFirst(
-      query,
-      [assignments.createdAt, assignments.id],
-      eqIfGiven(assignments.documentId, query.documentId),
-      eqIfGiven(assignments.workerId, query.workerId),
-    )
-    const rows = await transact((db) => readAssignments(db, window))
-    return toPage(rows, query, (row) => row.createdAt)
-  },
-})
-
-export const adminDocumentRoutes = [
-  addDocument,
-  addVersion,
-  listDocuments,
-  assignDocument,
-  listAssignments,
-]
+export const adminDocumentRoutes = [addDocument, addVersion, listDocuments, getDocument]

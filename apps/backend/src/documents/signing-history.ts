@@ -22,6 +22,7 @@ export async function readSigningHistory(
   const ofDocuments = db
     .select({
       id: documentSignatures.id,
+      clientId: documentSignatures.clientId,
       kind: sql<Kind>`'document'`.as("kind"),
       title: documentVersions.title,
       version: documentSignatures.documentVersion,
@@ -35,6 +36,7 @@ export async function readSigningHistory(
   const ofDeclarations = db
     .select({
       id: declarations.id,
+      clientId: declarations.clientId,
       kind: sql<Kind>`'declaration'`.as("kind"),
       title: attendance.siteName,
       version: sql<number>`${attendance.agreementVersion}`,

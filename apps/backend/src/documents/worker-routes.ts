@@ -5,12 +5,13 @@ import {
   signRequestSchema,
 } from "@cwc/domain"
 import { and, eq } from "drizzle-orm"
+import { actedAt } from "../clock"
 import { newestFirst, pageQuerySchema, toPage } from "../db/paging"
 import { assignments, documentSignatures } from "../db/schema/documents"
 import { ownUpload } from "../files/own-uploads"
 import { Refusal } from "../http/refusals"
 import { defineRoute, idParams } from "../http/route"
-import { readAssignment, readAssignments } from "./records"
+import { isListed, readAssignment, readAssignments } from "./records"
 import { readSigningHistory } from "./signing-history"
 
 const listAssignments = defineRoute({
@@ -23,7 +24,7 @@ const listAssignments = defineRoute({
   response: pageSchema(assignmentSchema),
   async handle({ caller, query, transact }) {
     const own = eq(assignments.workerId, caller.workerId)
-    const window = newestFirst(query, [assignments.createdAt, assignments.id], own)
+    const window = newestFirst(query, [assignments.createdAt, assignments.id], own, isListed)
     const rows = await transact((db) => readAssignments(db, window))
     return toPage(rows, query, (row) => row.createdAt)
   },
@@ -38,7 +39,7 @@ const signDocument = defineRoute({
   params: idParams,
   body: signRequestSchema,
   response: assignmentSchema,
-  async handle({ caller, params, body, transact, services }) {
+  async handle({ caller, params, body, transact, services, request }) {
     const assignment = await transact(async (db) => {
       const [original] = await db
         .select({ assignmentId: documentSignatures.assignmentId })
@@ -59,7 +60,14 @@ const signDocument = defineRoute({
       // The first signature of a version stands, even against one from the worker's other phone.
       await db
         .insert(documentSignatures)
-        .values({ ...body, ...caller, assignmentId: id, signatureFileId: signature.id })
+        .values({
+          ...body,
+          ...caller,
+          assignmentId: id,
+          signatureFileId: signature.id,
+          signedAt: actedAt(body.signedAt, request),
+          phoneSignedAt: body.signedAt,
+        })
         .onConflictDoNothing()
       return readAssignment(db, id)
     })

@@ -2,28 +2,29 @@ import {
   adminCanMovePayPeriod,
   adminNoteSchema,
   calendarDateSchema,
+  formatDate,
   idSchema,
-  pageSchema,
   payPeriodSchema,
   payPeriodStateSchema,
 } from "@cwc/domain"
-import { eq } from "drizzle-orm"
 import * as z from "zod"
+import { logAccess } from "../access-log/log-access"
 import { onlyRow } from "../db/database"
-import { pageQuerySchema } from "../db/paging"
-import { payPeriods, periodSteps } from "../db/schema/pay"
+import { payPeriods } from "../db/schema/pay"
 import { workers } from "../db/schema/workers"
 import { Refusal } from "../http/refusals"
 import { requireIds } from "../http/require-ids"
 import { defineRoute, idParams } from "../http/route"
-import { entryListSchema, replaceHours } from "./hours"
-import { addStep, holdLastStep, readPeriodPage } from "./period-steps"
+import { entryListSchema, replaceHours, requirePossibleHours } from "./hours"
+import { markPaidAnswerSchema, markPaidSchema } from "./mark-paid"
+import { addPeriods, readOverlapping } from "./new-periods"
+import { addStep, addSteps, holdLastStep, lockPayRecords, readLastSteps } from "./period-steps"
 import { readPayPeriod } from "./records"
 
 const addPeriod = defineRoute({
   method: "POST",
   url: "/admin/pay-periods",
-  callers: ["owner"],
+  callers: ["owner", "payroll"],
   operationId: "addPayPeriod",
   summary: "Log a worker's hours for them to confirm",
   body: z
@@ -35,58 +36,49 @@ const addPeriod = defineRoute({
     })
     .refine(({ start, end }) => start <= end, "The period can't end before it starts."),
   response: payPeriodSchema,
-  handle: ({ caller: { companyId }, body: { workerId, start, end, entries }, transact }) =>
+  handle: ({ caller, body: { workerId, entries, ...dates }, transact }) =>
     transact(async (db) => {
       await requireIds(db, "worker", workers.id, [workerId])
-      const period = onlyRow(
-        await db.insert(payPeriods).values({ companyId, workerId, start, end }).returning(),
-      )
-      await replaceHours(db, period, entries)
-      await db.insert(periodSteps).values({
-        companyId,
-        workerId,
-        periodId: period.id,
-        position: 0,
-        state: "awaiting",
-        revision: 1,
-        at: new Date().toISOString(),
-      })
-      return readPayPeriod(db, period.id)
+      await requirePossibleHours(db, dates, entries)
+      await lockPayRecords(db, caller.companyId)
+      const [other] = await readOverlapping(db, [workerId], dates)
+      if (other) {
+        throw new Refusal(
+          "already_exists",
+          `That worker already has hours for ${formatDate(other.start)} to ${formatDate(other.end)} (period ${other.id}). Correct that period, or void it first.`,
+        )
+      }
+      const { id } = onlyRow(await addPeriods(db, caller, dates, [{ workerId, entries }]))
+      await logAccess(db, caller, "hours.change", [workerId])
+      return readPayPeriod(db, id)
     }),
-})
-
-const listPeriods = defineRoute({
-  method: "GET",
-  url: "/admin/pay-periods",
-  callers: ["owner"],
-  operationId: "listPayPeriods",
-  summary: "Pay periods, latest first",
-  query: pageQuerySchema.extend({
-    workerId: idSchema.optional(),
-    state: payPeriodStateSchema.optional(),
-  }),
-  response: pageSchema(payPeriodSchema),
-  handle: ({ query, transact }) => transact((db) => readPeriodPage(db, query)),
 })
 
 const correctHours = defineRoute({
   method: "PATCH",
   url: "/admin/pay-periods/:id",
-  callers: ["owner"],
+  callers: ["owner", "payroll"],
   operationId: "correctHours",
   summary: "Replace the hours of a period that is awaiting or disputed",
   params: idParams,
   body: z.object({ entries: entryListSchema, adminNote: adminNoteSchema.nullish() }),
   response: payPeriodSchema,
-  handle: ({ params, body: { entries, adminNote }, transact }) =>
+  handle: ({ caller, params, body: { entries, adminNote }, transact }) =>
     transact(async (db) => {
       const last = await holdLastStep(db, params.id)
-      if (last.state === "confirmed" || last.state === "paid") {
+      if (last.state !== "awaiting" && last.state !== "disputed") {
         throw new Refusal("wrong_state", `Those hours are ${last.state}, so they can't be changed.`)
       }
-      const period = onlyRow(await db.select().from(payPeriods).where(eq(payPeriods.id, params.id)))
-      await replaceHours(db, period, entries)
-      await addStep(db, last, { revision: last.revision + 1, adminNote })
+      const before = await readPayPeriod(db, params.id)
+      await requirePossibleHours(db, before, entries)
+      await replaceHours(db, last, entries)
+      await addStep(db, last, {
+        revision: last.revision + 1,
+        adminNote,
+        actorName: caller.actor.name,
+        entriesBefore: before.entries.map(({ date, hours, siteId }) => ({ date, hours, siteId })),
+      })
+      await logAccess(db, caller, "hours.change", [last.workerId])
       return readPayPeriod(db, params.id)
     }),
 })
@@ -94,14 +86,20 @@ const correctHours = defineRoute({
 const movePeriod = defineRoute({
   method: "POST",
   url: "/admin/pay-periods/:id/state",
-  callers: ["owner"],
+  callers: ["owner", "payroll"],
   operationId: "setPayPeriodState",
-  summary: "Resolve a disputed period, which returns it to awaiting, or mark a confirmed one paid",
+  summary: "Resolve a disputed period, mark a confirmed one paid, or void one that is not yet paid",
   params: idParams,
-  body: z.object({ state: payPeriodStateSchema, adminNote: adminNoteSchema.nullish() }),
+  body: z
+    .object({ state: payPeriodStateSchema, adminNote: adminNoteSchema.nullish() })
+    .refine(
+      ({ state, adminNote }) => state !== "void" || adminNote,
+      "Say why the period is void, as adminNote. The worker will read it.",
+    ),
   response: payPeriodSchema,
-  handle: ({ params, body, transact }) =>
+  handle: ({ caller, params, body, transact }) =>
     transact(async (db) => {
+      await lockPayRecords(db, caller.companyId)
       const last = await holdLastStep(db, params.id)
       if (!adminCanMovePayPeriod(last.state, body.state)) {
         throw new Refusal(
@@ -109,12 +107,46 @@ const movePeriod = defineRoute({
           `A period that is ${last.state} can't be marked ${body.state}.`,
         )
       }
-      const moved = await addStep(db, last, body)
+      const moved = await addStep(db, last, { ...body, actorName: caller.actor.name })
       if (moved.state === "resolved") {
         await addStep(db, moved, { state: "awaiting", revision: moved.revision + 1 })
       }
+      await logAccess(db, caller, "hours.change", [last.workerId])
       return readPayPeriod(db, params.id)
     }),
 })
 
-export const adminPeriodRoutes = [addPeriod, listPeriods, correctHours, movePeriod]
+const markPaid = defineRoute({
+  method: "POST",
+  url: "/admin/pay-periods/mark-paid",
+  callers: ["owner", "payroll"],
+  operationId: "markPayPeriodsPaid",
+  summary: "Mark many confirmed periods paid: all or none. Those already paid are unaffected.",
+  bodyLimit: 128 * 1024,
+  body: markPaidSchema,
+  response: markPaidAnswerSchema,
+  handle: ({ caller, body: { ids, adminNote }, transact }) =>
+    transact(async (db) => {
+      await requireIds(db, "pay period", payPeriods.id, ids)
+      // Only the office can move a confirmed period, so this one lock covers them all.
+      await lockPayRecords(db, caller.companyId)
+      const unpaid = (await readLastSteps(db, ids)).filter((last) => last.state !== "paid")
+      const unready = unpaid.find((last) => !adminCanMovePayPeriod(last.state, "paid"))
+      if (unready) {
+        throw new Refusal(
+          "wrong_state",
+          `A period that is ${unready.state} can't be marked paid. It is number ${ids.indexOf(unready.periodId) + 1} in the list.`,
+        )
+      }
+      await addSteps(db, unpaid, { state: "paid", adminNote, actorName: caller.actor.name })
+      await logAccess(
+        db,
+        caller,
+        "hours.change",
+        unpaid.map((last) => last.workerId),
+      )
+      return { paid: unpaid.length, alreadyPaid: ids.length - unpaid.length }
+    }),
+})
+
+export const adminPeriodRoutes = [addPeriod, correctHours, movePeriod, markPaid]

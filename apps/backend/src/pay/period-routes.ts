@@ -7,14 +7,16 @@ import {
   payPeriodSchema,
 } from "@cwc/domain"
 import { and, eq } from "drizzle-orm"
+import * as z from "zod"
 import { actedAt } from "../clock"
 import type { Db } from "../db/database"
-import { takeTurnOn } from "../db/locks"
+import { lockRecord } from "../db/locks"
 import { pageQuerySchema } from "../db/paging"
 import { periodSteps } from "../db/schema/pay"
 import { Refusal } from "../http/refusals"
 import { defineRoute, idParams } from "../http/route"
-import { addStep, holdLastStep, readPeriodPage } from "./period-steps"
+import { readPeriodPage } from "./lists"
+import { addStep, holdLastStep } from "./period-steps"
 import { readPayPeriod } from "./records"
 
 interface Answer {
@@ -32,7 +34,7 @@ async function answerPeriod(
   answer: Answer,
 ): Promise<PayPeriod> {
   // A simultaneous repeat must find its original, or it would be refused as a second answer.
-  await takeTurnOn(db, answer.clientId)
+  await lockRecord(db, answer.clientId)
   const [original] = await db
     .select({ periodId: periodSteps.periodId })
     .from(periodSteps)
@@ -43,9 +45,11 @@ async function answerPeriod(
         eq(periodSteps.state, answer.state),
       ),
     )
+  const last = await holdLastStep(db, original?.periodId ?? periodId)
+  if (last.state === "void") {
+    throw new Refusal("wrong_state", "The office has withdrawn those hours.")
+  }
   if (original) return readPayPeriod(db, original.periodId)
-
-  const last = await holdLastStep(db, periodId)
   if (!canAnswerPayPeriod(last.state)) {
     throw new Refusal("wrong_state", `Those hours are already ${last.state}.`)
   }
@@ -65,7 +69,9 @@ const listPeriods = defineRoute({
   callers: ["worker"],
   operationId: "listMyPayPeriods",
   summary: "The worker's pay periods, latest first",
-  query: pageQuerySchema,
+  query: pageQuerySchema.extend({
+    includeVoid: z.stringbool().optional().describe("Also list periods that the office voided."),
+  }),
   response: pageSchema(payPeriodSchema),
   handle: ({ caller: { workerId }, query, transact }) =>
     transact((db) => readPeriodPage(db, { ...query, workerId })),

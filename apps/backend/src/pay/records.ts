@@ -13,7 +13,9 @@ import {
 } from "../db/schema/pay"
 import { sites } from "../db/schema/sites"
 import { fileUrl } from "../files/urls"
+import { groupBy } from "../group-by"
 import { found } from "../http/refusals"
+import { claimHistory, periodHistory } from "./timeline"
 
 export type ClaimRecord = Claim & { createdAt: string }
 
@@ -39,11 +41,17 @@ export async function readPayPeriods(db: Db, window: PageWindow): Promise<PayPer
     .where(inArray(hoursEntries.periodId, ids))
     .orderBy(hoursEntries.date, hoursEntries.position)
 
+  const stepsOf = groupBy(allSteps, (step) => step.periodId)
+  const entriesOf = groupBy(allEntries, (entry) => entry.periodId)
+
   return rows.map((period) => {
-    const steps = allSteps.filter((step) => step.periodId === period.id)
-    const entries = allEntries
-      .filter((entry) => entry.periodId === period.id)
-      .map(({ date, hours, siteId, siteName }) => ({ date, hours, siteId, siteName }))
+    const steps = stepsOf(period.id)
+    const entries = entriesOf(period.id).map(({ date, hours, siteId, siteName }) => ({
+      date,
+      hours,
+      siteId,
+      siteName,
+    }))
     const { state, revision } = onlyRow(steps.slice(-1))
     return {
       ...period,
@@ -54,9 +62,7 @@ export async function readPayPeriods(db: Db, window: PageWindow): Promise<PayPer
       disputeReason: steps.findLast((step) => step.disputeReason)?.disputeReason ?? null,
       // A fresh dispute clears the note, which would otherwise read as the reply to it.
       adminNote: steps.findLast((step) => step.adminNote ?? step.disputeReason)?.adminNote ?? null,
-      history: steps
-        .filter((step, index) => step.state !== steps[index - 1]?.state)
-        .map((step) => ({ state: step.state, at: step.at })),
+      history: periodHistory(steps, entries),
     }
   })
 }
@@ -97,10 +103,7 @@ export async function readClaims(db: Db, window: PageWindow): Promise<ClaimRecor
       receiptUrls: receipts.map((receipt) => receipt.url),
       state: decisions.at(-1)?.state ?? "submitted",
       adminNote: decisions.findLast((decision) => decision.adminNote)?.adminNote ?? null,
-      history: [
-        { state: "submitted", at: submittedAt },
-        ...decisions.map(({ state, at }) => ({ state, at })),
-      ],
+      history: claimHistory(submittedAt, decisions),
     }
   })
 }

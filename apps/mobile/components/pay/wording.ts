@@ -21,6 +21,7 @@ export const STATE_TAGS: Record<PayState, StatusTagProps> = {
   disputed: { label: "Disputed", tone: "danger" },
   resolved: { label: "Resolved", tone: "info" },
   paid: { label: "Paid", tone: "success" },
+  void: { label: "Withdrawn", tone: "neutral" },
 }
 
 export function tagOf({ state, queued }: { state: PayState; queued: boolean }): StatusTagProps {

@@ -1,9 +1,18 @@
 import { sql } from "drizzle-orm"
-import { boolean, date, index, pgTable, text, unique, uuid } from "drizzle-orm/pg-core"
+import { boolean, date, index, pgPolicy, pgTable, text, unique, uuid } from "drizzle-orm/pg-core"
 import { instant, workerColumns } from "../columns"
-import { ownerMay, allow, ownRows, policies, workerMay } from "../policies"
+import { ownerMay, allow, managedWorkerRows, ownRows, policies, workerMay } from "../policies"
+import { DATABASE_ROLES } from "../scope"
 import { citesOwnFile } from "./files"
 import { belongsToWorker } from "./workers"
+
+/** A worker corrects a card by replacing it, so one that was verified can't be altered. */
+const workerMayOnlyRemove = pgPolicy("worker_update", {
+  to: DATABASE_ROLES.worker,
+  for: "update",
+  using: sql`${ownRows} and removed_at is null`,
+  withCheck: sql`${ownRows} and removed_at is not null`,
+})
 
 export const certifications = pgTable(
   "certifications",
@@ -30,7 +39,9 @@ export const certifications = pgTable(
     ...policies(
       workerMay("select"),
       allow("worker", sql`${ownRows} and not verified`, "insert"),
+      [workerMayOnlyRemove],
       ownerMay("select", "update"),
+      allow("site_manager", managedWorkerRows, "select", "update"),
     ),
   ],
 )

@@ -1,10 +1,26 @@
 import type { FilePurpose, FileType } from "@cwc/domain"
-import { sql } from "drizzle-orm"
+import { type SQL, sql } from "drizzle-orm"
 import type { AnyPgColumn, ForeignKeyBuilder } from "drizzle-orm/pg-core"
 import { check, index, pgTable, primaryKey, text, unique, uuid } from "drizzle-orm/pg-core"
 import { bytes, companyColumns, instant, ownedReference } from "../columns"
 import { ownerMay, allow, companyRows, ownRows, policies } from "../policies"
 import { belongsToWorker } from "./workers"
+
+// Staff see a file when they can see a record that cites it. Those tables are named in plain SQL
+// because their modules import this one. Unlike `exists`, a subquery that gives a value is never
+// planned as a read of its whole table.
+const citedIn = (table: string, columns: string): SQL =>
+  sql.raw(
+    `(select true from ${table} c where c.worker_id = files.worker_id and files.id in (${columns}) limit 1)`,
+  )
+
+const citedAtManagedSite = sql`${companyRows} and case purpose
+  when 'document' then id in (select v.file_id from document_versions v)
+  when 'certification' then ${citedIn("certifications", "c.photo_file_id")}
+  else ${citedIn("document_signatures", "c.signature_file_id, c.stamped_file_id")}
+    or ${citedIn("declarations", "c.signature_file_id")} end`
+
+const companyDocument = sql`${companyRows} and worker_id is null`
 
 /** A file with no worker is one of the company's documents, which all its workers may read. */
 export const files = pgTable(
@@ -39,7 +55,10 @@ export const files = pgTable(
       allow("worker", sql`${companyRows} and (${ownRows} or worker_id is null)`, "select"),
       allow("worker", sql`${ownRows} and purpose <> 'stamped_copy'`, "insert"),
       ownerMay("select"),
-      allow("owner", sql`${companyRows} and worker_id is null`, "insert"),
+      allow("owner", companyDocument, "insert"),
+      allow("site_manager", citedAtManagedSite, "select"),
+      allow("site_manager", companyDocument, "insert"),
+      allow("payroll", sql`${companyRows} and ${citedIn("claim_receipts", "c.file_id")}`, "select"),
     ),
   ],
 )

@@ -1,11 +1,13 @@
-import type { ClaimCategory, ClaimState, PayPeriodState } from "@cwc/domain"
+import type { ClaimCategory, ClaimState, HoursEntry, PayPeriodState } from "@cwc/domain"
 import { sql } from "drizzle-orm"
-import type { AnyPgColumn, ForeignKeyBuilder } from "drizzle-orm/pg-core"
+import type { AnyPgColumn, ForeignKeyBuilder, PgPolicy } from "drizzle-orm/pg-core"
 import {
+  boolean,
   date,
   doublePrecision,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -13,10 +15,15 @@ import {
   uuid,
 } from "drizzle-orm/pg-core"
 import { instant, ownedReference, workerColumns } from "../columns"
-import { ownerMay, allow, companyRows, ownRows, policies, workerMay } from "../policies"
+import { ownerMay, allow, companyRows, ownRows, payrollMay, policies, workerMay } from "../policies"
 import { citesOwnFile } from "./files"
 import { belongsToSite } from "./sites"
 import { belongsToWorker } from "./workers"
+
+const payOfficeMay: typeof ownerMay = (...commands): PgPolicy[] => [
+  ...ownerMay(...commands),
+  ...payrollMay(...commands),
+]
 
 export const payPeriods = pgTable(
   "pay_periods",
@@ -25,12 +32,18 @@ export const payPeriods = pgTable(
     ...workerColumns,
     start: date().notNull(),
     end: date().notNull(),
+    /** Paid or void. Repeated from its steps, so that finding open periods skips years of old ones. */
+    settled: boolean().notNull().default(false),
   },
   (t) => [
     unique().on(t.workerId, t.id),
     index().on(t.companyId, t.start, t.id),
+    index("pay_periods_unsettled")
+      .on(t.companyId, t.start, t.id)
+      .where(sql`not settled`),
+    index().on(t.workerId, t.end),
     belongsToWorker(t),
-    ...policies(workerMay("select"), ownerMay("select", "insert")),
+    ...policies(workerMay("select"), payOfficeMay("select", "insert", "update")),
   ],
 )
 
@@ -54,14 +67,17 @@ export const hoursEntries = pgTable(
     belongsToWorker(t),
     belongsToSite(t),
     partOfPeriod(t),
-    ...policies(workerMay("select"), ownerMay("select", "insert", "delete")),
+    ...policies(workerMay("select"), payOfficeMay("select", "insert", "delete")),
   ],
 )
 
 const answersTheStepBefore = sql`${ownRows} and state in ('confirmed', 'disputed')
-  and admin_note is null and exists (select from period_steps asked
+  and admin_note is null and actor_name is null and entries_before is null
+  and exists (select from period_steps asked
     where asked.period_id = period_steps.period_id and asked.position = period_steps.position - 1
       and asked.state = 'awaiting' and asked.revision = period_steps.revision)`
+
+const notTheWorkersAnswer = sql`${companyRows} and client_id is null and state <> 'confirmed'`
 
 /** Append-only. A period's state and revision are those of its last step. */
 export const periodSteps = pgTable(
@@ -76,6 +92,9 @@ export const periodSteps = pgTable(
     clientId: uuid(),
     disputeReason: text(),
     adminNote: text(),
+    actorName: text(),
+    /** On a correction, the hours that it replaced. */
+    entriesBefore: jsonb().$type<HoursEntry[]>(),
   },
   (t) => [
     primaryKey({ columns: [t.periodId, t.position] }),
@@ -85,8 +104,9 @@ export const periodSteps = pgTable(
     ...policies(
       workerMay("select"),
       allow("worker", answersTheStepBefore, "insert"),
-      ownerMay("select"),
-      allow("owner", sql`${companyRows} and client_id is null and state <> 'confirmed'`, "insert"),
+      payOfficeMay("select"),
+      allow("owner", notTheWorkersAnswer, "insert"),
+      allow("payroll", notTheWorkersAnswer, "insert"),
     ),
   ],
 )
@@ -112,7 +132,7 @@ export const claims = pgTable(
     unique().on(t.workerId, t.clientId),
     index().on(t.companyId, t.createdAt, t.id),
     belongsToWorker(t),
-    ...policies(workerMay("select", "insert"), ownerMay("select")),
+    ...policies(workerMay("select", "insert"), payOfficeMay("select")),
   ],
 )
 
@@ -140,7 +160,7 @@ export const claimReceipts = pgTable(
     ...policies(
       workerMay("select"),
       allow("worker", ofUndecidedClaim, "insert"),
-      ownerMay("select"),
+      payOfficeMay("select"),
     ),
   ],
 )
@@ -155,12 +175,13 @@ export const claimDecisions = pgTable(
     state: text().$type<ClaimState>().notNull(),
     at: instant().notNull(),
     adminNote: text(),
+    actorName: text(),
   },
   (t) => [
     primaryKey({ columns: [t.claimId, t.position] }),
     index().on(t.workerId),
     belongsToWorker(t),
     partOfClaim(t),
-    ...policies(workerMay("select"), ownerMay("select", "insert")),
+    ...policies(workerMay("select"), payOfficeMay("select", "insert")),
   ],
 )

@@ -1,0 +1,111 @@
+import {
+  draftHours,
+  heldVisitSchema,
+  idSchema,
+  payPeriodSchema,
+  TIME_ZONE,
+  totalHours,
+  type VisitToPay,
+} from "@cwc/domain"
+import { and, gte, lt, sql } from "drizzle-orm"
+import * as z from "zod"
+import { startOfUkDay } from "../attendance/uk-days"
+import type { Db } from "../db/database"
+import { isAnyOf } from "../db/filters"
+import { jsonRows } from "../db/json-rows"
+import { attendance } from "../db/schema/attendance"
+import { workers } from "../db/schema/workers"
+import { groupBy } from "../group-by"
+import { workerNameFields } from "../workers/named-records"
+import { type Dates, readOverlapping } from "./new-periods"
+
+/** Few enough that working on their visits keeps no other request waiting. */
+const WORKERS_AT_ONCE = 50
+
+export const hoursDraftSchema = payPeriodSchema
+  .pick({ entries: true, totalHours: true })
+  .extend({
+    workerId: idSchema,
+    ...workerNameFields,
+    held: z.array(heldVisitSchema).describe("Not in the hours, and waiting for a decision."),
+    periods: z
+      .array(
+        payPeriodSchema.pick({ id: true, start: true, end: true, state: true, totalHours: true }),
+      )
+      .describe("Already sent, for some of these dates."),
+    status: z.enum(["ready", "held", "already_sent", "no_hours"]),
+  })
+  .meta({ id: "HoursDraft" })
+export type HoursDraft = z.infer<typeof hoursDraftSchema> & { visits: VisitToPay[] }
+
+async function readVisits(
+  db: Db,
+  workerIds: string[],
+  { start, end }: Dates,
+): Promise<(VisitToPay & { workerId: string })[]> {
+  const { workerId, siteId, siteName, startedAt, endedAt } = attendance
+  const visits = jsonRows({
+    attendanceId: attendance.id,
+    workerId,
+    siteId,
+    siteName,
+    startedAt,
+    endedAt,
+    date: sql<string>`(${startedAt} at time zone ${TIME_ZONE}::text)::date`,
+    flags: attendance.reviewFlags,
+    endGuessed: sql<boolean>`${attendance.endGuess} is not null`,
+    reviewed: sql<boolean>`${attendance.reviewedAt} is not null`,
+  })
+  const rows = await db
+    .select({ visits })
+    .from(attendance)
+    .where(
+      and(
+        isAnyOf(workerId, workerIds),
+        gte(startedAt, startOfUkDay(start)),
+        lt(startedAt, startOfUkDay(end, 1)),
+      ),
+    )
+  return rows.flatMap((row) => row.visits).sort((a, b) => a.startedAt.localeCompare(b.startedAt))
+}
+
+function statusOf({
+  periods,
+  held,
+  entries,
+}: Pick<HoursDraft, "periods" | "held" | "entries">): HoursDraft["status"] {
+  if (periods.length > 0) return "already_sent"
+  if (held.length > 0) return "held"
+  return entries.length > 0 ? "ready" : "no_hours"
+}
+
+/** The drafts of these workers, or of everyone with a visit, in batches and in order of name. */
+export async function* readDrafts(
+  db: Db,
+  { workerIds, ...dates }: Dates & { workerIds?: string[] },
+  decidedHours: ReadonlyMap<string, number> = new Map(),
+): AsyncGenerator<HoursDraft[]> {
+  const people = await db
+    .select({ workerId: workers.id, fullName: workers.fullName, trade: workers.trade })
+    .from(workers)
+    .where(workerIds && isAnyOf(workers.id, workerIds))
+    .orderBy(sql`lower(${workers.fullName})`, workers.id)
+  for (let from = 0; from < people.length; from += WORKERS_AT_ONCE) {
+    const batch = people.slice(from, from + WORKERS_AT_ONCE)
+    const ids = batch.map((person) => person.workerId)
+    const visitsOf = groupBy(await readVisits(db, ids, dates), (visit) => visit.workerId)
+    const periodsOf = groupBy(await readOverlapping(db, ids, dates), (period) => period.workerId)
+    yield batch.flatMap((person) => {
+      const visits = visitsOf(person.workerId)
+      if (visits.length === 0 && !workerIds) return []
+      const draft = { ...draftHours(visits, decidedHours), periods: periodsOf(person.workerId) }
+      return {
+        ...person,
+        ...draft,
+        visits,
+        totalHours: totalHours(draft.entries),
+        status: statusOf(draft),
+      }
+    })
+  }
+}
