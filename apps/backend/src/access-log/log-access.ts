@@ -4,7 +4,9 @@ import { sql } from "drizzle-orm"
 import type { Db } from "../db/database"
 import { prepared } from "../db/prepared"
 import { accessLog, accessLogWorkers } from "../db/schema/access-log"
+import { afterCommit } from "../db/transactions"
 import type { NamedCaller } from "../http/callers"
+import { readsLoggedThisHour } from "./repeated-reads"
 
 const insertEntry = prepared((db) => {
   const id = sql.placeholder("id")
@@ -28,11 +30,15 @@ const insertEntry = prepared((db) => {
 /** Records that a caller read or changed these workers' data. Call it in the same transaction. */
 export async function logAccess(
   db: Db,
-  { companyId, role, actor }: NamedCaller,
+  caller: NamedCaller,
   action: AccessAction,
   workerIds: readonly string[],
 ): Promise<void> {
-  if (workerIds.length === 0) return
+  const logged = action.endsWith(".read") ? readsLoggedThisHour(caller, action) : new Set<string>()
+  const unlogged = workerIds.filter((id) => !logged.has(id))
+  if (unlogged.length === 0) return
+
+  const { companyId, role, actor } = caller
   await insertEntry(db).execute({
     id: randomUUID(),
     companyId,
@@ -40,6 +46,9 @@ export async function logAccess(
     actorName: actor.name,
     role,
     action,
-    workerIds: [...new Set(workerIds)],
+    workerIds: [...new Set(unlogged)],
+  })
+  afterCommit(db, () => {
+    for (const id of unlogged) logged.add(id)
   })
 }

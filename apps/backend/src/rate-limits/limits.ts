@@ -4,6 +4,7 @@
  */
 export const LIMITS = {
   missesByNetwork: { tries: 500, minutes: 15 },
+  staffMissesByNetwork: { tries: 50, minutes: 15 },
   lookUpsByAccountOnNetwork: { tries: 30, minutes: 15 },
   mailsByAccountOnNetwork: { tries: 5, minutes: 15 },
   mailsByNetwork: { tries: 600, minutes: 15 },

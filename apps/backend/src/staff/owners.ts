@@ -1,6 +1,6 @@
-import { and, eq } from "drizzle-orm"
+import { and, eq, isNotNull } from "drizzle-orm"
 import type { Db } from "../db/database"
-import { takeTurnOn } from "../db/locks"
+import { lockRecord } from "../db/locks"
 import { adminKeys, staff } from "../db/schema/staff"
 import { Refusal } from "../http/refusals"
 
@@ -13,15 +13,14 @@ export async function ownerAddresses(db: Db, companyId: string): Promise<string[
 }
 
 /**
- * The ways into a company as its owner, weakest first. A key can be lost, and an invitation
- * may have gone to a mistyped address.
+ * The ways into a company as its owner, weakest first. A key can be lost. Someone who has never
+ * signed in doesn't count, since their address may be mistyped.
  */
-const WAYS_IN = ["none", "key", "invited", "signed_in"] as const
+const WAYS_IN = ["none", "key", "person"] as const
 
 async function bestWayIn(db: Db): Promise<(typeof WAYS_IN)[number]> {
-  const owners = await db.select().from(staff).where(eq(staff.role, "owner"))
-  if (owners.some((owner) => owner.lastSignedInAt)) return "signed_in"
-  if (owners.length > 0) return "invited"
+  const isProvenOwner = and(eq(staff.role, "owner"), isNotNull(staff.lastSignedInAt))
+  if ((await db.$count(staff, isProvenOwner)) > 0) return "person"
   return (await db.$count(adminKeys, eq(adminKeys.role, "owner"))) > 0 ? "key" : "none"
 }
 
@@ -32,7 +31,7 @@ export async function keepingAnOwner<T>(
   change: () => Promise<T>,
 ): Promise<T> {
   // Two owners could otherwise remove each other at the same moment.
-  await takeTurnOn(db, companyId)
+  await lockRecord(db, companyId)
   const before = await bestWayIn(db)
   const result = await change()
   if (WAYS_IN.indexOf(await bestWayIn(db)) < WAYS_IN.indexOf(before)) {
