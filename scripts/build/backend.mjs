@@ -22,6 +22,7 @@ const buildPrograms = () =>
       demo: join(SOURCE, "modes/demo.ts"),
       serve: join(SOURCE, "modes/serve.ts"),
       "stand-in": join(SOURCE, "modes/stand-in.ts"),
+      "crew-reader": join(SOURCE, "crew-import/reader/main.ts"),
       "pdf-worker": join(SOURCE, "stamping/pdf-process/main.ts"),
     },
     outdir: OUTPUT,

@@ -71,6 +71,15 @@ CREATE TABLE "sweep_schedule" (
 );
 --> statement-breakpoint
 ALTER TABLE "sweep_schedule" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "retention_periods" (
+	"company_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"days" integer NOT NULL,
+	CONSTRAINT "retention_periods_company_id_kind_pk" PRIMARY KEY("company_id","kind"),
+	CONSTRAINT "retention_periods_are_positive" CHECK (days > 0)
+);
+--> statement-breakpoint
+ALTER TABLE "retention_periods" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "roll_call_marks" (
 	"id" uuid NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -214,6 +223,16 @@ ALTER TABLE "site_agreements" ADD COLUMN "translations" jsonb DEFAULT '{}'::json
 ALTER TABLE "sites" ADD COLUMN "former_names" text[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE "sites" ADD COLUMN "required_ppe" text[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE "sites" ADD COLUMN "assembly_point" text;--> statement-breakpoint
+ALTER TABLE "worker_tokens" ADD COLUMN "id" uuid DEFAULT gen_random_uuid() NOT NULL;--> statement-breakpoint
+ALTER TABLE "worker_tokens" ADD COLUMN "kind" text DEFAULT 'unknown' NOT NULL;--> statement-breakpoint
+ALTER TABLE "worker_tokens" ADD COLUMN "signed_in_at" timestamp(3) with time zone;--> statement-breakpoint
+ALTER TABLE "workers" ADD COLUMN "email_hint" text GENERATED ALWAYS AS (left(email, 1) || '*' || right(split_part(email, '@', 1), 2) || '@' || left(split_part(email, '@', 2), 1)) STORED;--> statement-breakpoint
+ALTER TABLE "workers" ADD COLUMN "invited_at" timestamp(3) with time zone;--> statement-breakpoint
+ALTER TABLE "workers" ADD COLUMN "first_signed_in_at" timestamp(3) with time zone;--> statement-breakpoint
+ALTER TABLE "workers" ADD COLUMN "erased_at" timestamp(3) with time zone;--> statement-breakpoint
+ALTER TABLE "workers" ADD COLUMN "kept_records" text[];--> statement-breakpoint
+ALTER TABLE "workers" ADD COLUMN "kept_reason" text;--> statement-breakpoint
+ALTER TABLE "workers" ADD COLUMN "kept_until" date;--> statement-breakpoint
 ALTER TABLE "access_log" ADD CONSTRAINT "access_log_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "access_log_workers" ADD CONSTRAINT "access_log_workers_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "access_log_workers" ADD CONSTRAINT "access_log_workers_entry_id_fk" FOREIGN KEY ("company_id","entry_id") REFERENCES "public"."access_log"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -222,6 +241,7 @@ ALTER TABLE "attendance_corrections" ADD CONSTRAINT "attendance_corrections_atte
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mail_outbox" ADD CONSTRAINT "mail_outbox_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mail_outbox" ADD CONSTRAINT "mail_outbox_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "retention_periods" ADD CONSTRAINT "retention_periods_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "roll_call_marks" ADD CONSTRAINT "roll_call_marks_site_id_fk" FOREIGN KEY ("company_id","site_id") REFERENCES "public"."sites"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "roll_call_marks" ADD CONSTRAINT "roll_call_marks_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "roll_call_marks" ADD CONSTRAINT "roll_call_marks_visitor_id_fk" FOREIGN KEY ("site_id","visitor_id","company_id") REFERENCES "public"."visitors"("site_id","id","company_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -337,9 +357,10 @@ CREATE POLICY "site_manager_update" ON "site_workers" AS PERMISSIVE FOR UPDATE T
 CREATE POLICY "site_manager_select" ON "sites" AS PERMISSIVE FOR SELECT TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "site_manager_update" ON "sites" AS PERMISSIVE FOR UPDATE TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "payroll_select" ON "sites" AS PERMISSIVE FOR SELECT TO "cwc_payroll" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "worker_delete" ON "worker_tokens" AS PERMISSIVE FOR DELETE TO "cwc_worker" USING (worker_id = nullif(current_setting('cwc.worker_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "site_manager_select" ON "workers" AS PERMISSIVE FOR SELECT TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid
   and id in (select s.worker_id from site_workers s where s.site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[])
-    and (s.withdrawn_at is null or exists
+    and (s.withdrawn_at is null or s.withdrawn_at > now() - interval '2 days' or exists
       (select from attendance a where a.worker_id = s.worker_id and a.site_id = s.site_id))));--> statement-breakpoint
 CREATE POLICY "payroll_select" ON "workers" AS PERMISSIVE FOR SELECT TO "cwc_payroll" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "system_all" ON "access_log" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
@@ -384,6 +405,12 @@ CREATE POLICY "admin_select" ON "mail_outbox" AS PERMISSIVE FOR SELECT TO "cwc_a
 CREATE POLICY "site_manager_select" ON "mail_outbox" AS PERMISSIVE FOR SELECT TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and worker_id in
   (select s.worker_id from site_workers s where s.site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]) and s.withdrawn_at is null) and kind = 'invitation');--> statement-breakpoint
 CREATE POLICY "system_all" ON "sweep_schedule" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
+CREATE POLICY "system_all" ON "retention_periods" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
+CREATE POLICY "worker_select" ON "retention_periods" AS PERMISSIVE FOR SELECT TO "cwc_worker" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "admin_select" ON "retention_periods" AS PERMISSIVE FOR SELECT TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "admin_insert" ON "retention_periods" AS PERMISSIVE FOR INSERT TO "cwc_admin" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "admin_update" ON "retention_periods" AS PERMISSIVE FOR UPDATE TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "admin_delete" ON "retention_periods" AS PERMISSIVE FOR DELETE TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "system_all" ON "roll_call_marks" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
 CREATE POLICY "admin_select" ON "roll_call_marks" AS PERMISSIVE FOR SELECT TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "site_manager_select" ON "roll_call_marks" AS PERMISSIVE FOR SELECT TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint

@@ -1,6 +1,13 @@
+import { keptRecordsSweep } from "./erasure/keep"
 import type { Sweep } from "./jobs/sweeps"
 import { oldMailSweep } from "./mail/records"
+import { retentionSweep } from "./retention/sweep"
 import { signInSweep } from "./sign-in/sweep"
 
 /** Everything that the servers do on a timetable. */
-export const sweeps: readonly Sweep[] = [oldMailSweep, signInSweep]
+export const sweeps: readonly Sweep[] = [
+  retentionSweep,
+  keptRecordsSweep,
+  oldMailSweep,
+  signInSweep,
+]

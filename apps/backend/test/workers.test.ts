@@ -26,14 +26,14 @@ test("an admin pages through their workers and edits one", async () => {
   })
 })
 
-test("an admin can send a worker's address back, but never change it", async () => {
-  const worker = await company.inviteWorker()
+test("an admin can send a worker's address back, but not change it once they have signed in", async () => {
+  const worker = await company.addWorker()
   const path = `/admin/workers/${worker.id}`
   await admin.patch(path, { email: worker.email.toUpperCase() })
   const answer = await admin.send("PATCH", path, { email: "admin@example.com", trade: "Roofer" })
   expect([answer.status, answer.body.error.message]).toEqual([
     422,
-    "A worker's address can't be changed. Invite the new one.",
+    "A worker's address can't be changed once they have signed in. Invite the new one.",
   ])
   expect(await admin.get(path)).toMatchObject({ email: worker.email, trade: "Joiner" })
 })

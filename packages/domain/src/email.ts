@@ -13,16 +13,23 @@ function tidyAddress(typed: string): string {
     .replace(/^mailto:|[.,;]+$/g, "")
 }
 
-export const emailSchema = z
+/** Mail programs repeat an address as its own name, so only different ones count. */
+function isOneAddress(typed: string): boolean {
+  const text = typed.normalize("NFKC")
+  const addresses = text.match(/[^\s<>,;"]*@[^\s<>,;"]*/g) ?? []
+  const distinct = new Set(addresses.map((address) => tidyAddress(address).replaceAll("'", "")))
+  return distinct.size <= 1 && !/;[^<]*</.test(text)
+}
+
+const typedAddressSchema = z
   .string(EMAIL_HINT)
   .max(254, { error: EMAIL_HINT, abort: true })
-  .overwrite(tidyAddress)
-  .check(z.email(EMAIL_HINT))
+  .refine(isOneAddress, { error: "Enter one address at a time.", abort: true })
+
+export const emailSchema = typedAddressSchema.overwrite(tidyAddress).check(z.email(EMAIL_HINT))
 
 /** For a new invitation. Closing up "john smith@" would invite whoever owns "johnsmith@". */
-export const inviteeEmailSchema = z
-  .string(EMAIL_HINT)
-  .max(254, { error: EMAIL_HINT, abort: true })
+export const inviteeEmailSchema = typedAddressSchema
   .refine(
     (typed) => !/\w\s+\w/.test(withoutName(typed)),
     "Remove the space from the e-mail address.",

@@ -18,10 +18,11 @@ export const READABLE_COLUMNS: [role: RequestRole, table: string, columns: strin
   [
     "site_manager",
     "workers",
-    "company_id, id, full_name, trade, required_cert_types, deactivated_at, created_at",
+    `company_id, id, full_name, trade, email_hint, required_cert_types, invited_at, first_signed_in_at,
+    deactivated_at, erased_at, created_at`,
   ],
-  ["payroll", "workers", "company_id, id, full_name, trade, deactivated_at, created_at"],
-  ["warden", "workers", "company_id, id, full_name, trade, deactivated_at"],
+  ["payroll", "workers", "company_id, id, full_name, trade, deactivated_at, erased_at, created_at"],
+  ["warden", "workers", "company_id, id, full_name, trade, email_hint, deactivated_at, erased_at"],
   [
     "warden",
     "attendance",

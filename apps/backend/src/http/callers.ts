@@ -39,6 +39,11 @@ export function credentialsFor(roles: readonly CallerRole[]): Credential[] {
   return [...new Set(roles.map((role) => CREDENTIALS[role]))]
 }
 
+export function bearerHash(authorization: string | undefined): string | undefined {
+  const bearer = /^Bearer +(\S+)$/i.exec(authorization ?? "")?.[1]
+  return bearer && sha256Hex(bearer)
+}
+
 /** Looks every credential up afresh, so that revoking one takes effect on the next request. */
 export function callerFinder(system: Db, operatorKey: string): FindCaller {
   const operatorHash = sha256Hex(operatorKey)
@@ -49,9 +54,8 @@ export function callerFinder(system: Db, operatorKey: string): FindCaller {
     operator: async (hash) => (hash === operatorHash ? { role: "operator" } : undefined),
   }
   return async (roles, authorization) => {
-    const bearer = /^Bearer +(\S+)$/i.exec(authorization ?? "")?.[1]
-    if (!bearer) return undefined
-    const hash = sha256Hex(bearer)
+    const hash = bearerHash(authorization)
+    if (!hash) return undefined
     for (const credential of credentialsFor(roles)) {
       const caller = await finders[credential](hash)
       if (caller && !roles.includes(caller.role)) throw new Refusal("forbidden")

@@ -86,8 +86,9 @@ export async function exchangeAuthorizationCode(
     .select()
     .from(workers)
     .where(and(eq(workers.id, code.workerId), isNull(workers.deactivatedAt)))
+    .for("no key update")
   if (!worker || sha256Hex(worker.email) !== code.addressHash) return undefined
-  const token = await issueWorkerToken(db, worker)
+  const token = await issueWorkerToken(db, worker, exchange.userAgent)
   await db
     .update(codes)
     .set({ tokenHash: sha256Hex(token) })

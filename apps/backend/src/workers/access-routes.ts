@@ -1,7 +1,8 @@
 import { and, eq, isNull, sql } from "drizzle-orm"
+import { logAccess } from "../access-log/log-access"
 import { workers, workerTokens } from "../db/schema/workers"
 import { defineRoute, idParams } from "../http/route"
-import { readWorker, workerRecordSchema } from "./records"
+import { lockWorker, readWorker, workerRecordSchema } from "./records"
 
 const deactivateWorker = defineRoute({
   method: "POST",
@@ -11,13 +12,15 @@ const deactivateWorker = defineRoute({
   summary: "End a worker's access on every device, and keep their records",
   params: idParams,
   response: workerRecordSchema,
-  handle: ({ params, transact }) =>
+  handle: ({ caller, params, transact }) =>
     transact(async (db) => {
+      await lockWorker(db, params.id)
       await db
         .update(workers)
         .set({ deactivatedAt: sql`now()` })
         .where(and(eq(workers.id, params.id), isNull(workers.deactivatedAt)))
       await db.delete(workerTokens).where(eq(workerTokens.workerId, params.id))
+      await logAccess(db, caller, "profile.change", [params.id])
       return readWorker(db, params.id)
     }),
 })
@@ -30,9 +33,11 @@ const reactivateWorker = defineRoute({
   summary: "Let a deactivated worker sign in again",
   params: idParams,
   response: workerRecordSchema,
-  handle: ({ params, transact }) =>
+  handle: ({ caller, params, transact }) =>
     transact(async (db) => {
+      await lockWorker(db, params.id)
       await db.update(workers).set({ deactivatedAt: null }).where(eq(workers.id, params.id))
+      await logAccess(db, caller, "profile.change", [params.id])
       return readWorker(db, params.id)
     }),
 })

@@ -1,114 +1,108 @@
-import {
-  certificationTypeSchema,
-  emailSchema,
-  inviteeEmailSchema,
-  lineSchema,
-  pageSchema,
-} from "@cwc/domain"
-import { eq, exists, notExists } from "drizzle-orm"
+import { newWorkerSchema, pageSchema, STAFF_ROLES } from "@cwc/domain"
+import { and, asc, count, eq, type SQL, sql } from "drizzle-orm"
 import * as z from "zod"
-import { newestFirst, pageQuerySchema, toPage } from "../db/paging"
-import { deletionRequests, workers } from "../db/schema/workers"
-import { Refusal } from "../http/refusals"
+import { logAccess } from "../access-log/log-access"
+import type { Db } from "../db/database"
+import {
+  newestFirst,
+  oneRow,
+  type PageQuery,
+  pageQuerySchema,
+  type PageWindow,
+  toPage,
+} from "../db/paging"
+import { workers } from "../db/schema/workers"
+import { found, Refusal } from "../http/refusals"
 import { defineRoute, idParams } from "../http/route"
-import { newSecret, sha256Hex } from "../secrets"
-import { sendInvitation } from "./invitation"
-import { openDeletionRequest, readWorker, readWorkers, workerRecordSchema } from "./records"
+import { correctAddress } from "./address"
+import { listedWorkers, workerFiltersSchema } from "./filters"
+import { invitationState, invitationStateSchema, lockInvitations } from "./invitation"
+import { lockWorker, readWorker, workerRecordSchema } from "./records"
+import { readWorkersAs, workerViewSchema } from "./views"
 
-const workerDetailsSchema = z.object({
-  fullName: lineSchema("the worker's name", 120),
-  trade: lineSchema("the trade", 80),
-  requiredCertTypes: z.array(certificationTypeSchema).max(30).optional(),
-  phoneVerified: z.boolean().optional(),
-})
-
-const invitedWorkerSchema = workerRecordSchema.extend({
-  inviteUrl: z.string(),
-  inviteMailed: z.boolean(),
-})
-
-const inviteWorker = defineRoute({
-  method: "POST",
-  url: "/admin/workers",
-  callers: ["owner"],
-  operationId: "inviteWorker",
-  summary: "Add a worker and mail their invitation",
-  body: workerDetailsSchema.extend({ email: inviteeEmailSchema }),
-  response: invitedWorkerSchema,
-  async handle({ caller, body, transact, services, request }) {
-    const inviteToken = newSecret()
-    const worker = await transact(async (db) => {
-      const [added] = await db
-        .insert(workers)
-        .values({ ...body, companyId: caller.companyId, inviteTokenHash: sha256Hex(inviteToken) })
-        .onConflictDoNothing()
-        .returning({ id: workers.id })
-      if (!added) throw new Refusal("already_exists", "You have already invited that address.")
-      return readWorker(db, added.id)
-    })
-    return { ...worker, ...(await sendInvitation(worker, inviteToken, services, request.log)) }
-  },
-})
-
-const resendInvitation = defineRoute({
-  method: "POST",
-  url: "/admin/workers/:id/resend-invitation",
-  callers: ["owner"],
-  operationId: "resendInvitation",
-  summary: "Mail a new invite link; the earlier link stops working",
-  params: idParams,
-  response: invitedWorkerSchema,
-  async handle({ params, transact, services, request }) {
-    const inviteToken = newSecret()
-    const worker = await transact(async (db) => {
-      const invited = await readWorker(db, params.id)
-      if (!invited.active) throw new Refusal("wrong_state", "Reactivate this worker first.")
-      await db
-        .update(workers)
-        .set({ inviteTokenHash: sha256Hex(inviteToken) })
-        .where(eq(workers.id, params.id))
-      return invited
-    })
-    return { ...worker, ...(await sendInvitation(worker, inviteToken, services, request.log)) }
-  },
-})
+/** The cursor holds the last worker's id and not their name, since it travels in a URL. */
+async function byName(db: Db, query: PageQuery, filter: SQL | undefined): Promise<PageWindow> {
+  const name = sql<string>`lower(${workers.fullName})`
+  const window = { where: filter, orderBy: [asc(name), asc(workers.id)], limit: query.limit + 1 }
+  if (!query.cursor) return window
+  const [, id] = query.cursor
+  const [last] = await db.select({ name }).from(workers).where(eq(workers.id, id))
+  if (!last) throw new Refusal("invalid", "The list has changed. Start again from its first page.")
+  return { ...window, where: and(filter, sql`(${name}, ${workers.id}) > (${last.name}, ${id})`) }
+}
 
 const listWorkers = defineRoute({
   method: "GET",
   url: "/admin/workers",
-  callers: ["owner"],
+  callers: STAFF_ROLES,
   operationId: "listWorkers",
-  summary: "The company's workers, newest first",
+  summary: "The company's workers, or a site manager's crews",
   query: pageQuerySchema.extend({
-    deletionRequested: z
-      .stringbool("Give true or false.")
-      .optional()
-      .describe("true lists only those with a deletion request pending."),
+    ...workerFiltersSchema.shape,
+    order: z.enum(["newest", "name"]).default("newest"),
   }),
-  response: pageSchema(workerRecordSchema),
+  response: pageSchema(workerViewSchema),
   handle: ({ caller, query, transact }) =>
     transact(async (db) => {
-      const requests = db.select().from(deletionRequests).where(openDeletionRequest)
-      const byRequest = query.deletionRequested ? exists(requests) : notExists(requests)
-      const window = newestFirst(
-        query,
-        [workers.createdAt, workers.id],
-        eq(workers.companyId, caller.companyId),
-        query.deletionRequested === undefined ? undefined : byRequest,
+      const filter = listedWorkers(caller, query)
+      const window =
+        query.order === "name"
+          ? await byName(db, query, filter)
+          : newestFirst(query, [workers.createdAt, workers.id], filter)
+      const page = toPage(await readWorkersAs(db, caller, window), query, (row) => row.createdAt)
+      await logAccess(
+        db,
+        caller,
+        "profile.read",
+        page.items.map(({ id }) => id),
       )
-      return toPage(await readWorkers(db, window), query, (worker) => worker.createdAt)
+      return page
+    }),
+})
+
+const countWorkers = defineRoute({
+  method: "GET",
+  url: "/admin/workers/counts",
+  callers: ["owner", "site_manager"],
+  operationId: "countWorkers",
+  summary: "How many workers are in each invitation state, under the same filters as the list",
+  query: workerFiltersSchema,
+  response: z
+    .object({ total: z.int(), byInvitationState: z.record(invitationStateSchema, z.int()) })
+    .meta({ id: "WorkerCounts" }),
+  handle: ({ caller, query, transact }) =>
+    transact(async (db) => {
+      const rows = await db
+        .select({ invitationState, workers: count() })
+        .from(workers)
+        .where(listedWorkers(caller, query))
+        .groupBy(sql`1`)
+      const byInvitationState = {
+        not_invited: 0,
+        mail_waiting: 0,
+        mail_failed: 0,
+        invited: 0,
+        signed_in: 0,
+      }
+      for (const row of rows) byInvitationState[row.invitationState] = row.workers
+      return { total: rows.reduce((sum, row) => sum + row.workers, 0), byInvitationState }
     }),
 })
 
 const showWorker = defineRoute({
   method: "GET",
   url: "/admin/workers/:id",
-  callers: ["owner"],
+  callers: STAFF_ROLES,
   operationId: "getWorker",
   summary: "One worker",
   params: idParams,
-  response: workerRecordSchema,
-  handle: ({ params, transact }) => transact((db) => readWorker(db, params.id)),
+  response: workerViewSchema,
+  handle: ({ caller, params, transact }) =>
+    transact(async (db) => {
+      const worker = found(await readWorkersAs(db, caller, oneRow(eq(workers.id, params.id))))
+      await logAccess(db, caller, "profile.read", [worker.id])
+      return worker
+    }),
 })
 
 const editWorker = defineRoute({
@@ -116,33 +110,27 @@ const editWorker = defineRoute({
   url: "/admin/workers/:id",
   callers: ["owner"],
   operationId: "editWorker",
-  summary: "Change a worker's details",
+  summary: "Change a worker's details, or correct their address until they first sign in",
   params: idParams,
-  body: workerDetailsSchema.partial().extend({
-    email: emailSchema.optional().describe("Can't be changed: sign-in codes go to it."),
+  body: newWorkerSchema.partial().extend({
     active: z.boolean().optional().describe("Changed by /deactivate and /reactivate only."),
   }),
   response: workerRecordSchema,
-  handle: ({ params, body: { email, active, ...changes }, transact }) =>
+  handle: ({ caller, params: { id }, body: { email, active, ...changes }, transact, services }) =>
     transact(async (db) => {
-      const worker = await readWorker(db, params.id)
-      // An admin who could redirect the codes could sign as the worker.
-      if (email && email !== worker.email) {
-        throw new Refusal("invalid", "A worker's address can't be changed. Invite the new one.")
-      }
+      if (email) await lockInvitations(db, caller.companyId)
+      const worker = await lockWorker(db, id)
       if (active !== undefined && active !== worker.active) {
         throw new Refusal("invalid", "Use /deactivate or /reactivate to change a worker's access.")
       }
-      if (Object.keys(changes).length === 0) return worker
-      await db.update(workers).set(changes).where(eq(workers.id, params.id))
-      return readWorker(db, params.id)
+      if (email && email !== worker.email) {
+        await correctAddress(db, caller, services, { ...worker, ...changes }, email)
+      }
+      if (Object.keys(changes).length > 0)
+        await db.update(workers).set(changes).where(eq(workers.id, id))
+      await logAccess(db, caller, "profile.change", [id])
+      return readWorker(db, id)
     }),
 })
 
-export const adminWorkerRoutes = [
-  inviteWorker,
-  resendInvitation,
-  listWorkers,
-  showWorker,
-  editWorker,
-]
+export const adminWorkerRoutes = [listWorkers, countWorkers, showWorker, editWorker]

@@ -1,109 +1,102 @@
-import { assessCompliance, instantSchema, londonDate, workerSchema } from "@cwc/domain"
-import { and, eq, getTableColumns, inArray, isNull, min, notExists, sql } from "drizzle-orm"
+import {
+  calendarDateSchema,
+  idSchema,
+  instantSchema,
+  KEEPABLE_RECORDS,
+  workerSchema,
+} from "@cwc/domain"
+import { and, eq, getTableColumns, isNull, max, min, sql } from "drizzle-orm"
 import * as z from "zod"
-import { notRemoved } from "../certifications/records"
 import type { Db } from "../db/database"
 import { oneRow, type PageWindow } from "../db/paging"
-import { certifications } from "../db/schema/certifications"
 import { companies } from "../db/schema/companies"
-import {
-  assignments,
-  documents,
-  documentSignatures,
-  documentVersions,
-} from "../db/schema/documents"
-import { siteRams, sites, siteWorkers } from "../db/schema/sites"
 import { deletionRequests, workers } from "../db/schema/workers"
-import { currentVersion } from "../documents/records"
-import { found } from "../http/refusals"
+import { found, Refusal } from "../http/refusals"
+import { withCompliance } from "./compliance"
+import { invitationStateSchema, readInvitationStates } from "./invitation"
 
-export const workerRecordSchema = workerSchema.extend({
-  active: z.boolean(),
-  createdAt: instantSchema,
-})
+export const keptSchema = z
+  .object({
+    records: z.array(z.enum(KEEPABLE_RECORDS)),
+    reason: z.string(),
+    until: calendarDateSchema.describe("The last day that they are kept."),
+  })
+  .meta({ id: "KeptRecords" })
+export type Kept = z.infer<typeof keptSchema>
+
+export const workerRecordSchema = workerSchema
+  .extend({
+    active: z.boolean(),
+    createdAt: instantSchema,
+    siteIds: z.array(idSchema).describe("The sites whose crews they are in."),
+    invitationState: invitationStateSchema,
+    invitedAt: instantSchema.nullable(),
+    firstSignedInAt: instantSchema.nullable(),
+    erasedAt: instantSchema.nullable(),
+    kept: keptSchema.nullable().describe("What was kept when the rest of their data was erased."),
+  })
+  .meta({ id: "WorkerRecord" })
 export type WorkerRecord = z.infer<typeof workerRecordSchema>
 
+const theirRequests = eq(deletionRequests.workerId, workers.id)
+
 /** For a query on `workers`: the deletion requests of that worker which still stand. */
-export const openDeletionRequest = and(
-  eq(deletionRequests.workerId, workers.id),
-  isNull(deletionRequests.cancelledAt),
-)
+export const openDeletionRequest = and(theirRequests, isNull(deletionRequests.cancelledAt))
 
-function unsignedSiteRams(
-  db: Db,
-  workerIds: string[],
-): Promise<{ workerId: string; title: string }[]> {
-  const currentSignature = db
-    .select({ id: documentSignatures.id })
-    .from(documentSignatures)
-    .innerJoin(assignments, eq(assignments.id, documentSignatures.assignmentId))
-    .where(
-      and(
-        eq(assignments.workerId, siteWorkers.workerId),
-        eq(assignments.documentId, documents.id),
-        eq(documentSignatures.documentVersion, documents.version),
-      ),
-    )
-  return db
-    .selectDistinct({ workerId: siteWorkers.workerId, title: documentVersions.title })
-    .from(siteWorkers)
-    .innerJoin(sites, and(eq(sites.id, siteWorkers.siteId), isNull(sites.deactivatedAt)))
-    .innerJoin(siteRams, eq(siteRams.siteId, sites.id))
-    .innerJoin(documents, eq(documents.id, siteRams.documentId))
-    .innerJoin(documentVersions, currentVersion)
-    .where(
-      and(
-        inArray(siteWorkers.workerId, workerIds),
-        isNull(siteWorkers.withdrawnAt),
-        notExists(currentSignature),
-      ),
-    )
-    .orderBy(documentVersions.title)
-}
+/** For a query on `workers`: the sites whose crews they are in. */
+export const crewSiteIds = sql<string[]>`to_json(array(select crew.site_id from site_workers crew
+  where crew.worker_id = workers.id and crew.withdrawn_at is null order by crew.site_id))`
 
-/** Workers as the API shows them, with their compliance worked out as of today. */
+/** Workers as they and an owner see them. */
 export async function readWorkers(db: Db, window: PageWindow): Promise<WorkerRecord[]> {
   const firstOpenRequest = db
     .select({ at: min(deletionRequests.requestedAt) })
     .from(deletionRequests)
     .where(openDeletionRequest)
+  const lastCancellation = db
+    .select({ at: max(deletionRequests.cancelledAt) })
+    .from(deletionRequests)
+    .where(theirRequests)
   const rows = await db
     .select({
       ...getTableColumns(workers),
       employerName: companies.name,
+      siteIds: crewSiteIds,
       deletionRequestedAt: sql`(${firstOpenRequest})`.mapWith(deletionRequests.requestedAt),
+      deletionCancelledAt: sql`(${lastCancellation})`.mapWith(deletionRequests.cancelledAt),
     })
     .from(workers)
     .innerJoin(companies, eq(companies.id, workers.companyId))
     .where(window.where)
     .orderBy(...window.orderBy)
     .limit(window.limit)
+  const states = await readInvitationStates(
+    db,
+    rows.flatMap((row) => (row.firstSignedInAt ? [] : row.id)),
+  )
 
-  const ids = rows.map((row) => row.id)
-  const cards = await db
-    .select()
-    .from(certifications)
-    .where(and(inArray(certifications.workerId, ids), notRemoved))
-  const unsigned = await unsignedSiteRams(db, ids)
-  const today = londonDate(Date.now())
-  return rows.map((row) => {
-    const { status, reasons } = assessCompliance({
-      certifications: cards.filter((card) => card.workerId === row.id),
-      requiredCertTypes: row.requiredCertTypes,
-      unsignedRamsTitles: unsigned
-        .filter((rams) => rams.workerId === row.id)
-        .map((rams) => rams.title),
-      today,
-    })
+  return (await withCompliance(db, rows)).map((row) => {
+    const { keptRecords: records, keptReason: reason, keptUntil: until } = row
     return {
       ...row,
       active: !row.deactivatedAt,
-      complianceStatus: status,
-      complianceReasons: reasons,
+      invitationState: states.get(row.id) ?? "signed_in",
+      deletionCancelledAt: row.deletionRequestedAt ? null : row.deletionCancelledAt,
+      kept: records && reason && until ? { records, reason, until } : null,
     }
   })
 }
 
 export async function readWorker(db: Db, id: string): Promise<WorkerRecord> {
   return found(await readWorkers(db, oneRow(eq(workers.id, id))))
+}
+
+/** Reads a worker in order to change them. Other changes wait, but their check-ins don't. */
+export async function lockWorker(db: Db, id: string): Promise<WorkerRecord> {
+  await db.select({ id: workers.id }).from(workers).where(eq(workers.id, id)).for("no key update")
+  const worker = await readWorker(db, id)
+  if (worker.erasedAt) {
+    throw new Refusal("wrong_state", "This worker has been erased. Invite them as a new worker.")
+  }
+  return worker
 }

@@ -1,6 +1,7 @@
+import type { KeepableRecords, PhoneKind } from "@cwc/domain"
 import { sql } from "drizzle-orm"
 import type { AnyPgColumn, ForeignKeyBuilder } from "drizzle-orm/pg-core"
-import { boolean, index, pgTable, primaryKey, text, unique, uuid } from "drizzle-orm/pg-core"
+import { boolean, date, index, pgTable, primaryKey, text, unique, uuid } from "drizzle-orm/pg-core"
 import { instant, ownedReference, workerColumns } from "../columns"
 import {
   ownerMay,
@@ -20,9 +21,10 @@ import { companies } from "./companies"
 const seenAtWardenSite = sql`company_id = ${scopedCompany}
   and id in (select s.worker_id from site_workers s where s.site_id = ${scopedSite})`
 
+// Someone just taken off a crew stays on its fire list, as their check-in may be yet to arrive.
 const inCrewOrVisitedManagedSite = sql`company_id = ${scopedCompany}
   and id in (select s.worker_id from site_workers s where s.site_id = any(${scopedSites})
-    and (s.withdrawn_at is null or exists
+    and (s.withdrawn_at is null or s.withdrawn_at > now() - interval '2 days' or exists
       (select from attendance a where a.worker_id = s.worker_id and a.site_id = s.site_id)))`
 
 export const workers = pgTable(
@@ -37,12 +39,23 @@ export const workers = pgTable(
       .unique()
       .default(sql`gen_random_uuid()`),
     email: text().notNull(),
+    /** Tells apart two people with one name and trade on a roll call, and gives away no address. */
+    emailHint: text().generatedAlwaysAs(
+      sql`left(email, 1) || '*' || right(split_part(email, '@', 1), 2) || '@' || left(split_part(email, '@', 2), 1)`,
+    ),
     fullName: text().notNull(),
     trade: text().notNull(),
     phoneVerified: boolean().notNull().default(false),
     requiredCertTypes: text().array().notNull().default([]),
     inviteTokenHash: text().notNull().unique(),
+    invitedAt: instant(),
+    firstSignedInAt: instant(),
     deactivatedAt: instant(),
+    /** These four are set where erasure kept some records. The row then only gives those a name. */
+    erasedAt: instant(),
+    keptRecords: text().array().$type<KeepableRecords[]>(),
+    keptReason: text(),
+    keptUntil: date(),
     createdAt: instant()
       .notNull()
       .default(sql`now()`),
@@ -75,7 +88,10 @@ export const workerTokens = pgTable(
   "worker_tokens",
   {
     tokenHash: text().primaryKey(),
+    id: uuid().notNull().defaultRandom(),
     ...workerColumns,
+    kind: text().$type<PhoneKind>().notNull().default("unknown"),
+    signedInAt: instant(),
     lastUsedAt: instant()
       .notNull()
       .default(sql`now()`),
@@ -83,7 +99,7 @@ export const workerTokens = pgTable(
   (t) => [
     belongsToWorker(t),
     index().on(t.workerId),
-    ...policies(workerMay("select"), ownerMay("select", "delete")),
+    ...policies(workerMay("select", "delete"), ownerMay("select", "delete")),
   ],
 )
 

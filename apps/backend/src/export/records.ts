@@ -1,4 +1,5 @@
 import {
+  accessLogLineSchema,
   assignmentSchema,
   certificationSchema,
   claimSchema,
@@ -10,9 +11,11 @@ import {
   instantSchema,
   payPeriodSchema,
   payPeriodStateSchema,
+  phoneSchema,
 } from "@cwc/domain"
 import { asc, eq, type SQLWrapper } from "drizzle-orm"
 import * as z from "zod"
+import { readLines } from "../access-log/lines"
 import { exportedVisitSchema, exportVisits } from "../attendance/export"
 import { readDeclarations } from "../attendance/records"
 import { readCertifications } from "../certifications/records"
@@ -28,60 +31,62 @@ import { deletionRequests, workerTokens } from "../db/schema/workers"
 import { readAssignments } from "../documents/records"
 import { fileUrl } from "../files/urls"
 import { readClaims, readPayPeriods } from "../pay/records"
-import { readWorker, workerRecordSchema } from "./records"
+import { readWorker, workerRecordSchema } from "../workers/records"
 
 const optionalText = z.string().nullable()
 
-export const workerExportSchema = z.object({
-  exportedAt: instantSchema,
-  worker: workerRecordSchema,
-  devices: z.array(z.object({ lastUsedAt: instantSchema })),
-  deletionRequests: z.array(
-    z.object({ requestedAt: instantSchema, cancelledAt: instantSchema.nullable() }),
-  ),
-  sites: z.array(
-    z.object({ id: idSchema, name: z.string(), withdrawnAt: instantSchema.nullable() }),
-  ),
-  attendance: z.array(exportedVisitSchema),
-  declarations: z.array(declarationSchema),
-  assignments: z.array(assignmentSchema),
-  certifications: z.array(certificationSchema),
-  removedCertifications: z.array(certificationSchema.extend({ removedAt: instantSchema })),
-  payPeriods: z.array(payPeriodSchema),
-  // A period or claim shows only its latest reason and note. These two lists have every one.
-  payPeriodSteps: z.array(
-    z.object({
-      periodId: idSchema,
-      state: payPeriodStateSchema,
-      at: instantSchema,
-      disputeReason: optionalText,
-      adminNote: optionalText,
-    }),
-  ),
-  claims: z.array(claimSchema),
-  claimDecisions: z.array(
-    z.object({
-      claimId: idSchema,
-      state: claimStateSchema,
-      at: instantSchema,
-      adminNote: optionalText,
-    }),
-  ),
-  files: z.array(
-    z.object({
-      url: fileUrlSchema,
-      purpose: z.string(),
-      type: fileTypeSchema,
-      createdAt: instantSchema,
-    }),
-  ),
-})
+export const workerExportSchema = z
+  .object({
+    exportedAt: instantSchema,
+    worker: workerRecordSchema,
+    devices: z.array(phoneSchema.omit({ current: true })),
+    deletionRequests: z.array(
+      z.object({ requestedAt: instantSchema, cancelledAt: instantSchema.nullable() }),
+    ),
+    sites: z.array(
+      z.object({ id: idSchema, name: z.string(), withdrawnAt: instantSchema.nullable() }),
+    ),
+    attendance: z.array(exportedVisitSchema),
+    declarations: z.array(declarationSchema),
+    assignments: z.array(assignmentSchema),
+    certifications: z.array(certificationSchema),
+    removedCertifications: z.array(certificationSchema.extend({ removedAt: instantSchema })),
+    payPeriods: z.array(payPeriodSchema),
+    // A period or claim shows only its latest reason and note. These two lists have every one.
+    payPeriodSteps: z.array(
+      z.object({
+        periodId: idSchema,
+        state: payPeriodStateSchema,
+        at: instantSchema,
+        disputeReason: optionalText,
+        adminNote: optionalText,
+      }),
+    ),
+    claims: z.array(claimSchema),
+    claimDecisions: z.array(
+      z.object({
+        claimId: idSchema,
+        state: claimStateSchema,
+        at: instantSchema,
+        adminNote: optionalText,
+      }),
+    ),
+    accessLog: z.array(accessLogLineSchema),
+    files: z.array(
+      z.object({
+        id: idSchema,
+        url: fileUrlSchema,
+        purpose: z.string(),
+        type: fileTypeSchema,
+        createdAt: instantSchema,
+      }),
+    ),
+  })
+  .meta({ id: "WorkerExport" })
+export type WorkerExport = z.infer<typeof workerExportSchema>
 
 /** All that is held on one worker, oldest first. Files are listed, to be fetched one by one. */
-export async function exportWorker(
-  db: Db,
-  workerId: string,
-): Promise<z.infer<typeof workerExportSchema>> {
+export async function exportWorker(db: Db, workerId: string): Promise<WorkerExport> {
   const worker = await readWorker(db, workerId)
   const theirs = (table: { workerId: SQLWrapper }): PageWindow["where"] =>
     eq(table.workerId, workerId)
@@ -132,6 +137,9 @@ export async function exportWorker(
       .from(claimDecisions)
       .where(theirs(claimDecisions))
       .orderBy(claimDecisions.at, claimDecisions.position),
+    accessLog: (
+      await readLines(db, { limit: Number.MAX_SAFE_INTEGER - 1 }, workerId)
+    ).items.reverse(),
     files: ownFiles.map((file) => ({ ...file, url: fileUrl(file.id) })),
   }
 }

@@ -1,0 +1,121 @@
+import { DAY_MS, type FilePurpose, type RetentionKind, TIME_ZONE } from "@cwc/domain"
+import { and, eq, lt, or, type SQL, sql } from "drizzle-orm"
+import type { AnyPgColumn, PgTable } from "drizzle-orm/pg-core"
+import type { Db } from "../db/database"
+import { isAnyOf } from "../db/filters"
+import { accessLog } from "../db/schema/access-log"
+import { attendance } from "../db/schema/attendance"
+import { files } from "../db/schema/files"
+import { claims, payPeriods } from "../db/schema/pay"
+import { rollCallMarks, rollCallPhones, visitors } from "../db/schema/roll-call"
+import { unsettledClaim, unsettledPeriod } from "../pay/unsettled"
+import {
+  hasPosition,
+  removeClaims,
+  removePayPeriods,
+  removePositions,
+  removeUncitedFiles,
+  removeVisits,
+} from "./removals"
+
+/** The expired records that share one value of their rule's `batchedBy`. */
+interface Batch {
+  key: string
+  which: SQL
+  cutOff: string
+}
+
+export interface RetentionRule {
+  table: PgTable & { companyId: AnyPgColumn }
+  /** Each value gets a transaction of its own, so that none holds its locks for long. */
+  batchedBy: AnyPgColumn<{ data: string; notNull: true }>
+  isExpired(cutOff: string): SQL
+  remove(db: Db, batch: Batch): Promise<unknown>
+}
+
+/** Also takes old uploads that never came to be cited, because their phone went silent. */
+function removeFiles(
+  db: Db,
+  { key, cutOff }: Batch,
+  purpose: FilePurpose,
+  ids: string[],
+): Promise<void> {
+  const isOld = and(eq(files.purpose, purpose), lt(files.createdAt, cutOff))
+  return removeUncitedFiles(db, key, or(isAnyOf(files.id, ids), isOld))
+}
+
+// An open visit has no end, so it never matches. The start is tested for the sake of its index.
+const endedBefore = (cutOff: string): SQL =>
+  sql`${lt(attendance.startedAt, cutOff)} and ${lt(attendance.endedAt, cutOff)}`
+
+const isEvidenceForUnsettledPay = sql`exists (select from pay_periods
+  where pay_periods.worker_id = attendance.worker_id and ${unsettledPeriod}
+    and pay_periods.start <= (attendance.ended_at at time zone ${TIME_ZONE})::date
+    and pay_periods.end >= (attendance.started_at at time zone ${TIME_ZONE})::date)`
+
+function rowsOlderThan(
+  table: RetentionRule["table"],
+  time: AnyPgColumn,
+  batchedBy: RetentionRule["batchedBy"],
+): RetentionRule {
+  return {
+    table,
+    batchedBy,
+    isExpired: (cutOff) => lt(time, cutOff),
+    remove: (db, { which }) => db.delete(table).where(which),
+  }
+}
+
+export const RETENTION_RULES: Record<RetentionKind, RetentionRule[]> = {
+  positions: [
+    {
+      table: attendance,
+      batchedBy: attendance.workerId,
+      isExpired: (cutOff) => sql`${endedBefore(cutOff)} and ${hasPosition}`,
+      remove: (db, { which }) => removePositions(db, which),
+    },
+  ],
+  attendance: [
+    {
+      table: attendance,
+      batchedBy: attendance.workerId,
+      isExpired: (cutOff) => sql`${endedBefore(cutOff)} and not ${isEvidenceForUnsettledPay}`,
+      remove: async (db, batch) =>
+        removeFiles(db, batch, "signature", await removeVisits(db, batch.which)),
+    },
+    rowsOlderThan(rollCallMarks, rollCallMarks.at, rollCallMarks.siteId),
+    rowsOlderThan(rollCallPhones, rollCallPhones.lastHeardAt, rollCallPhones.siteId),
+  ],
+  visitors: [rowsOlderThan(visitors, visitors.leftAt, visitors.siteId)],
+  pay: [
+    {
+      table: payPeriods,
+      batchedBy: payPeriods.workerId,
+      isExpired: (
+        cutOff,
+      ) => sql`not (${unsettledPeriod}) and not exists (select from period_steps step
+        where step.period_id = pay_periods.id and step.at >= ${cutOff})`,
+      remove: (db, { which }) => removePayPeriods(db, which),
+    },
+    {
+      table: claims,
+      batchedBy: claims.workerId,
+      isExpired: (
+        cutOff,
+      ) => sql`not (${unsettledClaim}) and not exists (select from claim_decisions later
+        where later.claim_id = claims.id and later.at >= ${cutOff})`,
+      remove: async (db, batch) =>
+        removeFiles(db, batch, "receipt", await removeClaims(db, batch.which)),
+    },
+  ],
+  accessLog: [rowsOlderThan(accessLog, accessLog.at, accessLog.day)],
+}
+
+export function cutOffFor(days: number): string {
+  return new Date(Date.now() - days * DAY_MS).toISOString()
+}
+
+/** The one condition behind both the preview and the sweep. */
+export function expiredRecords(rule: RetentionRule, companyId: string, cutOff: string): SQL {
+  return sql`(${eq(rule.table.companyId, companyId)} and ${rule.isExpired(cutOff)})`
+}
