@@ -24,8 +24,10 @@ export interface Database {
   close(): Promise<void>
 }
 
+export class MissingRow extends Error {}
+
 /** The row of a query that always gives one, such as an insert with `returning`. */
 export function onlyRow<Row>([row]: Row[]): Row {
-  if (row === undefined) throw new Error("Expected a row")
+  if (row === undefined) throw new MissingRow()
   return row
 }

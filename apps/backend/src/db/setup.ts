@@ -39,6 +39,28 @@ do $$ begin
   then alter table files alter content set storage external; end if;
 end $$`
 
+// A role that no policy names is shown no rows, so its backup would succeed and be empty. This
+// policy grants nothing, and stops such a role. Calling the function immutable has the planner
+// run it once and drop it; a plan that depends on policies is never reused for another role.
+const REFUSE_OTHER_ROLES = `
+create or replace function refuse_other_roles() returns boolean
+language plpgsql immutable parallel safe as $$ begin
+  if current_user = any('{${ALL_ROLES}}'::name[])
+    or pg_has_role('${DATABASE_ROLES.system}', 'usage')
+  then return false; end if;
+  raise insufficient_privilege using message = format(
+    'Row policies hide every record from %1$I. To back up, connect as the database''s owner, '
+    'or have an administrator run: alter role %1$I bypassrls;', current_user);
+end $$;
+do $$ declare entry record; begin
+  for entry in select oid::regclass as name from pg_class c
+    where relnamespace = 'public'::regnamespace and relrowsecurity
+      and not exists (select from pg_policy where polrelid = c.oid and polname = 'others_refused')
+  loop
+    execute format('create policy others_refused on %s using (refuse_other_roles())', entry.name);
+  end loop;
+end $$`
+
 interface OwnerConnection {
   execute(sql: string): Promise<unknown>
   migrate(config: { migrationsFolder: string }): Promise<void>
@@ -53,5 +75,5 @@ export async function setUpDatabase(owner: OwnerConnection): Promise<void> {
   await owner.execute(BEGIN_ALONE)
   // Drizzle commits once it has migrated.
   await owner.migrate({ migrationsFolder: MIGRATIONS_FOLDER })
-  await runAlone(FORCE_AND_GRANT, STORE_FILES_AS_THEY_ARE)
+  await runAlone(FORCE_AND_GRANT, STORE_FILES_AS_THEY_ARE, REFUSE_OTHER_ROLES)
 }

@@ -1,5 +1,7 @@
 import { errorBodySchema, MEGABYTE } from "@cwc/domain"
 import type { FastifyInstance, FastifyRequest, FastifySchema } from "fastify"
+import { MissingRow } from "../db/database"
+import { isDatabaseError } from "../db/errors"
 import { blankReader } from "./blanks"
 import { type Caller, type CallerRole, credentialsFor } from "./callers"
 import { Download } from "./download"
@@ -48,6 +50,17 @@ export function mountRoute(app: FastifyInstance, route: Route, mounting: Mountin
     if (!request.caller) throw new Refusal("unauthorized")
   }
 
+  /** A request can fail in many ways if a record that it has read is erased under it. */
+  async function explainFailure(error: unknown, request: FastifyRequest): Promise<never> {
+    if (error instanceof Refusal || !request.caller) throw error
+    const isLostRecord = isDatabaseError(error, "foreign_key_violation")
+    if (!isLostRecord && !(error instanceof MissingRow)) throw error
+    await authenticate(request)
+    // A phone gives up what is refused, so a worker who still exists is told to try again.
+    if (request.caller.role === "worker") throw error
+    throw new Refusal("wrong_state", "A record that this needs has just been removed.")
+  }
+
   app.route({
     method: route.method,
     url: route.url,
@@ -67,7 +80,7 @@ export function mountRoute(app: FastifyInstance, route: Route, mounting: Mountin
     preParsing: callers.length > 0 ? [knownParametersOnly(route)] : [],
     preValidation: [...(maxFileBytes ? [multipartReader(maxFileBytes)] : []), blankReader(route)],
     async handler(request, reply) {
-      const result = await runRoute(route, request, reply, mounting)
+      const result = await runRoute(route, request, reply, mounting).catch((error: unknown) => explainFailure(error, request))
       if (!(result instanceof Download)) return result
       return reply.type(result.type).headers(result.headers).send(result.content)
     },

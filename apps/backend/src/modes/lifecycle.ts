@@ -1,8 +1,12 @@
 import { once } from "node:events"
 import { type AddressInfo, createServer } from "node:net"
+import { SECOND_MS } from "@cwc/domain"
 import type { FastifyInstance } from "fastify"
 
 export const LOOPBACK = "127.0.0.1"
+
+const GRACE_MS = 5 * SECOND_MS
+const STOP_LIMIT_MS = 8 * SECOND_MS
 
 export function refuseToStart(...reasons: string[]): never {
   console.error(["Can't start:", ...reasons].join("\n  "))
@@ -19,7 +23,15 @@ export async function settlePort(wanted: number): Promise<number> {
   return port
 }
 
-/** Listens, and on a signal finishes the requests in hand before closing the database. */
+/** Gives requests in hand a few seconds. Phones retry any that are cut off, and nothing doubles. */
+async function stop(app: FastifyInstance): Promise<void> {
+  setTimeout(() => app.server.closeAllConnections(), GRACE_MS)
+  // A database that has gone silent would never finish closing.
+  setTimeout(() => process.exit(0), STOP_LIMIT_MS)
+  await app.close()
+  process.exit(0)
+}
+
 export async function listenUntilStopped(
   app: FastifyInstance,
   host: string,
@@ -30,7 +42,7 @@ export async function listenUntilStopped(
   let closing: Promise<void> | undefined
   for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) {
     process.on(signal, () => {
-      closing ??= app.close().then(() => process.exit(0))
+      closing ??= stop(app)
     })
   }
 }
