@@ -1,5 +1,5 @@
 import { spawnSync } from "node:child_process"
-import { postgresProgram } from "../apps/backend/test/support/temp-postgres.ts"
+import { pgBouncerProgram, postgresProgram } from "../apps/backend/test/support/temp-postgres.ts"
 import { findChromium } from "../e2e/support/chromium.ts"
 import { giveUp, runStep } from "./commands.mjs"
 
@@ -10,6 +10,7 @@ const runs = (program) => !spawnSync(program, ["--help"]).error
 const IS_PRESENT = {
   chromium: () => findChromium() !== undefined,
   postgresql: () => runs(postgresProgram("initdb")),
+  pgbouncer: () => runs(pgBouncerProgram()),
   "poppler-utils": () => runs("pdftotext"),
 }
 

@@ -6,16 +6,26 @@ import { announce, ROOT, succeeds } from "./commands.mjs"
 /** @type {Record<string, string>} */
 const SKIPPED_WITHOUT = {
   postgresql: "The server tests on PostgreSQL",
+  pgbouncer: "The tests of staying up through database faults",
   "poppler-utils": "The stamping tests, and the document tests in Chromium",
 }
 
-/** Vitest's --exclude does not reach into projects, so the files to keep are named instead. */
-function allButStampingTests() {
+/**
+ * How the names of the Vitest files that need each package begin.
+ * @type {Record<string, string>}
+ */
+const FILES_NEEDING = { pgbouncer: "stay-up", "poppler-utils": "stamping" }
+
+/**
+ * Vitest's --exclude does not reach into projects, so the files to keep are named instead.
+ * @param {string[]} prefixes
+ */
+function allTestsBut(prefixes) {
   const listing = execSync("npx vitest list --filesOnly --json", { cwd: ROOT, encoding: "utf8" })
   /** @type {{ file: string }[]} */
   const tests = JSON.parse(listing)
   const names = new Set(tests.map(({ file }) => basename(file)))
-  return [...names].filter((name) => !name.startsWith("stamping")).join(" ")
+  return [...names].filter((name) => !prefixes.some((prefix) => name.startsWith(prefix))).join(" ")
 }
 
 await ensureBuilt()
@@ -27,10 +37,9 @@ const unavailable = ensureTestTools()
 
 let vitest = "npx vitest run"
 let playwright = "npx playwright test"
-if (unavailable.includes("poppler-utils")) {
-  vitest += ` ${allButStampingTests()}`
-  playwright += " --grep-invert documents.spec"
-}
+const skippedFiles = unavailable.flatMap((name) => FILES_NEEDING[name] ?? [])
+if (skippedFiles.length > 0) vitest += ` ${allTestsBut(skippedFiles)}`
+if (unavailable.includes("poppler-utils")) playwright += " --grep-invert documents.spec"
 if (unavailable.includes("postgresql")) vitest += ' --project "!server-postgres"'
 
 const suites = {

@@ -88,7 +88,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     mountRoute(scope, route, { database, services, findCaller })
   const mount = (route: Route): void => mountOn(app, route)
 
-  sendSecurityHeaders(app)
+  await sendSecurityHeaders(app)
   // Text of over 1 KB only. A compressed request could hide a much larger one, so none is unpacked.
   await app.register(compress, { globalDecompression: false })
   await app.register(multipart)

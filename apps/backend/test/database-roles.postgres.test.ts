@@ -42,17 +42,20 @@ test.each([
      grant select on all tables in schema public, drizzle to cwc_backup;
      grant select on all sequences in schema public, drizzle to cwc_backup`,
   ],
-])("a backup by %s, who is shown no rows, fails loudly and says what to do", async (role, grants) => {
-  await runSql(inUse.superuserUrl, `create role ${role} login; ${grants}`)
-  const backUp = () => runDocumented("Back up", folder, { DATABASE_URL: as(role, inUse.url) })
-  await expect(backUp()).rejects.toThrow(`alter role ${role} bypassrls`)
+])(
+  "a backup by %s, who is shown no rows, fails loudly and says what to do",
+  async (role, grants) => {
+    await runSql(inUse.superuserUrl, `create role ${role} login; ${grants}`)
+    const backUp = () => runDocumented("Back up", folder, { DATABASE_URL: as(role, inUse.url) })
+    await expect(backUp()).rejects.toThrow(`alter role ${role} bypassrls`)
 
-  await runSql(inUse.superuserUrl, `alter role ${role} bypassrls`)
-  await backUp()
-  const restored = await createDatabase(cluster.superuserUrl)
-  await runDocumented("Restore", folder, { DATABASE_URL: restored.url })
-  expect(await runSql(restored.superuserUrl, "select from declarations")).toHaveLength(1)
-})
+    await runSql(inUse.superuserUrl, `alter role ${role} bypassrls`)
+    await backUp()
+    const restored = await createDatabase(cluster.superuserUrl)
+    await runDocumented("Restore", folder, { DATABASE_URL: restored.url })
+    expect(await runSql(restored.superuserUrl, "select from declarations")).toHaveLength(1)
+  },
+)
 
 test.each([
   [

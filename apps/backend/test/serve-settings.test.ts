@@ -18,6 +18,7 @@ test("by default only a proxy on the same machine can reach the server or speak 
 test.each([
   ["TRUST_PROXY", "10.0.0.0/24, ::1", ["10.0.0.0/24", "::1"]],
   ["TRUST_PROXY", "none", []],
+  ["DATABASE_POOL_SIZE", " 4", 4],
   ["MAIL_FROM", '"Site Office" <a@example.com>', { name: "Site Office", address: "a@example.com" }],
   ["MAIL_FROM", "a@example.com", { name: "Construction Worker Check", address: "a@example.com" }],
 ])("%s=%s is understood", (name, value, meaning) => {
@@ -36,6 +37,9 @@ test.each([
   ["AUTH_SECRET", "short"],
   ["PORT", "eighty"],
   ["TRUST_PROXY", "true"],
+  ["TRUST_PROXY", "0.0.0.0/0"],
+  ["TRUST_PROXY", "10.0.0.0/8, ::/0"],
+  ["DATABASE_POOL_SIZE", "0"],
 ])("%s=%s is refused by name", (name, value) => {
   const { error } = serveSettings.safeParse({ ...GOOD, [name]: value })
   expect(error?.issues).toMatchObject([{ path: [name], message: expect.stringMatching(/^must /) }])

@@ -47,7 +47,10 @@ test("SIGTERM ends the server within 10 s while a phone trickles an upload", asy
   const trickle = setInterval(() => upload.write("x"), 200)
   onTestFinished(() => clearInterval(trickle))
   // A refusal would make the phone give the file up, where a dropped connection makes it retry.
-  const outcome = once(upload.on("error", () => {}), "response").catch(() => "dropped")
+  const outcome = once(
+    upload.on("error", () => {}),
+    "response",
+  ).catch(() => "dropped")
 
   expect(await within(10, server.stop())).toBeUndefined()
   expect(await outcome).toBe("dropped")
@@ -74,16 +77,19 @@ test("the roll call is back within 30 s of the connections going silent, and no 
   expect(await statuses()).toEqual(crew.map(() => 500))
 })
 
-test.each([10, 3])("a crew checks in together on a database that allows %i connections", async (limit) => {
-  const { url } = await newDatabase()
-  await runSql(url, `alter database ${new URL(url).pathname.slice(1)} connection limit ${limit}`)
-  const { crew, site, rollCall } = await addCrew(await startOn(url), 60)
-  const answers = await Promise.all(
-    crew.map(({ api }) => api.send("POST", "/attendance", checkInBody(site))),
-  )
-  expect(answers.filter(({ status }) => status !== 200).length).toBe(0)
-  expect((await rollCall()).body.onSite).toHaveLength(crew.length)
-})
+test.each([10, 3])(
+  "a crew checks in together on a database that allows %i connections",
+  async (limit) => {
+    const { url } = await newDatabase()
+    await runSql(url, `alter database ${new URL(url).pathname.slice(1)} connection limit ${limit}`)
+    const { crew, site, rollCall } = await addCrew(await startOn(url), 60)
+    const answers = await Promise.all(
+      crew.map(({ api }) => api.send("POST", "/attendance", checkInBody(site))),
+    )
+    expect(answers.filter(({ status }) => status !== 200).length).toBe(0)
+    expect((await rollCall()).body.onSite).toHaveLength(crew.length)
+  },
+)
 
 test("two servers start together and work through PgBouncer in transaction mode", async () => {
   const pooler = await startPgBouncer((await newDatabase()).url)

@@ -52,6 +52,7 @@ language plpgsql immutable parallel safe as $$ begin
     'Row policies hide every record from %1$I. To back up, connect as the database''s owner, '
     'or have an administrator run: alter role %1$I bypassrls;', current_user);
 end $$;
+grant execute on function refuse_other_roles to public;
 do $$ declare entry record; begin
   for entry in select oid::regclass as name from pg_class c
     where relnamespace = 'public'::regnamespace and relrowsecurity

@@ -69,6 +69,8 @@ export function mountRoute(app: FastifyInstance, route: Route, mounting: Mountin
     exposeHeadRoute: route.answersHead,
     // A write's answer is short, and check-ins are spared the plugin's hooks.
     compress: route.method === "GET" ? undefined : false,
+    // Helmet's headers govern pages, and a browser never shows a JSON answer to a write as one.
+    ...(route.method !== "GET" && route.response && callers.length > 0 && { helmet: false }),
     config: {
       callers,
       sizeLimitMessage: maxFileBytes
@@ -80,7 +82,9 @@ export function mountRoute(app: FastifyInstance, route: Route, mounting: Mountin
     preParsing: callers.length > 0 ? [knownParametersOnly(route)] : [],
     preValidation: [...(maxFileBytes ? [multipartReader(maxFileBytes)] : []), blankReader(route)],
     async handler(request, reply) {
-      const result = await runRoute(route, request, reply, mounting).catch((error: unknown) => explainFailure(error, request))
+      const result = await runRoute(route, request, reply, mounting).catch((error: unknown) =>
+        explainFailure(error, request),
+      )
       if (!(result instanceof Download)) return result
       return reply.type(result.type).headers(result.headers).send(result.content)
     },

@@ -24,7 +24,7 @@ const sender = settings.MAIL_FROM ?? { name: APP_NAME, address: `no-reply@${PUBL
 const mailer = createSmtpMailer(settings.SMTP_URL, sender, PUBLIC_URL.hostname)
 
 const app = await createServer({
-  database: await openPostgres(settings.DATABASE_URL).catch(
+  database: await openPostgres(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE).catch(
     stopBecause("DATABASE_URL didn't work"),
   ),
   mailer,

@@ -15,15 +15,25 @@ export function postgresProgram(name: string): string {
   return installed.findLast((path) => existsSync(path)) ?? name
 }
 
-/** PostgreSQL refuses to run as root. */
-function unprivileged(): { uid?: number; gid?: number } {
+export function pgBouncerProgram(): string {
+  return existsSync("/usr/sbin/pgbouncer") ? "/usr/sbin/pgbouncer" : "pgbouncer"
+}
+
+/** PostgreSQL and PgBouncer refuse to run as root. */
+export function unprivileged(): { uid?: number; gid?: number } {
   if (process.getuid?.() !== 0) return {}
   const id = (flag: string): number => Number(execFileSync("id", [flag, "nobody"]))
   return { uid: id("-u"), gid: id("-g") }
 }
 
+interface TempPostgres {
+  superuserUrl: string
+  crashAndRecover(): void
+  stop(): void
+}
+
 /** A throwaway cluster on loopback, with fsync on as in production. */
-export async function startTempPostgres(): Promise<{ superuserUrl: string; stop(): void }> {
+export async function startTempPostgres(settings = ""): Promise<TempPostgres> {
   const folder = mkdtempSync(join(tmpdir(), "cwc-postgres-"))
   const { uid, gid } = unprivileged()
   if (uid && gid) chownSync(folder, uid, gid)
@@ -37,12 +47,15 @@ export async function startTempPostgres(): Promise<{ superuserUrl: string; stop(
 
   const port = await settlePort(0)
   run("initdb", "-U", "postgres", "-A", "trust", "-E", "UTF8", "--no-locale", "--no-sync")
-  const options = `-p ${port} -h 127.0.0.1 -k ${folder} -c max_connections=300`
+  const options = `-p ${port} -h 127.0.0.1 -k ${folder} -c max_connections=300 ${settings}`
   run("pg_ctl", "-o", options, "-l", "log", "-w", "start")
   const superuserUrl = `postgres://postgres@127.0.0.1:${port}/postgres`
   await runSql(superuserUrl, "create role cwc login createrole")
   return {
     superuserUrl,
+    crashAndRecover() {
+      run("pg_ctl", "-o", options, "-l", "log", "-m", "immediate", "-w", "restart")
+    },
     stop() {
       run("pg_ctl", "-m", "immediate", "stop")
       rmSync(folder, { recursive: true })
