@@ -26,6 +26,7 @@ import { adminRollCallRoutes } from "./roll-call/admin-routes"
 import { wardenRoutes } from "./roll-call/warden-routes"
 import { siteRoutes } from "./sites/routes"
 import { keyRoutes } from "./staff/key-routes"
+import { staffRoutes } from "./staff/member-routes"
 import { workerAccessRoutes } from "./workers/access-routes"
 import { adminWorkerRoutes } from "./workers/admin-routes"
 import { invitationRoutes } from "./workers/invitation-routes"
@@ -35,6 +36,7 @@ import { phoneRoutes } from "./workers/phone-routes"
 /** Every route that needs a credential. None of them can reach the database unscoped. */
 export const scopedRoutes: readonly Route[] = [
   ...companyRoutes,
+  ...staffRoutes,
   ...keyRoutes,
   ...accessLogRoutes,
   ...adminWorkerRoutes,

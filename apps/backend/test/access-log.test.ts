@@ -101,17 +101,15 @@ test("lines split at UK midnight, and pages give each once, newest first", async
   for (const at of times) {
     const id = randomUUID()
     const { companyId, actor } = company.caller
-    await server.database.system
-      .insert(accessLog)
-      .values({
-        id,
-        companyId,
-        at,
-        actorId: actor.id,
-        actorName: actor.name,
-        role: "owner",
-        action: "hours.read",
-      })
+    await server.database.system.insert(accessLog).values({
+      id,
+      companyId,
+      at,
+      actorId: actor.id,
+      actorName: actor.name,
+      role: "owner",
+      action: "hours.read",
+    })
     await server.database.system
       .insert(accessLogWorkers)
       .values({ companyId, workerId: worker.id, entryId: id })
