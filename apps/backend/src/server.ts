@@ -23,6 +23,7 @@ import { keyedHasher } from "./secrets"
 import type { Services } from "./services"
 import { createMailedCodes } from "./sign-in/mailed-codes"
 import { serveSignIn } from "./sign-in/serve-sign-in"
+import { staffSignInRoutes } from "./staff/sign-in-routes"
 import { startStamping } from "./stamping/service"
 import { sweeps } from "./sweeps"
 
@@ -103,6 +104,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     limiter,
     mountOn,
   })
+  staffSignInRoutes(database.system, limiter).forEach(mount)
   scopedRoutes.forEach(mount)
   return app
 }
