@@ -273,6 +273,7 @@ CREATE INDEX "mailed_codes_account_hash_index" ON "mailed_codes" USING btree ("a
 CREATE INDEX "staff_tokens_staff_id_index" ON "staff_tokens" USING btree ("staff_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "attendance_worker_id_entry_client_id_index" ON "attendance" USING btree ("worker_id","entry_client_id") WHERE entry_client_id is not null;--> statement-breakpoint
 CREATE INDEX "attendance_to_review" ON "attendance" USING btree ("company_id","started_at") WHERE review_flags <> '{}' and reviewed_at is null;--> statement-breakpoint
+CREATE INDEX "attendance_over_a_day" ON "attendance" USING btree ("company_id") WHERE ended_at - started_at > interval '24 hours';--> statement-breakpoint
 CREATE INDEX "pay_periods_unsettled" ON "pay_periods" USING btree ("company_id","start","id") WHERE not settled;--> statement-breakpoint
 CREATE INDEX "pay_periods_worker_id_end_index" ON "pay_periods" USING btree ("worker_id","end");--> statement-breakpoint
 ALTER TABLE "admin_keys" ADD CONSTRAINT "admin_keys_companyId_id_unique" UNIQUE("company_id","id");--> statement-breakpoint

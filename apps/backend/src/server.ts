@@ -1,6 +1,7 @@
 import compress from "@fastify/compress"
 import multipart from "@fastify/multipart"
 import Fastify, { type FastifyInstance, type FastifyServerOptions, LogController } from "fastify"
+import { enteredVisitsIn } from "./attendance/entered-visits"
 import type { Database, Transact } from "./db/database"
 import { healthRoute } from "./health"
 import { serveApiDocs } from "./http/api-docs"
@@ -82,7 +83,15 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   const keyedHash = keyedHasher(secret)
   const limiter = rateLimits ? databaseLimiter(database.system, keyedHash) : NO_LIMITS
   const codes = createMailedCodes({ transact, outbox, limiter, keyedHash })
-  const services: Services = { publicUrl, mailer, outbox, codes, limiter, stamping }
+  const services: Services = {
+    enteredVisits: enteredVisitsIn(database),
+    publicUrl,
+    mailer,
+    outbox,
+    codes,
+    limiter,
+    stamping,
+  }
   await scheduleSweeps(sweeps, { jobs, database, services })
   const findCaller = callerFinder(database.system, options.operatorKey)
   const mountOn = (scope: FastifyInstance, route: Route): void =>

@@ -1,3 +1,4 @@
+import type { EnteredVisits } from "./attendance/entered-visits"
 import type { Mailer } from "./mail/mailer"
 import type { Outbox } from "./mail/outbox"
 import type { Limiter } from "./rate-limits/limiter"
@@ -13,4 +14,5 @@ export interface Services {
   codes: MailedCodes
   limiter: Limiter
   stamping: Stamping
+  enteredVisits: EnteredVisits
 }

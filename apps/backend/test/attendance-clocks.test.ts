@@ -30,14 +30,15 @@ const rollCall = (site) => company.admin.get(`/admin/sites/${site.id}/roll-call`
 const hoursBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / HOUR_MS
 
 describe("with a right clock", () => {
-  test("a check-in at a second site closes the first as manual", async () => {
+  test("a check-in at a second site closes the first as manual, marked as a guess", async () => {
     const { wharf, yard, enter, stored } = await arrange()
     const morning = await enter(wharf, hoursAgo(4))
     const noon = await enter(yard, hoursAgo(1))
     expect(await stored(morning)).toMatchObject({
       checkOutAt: noon.checkInAt,
       checkOutMethod: "manual",
-      reviewFlags: [],
+      checkOutSource: "guessed",
+      reviewFlags: ["missed_check_out"],
     })
     expect((await rollCall(wharf)).onSite).toEqual([])
     expect((await rollCall(yard)).onSite).toHaveLength(1)

@@ -55,7 +55,10 @@ describe("the three requests", () => {
     const { body: first } = await send({ checkInAt: hoursAgo(2) })
     await checkOut(worker, await checkIn(worker, site))
     await signCheckIn(worker, first)
-    expect((await records()).map((record) => record.reviewFlags)).toEqual([[], []])
+    expect((await records()).map((record) => record.reviewFlags)).toEqual([
+      [],
+      ["missed_check_out"],
+    ])
   })
 
   test("a wrong signature is refused, and the worker stays on site, flagged", async () => {
@@ -233,14 +236,14 @@ describe("refusals", () => {
     ["an unassigned worker", (id) => admin.patch(`/admin/sites/${id}`, { assignedWorkerIds: [] })],
     ["an inactive site", (id) => admin.patch(`/admin/sites/${id}`, { active: false })],
   ])("%s", (_, withdraw) => {
-    test("admits only a check-in made before, and sent within 24 hours", async () => {
+    test("admits only a check-in made before, and sent within 30 days", async () => {
       const { site, send } = await arrange()
       await withdraw(site.id)
       expect((await send()).body).toEqual(refused)
-      expect((await send({ checkInAt: hoursAgo(25) })).body).toEqual(refused)
+      expect((await send({ checkInAt: hoursAgo(30 * 24 + 1) })).body).toEqual(refused)
       expect((await send({ checkInAt: hoursAgo(1.99) }, slowClock(2))).body).toEqual(refused)
       const inside = { state: "on_site", reviewFlags: expect.arrayContaining(["access_withdrawn"]) }
-      expect((await send({ checkInAt: hoursAgo(23) })).body).toMatchObject(inside)
+      expect((await send({ checkInAt: hoursAgo(30 * 24 - 1) })).body).toMatchObject(inside)
       expect((await send({ checkInAt: hoursAgo(-1) }, slowClock(-2))).body).toMatchObject(inside)
     })
   })

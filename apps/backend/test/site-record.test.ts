@@ -109,6 +109,6 @@ test("an admin closes an overdue record, at a time that could be right", async (
     checkOutMethod: "admin",
     reviewFlags: ["clock_skew", "missed_check_out"],
   })
-  expect(await close(hoursAgo(1))).toEqual(closed)
+  expect(await close(checkOutAt)).toEqual(closed)
   expect(closed).toMatchObject(await checkOut(worker, open))
 })

@@ -123,7 +123,7 @@ test("a site takes 10,000 workers", async () => {
   expect((await large.admin.get(`${path}/roll-call`)).notSeen).toHaveLength(9_999)
 })
 
-test("the poster is self-contained, and its QR code holds exactly the current token", async () => {
+test("the poster is self-contained, and its QR code holds the link with the current token", async () => {
   // Left to itself the reader would fetch this from the internet.
   const wasm = createRequire(import.meta.url).resolve("zxing-wasm/reader/zxing_reader.wasm")
   prepareZXingModule({ overrides: { wasmBinary: new Uint8Array(readFileSync(wasm)).buffer } })
@@ -137,5 +137,5 @@ test("the poster is self-contained, and its QR code holds exactly the current to
 
   const svg = Buffer.from(/<svg.*<\/svg>/s.exec(poster)![0])
   const codes = await readBarcodes(await sharp(svg, { density: 600 }).png().toBuffer())
-  expect(codes.map((code) => code.text)).toEqual([qrToken])
+  expect(codes.map((code) => code.text)).toEqual([`${server.url}/gate#${qrToken}`])
 })

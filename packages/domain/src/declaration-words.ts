@@ -28,3 +28,10 @@ const STATEMENTS_BY_LANGUAGE: Partial<Record<Language, Statements>> = {
 export function statementsIn(language: Language): Statements {
   return STATEMENTS_BY_LANGUAGE[language] ?? DECLARATION_STATEMENTS
 }
+
+export const DECLARATION_ITEMS = statementsSchema.keyof().options
+
+export function isCurrentWording(shown: { language: Language; statements: Statements }): boolean {
+  const current = statementsIn(shown.language)
+  return DECLARATION_ITEMS.every((item) => shown.statements[item] === current[item])
+}

@@ -24,3 +24,9 @@ export function looksForgotten(checkInAt: Instant, checkOutAt: Instant): boolean
   if (epochMs(checkOutAt) - epochMs(checkInAt) <= LONGEST_NIGHT_SHIFT_MS) return false
   return isOverdue(checkInAt, checkOutAt) || isNewWorkingDay(checkInAt, checkOutAt)
 }
+
+/** Whether a second sighting at the gate, before or after a visit's start, is of the same shift. */
+export function isSameShift(startedAt: Instant, sightedAt: Instant): boolean {
+  if (epochMs(sightedAt) <= epochMs(startedAt)) return !looksForgotten(sightedAt, startedAt)
+  return !isNewWorkingDay(startedAt, sightedAt) && !isOverdue(startedAt, sightedAt)
+}

@@ -1,127 +1,221 @@
 import {
-  attendanceSchema,
-  calendarDateSchema,
+  correctionReasonSchema,
+  declarationRecordSchema,
   idSchema,
   instantSchema,
+  type Page,
   pageSchema,
+  type SiteRecord,
+  siteRecordSchema,
+  siteSummarySchema,
+  STAFF_ROLES,
+  type StaffRole,
+  timesCorrectionSchema,
 } from "@cwc/domain"
-import { and, eq, gte, lt, type SQL } from "drizzle-orm"
+import { and, isNotNull, isNull } from "drizzle-orm"
 import * as z from "zod"
+import { logAccess } from "../access-log/log-access"
+import { isoTime } from "../clock"
 import type { Db } from "../db/database"
-import { newestFirst, oneRow, type PageQuery, pageQuerySchema, toPage } from "../db/paging"
+import { isAnyOf } from "../db/filters"
+import { newestFirst, type PageQuery, pageQuerySchema, toPage } from "../db/paging"
 import { attendance } from "../db/schema/attendance"
-import { workers } from "../db/schema/workers"
-import { found } from "../http/refusals"
+import type { NamedCaller } from "../http/callers"
+import { requireIds } from "../http/require-ids"
 import { defineRoute, idParams } from "../http/route"
-import { siteNameOf } from "../sites/records"
-import { checkOutByAdmin } from "./check-out"
 import { attendanceCsv } from "./csv"
-import { declarationRecordSchema, readDeclarationRecord } from "./declaration-record"
-import { inState, type NamedAttendance, readAttendance } from "./records"
-import { startOfUkDay } from "./uk-days"
+import { readDeclarationRecord } from "./declaration-record"
+import { closeVisit, correctTimes, visitIdFor } from "./office-changes"
+import { packRoutes } from "./pack/routes"
+import { filterFor, recordFiltersSchema } from "./record-filters"
+import { readSiteRecord, readSiteRecords } from "./site-records"
+import { readSiteSummaries } from "./site-summaries"
 
 const CSV_BATCH_SIZE = 500
-
-const siteRecordSchema = attendanceSchema.extend({
-  fullName: z.string(),
-  trade: z.string(),
-  startedAt: instantSchema.describe("checkInAt, corrected for the phone's clock."),
-  endedAt: instantSchema.nullable().describe("checkOutAt, corrected for the phone's clock."),
-  declarationId: idSchema.nullable(),
-})
+const MAX_REVIEWED_AT_ONCE = 1000
 
 const recordQuerySchema = pageQuerySchema
   .extend({
-    siteId: idSchema.optional(),
-    workerId: idSchema.optional(),
-    state: attendanceSchema.shape.state.optional(),
-    from: calendarDateSchema.optional().describe("The first UK date of check-in."),
-    to: calendarDateSchema.optional().describe("The last UK date of check-in."),
+    ...recordFiltersSchema.shape,
     format: z.enum(["json", "csv"], "The format must be json or csv.").default("json"),
   })
   .refine(({ from, to }) => !from || !to || from <= to, "The from date is after the to date.")
 
-/** A mistyped id is refused, or it would read as a site where nobody had been. */
-async function filterFor(
-  db: Db,
-  query: z.infer<typeof recordQuerySchema>,
-): Promise<SQL | undefined> {
-  const { siteId, workerId, state, from, to } = query
-  if (siteId) await siteNameOf(db, siteId)
-  if (workerId) found(await db.select().from(workers).where(eq(workers.id, workerId)))
-  return and(
-    siteId ? eq(attendance.siteId, siteId) : undefined,
-    workerId ? eq(attendance.workerId, workerId) : undefined,
-    from ? gte(attendance.startedAt, startOfUkDay(from)) : undefined,
-    to ? lt(attendance.startedAt, startOfUkDay(to, 1)) : undefined,
-    inState(state),
-  )
-}
-
 const listRecords = defineRoute({
   method: "GET",
   url: "/admin/attendance",
-  callers: ["owner"],
+  callers: STAFF_ROLES,
   operationId: "listAttendance",
   summary: "The site record, newest first; as CSV, the whole range at once",
   query: recordQuerySchema,
   response: pageSchema(siteRecordSchema),
-  async handle({ query, transact }) {
-    const filter = await transact((db) => filterFor(db, query))
-    const read = (page: PageQuery): Promise<NamedAttendance[]> =>
-      transact((db) =>
-        readAttendance(db, newestFirst(page, [attendance.startedAt, attendance.id], filter)),
-      )
-    if (query.format === "json") return toPage(await read(query), query, (row) => row.startedAt)
+  async handle({ caller, query, transact }) {
+    const filter = await transact((db) => filterFor(db, caller.role, query))
+    const readPage = (page: PageQuery): Promise<Page<SiteRecord>> =>
+      transact(async (db) => {
+        const window = newestFirst(page, [attendance.startedAt, attendance.id], filter)
+        const read = toPage(
+          await readSiteRecords(db, caller.role, window),
+          page,
+          (row) => row.startedAt,
+        )
+        await logAccess(
+          db,
+          caller,
+          "attendance.read",
+          read.items.map((row) => row.workerId),
+        )
+        return read
+      })
+    if (query.format === "json") return readPage(query)
 
-    async function* everyBatch(): AsyncGenerator<NamedAttendance[]> {
-      let batch = await read({ limit: CSV_BATCH_SIZE })
-      for (let last = batch.at(-1); last; last = batch.at(-1)) {
-        yield batch
-        batch = await read({ limit: CSV_BATCH_SIZE, cursor: [last.startedAt, last.id] })
-      }
+    async function* everyBatch(): AsyncGenerator<SiteRecord[]> {
+      let cursor: PageQuery["cursor"]
+      do {
+        const { items } = await readPage({ limit: CSV_BATCH_SIZE, cursor })
+        yield items
+        const last = items.at(-1)
+        cursor = last && [last.startedAt, last.id]
+      } while (cursor)
     }
-    return attendanceCsv(everyBatch())
+    return attendanceCsv(caller.role, everyBatch())
   },
 })
 
-/** Workers choose their clientIds, so one that fits several records names none of them. */
-async function attendanceIdFor(db: Db, id: string): Promise<string> {
-  const idsWhere = (where: SQL): Promise<{ id: string }[]> =>
-    db.select({ id: attendance.id }).from(attendance).where(where).limit(2)
-  const [exact] = await idsWhere(eq(attendance.id, id))
-  if (exact) return exact.id
-  const byClientId = await idsWhere(eq(attendance.clientId, id))
-  return found(byClientId.length === 1 ? byClientId : []).id
+const listSummaries = defineRoute({
+  method: "GET",
+  url: "/admin/site-summaries",
+  callers: STAFF_ROLES,
+  operationId: "listSiteSummaries",
+  summary: "Each site by name, with how many visits are open, overdue and flagged",
+  response: z.object({ items: z.array(siteSummarySchema) }),
+  handle: async ({ caller, transact }) => ({
+    items: await transact((db) => readSiteSummaries(db, caller.role)),
+  }),
+})
+
+async function loggedRecord(
+  db: Db,
+  caller: NamedCaller & { role: StaffRole },
+  action: "attendance.read" | "attendance.change",
+  id: string,
+): Promise<SiteRecord> {
+  const record = await readSiteRecord(db, caller.role, id)
+  await logAccess(db, caller, action, [record.workerId])
+  return record
 }
+
+const showRecord = defineRoute({
+  method: "GET",
+  url: "/admin/attendance/:id",
+  callers: STAFF_ROLES,
+  operationId: "getAttendance",
+  summary: "One visit, with every correction made to it",
+  params: idParams,
+  response: siteRecordSchema,
+  handle: ({ caller, params, transact }) =>
+    transact(async (db) =>
+      loggedRecord(db, caller, "attendance.read", await visitIdFor(db, params.id)),
+    ),
+})
 
 const showDeclaration = defineRoute({
   method: "GET",
   url: "/admin/attendance/:id/declaration",
-  callers: ["owner"],
-  operationId: "printDeclaration",
+  callers: ["owner", "site_manager"],
+  operationId: "getDeclaration",
   summary: "A check-in's declaration: the signature, and the exact words and versions agreed",
   params: idParams,
   response: declarationRecordSchema,
-  handle: ({ params, transact }) =>
-    transact(async (db) => readDeclarationRecord(db, await attendanceIdFor(db, params.id))),
+  handle: ({ caller, params, transact }) =>
+    transact(async (db) => {
+      const record = await readDeclarationRecord(db, await visitIdFor(db, params.id))
+      await logAccess(db, caller, "declarations.read", [record.workerId])
+      return record
+    }),
 })
 
 const closeRecord = defineRoute({
   method: "POST",
   url: "/admin/attendance/:id/check-out",
-  callers: ["owner"],
+  callers: ["owner", "site_manager"],
   operationId: "closeAttendance",
   summary: "Check a worker out, which takes them off the fire roll call",
   params: idParams,
-  body: z.object({ checkOutAt: instantSchema.optional().describe("By default, now.") }),
+  body: z.object({
+    checkOutAt: instantSchema.optional().describe("By default, now."),
+    reason: correctionReasonSchema.optional().describe("Needed to change a closed visit's time."),
+  }),
   response: siteRecordSchema,
-  handle: ({ params, body, transact }) =>
+  handle: ({ caller, params, body, transact }) =>
     transact(async (db) => {
-      const id = await attendanceIdFor(db, params.id)
-      await checkOutByAdmin(db, id, body.checkOutAt)
-      return found(await readAttendance(db, oneRow(eq(attendance.id, id))))
+      const id = await visitIdFor(db, params.id)
+      await closeVisit(db, id, body, caller.actor.name)
+      return loggedRecord(db, caller, "attendance.change", id)
     }),
 })
 
-export const adminAttendanceRoutes = [listRecords, showDeclaration, closeRecord]
+const correctRecord = defineRoute({
+  method: "PATCH",
+  url: "/admin/attendance/:id",
+  callers: ["owner", "site_manager"],
+  operationId: "correctAttendance",
+  summary: "Correct a closed visit's times. The earlier ones are kept, with who and why",
+  params: idParams,
+  body: timesCorrectionSchema,
+  response: siteRecordSchema,
+  handle: ({ caller, params, body, transact }) =>
+    transact(async (db) => {
+      const id = await visitIdFor(db, params.id)
+      await correctTimes(db, id, body, caller.actor.name)
+      return loggedRecord(db, caller, "attendance.change", id)
+    }),
+})
+
+const reviewRecords = defineRoute({
+  method: "POST",
+  url: "/admin/attendance/review",
+  callers: ["owner", "site_manager"],
+  operationId: "reviewAttendance",
+  summary: "Mark flagged visits as reviewed. Their flags stay",
+  body: z.object({
+    ids: z
+      .array(idSchema)
+      .min(1, "Choose at least one visit.")
+      .max(MAX_REVIEWED_AT_ONCE, `Choose at most ${MAX_REVIEWED_AT_ONCE} visits at once.`),
+    reviewed: z.boolean().default(true).describe("False takes the mark off again."),
+  }),
+  response: z.object({ changed: z.int().describe("How many visits' marks changed.") }),
+  handle: ({ caller, body: { ids, reviewed }, transact }) =>
+    transact(async (db) => {
+      await requireIds(db, "visit", attendance.id, ids)
+      const changed = await db
+        .update(attendance)
+        .set({
+          reviewedAt: reviewed ? isoTime(Date.now()) : null,
+          reviewedBy: reviewed ? caller.actor.name : null,
+        })
+        .where(
+          and(isAnyOf(attendance.id, ids), (reviewed ? isNull : isNotNull)(attendance.reviewedAt)),
+        )
+        .returning({ workerId: attendance.workerId })
+      await logAccess(
+        db,
+        caller,
+        "attendance.change",
+        changed.map((row) => row.workerId),
+      )
+      return { changed: changed.length }
+    }),
+})
+
+export const adminAttendanceRoutes = [
+  listRecords,
+  listSummaries,
+  showRecord,
+  showDeclaration,
+  closeRecord,
+  correctRecord,
+  reviewRecords,
+  ...packRoutes,
+]

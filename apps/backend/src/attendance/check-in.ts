@@ -1,117 +1,110 @@
-import { randomUUID } from "node:crypto"
-import { type Attendance, type CheckInRequest, DECLARATION_STATEMENTS } from "@cwc/domain"
-import { and, eq, getTableColumns, isNull, or, sql } from "drizzle-orm"
+import {
+  type Attendance,
+  type CheckInRequest,
+  DECLARATION_STATEMENTS,
+  isSameShift,
+} from "@cwc/domain"
 import { isoTime, type PhoneClock, type TrueTime, trueTime } from "../clock"
 import type { Db } from "../db/database"
-import { jsonRow } from "../db/json-rows"
-import { oneRow } from "../db/paging"
-import { prepared } from "../db/prepared"
-import { attendance } from "../db/schema/attendance"
-import { found, Refusal } from "../http/refusals"
+import { Refusal } from "../http/refusals"
+import { doubtsAt, requireAccess, requireRealVersions } from "./admission"
 import { trueTimeAfter } from "./after-check-in"
-import { guessedEnding, STILL_OPEN, storeEnding } from "./endings"
-import { doubtsAt, enterGate, type Gate, refusalAt } from "./gate"
-import { placeholders } from "./placeholders"
-import { type AttendanceRow, readAttendance, type StoredAttendance, toAttendance } from "./records"
+import { guessedEnding, lastSeenArriving, notBefore } from "./endings"
+import { type Gate, readGate } from "./gate"
+import { readOwnVisit, toAttendance } from "./records"
+import {
+  addVisit,
+  changeVisit,
+  newVisit,
+  type Visit,
+  type VisitOutline,
+  type WorkerKey,
+} from "./visits"
 
-export interface WorkerKey {
-  companyId: string
-  workerId: string
-}
-
-const insertRow = prepared((db) =>
-  db
-    .insert(attendance)
-    .values(placeholders(...(Object.keys(getTableColumns(attendance)) as (keyof AttendanceRow)[]))),
-)
-
-const { id, clientId, checkInAt, startedAt, clockCorrectionMs, reviewFlags } = attendance
-
-const openOrRepeated = prepared((db) =>
-  db
-    .select({
-      start: jsonRow({ id, clientId, checkInAt, startedAt, clockCorrectionMs, reviewFlags }),
-    })
-    .from(attendance)
-    .where(
-      and(
-        eq(attendance.workerId, sql.placeholder("workerId")),
-        or(isNull(attendance.checkOutAt), eq(attendance.clientId, sql.placeholder("clientId"))),
-      ),
-    ),
-)
-
-function openRecord(
-  { companyId, workerId }: WorkerKey,
+/** What the worker's own phone adds to a visit. */
+function declaredFields(
   gate: Gate,
   request: CheckInRequest,
   made: TrueTime,
-  now: number,
-): StoredAttendance {
-  // Node 20 takes 50 times as long over an object that opens with a spread and then adds fields.
+): Partial<Visit> & Pick<Visit, "checkInAt" | "reviewFlags"> {
+  const { fix, declaration } = request
+  const { shown, ...answers } = declaration
   return {
-    id: randomUUID(),
-    companyId,
-    workerId,
     clientId: request.clientId,
-    siteId: gate.siteId,
-    siteName: gate.siteName,
-    startedAt: isoTime(made.at),
+    // Only a name that the employer gave the site, so that a phone can't write its own.
+    siteName: gate.formerNames.find((name) => name === shown?.siteName) ?? gate.siteName,
     clockCorrectionMs: made.correctionMs,
     checkInAt: isoTime(Date.parse(request.checkInAt)),
-    checkInLat: request.fix?.lat ?? null,
-    checkInLng: request.fix?.lng ?? null,
-    checkInAccuracyM: request.fix?.accuracyM ?? null,
-    reviewFlags: doubtsAt(gate, request, made),
-    declarationId: null,
-    syncedAt: isoTime(now),
     checkInSource: "phone",
-    checkInBy: null,
-    entryClientId: null,
-    enteredAt: null,
-    reviewedAt: null,
-    reviewedBy: null,
-    ...request.declaration,
+    checkInLat: fix?.lat ?? null,
+    checkInLng: fix?.lng ?? null,
+    checkInAccuracyM: fix?.accuracyM ?? null,
+    reviewFlags: doubtsAt(gate, request, made),
     shown: {
-      language: "en",
-      statements: DECLARATION_STATEMENTS,
-      requiredPpe: [],
+      language: shown?.language ?? "en",
+      statements: shown?.statements ?? DECLARATION_STATEMENTS,
+      requiredPpe: shown?.requiredPpe ?? [],
       fullName: gate.fullName,
-      ...request.declaration.shown,
     },
-    ...STILL_OPEN,
+    ...answers,
   }
 }
 
+/** Someone on the gate has already signed the worker in for this shift. */
+function awaitsDeclaration(visit: VisitOutline, gate: Gate, made: TrueTime): boolean {
+  if (visit.siteId !== gate.siteId || !visit.reviewFlags.includes("no_declaration")) return false
+  if (visit.endedAt && made.at > Date.parse(visit.endedAt)) return false
+  return isSameShift(visit.startedAt, made.at)
+}
+
+function joinedFields(
+  entered: VisitOutline,
+  declared: ReturnType<typeof declaredFields>,
+  made: TrueTime,
+): Partial<Visit> {
+  const kept = entered.reviewFlags.filter((flag) => flag !== "no_declaration")
+  return {
+    ...declared,
+    startedAt: isoTime(Math.min(Date.parse(entered.startedAt), made.at)),
+    checkOutAt: entered.endedAt && notBefore(declared.checkInAt, Date.parse(entered.endedAt)),
+    reviewFlags: [...new Set([...kept, ...declared.reviewFlags])],
+    reviewedAt: null,
+    reviewedBy: null,
+    syncedAt: isoTime(Date.now()),
+  }
+}
+
+/** One read and one write. Run it through `untilStored`. */
 export async function checkIn(
   db: Db,
   worker: WorkerKey,
   request: CheckInRequest,
   clock: PhoneClock,
-): Promise<Attendance> {
-  const { now } = clock
-  // They run in this order, so the second sees what any check-in that held the gate's lock wrote.
-  const [gate, rows] = await Promise.all([
-    enterGate(db, worker.workerId, request),
-    openOrRepeated(db).execute({ clientId: request.clientId, ...worker }),
-  ])
-  const original = rows.find(({ start }) => start.clientId === request.clientId)?.start
-  if (original) return found(await readAttendance(db, oneRow(eq(attendance.id, original.id))))
+): Promise<Attendance | false> {
+  const byClockNow = trueTime(request.checkInAt, clock)
+  const { gate, visits } = await readGate(db, worker.workerId, request, byClockNow.at)
+  const original = visits.find((visit) => visit.clientId === request.clientId)
+  if (original) return readOwnVisit(db, original.id)
   if (!gate) throw new Refusal("wrong_site")
 
-  const open = rows[0]?.start
+  const open = visits.find((visit) => !visit.endedAt)
   const afterOpen = open && trueTimeAfter(open, request.checkInAt, clock)
-  const made = afterOpen ?? trueTime(request.checkInAt, clock)
-  const refusal = refusalAt(gate, request, made, now)
-  if (refusal) throw refusal
+  const made = afterOpen ?? byClockNow
+  requireAccess(gate, made, clock.now)
+  await requireRealVersions(db, gate, request)
+  const declared = declaredFields(gate, request, made)
 
-  const record = openRecord(worker, gate, request, made, now)
-  if (open && !afterOpen) {
-    Object.assign(record, guessedEnding(record, Date.parse(open.startedAt), "arrived_late"))
+  const entered = visits.find((visit) => awaitsDeclaration(visit, gate, made))
+  if (entered) {
+    const isStored = await changeVisit(db, entered, joinedFields(entered, declared, made))
+    return isStored && readOwnVisit(db, entered.id)
   }
-  await Promise.all([
-    afterOpen && storeEnding(db, open.id, guessedEnding(open, made.at, "superseded")),
-    insertRow(db).execute({ ...record, rams: JSON.stringify(record.rams) }),
-  ])
-  return toAttendance(record)
+
+  const visit = Object.assign(newVisit(worker, gate, made), declared)
+  // An arrival that is only when we heard of it proves nothing about the order.
+  const isOlder = open && open.clockCorrectionMs !== null && made.at < lastSeenArriving(open)
+  if (isOlder) Object.assign(visit, guessedEnding(visit, lastSeenArriving(open), "arrived_late"))
+  const superseded =
+    open && !isOlder ? { visit: open, end: guessedEnding(open, made.at, "superseded") } : undefined
+  return (await addVisit(db, visit, superseded)) && toAttendance(visit, null)
 }

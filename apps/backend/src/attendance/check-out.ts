@@ -1,17 +1,19 @@
-import { type Attendance, type CheckOutRequest, formatInstant } from "@cwc/domain"
+import { type Attendance, type CheckOutRequest, looksForgotten } from "@cwc/domain"
 import { and, eq, or, sql } from "drizzle-orm"
 import { CLOCK_TOLERANCE_MS, type PhoneClock, unknownTime } from "../clock"
 import type { Db } from "../db/database"
 import { prepared } from "../db/prepared"
 import { attendance } from "../db/schema/attendance"
-import { found, Refusal } from "../http/refusals"
+import { found } from "../http/refusals"
 import { trueTimeAfter } from "./after-check-in"
-import { ending, missedIfOverdue, storeEnding } from "./endings"
-import { type AttendanceRow, hasIdOrClientId, recordColumns, toAttendance } from "./records"
+import { keepEarlierTimes, nextStartAfter } from "./corrections"
+import { awaitsDeparture, type Departure, ending } from "./endings"
+import { declarationIdColumn, hasIdOrClientId, toAttendance } from "./records"
+import { addVisit, newVisit, type Visit } from "./visits"
 
-const namedOrRepeated = prepared((db) =>
+const lockNamedOrRepeated = prepared((db) =>
   db
-    .select(recordColumns)
+    .select({ visit: attendance, declarationId: declarationIdColumn })
     .from(attendance)
     .where(
       and(
@@ -25,10 +27,91 @@ const namedOrRepeated = prepared((db) =>
     .for("no key update"),
 )
 
-/** A guess gives way to the worker's word, but a shift doesn't run on into the one that closed it. */
-function acceptsCheckOut({ endedAt, endGuess }: AttendanceRow, at: number): boolean {
-  if (!endedAt || endGuess === "arrived_late") return true
-  return endGuess === "superseded" && at <= Date.parse(endedAt)
+function departureIn(visit: Visit, request: CheckOutRequest, clock: PhoneClock): Departure {
+  const setBack = Date.parse(visit.checkInAt) - Date.parse(request.checkOutAt) > CLOCK_TOLERANCE_MS
+  // A clock nudged back means a shift of no length. One set back leaves only the time of arrival.
+  const fallback = setBack
+    ? unknownTime(clock)
+    : { at: Date.parse(visit.startedAt), correctionMs: 0, doubtful: false }
+  const { at, correctionMs, doubtful } = trueTimeAfter(visit, request.checkOutAt, clock) ?? fallback
+  return {
+    at,
+    method: request.method,
+    source: correctionMs === null ? "guessed" : (request.source ?? "phone"),
+    flags: doubtful || setBack ? ["clock_skew"] : [],
+    fromPhone: request,
+  }
+}
+
+async function store(db: Db, visit: Visit, changes: Partial<Visit>): Promise<Visit> {
+  await db.update(attendance).set(changes).where(eq(attendance.id, visit.id))
+  return { ...visit, ...changes }
+}
+
+/** They left, came back and were signed in on the gate. That second stay becomes its own visit. */
+async function splitAtReturn(
+  db: Db,
+  visit: Visit,
+  departure: Departure,
+  enteredAt: string,
+): Promise<Visit> {
+  const {
+    entryClientId,
+    checkInBy,
+    endedAt,
+    endGuess,
+    checkOutMethod,
+    checkOutSource,
+    checkOutBy,
+  } = visit
+  const first = await store(db, visit, {
+    ...ending(visit, departure),
+    entryClientId: null,
+    enteredAt: null,
+    checkInBy: visit.checkInSource === "entered" ? checkInBy : null,
+  })
+  await addVisit(db, {
+    ...newVisit(visit, visit, { at: Date.parse(enteredAt), correctionMs: 0 }),
+    entryClientId,
+    enteredAt,
+    checkInBy,
+    checkInSource: "entered",
+    endedAt,
+    endGuess,
+    checkOutAt: endedAt,
+    checkOutMethod,
+    checkOutSource,
+    checkOutBy,
+    reviewFlags: endGuess ? ["no_declaration", "missed_check_out"] : ["no_declaration"],
+  })
+  return first
+}
+
+/** Both times are kept. The phone's counts, unless it is the more doubtful of the two. */
+async function settleWithEnteredEnd(db: Db, visit: Visit, departure: Departure): Promise<Visit> {
+  const end = ending(visit, departure)
+  const nextStart = await nextStartAfter(db, visit)
+  const isDoubtful =
+    departure.source === "guessed" ||
+    looksForgotten(visit.startedAt, departure.at) ||
+    (nextStart !== undefined && departure.at > Date.parse(nextStart))
+  if (isDoubtful) {
+    const reason = "The phone's check-out was a guess or came too late, so the time entered stands."
+    await keepEarlierTimes(db, { ...visit, ...end }, { by: null, reason })
+    return store(db, visit, { checkOutClientId: end.checkOutClientId })
+  }
+  await keepEarlierTimes(db, visit, { by: null, reason: "The worker's own check-out arrived." })
+  return store(db, visit, end)
+}
+
+async function close(db: Db, visit: Visit, departure: Departure): Promise<Visit> {
+  const { enteredAt, endedAt } = visit
+  const cameBack =
+    enteredAt && departure.at < Date.parse(enteredAt) && (!endedAt || enteredAt <= endedAt)
+  if (visit.checkOutClientId) return visit
+  if (cameBack) return splitAtReturn(db, visit, departure, enteredAt)
+  if (visit.checkOutSource === "entered") return settleWithEnteredEnd(db, visit, departure)
+  return awaitsDeparture(visit, departure.at) ? store(db, visit, ending(visit, departure)) : visit
 }
 
 export async function checkOut(
@@ -37,46 +120,8 @@ export async function checkOut(
   request: CheckOutRequest,
   clock: PhoneClock,
 ): Promise<Attendance> {
-  const rows = await namedOrRepeated(db).execute({ ...target, clientId: request.clientId })
-  const original = rows.find((row) => row.checkOutClientId === request.clientId)
-  if (original) return toAttendance(original)
-
-  const record = found(rows)
-  const earlyByMs = Date.parse(record.checkInAt) - Date.parse(request.checkOutAt)
-  const setBack = earlyByMs > CLOCK_TOLERANCE_MS
-  // A clock nudged back means a shift of no length. One set back leaves only the time of arrival.
-  const fallback = setBack
-    ? unknownTime(clock)
-    : { at: Date.parse(record.startedAt), doubtful: false }
-  const { at, doubtful } = trueTimeAfter(record, request.checkOutAt, clock) ?? fallback
-  if (!acceptsCheckOut(record, at)) return toAttendance(record)
-
-  // Made next day at home or at another gate, so it is not when they really left.
-  const flags = request.fix ? [] : missedIfOverdue(record, at)
-  if (doubtful || setBack) flags.push("clock_skew")
-  const end = ending(record, { at, method: request.method, flags, fromPhone: request })
-  await storeEnding(db, record.id, end)
-  return toAttendance({ ...record, ...end })
-}
-
-/** An admin's time is typed, so one that can't be right is refused. */
-export async function checkOutByAdmin(db: Db, id: string, checkOutAt?: string): Promise<void> {
-  const record = found(
-    await db.select().from(attendance).where(eq(attendance.id, id)).for("no key update"),
-  )
-  const now = Date.now()
-  const at = checkOutAt ? Date.parse(checkOutAt) : now
-  if (record.endedAt && !record.endGuess) return
-
-  if (at < Date.parse(record.startedAt)) {
-    const start = formatInstant(record.startedAt)
-    throw new Refusal("invalid", `The check-out can't be before the check-in, at ${start}.`)
-  }
-  if (at > now + CLOCK_TOLERANCE_MS) {
-    throw new Refusal("invalid", "The check-out can't be in the future.")
-  }
-  if (acceptsCheckOut(record, at)) {
-    const flags = missedIfOverdue(record, record.endedAt ? Date.parse(record.endedAt) : now)
-    await storeEnding(db, record.id, ending(record, { at, method: "admin", flags }))
-  }
+  const rows = await lockNamedOrRepeated(db).execute({ ...target, clientId: request.clientId })
+  const original = rows.find(({ visit }) => visit.checkOutClientId === request.clientId)
+  const { visit, declarationId } = original ?? found(rows)
+  return toAttendance(await close(db, visit, departureIn(visit, request, clock)), declarationId)
 }

@@ -1,18 +1,31 @@
-import { Readable } from "node:stream"
-import { HOUR_MS, londonDate, londonTime } from "@cwc/domain"
-import { stringify } from "csv-stringify/sync"
-import { Download } from "../http/download"
-import type { NamedAttendance } from "./records"
+import {
+  describeSource,
+  HOUR_MS,
+  londonDate,
+  londonTime,
+  type SiteRecord,
+  type StaffRole,
+} from "@cwc/domain"
+import { type CsvColumns, csvDownload } from "../http/csv"
+import type { Download } from "../http/download"
 
 const ukTime = (instant: string | null): string | null =>
   instant && `${londonDate(instant)} ${londonTime(instant)}`
 
-function hoursOnSite({ startedAt, endedAt }: NamedAttendance): number | null {
+function hoursOnSite({ startedAt, endedAt }: SiteRecord): number | null {
   if (!endedAt) return null
   return Number(((Date.parse(endedAt) - Date.parse(startedAt)) / HOUR_MS).toFixed(2))
 }
 
-const COLUMNS: Record<string, (row: NamedAttendance) => string | number | null> = {
+function correctionsOf({ corrections }: SiteRecord): string {
+  const lines = corrections.map(
+    ({ earlier, by, at, reason }) =>
+      `${ukTime(earlier.startedAt)} to ${ukTime(earlier.endedAt)} was set aside${by ? ` by ${by}` : ""} on ${ukTime(at)}: ${reason}`,
+  )
+  return lines.join("\n")
+}
+
+const TIMES: CsvColumns<SiteRecord> = {
   Worker: (row) => row.fullName,
   Trade: (row) => row.trade,
   Site: (row) => row.siteName,
@@ -21,35 +34,31 @@ const COLUMNS: Record<string, (row: NamedAttendance) => string | number | null> 
   Hours: hoursOnSite,
   "Check-out method": (row) => row.checkOutMethod,
   Flags: (row) => row.reviewFlags.join(" "),
-  "In by the phone's clock": (row) => ukTime(row.checkInAt),
-  "Out by the phone's clock": (row) => ukTime(row.checkOutClientId && row.checkOutAt),
-  "In latitude": (row) => row.checkInLat,
-  "In longitude": (row) => row.checkInLng,
-  "In accuracy (m)": (row) => row.checkInAccuracyM,
-  "Out latitude": (row) => row.checkOutLat,
-  "Out longitude": (row) => row.checkOutLng,
-  "Worker id": (row) => row.workerId,
-  "Attendance id": (row) => row.id,
+  "In by the phone's clock": (row) =>
+    row.checkInSource === "phone" ? ukTime(row.checkInAt) : null,
+  "Out by the phone's clock": (row) =>
+    row.checkOutSource === "phone" ? ukTime(row.checkOutAt) : null,
 }
 
-const FOR_EXCEL = {
-  record_delimiter: "windows",
-  escape_formulas: true,
-  // Some editions of Excel split on semicolons, which would let a formula start mid-name.
-  quoted_match: ";",
-} as const
+const POSITIONS: CsvColumns<SiteRecord> = {
+  "In latitude": (row) => row.checkInLat ?? null,
+  "In longitude": (row) => row.checkInLng ?? null,
+  "In accuracy (m)": (row) => row.checkInAccuracyM ?? null,
+  "Out latitude": (row) => row.checkOutLat ?? null,
+  "Out longitude": (row) => row.checkOutLng ?? null,
+}
 
-/** Written as it is read, so that years of records need no more memory than one batch. */
-export function attendanceCsv(batches: AsyncIterable<NamedAttendance[]>): Download {
-  const cells = Object.values(COLUMNS)
-  async function* lines(): AsyncGenerator<string> {
-    yield stringify([Object.keys(COLUMNS)], { ...FOR_EXCEL, bom: true })
-    for await (const batch of batches) {
-      const rows = batch.map((row) => cells.map((cell) => cell(row)))
-      yield stringify(rows, FOR_EXCEL)
-    }
-  }
-  return new Download("text/csv; charset=utf-8", Readable.from(lines(), { objectMode: false }), {
-    "content-disposition": 'attachment; filename="attendance.csv"',
-  })
+const HISTORY: CsvColumns<SiteRecord> = {
+  "Worker id": (row) => row.workerId,
+  "Attendance id": (row) => row.id,
+  "In time from": (row) => describeSource(row.checkInSource, row.checkInBy),
+  "Out time from": (row) =>
+    row.checkOutSource && describeSource(row.checkOutSource, row.checkOutBy),
+  "Reviewed by": (row) => row.reviewedBy,
+  Corrections: correctionsOf,
+}
+
+export function attendanceCsv(role: StaffRole, batches: AsyncIterable<SiteRecord[]>): Download {
+  const columns = { ...TIMES, ...(role !== "payroll" && POSITIONS), ...HISTORY }
+  return csvDownload("attendance.csv", columns, batches)
 }

@@ -1,83 +1,75 @@
 import {
+  agreementIn,
   DECLARATION_STATEMENTS,
-  type Declaration,
-  declarationSchema,
-  documentSchema,
-  idSchema,
-  sha256Schema,
+  type DeclarationRecord,
+  type DeclaredTerms,
+  type RamsShown,
 } from "@cwc/domain"
-import { and, eq, or, sql } from "drizzle-orm"
-import * as z from "zod"
+import { and, eq } from "drizzle-orm"
 import type { Db } from "../db/database"
 import { oneRow } from "../db/paging"
-import { attendance } from "../db/schema/attendance"
-import { documentVersions } from "../db/schema/documents"
+import { attendance, type WordsShown } from "../db/schema/attendance"
 import { siteAgreements } from "../db/schema/sites"
-import { fileUrl } from "../files/urls"
-import { found } from "../http/refusals"
-import { answerColumns, readAttendance, readDeclarations } from "./records"
+import { found, Refusal } from "../http/refusals"
+import { readRamsVersions } from "./rams-versions"
+import { answerColumns, readDeclarations } from "./records"
 
-const { id, rams, signatureUrl, signedAt } = declarationSchema.shape
-
-export const declarationRecordSchema = declarationSchema.extend({
-  id: id.nullable(),
-  workerId: idSchema,
-  fullName: z.string(),
-  siteId: idSchema,
-  siteName: z.string(),
-  statements: z.record(z.string(), z.string()).describe("The words of each of the four answers."),
-  masterAgreementText: z.string().describe("As it stood in the version agreed."),
-  rams: z.array(rams.element.extend(documentSchema.pick({ title: true, fileUrl: true }).shape)),
-  signatureSha256: sha256Schema,
-  signatureUrl: signatureUrl.nullable().describe("Null until the signature arrives."),
-  signedAt: signedAt.nullable(),
-})
-type DeclarationRecord = z.infer<typeof declarationRecordSchema>
-
-async function ramsAgreed(
-  db: Db,
-  { rams }: Pick<Declaration, "rams">,
-): Promise<DeclarationRecord["rams"]> {
-  const shown = rams.map(({ documentId, version }) =>
-    and(eq(documentVersions.documentId, documentId), eq(documentVersions.version, version)),
-  )
-  const versions = await db
-    .select()
-    .from(documentVersions)
-    .where(or(sql`false`, ...shown))
-    .orderBy(documentVersions.title)
-  return versions.map((version) => ({ ...version, fileUrl: fileUrl(version.fileId) }))
+/** What a visit stores of its terms. Most of a day's visits cite the same ones. */
+export interface CitedTerms extends Omit<WordsShown, "fullName"> {
+  siteId: string
+  siteName: string
+  agreementVersion: number
+  rams: RamsShown
 }
 
-/** What the worker agreed to at one check-in, in the words and versions that they were shown. */
+/** The words that were shown, with the English beside them. */
+export async function readTerms(db: Db, cited: CitedTerms): Promise<DeclaredTerms> {
+  const { siteId, agreementVersion, language, statements } = cited
+  const { text: masterAgreementText, translations: agreementTranslations } = found(
+    await db
+      .select()
+      .from(siteAgreements)
+      .where(and(eq(siteAgreements.siteId, siteId), eq(siteAgreements.version, agreementVersion))),
+  )
+  return {
+    ...cited,
+    statements: language === "en" ? statements : DECLARATION_STATEMENTS,
+    statementsShown: statements,
+    masterAgreementText,
+    agreementShown: agreementIn({ masterAgreementText, agreementTranslations }, language),
+    rams: await readRamsVersions(db, cited.rams),
+  }
+}
+
+/** What the worker agreed to at one check-in, in the names, words and versions that they were shown. */
 export async function readDeclarationRecord(
   db: Db,
   attendanceId: string,
 ): Promise<DeclarationRecord> {
-  const thisOne = oneRow(eq(attendance.id, attendanceId))
-  const record = found(await readAttendance(db, thisOne))
-  const answers = found(await db.select(answerColumns).from(attendance).where(thisOne.where))
-  const [signed] = await readDeclarations(db, thisOne)
-  const agreement = found(
+  const thisVisit = eq(attendance.id, attendanceId)
+  const { visit, answers } = found(
     await db
-      .select()
-      .from(siteAgreements)
-      .where(
-        and(
-          eq(siteAgreements.siteId, record.siteId),
-          eq(siteAgreements.version, answers.agreementVersion),
-        ),
-      ),
+      .select({ visit: attendance, answers: answerColumns })
+      .from(attendance)
+      .where(thisVisit),
   )
+  const { workerId, siteId, siteName, shown, signatureSha256 } = visit
+  if (!shown || !signatureSha256) {
+    throw new Refusal(
+      "not_found",
+      "Someone else signed this worker in, so there is no declaration.",
+    )
+  }
+  const [signed] = await readDeclarations(db, oneRow(thisVisit))
   return {
-    ...record,
-    ...answers,
-    signatureSha256: record.signatureSha256 ?? "",
-    id: record.declarationId,
+    id: signed?.id ?? null,
     attendanceId,
-    statements: DECLARATION_STATEMENTS,
-    masterAgreementText: agreement.text,
-    rams: await ramsAgreed(db, answers),
+    workerId,
+    fullName: shown.fullName,
+    ...answers,
+    ...(await readTerms(db, { siteId, siteName, ...answers, ...shown })),
+    earlierVersion: visit.reviewFlags.includes("earlier_version"),
+    signatureSha256,
     signatureUrl: signed?.signatureUrl ?? null,
     signedAt: signed?.signedAt ?? null,
   }

@@ -1,82 +1,75 @@
-import { type CheckOutMethod, type CheckOutRequest, isOverdue, type ReviewFlag } from "@cwc/domain"
-import { and, eq, isNotNull, isNull, or, sql } from "drizzle-orm"
+import {
+  type CheckOutMethod,
+  type CheckOutRequest,
+  looksForgotten,
+  type ReviewFlag,
+  type TimeSource,
+} from "@cwc/domain"
 import { isoTime } from "../clock"
-import type { Db } from "../db/database"
-import { prepared } from "../db/prepared"
-import { attendance, type EndGuess } from "../db/schema/attendance"
-import { placeholders } from "./placeholders"
-import type { AttendanceRow } from "./records"
+import type { EndGuess } from "../db/schema/attendance"
+import type { Visit } from "./visits"
 
-/** The fields that closing an attendance sets, as they stand while it is open. */
-export const STILL_OPEN = {
-  endedAt: null,
-  endGuess: null,
-  checkOutClientId: null,
-  checkOutAt: null,
-  checkOutLat: null,
-  checkOutLng: null,
-  checkOutMethod: null,
-  checkOutSource: null,
-  checkOutBy: null,
-}
-export type Ending = Pick<AttendanceRow, keyof typeof STILL_OPEN | "reviewFlags">
-const ENDING_FIELDS = [...Object.keys(STILL_OPEN), "reviewFlags"] as (keyof Ending)[]
+type Start = Pick<Visit, "checkInAt" | "startedAt" | "reviewFlags">
 
-type Start = Pick<AttendanceRow, "checkInAt" | "startedAt" | "reviewFlags">
+/** The fields that closing a visit sets. */
+export type Ending = Pick<Visit, "endedAt" | "checkOutAt" | "reviewFlags"> & Partial<Visit>
 
-interface Departure {
+export interface Departure {
   at: number
   method: CheckOutMethod
+  source: TimeSource
+  by?: string
   flags?: ReviewFlag[]
   fromPhone?: CheckOutRequest
 }
 
-const notBefore = (start: string, at: number): string => isoTime(Math.max(Date.parse(start), at))
+export const notBefore = (start: string, at: number): string =>
+  isoTime(Math.max(Date.parse(start), at))
 
-/** Every way of leaving goes through here, so no shift is negative on either clock. */
-export function ending(start: Start, { at, method, flags = [], fromPhone }: Departure): Ending {
+/** Every way of leaving goes through here, so no shift is negative and every doubtful end is flagged. */
+export function ending(start: Start, departure: Departure): Ending {
+  const { at, source, fromPhone } = departure
+  const raised = [...(departure.flags ?? [])]
+  if (source === "stated" || source === "guessed" || looksForgotten(start.startedAt, at)) {
+    raised.push("missed_check_out")
+  }
   const kept = start.reviewFlags.filter((flag) => flag !== "missed_check_out")
   return {
     endedAt: notBefore(start.startedAt, at),
     endGuess: null,
-    checkOutClientId: fromPhone?.clientId ?? null,
     checkOutAt: notBefore(start.checkInAt, fromPhone ? Date.parse(fromPhone.checkOutAt) : at),
-    checkOutLat: fromPhone?.fix?.lat ?? null,
-    checkOutLng: fromPhone?.fix?.lng ?? null,
-    checkOutMethod: method,
-    checkOutSource: fromPhone ? (fromPhone.source ?? "phone") : "entered",
-    checkOutBy: null,
-    reviewFlags: [...new Set([...kept, ...flags])],
+    checkOutMethod: departure.method,
+    checkOutSource: source,
+    checkOutBy: departure.by ?? null,
+    reviewFlags: [...new Set([...kept, ...raised])],
+    ...(raised.length > 0 && { reviewedAt: null, reviewedBy: null }),
+    ...(fromPhone && {
+      checkOutClientId: fromPhone.clientId,
+      checkOutLat: fromPhone.fix?.lat ?? null,
+      checkOutLng: fromPhone.fix?.lng ?? null,
+    }),
   }
-}
-
-export function missedIfOverdue(start: Start, at: number): ReviewFlag[] {
-  return isOverdue(start.startedAt, at) ? ["missed_check_out"] : []
 }
 
 /** With no word from the worker, a shift is taken to end when their next one starts. */
 export function guessedEnding(start: Start, nextStart: number, endGuess: EndGuess): Ending {
-  const flags = missedIfOverdue(start, nextStart)
-  return {
-    ...ending(start, { at: nextStart, method: "manual", flags }),
-    endGuess,
-    checkOutSource: "guessed",
-  }
+  const end = ending(start, { at: nextStart, method: "manual", source: "guessed" })
+  return Object.assign(end, { endGuess })
 }
 
-const updateEnding = prepared((db) =>
-  db
-    .update(attendance)
-    .set(placeholders(...ENDING_FIELDS))
-    .where(
-      and(
-        eq(attendance.id, sql.placeholder("id")),
-        or(isNull(attendance.checkOutAt), isNotNull(attendance.endGuess)),
-      ),
-    ),
-)
+/** The server's guess gives way to a departure, but a shift doesn't run on into the one that closed it. */
+export function awaitsDeparture(
+  { endedAt, endGuess }: Pick<Visit, "endedAt" | "endGuess">,
+  at: number,
+): boolean {
+  if (!endedAt || endGuess === "arrived_late") return true
+  return endGuess === "superseded" && at <= Date.parse(endedAt)
+}
 
-/** Closes an open record or replaces a guess. A real check-out is never overwritten. */
-export async function storeEnding(db: Db, id: string, end: Ending): Promise<void> {
-  await updateEnding(db).execute({ id, ...end })
+/** The last moment at which the worker is known to have been at the gate, going in. */
+export function lastSeenArriving({
+  startedAt,
+  enteredAt,
+}: Pick<Visit, "startedAt" | "enteredAt">): number {
+  return Math.max(Date.parse(startedAt), enteredAt ? Date.parse(enteredAt) : 0)
 }

@@ -1,31 +1,64 @@
-import { attendanceSchema, declarationSchema, instantSchema } from "@cwc/domain"
-import { asc, eq } from "drizzle-orm"
+import {
+  attendanceSchema,
+  declarationSchema,
+  languageSchema,
+  ppeListSchema,
+  siteRecordSchema,
+  statementsSchema,
+} from "@cwc/domain"
+import { eq } from "drizzle-orm"
 import * as z from "zod"
 import type { Db } from "../db/database"
 import { attendance } from "../db/schema/attendance"
-import { readAttendance } from "./records"
+import { correctionsColumn } from "./corrections"
+import { declarationIdColumn, flagsOf, stateOf } from "./records"
 
 const answer = z.boolean().nullable()
+const { startedAt, endedAt, enteredAt, reviewFlags, reviewedAt, reviewedBy, corrections } =
+  siteRecordSchema.shape
 
 export const exportedVisitSchema = attendanceSchema.extend({
-  startedAt: instantSchema.describe("checkInAt, corrected for the phone's clock."),
-  endedAt: instantSchema.nullable(),
+  startedAt,
+  endedAt,
+  enteredAt,
+  reviewFlags,
+  reviewedAt,
+  reviewedBy,
+  corrections,
   ppe: answer,
   ramsAck: answer,
   fitForWork: answer,
   masterAgreementAccepted: answer,
   agreementVersion: declarationSchema.shape.agreementVersion.nullable(),
   rams: declarationSchema.shape.rams.nullable(),
+  shown: z
+    .object({
+      language: languageSchema,
+      statements: statementsSchema,
+      requiredPpe: ppeListSchema,
+      fullName: z.string(),
+    })
+    .nullable(),
 })
 
 /** All that is held on one worker's visits, oldest first. */
-export function exportVisits(
+export async function exportVisits(
   db: Db,
   workerId: string,
 ): Promise<z.infer<typeof exportedVisitSchema>[]> {
-  return readAttendance(db, {
-    where: eq(attendance.workerId, workerId),
-    orderBy: [asc(attendance.startedAt)],
-    limit: Number.MAX_SAFE_INTEGER,
-  })
+  const rows = await db
+    .select({
+      visit: attendance,
+      declarationId: declarationIdColumn,
+      earlierTimes: correctionsColumn,
+    })
+    .from(attendance)
+    .where(eq(attendance.workerId, workerId))
+    .orderBy(attendance.startedAt)
+  return rows.map(({ visit, declarationId, earlierTimes }) => ({
+    state: stateOf(visit.endedAt),
+    ...visit,
+    reviewFlags: flagsOf(visit.reviewFlags, declarationId),
+    corrections: earlierTimes,
+  }))
 }

@@ -1,43 +1,42 @@
-import {
-  type Boundary,
-  type CheckInRequest,
-  DAY_MS,
-  isAwayFromGate,
-  type ReviewFlag,
-} from "@cwc/domain"
-import { and, eq, sql } from "drizzle-orm"
-import type { TrueTime } from "../clock"
-import type { Db } from "../db/database"
+import type { Boundary, CheckInRequest, RamsShown, SiteTerms } from "@cwc/domain"
+import { and, eq, gte, isNotNull, isNull, or, sql } from "drizzle-orm"
+import { isoTime } from "../clock"
+import { type Db, onlyRow } from "../db/database"
 import { isoText, jsonRow } from "../db/json-rows"
-import { turnOn } from "../db/locks"
 import { prepared } from "../db/prepared"
-import { documentVersions } from "../db/schema/documents"
-import { gateCodes, sites, siteWorkers } from "../db/schema/sites"
+import { attendance } from "../db/schema/attendance"
+import { documents } from "../db/schema/documents"
+import { gateCodes, siteRams, sites, siteWorkers } from "../db/schema/sites"
 import { deletionRequests, workers } from "../db/schema/workers"
-import { Refusal } from "../http/refusals"
 import { sha256Hex } from "../secrets"
-
-const WITHDRAWAL_GRACE_MS = DAY_MS
+import { placeholders } from "./placeholders"
+import { outlinesWhere, type VisitOutline } from "./visits"
 
 /** All that bears on whether this worker may check in with this code. */
-export interface Gate {
+export interface Gate extends SiteTerms {
   siteId: string
   siteName: string
+  formerNames: string[]
   fullName: string
   boundary: Boundary
-  agreementVersion: number
   /** When the code, the assignment or the site was first withdrawn. */
   withdrawnAt: string | null
   deletionRequestedAt: string | null
-  ramsExist: boolean
 }
 
 const gateAsJson = jsonRow({
   siteId: sites.id,
   siteName: sites.name,
-  fullName: sql<string>`(select ${workers.fullName} from ${workers} where ${workers.id} = ${siteWorkers.workerId})`,
+  formerNames: sites.formerNames,
   boundary: sites.boundary,
   agreementVersion: sites.agreementVersion,
+  requiredPpe: sites.requiredPpe,
+  rams: sql<RamsShown>`array(
+    select json_build_object('documentId', ${siteRams.documentId}, 'version',
+      (select ${documents.version} from ${documents} where ${documents.id} = ${siteRams.documentId}))
+    from ${siteRams} where ${siteRams.siteId} = ${sites.id})`,
+  fullName: sql<string>`(
+    select ${workers.fullName} from ${workers} where ${workers.id} = ${siteWorkers.workerId})`,
   withdrawnAt: isoText(
     sql`least(${gateCodes.withdrawnAt}, ${siteWorkers.withdrawnAt}, ${sites.deactivatedAt})`,
   ),
@@ -45,74 +44,43 @@ const gateAsJson = jsonRow({
     select min(${deletionRequests.requestedAt}) from ${deletionRequests}
     where ${deletionRequests.workerId} = ${siteWorkers.workerId}
       and ${deletionRequests.cancelledAt} is null)`),
-  ramsExist: sql<boolean>`not exists (
-    select from jsonb_to_recordset(${sql.placeholder("rams")}::text::jsonb)
-      as shown("documentId" uuid, version int)
-    where (select true from ${documentVersions}
-      where ${documentVersions.documentId} = shown."documentId"
-        and ${documentVersions.version} = shown.version) is null)`,
 })
 
-const gateByCode = prepared((db) =>
-  db
-    .select({ gate: gateAsJson, lock: turnOn(siteWorkers.workerId) })
+const gateAndVisits = prepared((db) => {
+  const given = placeholders("workerId", "tokenSha256", "clientId", "madeAt")
+  const gate = db
+    .select({ gate: gateAsJson })
     .from(gateCodes)
     .innerJoin(sites, eq(sites.id, gateCodes.siteId))
     .innerJoin(siteWorkers, eq(siteWorkers.siteId, gateCodes.siteId))
     .where(
-      and(
-        eq(gateCodes.tokenSha256, sql.placeholder("tokenSha256")),
-        eq(siteWorkers.workerId, sql.placeholder("workerId")),
+      and(eq(gateCodes.tokenSha256, given.tokenSha256), eq(siteWorkers.workerId, given.workerId)),
+    )
+  const visits = outlinesWhere(
+    and(
+      eq(attendance.workerId, given.workerId),
+      or(
+        isNull(attendance.checkOutAt),
+        eq(attendance.clientId, given.clientId),
+        and(isNotNull(attendance.entryClientId), gte(attendance.endedAt, given.madeAt)),
       ),
     ),
-)
+  )
+  return db.select({ gate: sql<Gate | null>`${gate}`, visits }).from(sql`(select) as one_row`)
+})
 
-/** Also makes this worker's other check-ins wait until the transaction ends. */
-export async function enterGate(
+/**
+ * The gate, and the visits that a check-in could repeat, end or join: one with its clientId,
+ * the open one, and any entered by someone else that ended after it was made.
+ */
+export async function readGate(
   db: Db,
   workerId: string,
-  { qrToken, declaration }: CheckInRequest,
-): Promise<Gate | undefined> {
-  const [row] = await gateByCode(db).execute({
-    workerId,
-    tokenSha256: sha256Hex(qrToken),
-    rams: JSON.stringify(declaration.rams),
-  })
-  return row?.gate
-}
-
-/** Such a person is inside. An impossible time counts as now, so it keeps no dead poster alive. */
-function beatTheWithdrawal(withdrawnAt: string, made: TrueTime, now: number): boolean {
-  return made.at >= now - WITHDRAWAL_GRACE_MS && made.at < Date.parse(withdrawnAt)
-}
-
-export function refusalAt(
-  gate: Gate,
-  { declaration }: CheckInRequest,
-  made: TrueTime,
-  now: number,
-): Refusal | null {
-  if (gate.withdrawnAt && !beatTheWithdrawal(gate.withdrawnAt, made, now)) {
-    return new Refusal("wrong_site")
-  }
-  if (gate.deletionRequestedAt && made.at >= Date.parse(gate.deletionRequestedAt)) {
-    return new Refusal("deletion_requested")
-  }
-  if (declaration.agreementVersion > gate.agreementVersion) {
-    return new Refusal("invalid", "That version of the site's agreement doesn't exist. Scan again.")
-  }
-  return gate.ramsExist
-    ? null
-    : new Refusal("invalid", "That version of the site's RAMS doesn't exist. Scan again.")
-}
-
-/** Doubt flags a check-in and never refuses it. */
-export function doubtsAt(gate: Gate, { fix }: CheckInRequest, made: TrueTime): ReviewFlag[] {
-  const flags: ReviewFlag[] = []
-  if (!fix) flags.push("no_fix")
-  if (fix && isAwayFromGate(gate.boundary, fix)) flags.push("outside_boundary")
-  if (fix?.mocked) flags.push("mocked_location")
-  if (made.doubtful) flags.push("clock_skew")
-  if (gate.withdrawnAt) flags.push("access_withdrawn")
-  return flags
+  { qrToken, clientId }: CheckInRequest,
+  madeAt: number,
+): Promise<{ gate: Gate | null; visits: VisitOutline[] }> {
+  const tokenSha256 = sha256Hex(qrToken)
+  return onlyRow(
+    await gateAndVisits(db).execute({ workerId, clientId, tokenSha256, madeAt: isoTime(madeAt) }),
+  )
 }

@@ -1,30 +1,40 @@
-import { type Attendance, type Declaration, isPhoneFlag, type RamsShown } from "@cwc/domain"
-import { eq, getTableColumns, isNotNull, isNull, type SQL, sql } from "drizzle-orm"
+import {
+  type Attendance,
+  type Declaration,
+  isPhoneFlag,
+  type RamsShown,
+  type ReviewFlag,
+} from "@cwc/domain"
+import { eq, isNotNull, isNull, type SQL, sql } from "drizzle-orm"
 import type { Db } from "../db/database"
-import type { PageWindow } from "../db/paging"
+import { oneRow, type PageWindow } from "../db/paging"
 import { attendance, declarations } from "../db/schema/attendance"
-import { workers } from "../db/schema/workers"
 import { fileUrl } from "../files/urls"
-
-export type AttendanceRow = typeof attendance.$inferSelect
+import { found } from "../http/refusals"
+import type { Visit } from "./visits"
 
 // Plain SQL, because Drizzle leaves table names off the columns of a one-table select.
-export const recordColumns = {
-  ...getTableColumns(attendance),
-  declarationId: sql<string | null>`(
-    select d.id from ${declarations} d where d.attendance_id = attendance.id)`,
-}
-export type StoredAttendance = AttendanceRow & { siteName: string; declarationId: string | null }
-export type AttendanceRecord = StoredAttendance & Attendance
+export const declarationIdColumn = sql<string | null>`(
+  select d.id from ${declarations} d where d.attendance_id = attendance.id)`
 
-export function toAttendance<Row extends StoredAttendance>(row: Row): Row & Attendance {
+/** The stored flags, and `signature_pending` while answers are waiting for their signature. */
+export function flagsOf(stored: ReviewFlag[], declarationId: string | null): ReviewFlag[] {
+  return declarationId || stored.includes("no_declaration")
+    ? stored
+    : [...stored, "signature_pending"]
+}
+
+export const stateOf = (endedAt: string | null): Attendance["state"] =>
+  endedAt ? "off_site" : "on_site"
+
+type OwnVisit = Attendance & Pick<Visit, "startedAt">
+
+/** A visit as its worker's phone reads it. */
+export function toAttendance(visit: Visit, declarationId: string | null): OwnVisit {
   return {
-    state: row.checkOutAt ? "off_site" : "on_site",
-    ...row,
-    reviewFlags: (row.declarationId
-      ? row.reviewFlags
-      : [...row.reviewFlags, "signature_pending" as const]
-    ).filter(isPhoneFlag),
+    state: stateOf(visit.endedAt),
+    ...visit,
+    reviewFlags: flagsOf(visit.reviewFlags, declarationId).filter(isPhoneFlag),
   }
 }
 
@@ -34,22 +44,24 @@ export function hasIdOrClientId(id: unknown): SQL {
 }
 
 export function inState(state: Attendance["state"] | undefined): SQL | undefined {
-  return state && (state === "on_site" ? isNull : isNotNull)(attendance.endedAt)
+  return state && (state === "on_site" ? isNull : isNotNull)(attendance.checkOutAt)
 }
 
-export type NamedAttendance = AttendanceRecord & { fullName: string; trade: string }
-
-export async function readAttendance(db: Db, window: PageWindow): Promise<NamedAttendance[]> {
+export async function readOwnVisits(db: Db, window: PageWindow): Promise<OwnVisit[]> {
   const rows = await db
-    .select({ ...recordColumns, fullName: workers.fullName, trade: workers.trade })
+    .select({ visit: attendance, declarationId: declarationIdColumn })
     .from(attendance)
-    .innerJoin(workers, eq(workers.id, attendance.workerId))
     .where(window.where)
     .orderBy(...window.orderBy)
     .limit(window.limit)
-  return rows.map(toAttendance)
+  return rows.map(({ visit, declarationId }) => toAttendance(visit, declarationId))
 }
 
+export async function readOwnVisit(db: Db, id: string): Promise<OwnVisit> {
+  return found(await readOwnVisits(db, oneRow(eq(attendance.id, id))))
+}
+
+/** For visits that have answers. One that was only entered by someone else has nulls here. */
 export const answerColumns = {
   ppe: sql<boolean>`${attendance.ppe}`,
   ramsAck: sql<boolean>`${attendance.ramsAck}`,

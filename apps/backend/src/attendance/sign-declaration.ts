@@ -11,9 +11,9 @@ import { files } from "../db/schema/files"
 import { ownUpload } from "../files/own-uploads"
 import { fileIdIn } from "../files/urls"
 import { found, Refusal } from "../http/refusals"
-import type { WorkerKey } from "./check-in"
 import { placeholders } from "./placeholders"
 import { answerColumns, hasIdOrClientId, readDeclarations } from "./records"
+import type { WorkerKey } from "./visits"
 
 const given = placeholders("id", "workerId", "clientId", "attendanceId", "fileId", "signedAt")
 

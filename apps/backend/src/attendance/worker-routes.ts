@@ -13,8 +13,9 @@ import { attendance, declarations } from "../db/schema/attendance"
 import { defineRoute, idParams } from "../http/route"
 import { checkIn } from "./check-in"
 import { checkOut } from "./check-out"
-import { inState, readAttendance, readDeclarations } from "./records"
+import { inState, readDeclarations, readOwnVisits } from "./records"
 import { signDeclaration } from "./sign-declaration"
+import { untilStored } from "./until-stored"
 
 const postCheckIn = defineRoute({
   method: "POST",
@@ -24,9 +25,9 @@ const postCheckIn = defineRoute({
   summary: "Check in, which puts the worker on the fire roll call",
   body: checkInRequestSchema,
   response: attendanceSchema,
-  handle({ caller, body, request, transact }) {
+  handle({ caller, body, request, autocommit }) {
     const clock = phoneClockOf(request)
-    return transact((db) => checkIn(db, caller, body, clock))
+    return untilStored(autocommit, (db) => checkIn(db, caller, body, clock))
   },
 })
 
@@ -72,7 +73,7 @@ const listAttendance = defineRoute({
   async handle({ caller, query, transact }) {
     const own = eq(attendance.workerId, caller.workerId)
     const window = newestFirst(query, [listedAt, attendance.id], own, inState(query.state))
-    const rows = await transact((db) => readAttendance(db, window))
+    const rows = await transact((db) => readOwnVisits(db, window))
     return toPage(rows, query, (row) => (row.checkOutAt ? row.startedAt : AFTER_ALL))
   },
 })

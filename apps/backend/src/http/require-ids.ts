@@ -9,9 +9,10 @@ export async function requireIds(
   noun: string,
   idColumn: AnyPgColumn,
   ids: readonly string[],
+  alsoKnown: readonly string[] = [],
 ): Promise<void> {
   const rows = await db.select({ id: idColumn }).from(idColumn.table).where(isAnyOf(idColumn, ids))
-  const known = new Set(rows.map((row) => row.id))
+  const known = new Set([...alsoKnown, ...rows.map((row) => row.id)])
   const index = ids.findIndex((id) => !known.has(id))
   if (index < 0) return
   const place = ids.length > 1 ? ` It is number ${index + 1} in the list.` : ""

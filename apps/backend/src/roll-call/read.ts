@@ -1,7 +1,7 @@
 import { isOverdue, londonDate, MINUTE_MS, OVERDUE_AFTER_MS } from "@cwc/domain"
 import { and, eq, gte, isNull, or, type SQL, sql } from "drizzle-orm"
-import type { AttendanceRow } from "../attendance/records"
 import { startOfUkDay } from "../attendance/uk-days"
+import type { Visit } from "../attendance/visits"
 import { isoTime } from "../clock"
 import { type Db, onlyRow } from "../db/database"
 import { isAnyOf } from "../db/filters"
@@ -16,7 +16,7 @@ const JUST_LEFT_MS = 15 * MINUTE_MS
 
 type Person = RollCall["notSeen"][number] & { deactivated: boolean }
 
-interface Sighting extends Pick<AttendanceRow, "workerId" | "endGuess" | "checkOutMethod"> {
+interface Sighting extends Pick<Visit, "workerId" | "endGuess" | "checkOutMethod"> {
   attendanceId: string
   since: string
   leftAt: string | null

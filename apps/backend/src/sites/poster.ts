@@ -1,13 +1,48 @@
-import { APP_NAME } from "@cwc/domain"
+import {
+  type AdminSite,
+  APP_NAME,
+  gateLink,
+  PPE_NAMES,
+  PPE_PICTURES,
+  type PpeItem,
+} from "@cwc/domain"
 import QRCode from "qrcode"
 import type { Download } from "../http/download"
-import { html, page, stylesheet, trustedMarkup } from "../http/html"
+import { html, type Markup, page, stylesheet, trustedMarkup } from "../http/html"
 
 const style = stylesheet("sites/poster.css")
 
-export async function gatePoster(site: { name: string; qrToken: string }): Promise<Download> {
+function ppeSigns(items: PpeItem[]): Markup {
+  if (items.length === 0) return html``
+  const signs = items.map(
+    (item) =>
+      html`<li>
+        <svg viewBox="0 0 64 64" aria-hidden="true"><path d="${PPE_PICTURES[item]}" /></svg>
+        ${PPE_NAMES[item]}
+      </li>`,
+  )
+  return html`<section class="ppe">
+    <h2>Wear on this site</h2>
+    <ul>
+      ${signs}
+    </ul>
+  </section>`
+}
+
+function assemblySign(place: string | null): Markup {
+  if (!place) return html``
+  return html`<section class="assembly">
+    <h2>Fire assembly point</h2>
+    <p>${place}</p>
+  </section>`
+}
+
+export async function gatePoster(site: AdminSite, publicUrl: string): Promise<Download> {
   // Level Q still reads with a quarter of the code under mud or glare.
-  const code = await QRCode.toString(site.qrToken, { type: "svg", errorCorrectionLevel: "Q" })
+  const code = await QRCode.toString(gateLink(publicUrl, site.qrToken), {
+    type: "svg",
+    errorCorrectionLevel: "Q",
+  })
   return page(
     `Gate poster for ${site.name}`,
     html`<main>
@@ -17,10 +52,10 @@ export async function gatePoster(site: { name: string; qrToken: string }): Promi
       </header>
       <div class="code" role="img" aria-label="The site's QR code">${trustedMarkup(code)}</div>
       <ol>
-        <li>Open <b>${APP_NAME}</b>.</li>
-        <li>Tap <b>Scan to check in</b> and scan this code.</li>
+        <li>Scan this code with your camera or ${APP_NAME}.</li>
         <li>Confirm the safety declaration and sign.</li>
       </ol>
+      ${ppeSigns(site.requiredPpe)} ${assemblySign(site.assemblyPoint)}
       <footer>
         <b>Checking in puts you on the fire roll call.</b> If the app says you are not on it yet, or
         you can't check in, tell the site manager before entering.

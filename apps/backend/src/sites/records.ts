@@ -1,6 +1,5 @@
-import { idSchema, instantSchema, type Site, siteSchema } from "@cwc/domain"
+import type { AdminSite, Site } from "@cwc/domain"
 import { and, eq, getTableColumns, inArray, isNull, sql } from "drizzle-orm"
-import * as z from "zod"
 import { type Db, onlyRow } from "../db/database"
 import { oneRow, type PageWindow } from "../db/paging"
 import { documents } from "../db/schema/documents"
@@ -8,16 +7,9 @@ import { gateCodes, siteAgreements, siteRams, sites, siteWorkers } from "../db/s
 import { readDocuments } from "../documents/records"
 import { found } from "../http/refusals"
 
-export const adminSiteSchema = siteSchema.extend({
-  qrToken: z.string(),
-  assignedWorkerIds: z.array(idSchema),
-  createdAt: instantSchema,
-})
-type AdminSite = z.infer<typeof adminSiteSchema>
+type ListedSite = Site & Pick<AdminSite, "createdAt">
 
-type SiteRecord = Site & Pick<AdminSite, "createdAt">
-
-export async function readSites(db: Db, window: PageWindow): Promise<SiteRecord[]> {
+export async function readSites(db: Db, window: PageWindow): Promise<ListedSite[]> {
   const ramsOfSite = db
     .select({ id: siteRams.documentId })
     .from(siteRams)

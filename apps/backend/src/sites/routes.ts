@@ -1,12 +1,24 @@
-import { MEGABYTE, pageSchema, siteSchema } from "@cwc/domain"
+import {
+  type AdminSite,
+  adminSiteSchema,
+  crewChangesSchema,
+  MEGABYTE,
+  newSiteSchema,
+  pageSchema,
+  siteChangesSchema,
+  siteSchema,
+} from "@cwc/domain"
 import { and, eq, inArray, isNull, or } from "drizzle-orm"
+import { logAccess } from "../access-log/log-access"
+import type { Db } from "../db/database"
 import { newestFirst, pageQuerySchema, toPage } from "../db/paging"
 import { attendance } from "../db/schema/attendance"
 import { sites, siteWorkers } from "../db/schema/sites"
+import type { NamedCaller } from "../http/callers"
 import { defineRoute, idParams } from "../http/route"
-import { changeSite, createSite, issueGateCode, newSiteSchema, siteChangesSchema } from "./edits"
+import { changeCrew, changeSite, createSite, issueGateCode } from "./edits"
 import { gatePoster } from "./poster"
-import { adminSiteSchema, readAdminSite, readAdminSites, readSites } from "./records"
+import { readAdminSite, readAdminSites, readSites } from "./records"
 
 const listOwnSites = defineRoute({
   method: "GET",
@@ -36,6 +48,21 @@ const listOwnSites = defineRoute({
     }),
 })
 
+const MANAGERS = ["owner", "site_manager"] as const
+
+/** A site lists its crew, so showing one is a read of which sites those workers are on. */
+async function showToStaff(
+  db: Db,
+  caller: NamedCaller,
+  siteId: string,
+  moved: string[] = [],
+): Promise<AdminSite> {
+  const site = await readAdminSite(db, siteId)
+  await logAccess(db, caller, "profile.change", moved)
+  await logAccess(db, caller, "profile.read", site.assignedWorkerIds)
+  return site
+}
+
 const addSite = defineRoute({
   method: "POST",
   url: "/admin/sites",
@@ -46,75 +73,99 @@ const addSite = defineRoute({
   body: newSiteSchema,
   response: adminSiteSchema,
   handle: ({ caller, body, transact }) =>
-    transact(async (db) => readAdminSite(db, await createSite(db, caller.companyId, body))),
+    transact(async (db) => {
+      const siteId = await createSite(db, caller.companyId, body)
+      return showToStaff(db, caller, siteId, body.assignedWorkerIds)
+    }),
 })
 
 const listSites = defineRoute({
   method: "GET",
   url: "/admin/sites",
-  callers: ["owner"],
+  callers: MANAGERS,
   operationId: "listSites",
-  summary: "The company's sites, newest first",
+  summary: "The caller's sites, newest first",
   query: pageQuerySchema,
   response: pageSchema(adminSiteSchema),
-  async handle({ query, transact }) {
-    const window = newestFirst(query, [sites.createdAt, sites.id])
-    return toPage(await transact((db) => readAdminSites(db, window)), query, (s) => s.createdAt)
-  },
+  handle: ({ caller, query, transact }) =>
+    transact(async (db) => {
+      const rows = await readAdminSites(db, newestFirst(query, [sites.createdAt, sites.id]))
+      const page = toPage(rows, query, (site) => site.createdAt)
+      const crews = page.items.flatMap((site) => site.assignedWorkerIds)
+      await logAccess(db, caller, "profile.read", crews)
+      return page
+    }),
 })
 
 const showSite = defineRoute({
   method: "GET",
   url: "/admin/sites/:id",
-  callers: ["owner"],
+  callers: MANAGERS,
   operationId: "getSite",
   summary: "One site",
   params: idParams,
   response: adminSiteSchema,
-  handle: ({ params, transact }) => transact((db) => readAdminSite(db, params.id)),
+  handle: ({ caller, params, transact }) => transact((db) => showToStaff(db, caller, params.id)),
 })
 
 const editSite = defineRoute({
   method: "PATCH",
   url: "/admin/sites/:id",
-  callers: ["owner"],
+  callers: MANAGERS,
   operationId: "editSite",
   summary: "Change a site. A list replaces the old one; new agreement text is a new version",
   params: idParams,
   bodyLimit: MEGABYTE,
   body: siteChangesSchema,
   response: adminSiteSchema,
-  handle: ({ caller: { companyId }, params, body, transact }) =>
+  handle: ({ caller, params: { id: siteId }, body, transact }) =>
     transact(async (db) => {
-      await changeSite(db, { companyId, siteId: params.id }, body)
-      return readAdminSite(db, params.id)
+      const moved = await changeSite(db, { companyId: caller.companyId, siteId }, body)
+      return showToStaff(db, caller, siteId, moved)
+    }),
+})
+
+const editCrew = defineRoute({
+  method: "POST",
+  url: "/admin/sites/:id/crew",
+  callers: MANAGERS,
+  operationId: "changeCrew",
+  summary: "Add workers to a site's crew or take them off it, leaving the rest alone",
+  params: idParams,
+  bodyLimit: MEGABYTE,
+  body: crewChangesSchema,
+  response: adminSiteSchema,
+  handle: ({ caller, params: { id: siteId }, body, transact }) =>
+    transact(async (db) => {
+      const moved = await changeCrew(db, { companyId: caller.companyId, siteId }, body)
+      return showToStaff(db, caller, siteId, moved)
     }),
 })
 
 const rotateGateCode = defineRoute({
   method: "POST",
   url: "/admin/sites/:id/rotate-qr",
-  callers: ["owner"],
+  callers: MANAGERS,
   operationId: "rotateGateCode",
   summary: "Replace the gate code; the old poster stops working",
   params: idParams,
   response: adminSiteSchema,
-  handle: ({ caller: { companyId }, params, transact }) =>
+  handle: ({ caller, params: { id: siteId }, transact }) =>
     transact(async (db) => {
-      await issueGateCode(db, { companyId, siteId: params.id })
-      return readAdminSite(db, params.id)
+      await issueGateCode(db, { companyId: caller.companyId, siteId })
+      return showToStaff(db, caller, siteId)
     }),
 })
 
 const showPoster = defineRoute({
   method: "GET",
   url: "/admin/sites/:id/poster",
-  callers: ["owner"],
+  callers: MANAGERS,
   operationId: "getPoster",
   summary: "The gate poster, as a self-contained A4 page",
   params: idParams,
-  handle: async ({ params, transact }) =>
-    gatePoster(await transact((db) => readAdminSite(db, params.id))),
+  handle: async ({ params, services, transact }) =>
+    gatePoster(await transact((db) => readAdminSite(db, params.id)), services.publicUrl),
 })
 
 export const siteRoutes = [
@@ -123,6 +174,7 @@ export const siteRoutes = [
   listSites,
   showSite,
   editSite,
+  editCrew,
   rotateGateCode,
   showPoster,
 ]

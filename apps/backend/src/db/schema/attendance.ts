@@ -47,6 +47,10 @@ export interface WordsShown {
   fullName: string
 }
 
+// A query must say these exactly as their indexes do, or it won't use them.
+export const UNREVIEWED = sql`review_flags <> '{}' and reviewed_at is null`
+export const LASTED_OVER_A_DAY = sql`ended_at - started_at > interval '24 hours'`
+
 /** `checkInAt` and `checkOutAt` are as the phone gave them; `startedAt` and `endedAt` are true time. */
 export const attendance = pgTable(
   "attendance",
@@ -114,9 +118,8 @@ export const attendance = pgTable(
     uniqueIndex()
       .on(t.workerId, t.entryClientId)
       .where(sql`entry_client_id is not null`),
-    index("attendance_to_review")
-      .on(t.companyId, t.startedAt)
-      .where(sql`review_flags <> '{}' and reviewed_at is null`),
+    index("attendance_to_review").on(t.companyId, t.startedAt).where(UNREVIEWED),
+    index("attendance_over_a_day").on(t.companyId).where(LASTED_OVER_A_DAY),
     check(
       "attendance_ends_after_it_starts",
       sql`check_out_at >= check_in_at and ended_at >= started_at`,

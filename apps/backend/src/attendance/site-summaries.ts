@@ -1,0 +1,39 @@
+import type { SiteSummary, StaffRole } from "@cwc/domain"
+import { count, type SQL, sql } from "drizzle-orm"
+import type { Db } from "../db/database"
+import { attendance } from "../db/schema/attendance"
+import { sites } from "../db/schema/sites"
+import { awaitingReview, isOpen, isOverdueNow } from "./record-filters"
+
+type Counts = Pick<SiteSummary, "onSite" | "overdue" | "flagged">
+
+/** Every site that the caller can see, by name, with how many visits are open or need attention. */
+export async function readSiteSummaries(db: Db, role: StaffRole): Promise<SiteSummary[]> {
+  const rows = await db
+    .select({
+      id: sites.id,
+      name: sites.name,
+      active: sql<boolean>`${sites.deactivatedAt} is null`,
+    })
+    .from(sites)
+    .orderBy(sites.name, sites.id)
+  const summaries = new Map(
+    rows.map((site) => [site.id, { ...site, onSite: 0, overdue: 0, flagged: 0 }]),
+  )
+
+  async function tally(field: keyof Counts, where: SQL | undefined): Promise<void> {
+    const counts = await db
+      .select({ siteId: attendance.siteId, visits: count() })
+      .from(attendance)
+      .where(where)
+      .groupBy(attendance.siteId)
+    for (const { siteId, visits } of counts) {
+      const summary = summaries.get(siteId)
+      if (summary) summary[field] += visits
+    }
+  }
+  await tally("onSite", isOpen)
+  await tally("overdue", isOverdueNow())
+  for (const kind of awaitingReview(role)) await tally("flagged", kind)
+  return [...summaries.values()]
+}
