@@ -6,7 +6,10 @@ import { require as requireTypeScript } from "tsx/cjs/api"
 import type * as ServerOrigin from "./services/device/server-origin"
 
 // Expo compiles this file alone, not the TypeScript that it imports.
-const { APP_SCHEME }: typeof Domain = requireTypeScript("@cwc/domain", __filename)
+const { APP_SCHEME, GATE_PATH, INVITE_PATH }: typeof Domain = requireTypeScript(
+  "@cwc/domain",
+  __filename,
+)
 const { serverOrigin }: typeof ServerOrigin = requireTypeScript(
   "./services/device/server-origin.ts",
   __filename,
@@ -15,12 +18,25 @@ const { serverOrigin }: typeof ServerOrigin = requireTypeScript(
 const APP_ID = process.env.APP_ID ?? "uk.constructionworkercheck.app"
 const isDevelopment = process.env.APP_VARIANT === "development"
 
+const BUILD_NUMBER = process.env.APP_BUILD_NUMBER?.trim() || "1"
+if (!/^[1-9]\d{0,8}$/.test(BUILD_NUMBER))
+  throw new Error("APP_BUILD_NUMBER must be a whole number from 1 to 999999999.")
+
+const serverAddress = (): string =>
+  serverOrigin(process.env.EXPO_PUBLIC_SERVER_URL, { allowHttp: isDevelopment })
+const server = process.env.EXPO_PUBLIC_SERVER_URL ? new URL(serverAddress()) : null
+// Both systems verify the server's links over https only.
+const linkHosts = server?.protocol === "https:" ? [server.hostname] : []
+
 const CAMERA_PURPOSE =
   "The camera scans the QR code at the site entrance, and photographs receipts and certification cards."
 const LOCATION_PURPOSE =
   "Your location is read once when you check in and once when you check out, to confirm that you were on site."
 const BACKGROUND_LOCATION_PURPOSE =
   "This signs you out when you leave the site, so that the fire roll call stays right. You are not tracked."
+// The App Store refuses a build without this, because expo-location links CoreMotion.
+const MOTION_PURPOSE =
+  "This app never asks for your motion activity. Its location library is able to, so iOS needs this notice."
 
 const config: ExpoConfig = {
   name: "Construction Worker Check",
@@ -34,6 +50,9 @@ const config: ExpoConfig = {
   web: { output: "single", favicon: "./assets/favicon.png", lang: "en-GB" },
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: BUILD_NUMBER,
+    appleTeamId: process.env.APPLE_TEAM_ID?.trim().toUpperCase(),
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       NSAppTransportSecurity: {
@@ -45,6 +64,16 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    versionCode: Number(BUILD_NUMBER),
+    intentFilters: linkHosts.map((host) => ({
+      action: "VIEW",
+      autoVerify: true,
+      category: ["BROWSABLE", "DEFAULT"],
+      data: [
+        { scheme: "https", host, path: GATE_PATH },
+        { scheme: "https", host, pathPrefix: `/${INVITE_PATH}/` },
+      ],
+    })),
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
@@ -65,7 +94,11 @@ const config: ExpoConfig = {
   plugins: [
     // Manifest changes run last to first, and this one must have the last word.
     "./plugins/with-android-limits",
+    "./plugins/with-background-launch",
+    "./plugins/with-links-opened-once",
     "./plugins/with-no-backups",
+    "./plugins/with-release-signing",
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     "@config-plugins/react-native-pdf",
     "expo-background-task",
     "expo-task-manager",
@@ -89,7 +122,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: LOCATION_PURPOSE,
         locationAlwaysAndWhenInUsePermission: BACKGROUND_LOCATION_PURPOSE,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: MOTION_PURPOSE,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: false,
@@ -107,21 +140,15 @@ const config: ExpoConfig = {
   ],
 }
 
-function checkServerAddress(): void {
-  serverOrigin(process.env.EXPO_PUBLIC_SERVER_URL, { allowHttp: isDevelopment })
-}
-
 /** A wrong address stops any build. A missing one stops only a phone's: the web needs none. */
 function withServerAddress(base: ExpoConfig, platform: "android" | "ios"): ExpoConfig {
   return withDangerousMod(base, [
     platform,
     (mod) => {
-      checkServerAddress()
+      serverAddress()
       return mod
     },
   ])
 }
-
-if (process.env.EXPO_PUBLIC_SERVER_URL) checkServerAddress()
 
 export default withServerAddress(withServerAddress(config, "android"), "ios")
