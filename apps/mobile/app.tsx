@@ -5,6 +5,7 @@ import { View } from "react-native"
 import { SafeAreaProvider } from "react-native-safe-area-context"
 import { useStore } from "zustand"
 import { CrashGuard } from "@/components/crash-guard"
+import { AppSaver, InstallFirst } from "@/components/device/browser-parts"
 import { SignedInScreens } from "@/components/device/signed-in-screens"
 import { SignInScreen } from "@/screens/sign-in"
 import { TroubleScreen } from "@/screens/trouble"
@@ -16,7 +17,13 @@ function SessionScreens(): ReactElement | null {
   if (current.is === "opening") return null
   if (current.is === "unreadable")
     return <TroubleScreen title="The app can't read its storage" onRetry={() => void catchUp()} />
-  if (current.is === "signed-out") return <SignInScreen endedByServer={current.byServer} />
+  if (current.is === "signed-out") {
+    return (
+      <InstallFirst>
+        <SignInScreen endedByServer={current.byServer} />
+      </InstallFirst>
+    )
+  }
   const { account } = current
   return <SignedInScreens key={account.workerId} account={account} />
 }
@@ -27,6 +34,7 @@ export function App(): ReactElement {
     <SafeAreaProvider>
       <View className="flex-1 bg-background">
         <StatusBar style="auto" />
+        <AppSaver />
         <View role="main" className="w-full max-w-[560px] flex-1 self-center">
           <CrashGuard
             fallback={(retry) => <TroubleScreen title="Something went wrong" onRetry={retry} />}

@@ -5,12 +5,14 @@ import {
 import type { ReactElement } from "react"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { Glyph, type GlyphName } from "@/components/ui/glyph"
+import { AboveTabBar } from "@/components/ui/page"
 import { useColour } from "@/hooks/use-colour"
 import { DocumentsScreen } from "@/screens/documents"
 import { HomeScreen } from "@/screens/home"
 import { PayScreen } from "@/screens/pay"
 import { ProfileScreen } from "@/screens/profile"
 import type { TabRoutes } from "./routes"
+import { useGateLink } from "./use-gate-link"
 import { useInterruptedForm } from "./use-interrupted-form"
 
 const Tab = createBottomTabNavigator<TabRoutes>()
@@ -26,9 +28,11 @@ function withGlyph(name: GlyphName): BottomTabNavigationOptions {
 
 export function Tabs(): ReactElement {
   const insets = useSafeAreaInsets()
+  useGateLink()
   useInterruptedForm()
   return (
     <Tab.Navigator
+      layout={({ children }) => <AboveTabBar value>{children}</AboveTabBar>}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: useColour("muted-foreground"),

@@ -2,6 +2,8 @@ import { APP_NAME, emailSchema, inviteTokenIn } from "@cwc/domain"
 import { type ReactElement, useState } from "react"
 import { View } from "react-native"
 import { useStore } from "zustand"
+import { BrowserLimits } from "@/components/device/browser-parts"
+import { GateLinkNotice } from "@/components/scan/gate-link-notice"
 import { ActionButton } from "@/components/ui/action-button"
 import { AppText } from "@/components/ui/app-text"
 import { LogoMark } from "@/components/ui/logo-mark"
@@ -54,6 +56,7 @@ export function SignInScreen({ endedByServer }: { endedByServer: boolean }): Rea
             detail="Anything unsent is safe on this phone, and will be sent once you do. Until then, an unsent check-in is not on the fire roll call, and leaving won't check you out."
           />
         )}
+        <GateLinkNotice />
         <TextField
           label="E-mail or invite link"
           hint="Use the address your employer invited. We'll send a code to it."
@@ -68,6 +71,7 @@ export function SignInScreen({ endedByServer }: { endedByServer: boolean }): Rea
           autoCorrect={false}
           enterKeyHint="go"
         />
+        <BrowserLimits />
       </PageScroll>
     </Page>
   )

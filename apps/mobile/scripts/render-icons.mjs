@@ -13,6 +13,8 @@ const ICONS = [
   { name: "splash-light", size: 512, share: 0.8, ink: DARK },
   { name: "splash-dark", size: 512, share: 0.8, ink: LIGHT },
   { name: "favicon", size: 96, share: 0.84, ink: LIGHT, ground: DARK },
+  { name: "../public/icon-192", size: 192, share: 0.7, ink: LIGHT, ground: DARK },
+  { name: "../public/icon-512", size: 512, share: 0.56, ink: LIGHT, ground: DARK },
 ]
 
 const asset = (name) => fileURLToPath(new URL(`../assets/${name}`, import.meta.url))

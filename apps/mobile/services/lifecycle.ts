@@ -1,5 +1,6 @@
 import { focusManager } from "@tanstack/react-query"
 import { AppState } from "react-native"
+import { isGateLink, keepGateLink, restoreGateLink } from "@/services/attendance/gate-link"
 import { withBackgroundTime } from "@/services/device/background-time"
 import { onBackgroundWake, scheduleBackgroundWake } from "@/services/device/background-wake"
 import { onGeofenceExit } from "@/services/device/geofence"
@@ -50,9 +51,10 @@ export function followPhoneEvents(): () => void {
     focusManager.setFocused(state === "active")
     if (state === "active") void catchUp()
   })
+  restoreGateLink()
   const stops = [
     () => appState.remove(),
-    onLink((url) => void followLink(url)),
+    onLink((url) => (isGateLink(url) ? keepGateLink(url) : void followLink(url))),
     onNetworkChange((connected) => void (connected && onReconnect())),
   ]
   void catchUp()

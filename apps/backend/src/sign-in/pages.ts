@@ -1,4 +1,4 @@
-import { APP_NAME, APP_SCHEME, INVITE_PATH, inviteTokenIn } from "@cwc/domain"
+import { APP_NAME } from "@cwc/domain"
 import * as z from "zod"
 import { browserScriptRoute } from "../http/browser-script"
 import type { Download } from "../http/download"
@@ -11,7 +11,7 @@ import { SIGN_IN_PATHS } from "./paths"
 
 const style = stylesheet("sign-in/page.css")
 
-function noticePage(title: string, advice: string, action: Markup = html``): Download {
+export function noticePage(title: string, advice: string, action: Markup = html``): Download {
   const body = html`<main>
     ${LOGO}
     <section>
@@ -94,23 +94,3 @@ export function pageRoutes({ publicUrl, requests }: SignIn): Route[] {
   const script = "sign-in/browser/main.js"
   return [showPage, browserScriptRoute(SIGN_IN_PATHS.script, script)]
 }
-
-/** Looks nothing up, so a mail scanner that opens it first learns nothing and spoils nothing. */
-export const inviteLandingRoute = defineRoute({
-  method: "GET",
-  url: `/${INVITE_PATH}/:token`,
-  callers: [],
-  summary: "Hands an invite link to the phone app",
-  hidden: true,
-  params: z.object({ token: z.string() }),
-  async handle({ params }) {
-    const token = inviteTokenIn(`/${INVITE_PATH}/${params.token}`)
-    const byAddress = `install ${APP_NAME} on your phone and sign in there with the address that this link was sent to.`
-    if (!token) return noticePage("That link is incomplete", `You can still ${byAddress}`)
-    return noticePage(
-      "You're invited",
-      `Open the app to sign in. If nothing happens, ${byAddress}`,
-      html`<a class="button" href="${APP_SCHEME}://${INVITE_PATH}/${token}">Open the app</a>`,
-    )
-  },
-})

@@ -7,7 +7,7 @@ import { codeRoutes } from "./code-routes"
 import type { SignIn } from "./context"
 import { discoveryRoutes } from "./discovery-routes"
 import { createIdTokens } from "./id-tokens"
-import { inviteLandingRoute, pageRoutes } from "./pages"
+import { pageRoutes } from "./pages"
 import { startRoutes } from "./start-routes"
 import { tokenRoutes } from "./token-routes"
 
@@ -39,14 +39,12 @@ export async function serveSignIn(app: FastifyInstance, options: SignInOptions):
     (_request, body, done) => done(null, Object.fromEntries(new URLSearchParams(String(body)))),
   )
 
-  const webAppTakesInvites = app.hasRoute({ method: "GET", url: inviteLandingRoute.url })
   const routes = [
     ...discoveryRoutes(signIn),
     ...startRoutes(signIn),
     ...pageRoutes(signIn),
     ...codeRoutes(signIn),
     ...tokenRoutes(signIn),
-    ...(webAppTakesInvites ? [] : [inviteLandingRoute]),
   ]
   for (const route of routes) options.mountOn(app, route)
 }

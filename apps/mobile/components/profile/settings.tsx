@@ -3,12 +3,13 @@ import { View } from "react-native"
 import { RefusedActions } from "@/components/records/refused-actions"
 import { Row, RowGroup } from "@/components/ui/row"
 import { useMe } from "@/hooks/use-me"
+import { ActivityLogSheet } from "./activity-log-sheet"
 import { DeletionDialog, DeletionPending } from "./deletion"
 import { SignOutDialog } from "./sign-out-dialog"
 
 export function Settings({ onOpenYourData }: { onOpenYourData: () => void }): ReactElement {
   const me = useMe()
-  const [asking, setAsking] = useState<"sign-out" | "deletion" | null>(null)
+  const [asking, setAsking] = useState<"log" | "sign-out" | "deletion" | null>(null)
   const close = (): void => setAsking(null)
   return (
     <View className="gap-6">
@@ -20,6 +21,12 @@ export function Settings({ onOpenYourData }: { onOpenYourData: () => void }): Re
           title="Your data"
           detail="What is held, and who sees it"
           onPress={onOpenYourData}
+        />
+        <Row
+          glyph="activity"
+          title="Activity log"
+          detail="To share if something went wrong"
+          onPress={() => setAsking("log")}
         />
         <Row
           glyph="log-out"
@@ -36,6 +43,7 @@ export function Settings({ onOpenYourData }: { onOpenYourData: () => void }): Re
           />
         )}
       </RowGroup>
+      {asking === "log" && <ActivityLogSheet onClose={close} />}
       {asking === "sign-out" && <SignOutDialog onClose={close} />}
       {asking === "deletion" && <DeletionDialog onClose={close} />}
     </View>

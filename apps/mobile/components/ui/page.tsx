@@ -1,5 +1,4 @@
-import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs"
-import { type ReactElement, type ReactNode, type Ref, use } from "react"
+import { createContext, type ReactElement, type ReactNode, type Ref, use } from "react"
 import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { AppText } from "./app-text"
@@ -7,6 +6,9 @@ import { RoundButton } from "./round-button"
 
 /** As in the systems' own bars: a pinned title that doubled would leave no room for the page. */
 const HEADER_MAX_SCALE = 1.3
+
+/** Ours, because importing React Navigation's would load all of it before the sign-in screen. */
+export const AboveTabBar = createContext(false)
 
 interface PageProps {
   title?: string
@@ -56,7 +58,7 @@ function PageHeader({
 /** The frame of every screen: header, content and pinned actions, clear of the system's bars. */
 export function Page({ footer, children, ...header }: PageProps): ReactElement {
   const insets = useSafeAreaInsets()
-  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined
+  const isAboveTabBar = use(AboveTabBar)
   return (
     <View
       className="flex-1 bg-background"

@@ -1,19 +1,13 @@
-import { addEventListener, getInitialURL } from "expo-linking"
+import { addEventListener, clearInitialURL, getLinkingURL } from "expo-linking"
 
-// Not a flag: Android can open a new screen, from a new link, in an app that is still running.
-let deliveredLaunchUrl: string | null = null
-
-/** Delivers the link that launched the app, once, and every link opened while it runs. */
+/** Delivers the link that opened the app, once, and every link opened while it runs. */
 export function onLink(listener: (url: string) => void): () => void {
-  let listening = true
-  void getInitialURL().then((url) => {
-    if (!listening || !url || url === deliveredLaunchUrl) return
-    deliveredLaunchUrl = url
-    listener(url)
-  })
-  const subscription = addEventListener("url", ({ url }) => listener(url))
-  return () => {
-    listening = false
-    subscription.remove()
+  function deliver(url: string | null): void {
+    clearInitialURL()
+    if (url) listener(url)
   }
+  const subscription = addEventListener("url", ({ url }) => deliver(url))
+  // Not getInitialURL: on iOS that is fixed when JavaScript starts, before the link is known.
+  deliver(getLinkingURL())
+  return () => subscription.remove()
 }

@@ -1,8 +1,12 @@
+import { loadOnce } from "@/lib/load-once"
 import type * as Phone from "./offline-readiness"
 import { loadPdfEngine } from "./pdf-engine.web"
 import { loadQrDecoder } from "./qr-decoder"
 
+/** Otherwise a browser that is short of space may delete the queue. Some ask the worker first. */
+const askToKeepStorage = loadOnce(async () => navigator.storage.persist())
+
 /** Whatever fails here is tried again by the screen that needs it. */
 export const prepareForOffline: typeof Phone.prepareForOffline = async () => {
-  await Promise.allSettled([loadQrDecoder(), loadPdfEngine()])
+  await Promise.allSettled([askToKeepStorage(), loadQrDecoder(), loadPdfEngine()])
 }

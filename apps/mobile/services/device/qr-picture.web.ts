@@ -2,6 +2,7 @@ import { getDocumentAsync } from "expo-document-picker"
 import { discardPickerCopy } from "./picker-cache"
 import { loadQrDecoder } from "./qr-decoder"
 import type * as Phone from "./qr-picture"
+import { serverOffers } from "./web-features.web"
 
 async function codeIn(uri: string): Promise<string | null> {
   await loadQrDecoder()
@@ -17,7 +18,11 @@ async function codeIn(uri: string): Promise<string | null> {
   return code?.rawValue ?? null
 }
 
-export const readQrFromPicture: typeof Phone.readQrFromPicture = async () => {
+async function chooseAndRead(): Promise<string | null | undefined> {
   const [chosen] = (await getDocumentAsync({ type: "image/*", base64: false })).assets ?? []
   return chosen && codeIn(chosen.uri).finally(() => discardPickerCopy(chosen.uri))
 }
+
+export const readQrFromPicture: typeof Phone.readQrFromPicture = serverOffers("picture-check-in")
+  ? chooseAndRead
+  : null

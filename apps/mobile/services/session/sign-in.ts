@@ -1,6 +1,7 @@
 import { type InviteLookup, inviteTokenIn, signInStartSchema } from "@cwc/domain"
 import { createStore } from "zustand/vanilla"
 import { messageOf } from "@/lib/words"
+import { whenReadyToSignIn } from "@/services/device/installing"
 import { beginSignIn, finishSignIn } from "@/services/device/sign-in-browser"
 import { connect } from "./account"
 import { currentAccount, session, startSession } from "./session"
@@ -35,6 +36,7 @@ async function finish(redirectUrl: string): Promise<void> {
 
 export function signIn(lookup: InviteLookup): Promise<void> {
   return showingProgress(async () => {
+    await whenReadyToSignIn()
     const start = await connect().post("/auth/invite/resolve", lookup, signInStartSchema)
     const redirectUrl = await beginSignIn(start)
     if (redirectUrl) await finish(redirectUrl)

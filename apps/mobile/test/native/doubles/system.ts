@@ -15,7 +15,8 @@ export const network = {
 }
 
 export const linking = {
-  getInitialURL: native(() => state.launchUrl),
+  getLinkingURL: () => state.launchUrl,
+  clearInitialURL: () => void (state.launchUrl = null),
   addEventListener: (_type: "url", listener: (event: { url: string }) => void) =>
     listen("link", listener),
   openSettings: native(() => void state.settingsOpened++),
