@@ -1,6 +1,7 @@
 import { readFile } from "node:fs/promises"
 import { DAY_MS, formatDate, londonDate } from "@cwc/domain"
 import type { Page } from "@playwright/test"
+import { strFromU8, unzipSync } from "fflate"
 import { checkIn, checkOut, hoursAgo } from "../apps/backend/test/support/check-in"
 import { certificationRequest } from "../apps/backend/test/support/records"
 import { photoJpeg, samplePdf } from "../apps/backend/test/support/sample-files"
@@ -202,7 +203,8 @@ test("signing out offers check-out, wipes the worker's data and revokes the toke
   await button(page, /^Your data/).tap()
   const download = page.waitForEvent("download")
   await button(page, "Download my data").tap()
-  const exported = JSON.parse(await readFile(await (await download).path(), "utf8"))
+  const zip = unzipSync(await readFile(await (await download).path()))
+  const exported = JSON.parse(strFromU8(zip["data.json"]!))
   expect(exported).toMatchObject({ worker: { email: worker.email }, sites: [{ name: site.name }] })
   await button(page, "Back").tap()
 

@@ -32,9 +32,9 @@ const besides = (rows: string[], traces: string[]) =>
   rows.filter((row) => tracesIn(row, traces).length === 0)
 
 /** Checks the preview's count, applies 30 days at `time`, and lifts the limit again. */
-async function apply30Days(admin: any, kind: string, time: string, count: number) {
+async function apply30Days(admin: any, kind: string, time: string, counts: number[]) {
   const preview = await atTime(time, () => admin.get(`/admin/retention/preview?${kind}=30`))
-  expect(preview).toMatchObject({ items: [{ kind, count }] })
+  expect(preview.items.map(({ count }: any) => count)).toEqual(counts)
   await admin.patch("/admin/retention", { [kind]: 30 })
   const gone = await sweepAt(time)
   await admin.patch("/admin/retention", { [kind]: null })
@@ -73,7 +73,9 @@ test("old positions go and their visits stay", async () => {
   const time = daysOn(30)
   const recent = await addVisit(worker, site)
 
-  expect(await apply30Days(admin, "positions", time, 1)).toEqual([expect.stringContaining(old.id)])
+  expect(await apply30Days(admin, "positions", time, [1])).toEqual([
+    expect.stringContaining(old.id),
+  ])
   expect(await inDump([old.position, recent.position, ...old.traces])).toEqual([
     recent.position,
     ...old.traces,
@@ -92,7 +94,7 @@ test("old visits go with their signatures, unless open or behind unsettled pay",
   await addVisit(worker, site)
 
   expect(await inDump(old.traces)).toEqual(old.traces)
-  expect(besides(await apply30Days(admin, "attendance", time, 1), old.traces)).toEqual([])
+  expect(besides(await apply30Days(admin, "attendance", time, [1, 0]), old.traces)).toEqual([])
   expect(await inDump([old.position, ...old.traces])).toEqual([])
 })
 
@@ -111,7 +113,7 @@ test("pay goes with its receipts, counting from when it was settled", async () =
   await admin.post(`/admin/claims/${paidLate.id}/state`, { state: "paid" })
 
   expect(await inDump(settled)).toEqual(settled)
-  expect(besides(await apply30Days(admin, "pay", time, 3), settled)).toEqual([])
+  expect(besides(await apply30Days(admin, "pay", time, [1, 2]), settled)).toEqual([])
   expect(await inDump(settled)).toEqual([])
 })
 
@@ -122,6 +124,6 @@ test("old entries leave the access log", async () => {
   const [old] = (await worker.api.get("/me/access-log")).items
   await company.admin.get(`/admin/workers/${worker.id}/phones`)
 
-  expect(besides(await apply30Days(company.admin, "accessLog", time, 1), [old.id])).toEqual([])
+  expect(besides(await apply30Days(company.admin, "accessLog", time, [1]), [old.id])).toEqual([])
   expect((await worker.api.get("/me/access-log")).items).toMatchObject([{ action: "phones.read" }])
 })

@@ -43,6 +43,3 @@ export const deletionRequestSchema = z.object({
   requestedAt: instantSchema.optional().describe("When it was asked for; by default, now."),
 })
 export type DeletionRequest = z.infer<typeof deletionRequestSchema>
-
-export * from "./phone"
-export * from "./retention"

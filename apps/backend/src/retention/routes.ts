@@ -4,7 +4,7 @@ import * as z from "zod"
 import type { Db } from "../db/database"
 import { retentionPeriods } from "../db/schema/retention"
 import { defineRoute } from "../http/route"
-import { cutOffFor, expiredRecords, RETENTION_RULES } from "./rules"
+import { cutOffFor, expiredRecords, EXPIRING_RECORDS, RETENTION_RULES } from "./rules"
 
 // The least catches years typed as days, and outlasts a phone that is still to send a check-out.
 const DAYS_HINT = "Give a whole number of days from 30 to 36,500."
@@ -67,6 +67,7 @@ const previewRetention = defineRoute({
       items: z.array(
         z.object({
           kind: z.enum(RETENTION_KINDS),
+          records: z.enum(EXPIRING_RECORDS),
           days: z.int(),
           before: z.string().describe("Records that ended before this instant would go."),
           count: z.int(),
@@ -81,11 +82,11 @@ const previewRetention = defineRoute({
         const days = query[kind]
         if (days === undefined) continue
         const before = cutOffFor(days)
-        let count = 0
         for (const rule of RETENTION_RULES[kind]) {
-          count += await db.$count(rule.table, expiredRecords(rule, caller.companyId, before))
+          if (!rule.records) continue
+          const count = await db.$count(rule.table, expiredRecords(rule, caller.companyId, before))
+          items.push({ kind, records: rule.records, days, before, count })
         }
-        items.push({ kind, days, before, count })
       }
       return { items }
     }),

@@ -25,7 +25,19 @@ interface Batch {
   cutOff: string
 }
 
+export const EXPIRING_RECORDS = [
+  "positions",
+  "visits",
+  "rollCallMarks",
+  "visitors",
+  "payPeriods",
+  "claims",
+  "logEntries",
+] as const
+
 export interface RetentionRule {
+  /** What a preview counts them as. */
+  records?: (typeof EXPIRING_RECORDS)[number]
   table: PgTable & { companyId: AnyPgColumn }
   /** Each value gets a transaction of its own, so that none holds its locks for long. */
   batchedBy: AnyPgColumn<{ data: string; notNull: true }>
@@ -69,6 +81,7 @@ function rowsOlderThan(
 export const RETENTION_RULES: Record<RetentionKind, RetentionRule[]> = {
   positions: [
     {
+      records: "positions",
       table: attendance,
       batchedBy: attendance.workerId,
       isExpired: (cutOff) => sql`${endedBefore(cutOff)} and ${hasPosition}`,
@@ -77,18 +90,23 @@ export const RETENTION_RULES: Record<RetentionKind, RetentionRule[]> = {
   ],
   attendance: [
     {
+      records: "visits",
       table: attendance,
       batchedBy: attendance.workerId,
       isExpired: (cutOff) => sql`${endedBefore(cutOff)} and not ${isEvidenceForUnsettledPay}`,
       remove: async (db, batch) =>
         removeFiles(db, batch, "signature", await removeVisits(db, batch.which)),
     },
-    rowsOlderThan(rollCallMarks, rollCallMarks.at, rollCallMarks.siteId),
+    {
+      records: "rollCallMarks",
+      ...rowsOlderThan(rollCallMarks, rollCallMarks.at, rollCallMarks.siteId),
+    },
     rowsOlderThan(rollCallPhones, rollCallPhones.lastHeardAt, rollCallPhones.siteId),
   ],
-  visitors: [rowsOlderThan(visitors, visitors.leftAt, visitors.siteId)],
+  visitors: [{ records: "visitors", ...rowsOlderThan(visitors, visitors.leftAt, visitors.siteId) }],
   pay: [
     {
+      records: "payPeriods",
       table: payPeriods,
       batchedBy: payPeriods.workerId,
       isExpired: (
@@ -98,6 +116,7 @@ export const RETENTION_RULES: Record<RetentionKind, RetentionRule[]> = {
       remove: (db, { which }) => removePayPeriods(db, which),
     },
     {
+      records: "claims",
       table: claims,
       batchedBy: claims.workerId,
       isExpired: (
@@ -108,7 +127,7 @@ export const RETENTION_RULES: Record<RetentionKind, RetentionRule[]> = {
         removeFiles(db, batch, "receipt", await removeClaims(db, batch.which)),
     },
   ],
-  accessLog: [rowsOlderThan(accessLog, accessLog.at, accessLog.day)],
+  accessLog: [{ records: "logEntries", ...rowsOlderThan(accessLog, accessLog.at, accessLog.day) }],
 }
 
 export function cutOffFor(days: number): string {

@@ -1,8 +1,10 @@
 import { formatInstant } from "@cwc/domain"
 import type { ReactElement } from "react"
+import { ActionButton } from "@/components/ui/action-button"
 import { ConfirmDialog } from "@/components/ui/confirm-dialog"
 import { Notice } from "@/components/ui/notice"
 import { useAccount } from "@/hooks/use-account"
+import { useCancelledDeletion } from "@/hooks/use-cancelled-deletion"
 import { useActions } from "@/hooks/use-queue"
 import { requestDeletion } from "@/services/profile/own-data"
 import { ofKind } from "@/services/queue/action"
@@ -38,5 +40,19 @@ export function DeletionPending({ requestedAt }: { requestedAt: string }): React
       title="Deletion request pending"
       detail={`${progress} ${CONSEQUENCES} Speak to them if you change your mind.`}
     />
+  )
+}
+
+export function DeletionCancelled(): ReactElement | null {
+  const cancellation = useCancelledDeletion()
+  if (!cancellation) return null
+  return (
+    <Notice
+      tone="info"
+      title="Your deletion request was cancelled"
+      detail={`Your employer cancelled it on ${formatInstant(cancellation.cancelledAt)}, and has kept your records. If you didn't agree to this, speak to them or ask again in Profile.`}
+    >
+      <ActionButton label="OK" weight="quiet" onPress={cancellation.acknowledge} />
+    </Notice>
   )
 }

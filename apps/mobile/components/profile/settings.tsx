@@ -19,7 +19,7 @@ export function Settings({ onOpenYourData }: { onOpenYourData: () => void }): Re
         <Row
           glyph="lock"
           title="Your data"
-          detail="What is held, and who sees it"
+          detail="Who looked at it, and your signed-in phones"
           onPress={onOpenYourData}
         />
         <Row

@@ -27,6 +27,12 @@ export interface Api {
   post<T>(path: string, body: object, schema: z.ZodType<T>, signal?: AbortSignal): Promise<T>
   upload<T>(path: string, upload: Upload, schema: z.ZodType<T>, signal?: AbortSignal): Promise<T>
   download(path: string, signal?: AbortSignal): Promise<Uint8Array>
+  /** For a file of this type that may be too large to hold in memory. */
+  stream<T>(
+    path: string,
+    type: string,
+    read: (body: ReadableStream<Uint8Array>) => Promise<T>,
+  ): Promise<T>
 }
 
 interface Call {
@@ -111,5 +117,10 @@ export function createApi({ origin, token, clock, fetch, onSignedOut }: ApiOptio
       return exchange({ path, body, bytesToSend: file.size, signal }, readJson(schema))
     },
     download: (path, signal) => exchange({ path, signal }, readFile),
+    stream: (path, type, read) =>
+      exchange({ path, signal: undefined }, async ({ headers, body }) => {
+        if (!body || headers.get("content-type") !== type) throw noConnection()
+        return read(body)
+      }),
   }
 }

@@ -1,20 +1,17 @@
-import { instantSchema } from "@cwc/domain"
-import * as z from "zod"
 import { newId } from "@/services/device/crypto"
-import { shareFile } from "@/services/device/share"
+import { saveLargeFile } from "@/services/device/large-file"
 import { diskFull } from "@/services/disk-full"
 import type { Queue } from "@/services/queue/queue"
 import type { Account } from "@/services/session/account"
 
-const EXPORT_FILE = "my-data.json"
-
-/** Loose, so that the worker gets every field, including any that this app doesn't know. */
-const exportSchema = z.looseObject({ exportedAt: instantSchema })
+const ZIP = "application/zip"
 
 export async function downloadOwnData({ api, cache }: Account): Promise<void> {
-  const text = JSON.stringify(await api.get("/me/export", exportSchema), null, 2)
-  await cache.write(EXPORT_FILE, new TextEncoder().encode(text)).catch(diskFull)
-  await shareFile(cache.pathTo(EXPORT_FILE), "application/json")
+  const saved = await api.stream("/me/export?format=zip", ZIP, (body) =>
+    saveLargeFile(cache.pathTo("my-data.zip"), body),
+  )
+  if (!saved) return diskFull(undefined)
+  await saved.share(ZIP)
 }
 
 export function requestDeletion(queue: Queue): Promise<void> {

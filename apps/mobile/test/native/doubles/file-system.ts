@@ -61,12 +61,11 @@ export class File extends Entry {
   }
 
   /** A full disk takes part of the content before it fails. */
-  write(content: Uint8Array) {
+  write(content: Uint8Array, options: { append?: boolean } = {}) {
     this.requireParent()
-    state.files.set(
-      this.path,
-      Uint8Array.from(state.diskFull ? content.subarray(0, content.length >> 1) : content),
-    )
+    const held = options.append && this.exists ? [this.bytesSync()] : []
+    const added = state.diskFull ? content.subarray(0, content.length >> 1) : content
+    state.files.set(this.path, Uint8Array.from(Buffer.concat([...held, added])))
     if (state.diskFull) throw new Error("ENOSPC (No space left on device)")
   }
 

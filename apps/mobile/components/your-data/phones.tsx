@@ -1,0 +1,76 @@
+import { formatDate, formatInstant, londonDate, type Phone, type PhoneKind } from "@cwc/domain"
+import { type ReactElement, useState } from "react"
+import { NotLoadedRow } from "@/components/records/load-states"
+import { ActionButton } from "@/components/ui/action-button"
+import { AppText } from "@/components/ui/app-text"
+import { ConfirmDialog } from "@/components/ui/confirm-dialog"
+import { Row, RowGroup } from "@/components/ui/row"
+import { StatusTag } from "@/components/ui/status-tag"
+import { usePhones } from "@/hooks/use-own-data"
+
+const NAMES: Record<PhoneKind, string> = {
+  android_app: "Android phone",
+  iphone_app: "iPhone",
+  android_browser: "Browser on Android",
+  iphone_browser: "Browser on iPhone",
+  other_browser: "Browser on a computer or tablet",
+  unknown: "Phone",
+}
+
+function datesOf({ signedInAt, lastUsedAt, current }: Phone): string {
+  return [
+    signedInAt && `Signed in ${formatInstant(signedInAt)}`,
+    !current && `Last used ${formatDate(londonDate(lastUsedAt))}`,
+  ]
+    .filter(Boolean)
+    .join("\n")
+}
+
+export function SignedInPhones(): ReactElement {
+  const { query, signOut } = usePhones()
+  const [lost, setLost] = useState<Phone | null>(null)
+  const close = (): void => setLost(null)
+  return (
+    <>
+      <RowGroup caption="Signed-in phones">
+        {query.data?.items.map((phone) => (
+          <Row
+            key={phone.id}
+            glyph="smartphone"
+            title={NAMES[phone.kind]}
+            detail={datesOf(phone)}
+            trailing={
+              phone.current ? (
+                <StatusTag tone="neutral" label="This phone" />
+              ) : (
+                <ActionButton
+                  label="Sign it out"
+                  weight="secondary"
+                  onPress={() => setLost(phone)}
+                />
+              )
+            }
+          />
+        )) ?? <NotLoadedRow query={query} />}
+      </RowGroup>
+      {lost && (
+        <ConfirmDialog
+          title="Sign that phone out?"
+          message="It can no longer check in or sign as you. Anything that it hasn't sent stays on it until you sign in there again."
+          answers={[
+            {
+              label: "Sign it out",
+              weight: "danger",
+              busyLabel: "Signing out…",
+              run: () => signOut(lost.id).then(close),
+            },
+          ]}
+          onCancel={close}
+        >
+          <AppText look="strong">{NAMES[lost.kind]}</AppText>
+          <AppText look="secondary">{datesOf(lost)}</AppText>
+        </ConfirmDialog>
+      )}
+    </>
+  )
+}
