@@ -60,6 +60,8 @@ export const workerExportSchema = z
         at: instantSchema,
         disputeReason: optionalText,
         adminNote: optionalText,
+        actorName: optionalText,
+        entriesBefore: payPeriodSchema.shape.entries.nullable(),
       }),
     ),
     claims: z.array(claimSchema),
@@ -69,6 +71,7 @@ export const workerExportSchema = z
         state: claimStateSchema,
         at: instantSchema,
         adminNote: optionalText,
+        actorName: optionalText,
       }),
     ),
     accessLog: z.array(accessLogLineSchema),
@@ -85,7 +88,7 @@ export const workerExportSchema = z
   .meta({ id: "WorkerExport" })
 export type WorkerExport = z.infer<typeof workerExportSchema>
 
-/** All that is held on one worker, oldest first. Files are listed, to be fetched one by one. */
+/** All that is held on one worker, oldest first. Files are only listed. */
 export async function exportWorker(db: Db, workerId: string): Promise<WorkerExport> {
   const worker = await readWorker(db, workerId)
   const theirs = (table: { workerId: SQLWrapper }): PageWindow["where"] =>
