@@ -49,9 +49,9 @@ test("a copy that is finished twice, or after its worker's erasure, is not store
   await sign(worker, assignment)
   await stampedCopyUrl(worker, assignment)
   const job = await jobOf(assignment)
-  const copy = { extendsOriginal: false, content: Buffer.from("late"), sha256: "" }
+  const copy = { content: Buffer.from("late"), sha256: "" }
   const finishLate = async () => {
-    await server.database.transact({ role: "system" }, (db) => finishJob(db, job, "", copy))
+    await server.database.transact({ role: "system" }, (db) => finishJob(db, job, null, copy))
     return system.$count(files, eq(files.workerId, worker.id))
   }
   expect(await finishLate()).toBe(2)

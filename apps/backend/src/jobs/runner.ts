@@ -3,8 +3,8 @@ import { SECOND_MS } from "@cwc/domain"
 import type { FastifyBaseLogger } from "fastify"
 import { loggableError } from "../logging"
 
-const SHORTEST_PAUSE_MS = 10
-const LONGEST_PAUSE_MS = 5 * SECOND_MS
+/** Polls find retries that have come due, and jobs that another server left. */
+const POLL_EVERY_MS = 5 * SECOND_MS
 const CLOSING_WAIT_MS = SECOND_MS
 
 /** Work that waits as rows of one table, so it commits, is backed up and is erased with its records. */
@@ -18,7 +18,7 @@ interface QueueDefinition<Job> {
 }
 
 export interface Queue {
-  /** Says that a job is being added. Its transaction need not have committed yet. */
+  /** Says that a job has been committed, so that it need not wait for the next poll. */
   wake(): void
   /** Waits until this server has run every job that is due. */
   drain(): Promise<void>
@@ -32,12 +32,12 @@ export interface JobRunner {
 
 export function createJobRunner(log: FastifyBaseLogger): JobRunner {
   const queues: Queue[] = []
+  const poller = setInterval(() => queues.forEach((queue) => queue.wake()), POLL_EVERY_MS).unref()
   let closed = false
 
   function addQueue<Job extends { id: string }>(definition: QueueDefinition<Job>): Queue {
     const loops = new Set<Promise<void>>()
-    let pauseMs = LONGEST_PAUSE_MS
-    let timer: NodeJS.Timeout | undefined
+    let wakes = 0
 
     function report(error: unknown, jobId?: string): undefined {
       if (!closed) log.error({ failure: loggableError(error), jobId }, `${definition.name} failed`)
@@ -45,8 +45,11 @@ export function createJobRunner(log: FastifyBaseLogger): JobRunner {
 
     async function runDueJobs(): Promise<void> {
       while (!closed) {
+        const wakesBefore = wakes
         const job = await definition.claim().catch(report)
-        if (!job) return
+        // A job committed during the claim may have found no room for a loop of its own.
+        if (!job && wakes === wakesBefore) return
+        if (!job) continue
         startLoop()
         await definition.run(job).catch((error: unknown) => report(error, job.id))
       }
@@ -54,31 +57,18 @@ export function createJobRunner(log: FastifyBaseLogger): JobRunner {
 
     function startLoop(): void {
       if (closed || loops.size >= definition.concurrency) return
-      const loop = runDueJobs().finally(() => {
-        loops.delete(loop)
-        pollAfter(Math.min(pauseMs * 2, LONGEST_PAUSE_MS))
-      })
+      const loop = runDueJobs().finally(() => loops.delete(loop))
       loops.add(loop)
     }
 
-    // Polls are close together after a wake and then spread out, so a job is seen soon after its commit.
-    function pollAfter(delayMs: number): void {
-      pauseMs = delayMs
-      clearTimeout(timer)
-      timer = setTimeout(startLoop, delayMs).unref()
-    }
-
-    async function loopsEnded(): Promise<void> {
-      while (loops.size > 0) await Promise.all(loops)
-    }
-
     const queue: Queue = {
-      wake: () => pollAfter(SHORTEST_PAUSE_MS),
-      async drain() {
-        // A loop already running may have looked before the newest job was committed.
-        await loopsEnded()
+      wake() {
+        wakes++
         startLoop()
-        await loopsEnded()
+      },
+      async drain() {
+        queue.wake()
+        while (loops.size > 0) await Promise.all(loops)
       },
     }
     queues.push(queue)
@@ -90,6 +80,7 @@ export function createJobRunner(log: FastifyBaseLogger): JobRunner {
     addQueue,
     async close() {
       closed = true
+      clearInterval(poller)
       const drained = Promise.all(queues.map((queue) => queue.drain()))
       await Promise.race([drained, sleep(CLOSING_WAIT_MS, undefined, { ref: false })])
     },

@@ -1,5 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from "@cwc/domain"
-import { and, eq, getTableColumns, gt, lte, type SQL, sql } from "drizzle-orm"
+import { and, eq, getTableColumns, gt, isNull, lt, lte, ne, type SQL, sql } from "drizzle-orm"
 import type { PgUpdateSetSource } from "drizzle-orm/pg-core"
 import type { Db } from "../db/database"
 import { mailOutbox } from "../db/schema/jobs"
@@ -8,10 +8,11 @@ import type { MailFailure } from "./failures"
 
 /** How long other servers leave a claimed mail alone, unless the claim is renewed. */
 const CLAIM_MS = 30 * SECOND_MS
+const BACKLOG_AFTER_MS = 3 * SECOND_MS
 const FIRST_RETRY_MS = 5 * SECOND_MS
 const LONGEST_RETRY_MS = 5 * MINUTE_MS
 
-const { id, workerId, kind, status, dueAt, queuedAt, attempts, expiresAt } = mailOutbox
+const { id, workerId, kind, status, cause, dueAt, queuedAt, attempts, expiresAt } = mailOutbox
 const isWaiting = sql`${status} = 'waiting'`
 
 export type ClaimedMail = typeof mailOutbox.$inferSelect & { expired: boolean }
@@ -69,9 +70,24 @@ export function recordSent(system: Db, mail: ClaimedMail): Promise<void> {
 export function recordFailure(
   system: Db,
   mail: ClaimedMail,
-  { cause, final }: MailFailure,
+  failure: MailFailure,
 ): Promise<void> {
-  if (final) return change(system, mail, { cause, status: "failed", sealedMail: null })
+  if (failure.final) {
+return change(system, mail, { cause: failure.cause, status: "failed", sealedMail: null })
+}
   const delayMs = Math.min(FIRST_RETRY_MS * 2 ** (mail.attempts - 1), LONGEST_RETRY_MS)
-  return change(system, mail, { cause, dueAt: fromNow(delayMs) })
+  return change(system, mail, { cause: failure.cause, dueAt: fromNow(delayMs) })
+}
+
+/** `failed` is said of the last try, and another may follow. */
+export type MailProgress = "sent" | "failed" | "unfinished" | "behind_backlog"
+
+export async function progressOf(system: Db, mailId: string): Promise<MailProgress> {
+  const [mail] = await system.select({ kind, status, cause }).from(mailOutbox).where(eq(id, mailId))
+  if (!mail || mail.cause) return "failed"
+  if (mail.status === "sent") return "sent"
+  if (mail.kind === "sign_in_code") return "unfinished"
+  const untried = and(isWaiting, isNull(cause), ne(kind, "sign_in_code"))
+  const backlog = await system.$count(mailOutbox, and(untried, lt(queuedAt, fromNow(-BACKLOG_AFTER_MS))))
+  return backlog > 0 ? "behind_backlog" : "unfinished"
 }

@@ -6,6 +6,7 @@ import type { FastifyBaseLogger } from "fastify"
 import type { Db } from "../db/database"
 import type { MailKind } from "../db/mail-states"
 import { mailOutbox } from "../db/schema/jobs"
+import { afterCommit } from "../db/transactions"
 import { fromNow } from "../jobs/from-now"
 import type { JobRunner, Queue } from "../jobs/runner"
 import { loggableError } from "../logging"
@@ -15,6 +16,8 @@ import {
   claimMail,
   dropIfReplaced,
   keepingClaim,
+  type MailProgress,
+  progressOf,
   recordFailure,
   recordSent,
 } from "./delivery"
@@ -36,7 +39,7 @@ export interface Outbox {
   /** Stores mail in the caller's transaction, to be sent once that commits. Gives its id. */
   queue(db: Db, mail: OutgoingMail): Promise<string>
   /** Waits up to three seconds to learn how the first try went. Call it after the commit. */
-  firstTry(mailId: string): Promise<"sent" | "failed" | "unfinished">
+  firstTry(mailId: string): Promise<MailProgress>
   /** Waits until every mail that is due has been tried. */
   drain(): Promise<void>
 }
@@ -95,23 +98,17 @@ export function startOutbox({ jobs, system, mailer, secret, log }: OutboxOptions
         expiresAt: fromNow(giveUpAfterMs),
       })
       const queue = kind === "sign_in_code" ? codes : others
-      queue.wake()
+      afterCommit(db, () => queue.wake())
       return id
     },
 
     async firstTry(mailId) {
-      async function read(): ReturnType<Outbox["firstTry"]> {
-        const [mail] = await system
-          .select({ status: mailOutbox.status, cause: mailOutbox.cause })
-          .from(mailOutbox)
-          .where(eq(mailOutbox.id, mailId))
-        if (!mail || mail.cause) return "failed"
-        return mail.status === "sent" ? "sent" : "unfinished"
-      }
       const signal = AbortSignal.timeout(FIRST_TRY_WAIT_MS)
       const triedOrTimedOut = once(tries, mailId, { signal }).catch(() => {})
-      const outcome = await read()
-      return outcome === "unfinished" ? triedOrTimedOut.then(read) : outcome
+      const progress = await progressOf(system, mailId)
+      if (progress !== "unfinished") return progress
+      await triedOrTimedOut
+      return progressOf(system, mailId)
     },
 
     async drain() {

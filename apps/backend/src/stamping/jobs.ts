@@ -37,7 +37,7 @@ export async function claimJob(system: Db): Promise<Job | undefined> {
 export async function finishJob(
   db: Db,
   job: Job,
-  originalFileId: string,
+  baseFileId: string | null,
   copy: StampedCopy,
 ): Promise<void> {
   const { companyId, workerId } = job
@@ -60,7 +60,7 @@ export async function finishJob(
         type: "application/pdf",
         sha256: copy.sha256,
         content: Buffer.from(copy.content),
-        baseFileId: copy.extendsOriginal ? originalFileId : null,
+        baseFileId,
       })
       .returning({ id: files.id }),
   )

@@ -1,7 +1,7 @@
-/** Something a person typed, and what to print if the font can't show it. */
+/** Something a person typed, and what else identifies it if the font can't show all of it. */
 export interface TypedText {
   text: string
-  otherwise: string
+  identifier: string
 }
 
 /** What the added page says. */
@@ -17,8 +17,7 @@ export interface Stamp {
 }
 
 export interface StampedCopy {
-  /** If so, `content` is only what follows the original's own bytes. */
-  extendsOriginal: boolean
+  /** What follows the original's own bytes, or the whole copy if no original was given. */
   content: Uint8Array
   /** Of the whole copy. */
   sha256: string
@@ -31,4 +30,5 @@ export type PdfWorkerRequest =
   | { kind: "slice"; offset: number; bytes: Uint8Array }
   | { kind: "stamp"; stamp: Stamp; withOriginal: boolean }
 
-export type PdfWorkerReply = { copy: StampedCopy } | { flaw: Flaw }
+/** `repaired` is the original written out afresh. Nothing was stamped: ask again with these bytes. */
+export type PdfWorkerReply = { copy: StampedCopy } | { repaired: Uint8Array } | { flaw: Flaw }

@@ -22,8 +22,6 @@ function forPrinting(signature: Buffer): Promise<Buffer> {
     .toBuffer()
 }
 
-const unprintable = (what: string): string => `(${what} uses characters that this page can't show)`
-
 /** What to stamp for a signature, and on which file. Nothing, if its worker has been erased. */
 export async function readStamp(
   transact: Transact,
@@ -54,14 +52,14 @@ export async function readStamp(
   return {
     originalFileId: row.originalFileId,
     stamp: {
-      signer: { text: row.fullName, otherwise: `${row.email} ${unprintable("the name")}` },
+      signer: { text: row.fullName, identifier: `E-mail address: ${row.email}` },
       employer: {
         text: row.employer,
-        otherwise: `Company ${job.companyId} ${unprintable("its name")}`,
+        identifier: `Company id: ${job.companyId}`,
       },
       title: {
         text: row.title,
-        otherwise: `Document ${row.documentId} ${unprintable("its title")}`,
+        identifier: `Document id: ${row.documentId}`,
       },
       version: job.documentVersion,
       signedAt: formatInstant(job.signedAt),
@@ -74,7 +72,7 @@ export async function readStamp(
 
 /** For finding out whether a PDF will take a stamp. The result is thrown away. */
 export async function trialStamp(): Promise<Stamp> {
-  const words = { text: "Trial", otherwise: "" }
+  const words = { text: "Trial", identifier: "" }
   const dot = sharp({ create: { width: 1, height: 1, channels: 3, background: "black" } })
   return {
     signer: words,

@@ -3,8 +3,12 @@ import { PDF, PdfArray, PdfDict, PdfName, PdfNumber, PDFPage, type PdfRef } from
 import type { Flaw, PdfWorkerReply, Stamp } from "../messages"
 import { drawSignaturePage, PAGE } from "./signature-page"
 
-function flawIn(pdf: PDF): Flaw | undefined {
+const HEADER_WITHIN_BYTES = 1024
+
+function flawIn(pdf: PDF, bytes: Buffer): Flaw | undefined {
   if (pdf.isEncrypted && !pdf.isAuthenticated) return "locked"
+  // Rebuilding the index loses the encryption settings, so every page would come out garbled.
+  if (pdf.recoveredViaBruteForce && bytes.includes("/Encrypt")) return "damaged"
   const declared = pageTreeOf(pdf).root.getNumber("Count", (ref) => pdf.getObject(ref))?.value
   if (declared !== pdf.getPageCount()) return "damaged"
   return declared === 0 ? "no_pages" : undefined
@@ -37,21 +41,37 @@ function appendPage(pdf: PDF): PDFPage {
   return new PDFPage(pageRef, page, index, pdf.context)
 }
 
-/** Adds the signature page to the original or, given none, makes a PDF of that page alone. */
-export async function stampPdf(original: Uint8Array | null, stamp: Stamp): Promise<PdfWorkerReply> {
-  try {
-    const pdf = original ? await PDF.load(original) : PDF.create()
-    const flaw = original && flawIn(pdf)
-    if (flaw) return { flaw }
-    drawSignaturePage(pdf, appendPage(pdf), stamp, original !== null)
+async function addSignaturePage(
+  pdf: PDF,
+  stamp: Stamp,
+  originalSize: number,
+): Promise<PdfWorkerReply> {
+  const followsOriginal = originalSize > 0
+  drawSignaturePage(pdf, appendPage(pdf), stamp, followsOriginal)
+  // An incremental update leaves every byte of the original in place, so only the rest is stored.
+  const whole = await pdf.save({ incremental: followsOriginal, subsetFonts: true })
+  return { copy: { content: whole.slice(originalSize), sha256: hash("sha256", whole) } }
+}
 
-    // An incremental update leaves every byte of the original in place. A file whose index had
-    // to be rebuilt can't take one, and is written out afresh.
-    const extendsOriginal = pdf.canSaveIncrementally() === null
-    const whole = await pdf.save({ incremental: extendsOriginal, subsetFonts: true })
-    const content = whole.slice(extendsOriginal ? original?.length : 0)
-    return { copy: { extendsOriginal, content, sha256: hash("sha256", whole) } }
-  } catch {
-    return { flaw: "damaged" }
+async function stampOriginal(original: Uint8Array, stamp: Stamp): Promise<PdfWorkerReply> {
+  const bytes = Buffer.from(original.buffer, original.byteOffset, original.length)
+  // Readers count offsets from the header, whatever comes before it, such as a byte order mark.
+  const headerAt = Math.max(bytes.subarray(0, HEADER_WITHIN_BYTES).indexOf("%PDF-"), 0)
+  const pdf = await PDF.load(original.subarray(headerAt))
+  const flaw = flawIn(pdf, bytes)
+  if (flaw) return { flaw }
+  if (headerAt === 0 && pdf.canSaveIncrementally() === null) {
+    return addSignaturePage(pdf, stamp, original.length)
   }
+  // The library hands back the same bytes unless something has been touched.
+  pdf.getCatalog().set("Type", PdfName.of("Catalog"))
+  return { repaired: await pdf.save() }
+}
+
+/** Adds the signature page to the original or, given none, makes a PDF of that page alone. */
+export function stampPdf(original: Uint8Array | null, stamp: Stamp): Promise<PdfWorkerReply> {
+  const stamping = original
+    ? stampOriginal(original, stamp)
+    : addSignaturePage(PDF.create(), stamp, 0)
+  return stamping.catch(() => ({ flaw: "damaged" }))
 }
