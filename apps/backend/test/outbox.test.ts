@@ -22,10 +22,16 @@ const smtp = await startSmtpServer({
 })
 
 const cluster = inject("superuserUrl")
-const database = await (cluster ? openPostgres((await createDatabase(cluster)).url) : openEmbedded())
+const database = await (cluster
+  ? openPostgres((await createDatabase(cluster)).url)
+  : openEmbedded())
 const { system } = database
 const secret = "auth-secret-for-tests-only-0123456789"
-const mailer = createSmtpMailer(new URL(smtp.url), { name: "", address: "site@example.com" }, "example.com")
+const mailer = createSmtpMailer(
+  new URL(smtp.url),
+  { name: "", address: "site@example.com" },
+  "example.com",
+)
 const app = await createServer({
   database,
   mailer,
@@ -47,15 +53,28 @@ afterAll(async () => {
   await Promise.all([app.close(), smtp.stop()])
 })
 
-const mailOf = async (worker) => (await company.admin.get(`/admin/mail?workerId=${worker.id}`)).items
+const mailOf = async (worker) =>
+  (await company.admin.get(`/admin/mail?workerId=${worker.id}`)).items
 const storedText = async () => JSON.stringify(await system.select().from(mailOutbox))
-const notice = (to, kind = "notice") => ({ kind, companyId: company.id, to, subject: "News", text: "Hello" })
+const notice = (to, kind = "notice") => ({
+  kind,
+  companyId: company.id,
+  to,
+  subject: "News",
+  text: "Hello",
+})
 
 async function retryNow(worker, changes = {}) {
   const theirs = eq(mailOutbox.workerId, worker.id)
-  await system.update(mailOutbox).set({ dueAt: sql`'epoch'`, ...changes }).where(theirs)
+  await system
+    .update(mailOutbox)
+    .set({ dueAt: sql`'epoch'`, ...changes })
+    .where(theirs)
   await outbox.drain()
-  await vi.waitFor(async () => expect((await mailOf(worker)).map(({ status }) => status)).not.toContain("waiting"), 10_000)
+  await vi.waitFor(
+    async () => expect((await mailOf(worker)).map(({ status }) => status)).not.toContain("waiting"),
+    10_000,
+  )
 }
 
 test("deferred mail waits encrypted, is retried, and then keeps neither address nor text", async () => {
@@ -69,10 +88,12 @@ test("deferred mail waits encrypted, is retried, and then keeps neither address 
 
   responseCode = undefined
   await retryNow(worker)
-  expect(await smtp.mailTo(worker.email)).toMatchObject([{ text: expect.stringContaining(worker.inviteUrl) }])
-  expect(await system.select().from(mailOutbox).where(eq(mailOutbox.workerId, worker.id))).toMatchObject([
-    { status: "sent", recipient: null, sealedMail: null, cause: null },
+  expect(await smtp.mailTo(worker.email)).toMatchObject([
+    { text: expect.stringContaining(worker.inviteUrl) },
   ])
+  expect(
+    await system.select().from(mailOutbox).where(eq(mailOutbox.workerId, worker.id)),
+  ).toMatchObject([{ status: "sent", recipient: null, sealedMail: null, cause: null }])
 })
 
 test("a refused address fails at once, which only the owner and the worker's manager can see", async () => {
@@ -80,13 +101,21 @@ test("a refused address fails at once, which only the owner and the worker's man
   const [worker, other] = [await company.inviteWorker(), await company.inviteWorker()]
   const site = await company.addSite([worker])
   const keyFor = async (role) =>
-    apiClient(server.url, (await company.admin.post("/admin/keys", { name: "Office", ...role })).key)
+    apiClient(
+      server.url,
+      (await company.admin.post("/admin/keys", { name: "Office", ...role })).key,
+    )
   const failedFor = async (api) => (await api.get("/admin/mail?status=failed")).items
   const cause = "The mail server refused this address. Check its spelling."
 
-  expect(await failedFor(company.admin)).toMatchObject([{ to: other.email, cause }, { to: worker.email, cause }])
+  expect(await failedFor(company.admin)).toMatchObject([
+    { to: other.email, cause },
+    { to: worker.email, cause },
+  ])
   const manager = { role: "site_manager", siteIds: [site.id] }
-  expect(await failedFor(await keyFor(manager))).toMatchObject([{ workerId: worker.id, to: null, cause }])
+  expect(await failedFor(await keyFor(manager))).toMatchObject([
+    { workerId: worker.id, to: null, cause },
+  ])
   expect(await failedFor((await server.addCompany()).admin)).toEqual([])
   await expect(failedFor(await keyFor({ role: "payroll" }))).rejects.toThrow("403")
   await expect(
@@ -104,7 +133,9 @@ test.each([
   const worker = await company.inviteWorker()
   responseCode = undefined
   await retryNow(worker, changes)
-  expect(await mailOf(worker)).toMatchObject([{ status: "failed", cause: expect.stringMatching(cause) }])
+  expect(await mailOf(worker)).toMatchObject([
+    { status: "failed", cause: expect.stringMatching(cause) },
+  ])
   expect(await smtp.mailTo(worker.email)).toEqual([])
 })
 
@@ -114,12 +145,16 @@ test("an invitation whose link has been replaced is never sent", async () => {
   responseCode = undefined
   const { inviteUrl } = await company.admin.post(`/admin/workers/${worker.id}/resend-invitation`)
   await retryNow(worker)
-  expect(await smtp.mailTo(worker.email)).toMatchObject([{ text: expect.stringContaining(inviteUrl) }])
+  expect(await smtp.mailTo(worker.email)).toMatchObject([
+    { text: expect.stringContaining(inviteUrl) },
+  ])
 })
 
 test("a code that arrives on a retry has its whole 15 minutes", async () => {
   const worker = await company.inviteWorker()
-  const page = await openSignInPage((await beginSignIn(server, { email: worker.email })).authorizationUrl)
+  const page = await openSignInPage(
+    (await beginSignIn(server, { email: worker.email })).authorizationUrl,
+  )
   responseCode = 451
   expect((await page.sendCode()).body.error.code).toBe("mail_failed")
   responseCode = undefined
@@ -147,9 +182,14 @@ test("erasure takes a worker's waiting mail, and an erasure notice names nobody 
   expect(await storedText()).not.toMatch(new RegExp(`${worker.id}|${worker.email}`))
 
   responseCode = undefined
-  await system.update(mailOutbox).set({ dueAt: sql`'epoch'` }).where(eq(mailOutbox.id, id))
+  await system
+    .update(mailOutbox)
+    .set({ dueAt: sql`'epoch'` })
+    .where(eq(mailOutbox.id, id))
   await outbox.drain()
-  await vi.waitFor(async () => expect((await smtp.mailTo(worker.email)).map(({ subject }) => subject)).toContain("News"))
+  await vi.waitFor(async () =>
+    expect((await smtp.mailTo(worker.email)).map(({ subject }) => subject)).toContain("News"),
+  )
 })
 
 test("after 30 days only invitations are remembered", async () => {

@@ -68,7 +68,10 @@ test("an outside client signs in, each step on the other server", async () => {
     "construction-worker-check",
     undefined,
     oidc.None(),
-    { [oidc.customFetch]: (url, init) => fetch(behindProxy(url), init) },
+    {
+      execute: [oidc.enableNonRepudiationChecks],
+      [oidc.customFetch]: (url, init) => fetch(behindProxy(url), init),
+    },
   )
   const checks = { pkceCodeVerifier: oidc.randomPKCECodeVerifier(), expectedState: "a state" }
   const url = oidc.buildAuthorizationUrl(config, {
@@ -215,7 +218,7 @@ test("logs name nobody, even when the mail server or the database fails", async 
   const code = await latestCode(smtp, EMAIL)
 
   // PostgreSQL's complaint about a constraint quotes the whole row.
-  for (const table of ["workers", "sign_in_sessions"]) {
+  for (const table of ["workers", "authorization_codes"]) {
     await runSql(database.url, `alter table ${table} add constraint fails check (false) not valid`)
   }
   const newcomer = { fullName: "Łukasz Żółć", email: "lukasz@example.com", trade: "Roofer" }
@@ -225,7 +228,7 @@ test("logs name nobody, even when the mail server or the database fails", async 
 
   await vi.waitFor(() => expect(one.output()).toMatch(/"\/auth\/code\/check","status":500/))
   const logs = one.output() + two.output()
-  expect(logs).toContain("sign-in code not mailed")
+  expect(logs).toContain("mail not sent")
   expect(logs).toContain('"code":"23514"')
   const inviteToken = inviteUrl.split("/").at(-1)!
   const { adminKey, token, qrToken } = held

@@ -33,7 +33,13 @@ async function deploy({ onTestFinished }, delay) {
   }
   const server = await start()
   const mailTo = async (address) => delivered.filter(({ to }) => to === address)
-  return { server: { ...server, mailTo }, company: await server.addCompany(), delivered, database, start }
+  return {
+    server: { ...server, mailTo },
+    company: await server.addCompany(),
+    delivered,
+    database,
+    start,
+  }
 }
 
 function gate() {
@@ -44,7 +50,10 @@ function gate() {
 
 test.concurrent("a code works although the mail server took 17 s to acknowledge it", async (t) => {
   const acknowledged = gate()
-  const { server, company } = await deploy(t, (kind) => kind === "code" && sleep(17_000).then(acknowledged.open))
+  const { server, company } = await deploy(
+    t,
+    (kind) => kind === "code" && sleep(17_000).then(acknowledged.open),
+  )
   const { email } = await company.inviteWorker()
   const page = await openSignInPage((await beginSignIn(server, { email })).authorizationUrl)
   const sent = await page.sendCode()
@@ -57,10 +66,16 @@ test.concurrent("a code works although the mail server took 17 s to acknowledge 
 
 test.concurrent("200 invitations over stalled mail are all answered, and a code goes first", async (t) => {
   const recovered = gate()
-  const { server, company, delivered } = await deploy(t, (kind) => kind === "invitation" && recovered.opened)
+  const { server, company, delivered } = await deploy(
+    t,
+    (kind) => kind === "invitation" && recovered.opened,
+  )
   const invited = []
   for (let count = 0; count < 200; count++) {
-    company.inviteWorker().then((worker) => invited.push(worker), () => {})
+    company.inviteWorker().then(
+      (worker) => invited.push(worker),
+      () => {},
+    )
   }
   await soon(() => t.expect(invited).toHaveLength(200))
   t.expect(invited.filter((worker) => worker.inviteMailed)).toEqual([])
@@ -69,7 +84,9 @@ test.concurrent("200 invitations over stalled mail are all answered, and a code 
   t.expect((await (await signIn(server, last.email)).get("/me")).id).toBe(last.id)
 
   recovered.open()
-  await soon(async () => t.expect((await company.admin.get("/admin/mail?status=waiting")).items).toEqual([]))
+  await soon(async () =>
+    t.expect((await company.admin.get("/admin/mail?status=waiting")).items).toEqual([]),
+  )
   const expected = [...invited, last].map(({ email }) => email)
   t.expect(delivered.map(({ to }) => to).sort()).toEqual(expected.sort())
 })
@@ -83,7 +100,10 @@ test.concurrent("the mail server is greeted with the public host name", async (t
 
 test("a server stops despite stalled mail, and the two that follow send what it left", async (t) => {
   let stalled = true
-  const { server, company, delivered, database, start } = await deploy(t, () => stalled && gate().opened)
+  const { server, company, delivered, database, start } = await deploy(
+    t,
+    () => stalled && gate().opened,
+  )
   const invited = await Promise.all(Array.from({ length: 12 }, () => company.inviteWorker()))
   await server.stop()
 

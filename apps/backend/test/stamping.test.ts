@@ -144,7 +144,8 @@ test.each([
   for (const fullName of ["Ada Example", "Bo Example", "Cy Example"]) {
     const before = await storedBytes()
     const worker = await employer.addWorker({ fullName })
-    await employer.admin.post("/admin/assignments", { documentId: assignment.documentId,
+    await employer.admin.post("/admin/assignments", {
+      documentId: assignment.documentId,
       workerIds: [worker.id],
     })
     const [own] = (await worker.api.get("/assignments")).items

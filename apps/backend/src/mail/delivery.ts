@@ -67,14 +67,10 @@ export function recordSent(system: Db, mail: ClaimedMail): Promise<void> {
   return change(system, mail, { ...forgotten, status: "sent", sentAt: sql`now()` })
 }
 
-export function recordFailure(
-  system: Db,
-  mail: ClaimedMail,
-  failure: MailFailure,
-): Promise<void> {
+export function recordFailure(system: Db, mail: ClaimedMail, failure: MailFailure): Promise<void> {
   if (failure.final) {
-return change(system, mail, { cause: failure.cause, status: "failed", sealedMail: null })
-}
+    return change(system, mail, { cause: failure.cause, status: "failed", sealedMail: null })
+  }
   const delayMs = Math.min(FIRST_RETRY_MS * 2 ** (mail.attempts - 1), LONGEST_RETRY_MS)
   return change(system, mail, { cause: failure.cause, dueAt: fromNow(delayMs) })
 }
@@ -88,6 +84,9 @@ export async function progressOf(system: Db, mailId: string): Promise<MailProgre
   if (mail.status === "sent") return "sent"
   if (mail.kind === "sign_in_code") return "unfinished"
   const untried = and(isWaiting, isNull(cause), ne(kind, "sign_in_code"))
-  const backlog = await system.$count(mailOutbox, and(untried, lt(queuedAt, fromNow(-BACKLOG_AFTER_MS))))
+  const backlog = await system.$count(
+    mailOutbox,
+    and(untried, lt(queuedAt, fromNow(-BACKLOG_AFTER_MS))),
+  )
   return backlog > 0 ? "behind_backlog" : "unfinished"
 }

@@ -1,5 +1,5 @@
-import { DAY_MS, HOUR_MS, idSchema, instantSchema } from "@cwc/domain"
-import { and, desc, eq, lt, ne } from "drizzle-orm"
+import { DAY_MS, HOUR_MS, idSchema, instantSchema, type StaffRole } from "@cwc/domain"
+import { and, desc, eq, lt, ne, sql } from "drizzle-orm"
 import * as z from "zod"
 import type { Db } from "../db/database"
 import { isAnyOf } from "../db/filters"
@@ -16,7 +16,10 @@ export const mailRecordSchema = z
     id: idSchema,
     kind: z.enum(MAIL_KINDS),
     workerId: idSchema.nullable(),
-    to: z.string().nullable().describe("Null once sent, and always for an erasure notice."),
+    to: z
+      .string()
+      .nullable()
+      .describe("Null once sent, for an erasure notice, and for a site manager."),
     status: z.enum(MAIL_STATUSES),
     cause: z.string().nullable().describe("Why the last try failed, as a sentence."),
     queuedAt: instantSchema,
@@ -26,15 +29,24 @@ export const mailRecordSchema = z
 export type MailRecord = z.infer<typeof mailRecordSchema>
 
 const { id, kind, workerId, recipient, status, cause, queuedAt, sentAt } = mailOutbox
-const columns = { id, kind, workerId, to: recipient, status, cause, queuedAt, sentAt }
+const columns = {
+  id,
+  kind,
+  workerId,
+  to: sql<string | null>`null`,
+  status,
+  cause,
+  queuedAt,
+  sentAt,
+}
 
 function inWords(row: MailRecord & { cause: MailCause | null }): MailRecord {
   return { ...row, cause: row.cause && MAIL_CAUSES[row.cause] }
 }
 
-export async function readMail(db: Db, window: PageWindow): Promise<MailRecord[]> {
+export async function readMail(db: Db, window: PageWindow, role: StaffRole): Promise<MailRecord[]> {
   const rows = await db
-    .select(columns)
+    .select(role === "owner" ? { ...columns, to: sql<string | null>`${recipient}` } : columns)
     .from(mailOutbox)
     .where(window.where)
     .orderBy(...window.orderBy)

@@ -31,7 +31,7 @@ const listMail = defineRoute({
         eqIfGiven(mailOutbox.kind, query.kind),
         eqIfGiven(mailOutbox.workerId, query.workerId),
       )
-      const page = toPage(await readMail(db, window), query, (mail) => mail.queuedAt)
+      const page = toPage(await readMail(db, window, caller.role), query, (mail) => mail.queuedAt)
       const workerIds = page.items.flatMap((mail) => mail.workerId ?? [])
       await logAccess(db, caller, "profile.read", workerIds)
       return page
