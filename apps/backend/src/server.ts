@@ -86,7 +86,6 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   const services: Services = {
     enteredVisits: enteredVisitsIn(database),
     publicUrl,
-    mailer,
     outbox,
     codes,
     limiter,

@@ -1,5 +1,4 @@
 import type { EnteredVisits } from "./attendance/entered-visits"
-import type { Mailer } from "./mail/mailer"
 import type { Outbox } from "./mail/outbox"
 import type { Limiter } from "./rate-limits/limiter"
 import type { MailedCodes } from "./sign-in/mailed-codes"
@@ -9,7 +8,6 @@ import type { Stamping } from "./stamping/service"
 export interface Services {
   /** The origin that people reach this server at, with no trailing slash. */
   publicUrl: string
-  mailer: Mailer
   outbox: Outbox
   codes: MailedCodes
   limiter: Limiter

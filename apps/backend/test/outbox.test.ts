@@ -41,7 +41,7 @@ const app = await createServer({
   rateLimits: false,
   logger: false,
 })
-const server = serverAt(await app.listen({ host: "127.0.0.1" }))
+const server = serverAt(await app.listen({ host: "127.0.0.1", port: 0 }))
 const company = await server.addCompany()
 
 // A second server's jobs, which the tests can drive directly.

@@ -15,7 +15,7 @@ async function deploy({ onTestFinished }, delay) {
     async onData(stream, { envelope, hostNameAppearsAs: greeting }, done) {
       const { subject, text } = await simpleParser(stream)
       delivered.unshift({ to: envelope.rcptTo[0].address, subject, text, greeting })
-      await delay(/ code$/.test(subject) ? "code" : "invitation")
+      await delay(subject.endsWith(" code") ? "code" : "invitation")
       done()
     },
   })

@@ -6,6 +6,11 @@ import type { RequestRole } from "./policies"
  */
 export const READABLE_COLUMNS: [role: RequestRole, table: string, columns: string][] = [
   ["worker", "gate_codes", "company_id, site_id, token_sha256, withdrawn_at"],
+  [
+    "site_manager",
+    "mail_outbox",
+    "company_id, id, worker_id, kind, status, cause, queued_at, sent_at",
+  ],
   ["payroll", "sites", "company_id, id, name, deactivated_at"],
   [
     "payroll",
