@@ -139,3 +139,62 @@ test("the poster is self-contained, and its QR code holds the link with the curr
   const codes = await readBarcodes(await sharp(svg, { density: 600 }).png().toBuffer())
   expect(codes.map((code) => code.text)).toEqual([`${server.url}/gate#${qrToken}`])
 })
+
+test("a site's PPE and assembly point reach its workers and its poster, and can be cleared", async () => {
+  const worker = await company.addWorker()
+  const requiredPpe = ["gloves", "hard_hat", "gloves"]
+  const site = await company.addSite([worker], { requiredPpe, assemblyPoint: " Gate <B> " })
+  expect(await sitesOf(worker)).toMatchObject([
+    { requiredPpe: ["hard_hat", "gloves"], assemblyPoint: "Gate <B>" },
+  ])
+  const poster = async () => String(await admin.get(`/admin/sites/${site.id}/poster`))
+  expect(await poster()).toMatch(/Hard hat.*Gloves.*Fire assembly point.*Gate &lt;B&gt;/s)
+  await expect(edit(site, { requiredPpe: ["cape"] })).rejects.toThrow(/Choose PPE from: hard_hat/)
+  expect(await edit(site, { requiredPpe: [], assemblyPoint: "" })).toMatchObject({
+    assemblyPoint: null,
+  })
+  expect(await poster()).not.toMatch(/Wear on this site|Fire assembly point/)
+})
+
+test("a changed translation is a new version, and none outlives the English that it translates", async () => {
+  const site = await company.addSite([], { agreementTranslations: { ro: "Unu.", pl: " " } })
+  const after = async (changes) => {
+    const { agreementVersion, agreementTranslations } = await edit(site, changes)
+    return [agreementVersion, agreementTranslations]
+  }
+  expect(await after({ agreementTranslations: { ro: "Unu." } })).toEqual([1, { ro: "Unu." }])
+  expect(await after({ name: "Example Quay" })).toEqual([1, { ro: "Unu." }])
+  expect(await after({ agreementTranslations: { pl: "Dwa." } })).toEqual([2, { pl: "Dwa." }])
+  expect(await after({ masterAgreementText: "Three." })).toEqual([3, {}])
+})
+
+test("people changing one crew at once all keep their changes, and a repeat changes nothing", async () => {
+  const [leaver, ...joiners] = await Promise.all([1, 2, 3, 4, 5].map(() => company.addWorker()))
+  const site = await company.addSite([leaver], {
+    ramsDocIds: [(await company.addDocument(pdf)).id],
+  })
+  const change = (body) => admin.post(`/admin/sites/${site.id}/crew`, body)
+  const changes = [{ remove: [leaver.id] }, ...joiners.map(({ id }) => ({ add: [id] }))]
+  await Promise.all([...changes, ...changes].map(change))
+
+  const { assignedWorkerIds } = await admin.get(`/admin/sites/${site.id}`)
+  expect(assignedWorkerIds).toEqual(joiners.map(({ id }) => id).sort())
+  expect((await joiners[0].api.get("/assignments")).items).toMatchObject([{ state: "pending" }])
+  expect((await leaver.api.get("/assignments")).items).toEqual([])
+  await expect(change({})).rejects.toThrow(/add or to remove/)
+  await expect(change({ add: [leaver.id], remove: [leaver.id] })).rejects.toThrow(/both/)
+  await expect(change({ add: [leaver.id, randomUUID()] })).rejects.toThrow(/number 2/)
+})
+
+test("field case: a boundary saved by a drawing tool", async () => {
+  const saved = (...shapes) => ({
+    type: "FeatureCollection",
+    features: shapes.map((geometry) => ({ type: "Feature", properties: {}, geometry })),
+  })
+  const outline = boundaryAround()
+  const site = await company.addSite([], { boundary: saved(outline) })
+  expect(site.boundary).toEqual(outline)
+  await expect(edit(site, { boundary: saved(outline, outline) })).rejects.toThrow(/2 shapes/)
+  const grid = ring([430000, 433000], [430100, 433000], [430100, 433100], [430000, 433000])
+  await expect(edit(site, { boundary: saved(grid) })).rejects.toThrow(/National Grid/)
+})

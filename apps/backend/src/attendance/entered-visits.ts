@@ -1,5 +1,5 @@
 import { isSameShift } from "@cwc/domain"
-import { and, eq, gte, isNull, or, sql } from "drizzle-orm"
+import { and, eq, gt, isNull, or, sql } from "drizzle-orm"
 import { isoTime, type TrueTime } from "../clock"
 import { type Database, type Db, onlyRow } from "../db/database"
 import { attendance } from "../db/schema/attendance"
@@ -43,13 +43,25 @@ async function readCrewSite(db: Db, entry: GateEntry): Promise<Pick<Visit, "site
 
 /** The visits that had not ended by the entry's time, at any site, earliest first. */
 async function readVisitsSince(db: Db, { workerId, at }: GateEntry): Promise<VisitOutline[]> {
-  const notEnded = or(isNull(attendance.endedAt), gte(attendance.endedAt, isoTime(at.at)))
+  const notEnded = or(isNull(attendance.endedAt), gt(attendance.endedAt, isoTime(at.at)))
   const { visits } = onlyRow(
     await db
       .select({ visits: outlinesWhere(and(eq(attendance.workerId, workerId), notEnded)) })
       .from(sql`(select) as one_row`),
   )
   return visits.sort((a, b) => Date.parse(a.startedAt) - Date.parse(b.startedAt))
+}
+
+/** An arrival belongs to a visit here that it falls within, or that is the very next and of the same shift. */
+function isPartOf(
+  visit: VisitOutline,
+  { siteId, at: { at } }: GateEntry,
+  isNext: boolean,
+): boolean {
+  if (visit.siteId !== siteId) return false
+  if (at < Date.parse(visit.startedAt)) return isNext && isSameShift(visit.startedAt, at)
+  const hasKnownEnd = visit.endedAt !== null && visit.endGuess === null
+  return hasKnownEnd || isSameShift(visit.startedAt, at)
 }
 
 async function arrive(db: Db, entry: GateEntry): Promise<boolean> {
@@ -68,14 +80,11 @@ async function arrive(db: Db, entry: GateEntry): Promise<boolean> {
     checkInBy: entry.enteredBy,
   }
 
-  const sameShift = visits.find(
-    (visit) => visit.siteId === entry.siteId && isSameShift(visit.startedAt, at),
-  )
+  const sameShift = visits.find((visit, index) => isPartOf(visit, entry, index === 0))
   if (sameShift) {
     // The latest sighting is kept, so that no check-out from before it takes them off the list.
     const isLatest = !sameShift.enteredAt || at > Date.parse(sameShift.enteredAt)
-    const isFirst = sameShift === visits[0] && at < Date.parse(sameShift.startedAt)
-    const startedAt = isFirst ? isoTime(at) : sameShift.startedAt
+    const startedAt = isoTime(Math.min(at, Date.parse(sameShift.startedAt)))
     return changeVisit(db, sameShift, { startedAt, ...(isLatest && sighting) })
   }
 

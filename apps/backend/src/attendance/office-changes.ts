@@ -1,4 +1,4 @@
-import { formatInstant, isOverdue, type TimesCorrection } from "@cwc/domain"
+import { formatInstant, isOverdue, looksForgotten, type TimesCorrection } from "@cwc/domain"
 import { and, eq, gt, lt } from "drizzle-orm"
 import { CLOCK_TOLERANCE_MS, isoTime } from "../clock"
 import type { Db } from "../db/database"
@@ -68,6 +68,7 @@ function withTypedEnd(visit: Visit, at: number, by: string): Visit {
   const end = ending(visit, { at, method: "admin", source: "entered", by, flags })
   const isSettled =
     end.reviewFlags.length > 0 &&
+    !looksForgotten(visit.startedAt, at) &&
     (visit.reviewedAt !== null || end.reviewFlags.every((flag) => flag === "missed_check_out"))
   return { ...visit, ...end, ...(isSettled && { reviewedAt: isoTime(Date.now()), reviewedBy: by }) }
 }
