@@ -7,7 +7,7 @@ import {
   OVERDUE_AFTER_MS,
   type StaffRole,
 } from "@cwc/domain"
-import { and, eq, gte, isNull, lt, or, type SQL, sql } from "drizzle-orm"
+import { and, eq, gte, isNull, lt, type SQL, sql } from "drizzle-orm"
 import * as z from "zod"
 import { isoTime } from "../clock"
 import type { Db } from "../db/database"
@@ -75,7 +75,7 @@ export function touchesUkDay(date: string, within: SQL | undefined): SQL | undef
     amongTheFew(and(within, startedLately), LASTED_OVER_A_DAY, isOpen),
     within,
     lt(attendance.startedAt, dayEnd),
-    or(isOpen, gte(attendance.endedAt, dayStart)),
+    gte(sql`coalesce(${attendance.endedAt}, ${isoTime(Date.now())})`, dayStart),
   )
 }
 
