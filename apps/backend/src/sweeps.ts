@@ -3,6 +3,7 @@ import type { Sweep } from "./jobs/sweeps"
 import { oldMailSweep } from "./mail/records"
 import { retentionSweep } from "./retention/sweep"
 import { signInSweep } from "./sign-in/sweep"
+import { staffTokenSweep } from "./staff/tokens"
 
 /** Everything that the servers do on a timetable. */
 export const sweeps: readonly Sweep[] = [
@@ -10,4 +11,5 @@ export const sweeps: readonly Sweep[] = [
   keptRecordsSweep,
   oldMailSweep,
   signInSweep,
+  staffTokenSweep,
 ]
