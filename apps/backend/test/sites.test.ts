@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto"
 import { readFileSync } from "node:fs"
 import { createRequire } from "node:module"
-import { looksLikeGateCode } from "@cwc/domain"
+import { readGateCode } from "@cwc/domain"
 import { sql } from "drizzle-orm"
 import sharp from "sharp"
 import { afterAll, expect, test } from "vitest"
@@ -27,7 +27,7 @@ test("a worker gets their own sites, with the code's hash and neither the code n
   const site = await company.addSite([worker, worker], { ramsDocIds: [rams.id] })
   await company.addSite([])
   const { qrToken, assignedWorkerIds, createdAt: _, ...shared } = site
-  expect(looksLikeGateCode(qrToken)).toBe(true)
+  expect(readGateCode(qrToken, server.url)).toBe(qrToken)
   expect(assignedWorkerIds).toEqual([worker.id])
   expect(await sitesOf(worker)).toEqual([shared])
   expect(shared).toMatchObject({

@@ -1,8 +1,13 @@
-import { isOverdue, SECOND_MS, WORDING } from "@cwc/domain"
+import { SECOND_MS, WORDING } from "@cwc/domain"
 import { useRef, useState } from "react"
 import { lastUpdated, messageOf } from "@/lib/words"
-import { type GateCodeMatch, type GatePass, matchGateCode } from "@/services/attendance/gate-code"
-import type { Visit } from "@/services/attendance/visit"
+import {
+  type GateCodeMatch,
+  type GatePass,
+  matchGateCode,
+  OLD_POSTER_HINT,
+} from "@/services/attendance/gate-code"
+import { mayBeForgotten, type Visit } from "@/services/attendance/visit"
 import { haptics } from "@/services/device/haptics"
 import { useAccount } from "./use-account"
 
@@ -13,7 +18,7 @@ export type ScanState =
   | { is: "looking" }
   | { is: "checking" }
   | { is: "rejected"; message: string; detail?: string }
-  | { is: "already-on-site"; pass: GatePass; visit: Visit }
+  | { is: "already-on-site" | "on-another-site"; pass: GatePass; visit: Visit }
 
 export interface GateScanner {
   state: ScanState
@@ -21,11 +26,16 @@ export interface GateScanner {
   reject(message: string): void
 }
 
-function offlineDetail(match: GateCodeMatch): string | undefined {
+function likelyCause(match: GateCodeMatch): string | undefined {
+  if (match.is === "unknown") return OLD_POSTER_HINT
   if (match.is !== "unknown-offline") return undefined
-  return match.listedAt
-    ? `No signal. Your site list was ${lastUpdated(match.listedAt, Date.now())}.`
-    : "No signal, and your site list hasn't been downloaded yet."
+  if (!match.listedAt) return "No signal, and your site list hasn't been downloaded yet."
+  return `No signal. Your site list was ${lastUpdated(match.listedAt, Date.now())}. ${OLD_POSTER_HINT}`
+}
+
+/** Whether the worker has already signed for this shift. */
+function isSignedFor(visit: Visit): boolean {
+  return visit.checkInSource !== "entered" && !mayBeForgotten(visit, Date.now())
 }
 
 /** Handles one scan at a time, and keeps scanning after a rejection. */
@@ -44,16 +54,12 @@ export function useGateScanner(
     latched.current = false
   }
 
-  async function admit(pass: GatePass): Promise<void> {
+  function admit(pass: GatePass): void {
     const visit = attendance.openVisit()
-    // Whatever they do next, a worker at this gate is no longer on the other site.
-    if (visit && visit.siteId !== pass.site.id) await attendance.checkOut(visit, "manual", null)
     haptics.success()
-    if (visit?.siteId === pass.site.id && !isOverdue(visit.checkInAt, Date.now())) {
-      setState({ is: "already-on-site", pass, visit })
-    } else {
-      onPass(pass)
-    }
+    if (visit && visit.siteId !== pass.site.id) setState({ is: "on-another-site", pass, visit })
+    else if (visit && isSignedFor(visit)) setState({ is: "already-on-site", pass, visit })
+    else onPass(pass)
   }
 
   async function judge(text: string): Promise<void> {
@@ -61,7 +67,7 @@ export function useGateScanner(
     if (!isShowing()) return
     if (match.is === "site") return admit(match.pass)
     lastRejected.current = { text, at: Date.now() }
-    reject(WORDING.wrongSite, offlineDetail(match))
+    reject(WORDING.wrongSite, likelyCause(match))
   }
 
   function handleScan(text: string): void {

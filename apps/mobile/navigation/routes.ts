@@ -15,7 +15,8 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined
   LocationPrompt: undefined
-  Scan: undefined
+  /** `code` is a gate link or a bare code, which is judged as if it had been scanned. */
+  Scan: { code: string } | undefined
   Declaration: GatePass
   Period: { periodId: string }
   Dispute: { seen: SeenHours; earlierReason: string }

@@ -1,12 +1,9 @@
 import { WORDING } from "@cwc/domain"
-import { type ReactElement, useRef, useState } from "react"
+import { type ReactElement, useEffect, useRef, useState } from "react"
 import type { ScrollView } from "react-native"
-import {
-  type Answers,
-  DeclarationItems,
-  UNANSWERED,
-  unconfirmedItems,
-} from "@/components/declaration/declaration-items"
+import { DeclarationItems, unconfirmedItems } from "@/components/declaration/declaration-items"
+import { EarlierVisit } from "@/components/declaration/earlier-visit"
+import { SiteChanges } from "@/components/declaration/site-changes"
 import { SignatureBox } from "@/components/signature/signature-box"
 import { ActionButton } from "@/components/ui/action-button"
 import { AppText } from "@/components/ui/app-text"
@@ -14,36 +11,47 @@ import { DiscardGuard } from "@/components/ui/discard-guard"
 import { Notice } from "@/components/ui/notice"
 import { Page, PageScroll } from "@/components/ui/page"
 import { useAccount } from "@/hooks/use-account"
+import { useCheckInFix } from "@/hooks/use-check-in-fix"
+import { useCurrentSite } from "@/hooks/use-current-site"
 import { useTask } from "@/hooks/use-task"
 import { listOf } from "@/lib/words"
 import type { ScreenProps } from "@/navigation/routes"
-import { startCheckInFix } from "@/services/attendance/fix"
+import { type Answers, blankForm, withSite } from "@/services/attendance/declaration-form"
+import { OLD_POSTER_HINT } from "@/services/attendance/gate-code"
 import { newId } from "@/services/device/crypto"
 import { haptics } from "@/services/device/haptics"
+import { appLanguage } from "@/services/language"
 
 export function DeclarationScreen({ navigation, route }: ScreenProps<"Declaration">): ReactElement {
-  const { site, qrToken } = route.params
+  const { site: scanned, qrToken } = route.params
   const { attendance } = useAccount()
+  const language = appLanguage()
   const [clientId] = useState(newId)
-  const [takeFix] = useState(startCheckInFix)
+  const takeFix = useCheckInFix()
   // Held here alone: "not fit for work" is health data, and is never saved or sent.
-  const [answers, setAnswers] = useState(UNANSWERED)
-  const [signaturePng, setSignaturePng] = useState<Uint8Array | null>(null)
+  const [form, setForm] = useState(blankForm(scanned))
+  const { site, answers, signaturePng, earlier } = form
   const [isDrawing, setIsDrawing] = useState(false)
   const scroller = useRef<ScrollView>(null)
   const { isRunning, ...submitting } = useTask()
   const missing = [...unconfirmedItems(answers), ...(signaturePng ? [] : ["signature"])]
 
+  const current = useCurrentSite(scanned)
+  if (current && current !== site && !submitting.busy) setForm(withSite(form, current))
+  useEffect(() => {
+    if (earlier.length > 0) scroller.current?.scrollTo({ y: 0 })
+  }, [earlier])
+
   function answer(item: keyof Answers, value: boolean): void {
     if (isRunning()) return
     const next = { ...answers, [item]: value }
-    setAnswers(next)
+    setForm({ ...form, answers: next })
     if (unconfirmedItems(next).length === 0) scroller.current?.scrollToEnd()
   }
 
   async function submit(): Promise<void> {
     if (!signaturePng) return
-    await attendance.checkIn({ clientId, site, qrToken, signaturePng, fix: await takeFix() })
+    await attendance.checkIn({ clientId, site, qrToken, language, answers, signaturePng, takeFix })
     haptics.success()
     navigation.popToTop()
   }
@@ -51,7 +59,9 @@ export function DeclarationScreen({ navigation, route }: ScreenProps<"Declaratio
   const footer = (
     <>
       {submitting.error && <Notice tone="danger" title={submitting.error} />}
-      {answers.fitForWork === false ? (
+      {!current ? (
+        <Notice tone="danger" title={WORDING.wrongSite} detail={OLD_POSTER_HINT} />
+      ) : answers.fitForWork === false ? (
         <Notice tone="danger" title={WORDING.unfitForWork} />
       ) : (
         <AppText role="status" look="secondary" tone="muted" className="text-center">
@@ -60,7 +70,7 @@ export function DeclarationScreen({ navigation, route }: ScreenProps<"Declaratio
       )}
       <ActionButton
         label="Submit"
-        disabled={missing.length > 0}
+        disabled={missing.length > 0 || !current}
         busyLabel={submitting.busy && "Checking in…"}
         onPress={() => submitting.run(submit)}
       />
@@ -77,23 +87,30 @@ export function DeclarationScreen({ navigation, route }: ScreenProps<"Declaratio
       <PageScroll
         ref={scroller}
         scrollEnabled={!isDrawing}
-        contentContainerClassName="gap-1 px-4 pt-2"
+        contentContainerClassName="gap-2 px-4 pt-2"
       >
+        {earlier[0] && <SiteChanges before={earlier[0]} now={site} language={language} />}
+        <EarlierVisit />
         <DeclarationItems
           site={site}
+          language={language}
           answers={answers}
           onAnswer={answer}
           onOpenRams={({ title, fileUrl }) =>
             navigation.navigate("File", { title, file: { url: fileUrl, type: "application/pdf" } })
           }
         />
-        <SignatureBox onChange={setSignaturePng} onDrawingChange={setIsDrawing} />
+        <SignatureBox
+          key={earlier.length}
+          onChange={(png) => setForm((latest) => ({ ...latest, signaturePng: png }))}
+          onDrawingChange={setIsDrawing}
+        />
       </PageScroll>
       {/* On Android, a stroke begun at the screen's edge is the back gesture. */}
       <DiscardGuard
         title="Discard this declaration?"
         message="It won't check you in until you press Submit."
-        active={unconfirmedItems(answers).length === 0 && !submitting.busy}
+        active={unconfirmedItems(answers).length === 0 && !submitting.busy && Boolean(current)}
       />
     </Page>
   )

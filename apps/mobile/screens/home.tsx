@@ -2,9 +2,10 @@ import { WORDING } from "@cwc/domain"
 import { type ReactElement, useState } from "react"
 import { View } from "react-native"
 import { useStore } from "zustand"
-import { CheckOutDialog } from "@/components/home/check-out-dialog"
+import { CheckOutDialog } from "@/components/check-out/check-out-dialog"
 import { CheckOutReminder } from "@/components/home/check-out-reminder"
 import { RefusalNotices } from "@/components/home/refusal-notices"
+import { Reminders } from "@/components/home/reminders"
 import { StatusCard } from "@/components/home/status-card"
 import { SavedCopyLine } from "@/components/records/load-states"
 import { SyncPill } from "@/components/sync/sync-pill"
@@ -12,28 +13,23 @@ import { ActionButton } from "@/components/ui/action-button"
 import { Notice } from "@/components/ui/notice"
 import { Page, PageScroll } from "@/components/ui/page"
 import { Row, RowGroup } from "@/components/ui/row"
-import { useAssignments } from "@/hooks/use-assignments"
-import { useLocationAccess } from "@/hooks/use-location-access"
 import { useMe } from "@/hooks/use-me"
 import { useOfflineCopies } from "@/hooks/use-offline-copies"
 import { useRecords } from "@/hooks/use-records"
 import { useVisit } from "@/hooks/use-visit"
-import { countOf } from "@/lib/words"
 import type { TabProps } from "@/navigation/routes"
-import { locationShortfall } from "@/services/attendance/location-shortfall"
 import { type Visit, whileOnSite } from "@/services/attendance/visit"
 import { signInProgress } from "@/services/session/sign-in"
 
 export function HomeScreen({ navigation }: TabProps<"Home">): ReactElement {
   const me = useMe()
   const { visit, query } = useVisit()
-  const openVisit = whileOnSite(visit ?? null)
-  const pending = useAssignments()?.filter(({ state }) => state === "pending").length
-  const knowsASite = useRecords("sites").data?.items.some((site) => site.active)
-  const access = useLocationAccess()
-  const shortfall = access && locationShortfall(access)
+  const openVisit = whileOnSite(visit)
+  const sites = useRecords("sites").data?.items ?? []
+  const assemblyPoint = sites.find(({ id }) => id === openVisit?.siteId)?.assemblyPoint
   const inviteIgnored = useStore(signInProgress, (progress) => progress.inviteIgnored)
   const [leaving, setLeaving] = useState<Visit | null>(null)
+  const closeDialog = (): void => setLeaving(null)
   useOfflineCopies()
 
   const scan = {
@@ -41,7 +37,7 @@ export function HomeScreen({ navigation }: TabProps<"Home">): ReactElement {
     disabled: Boolean(me?.deletionRequestedAt),
     onPress: () => navigation.navigate("Scan"),
   } as const
-  const canCheckIn = knowsASite && !openVisit && !scan.disabled
+  const canCheckIn = sites.some((site) => site.active) && !openVisit && !scan.disabled
   const footer = openVisit ? (
     <View className="flex-row flex-wrap gap-2">
       <ActionButton label="Scan" weight="secondary" className="grow" {...scan} />
@@ -59,15 +55,20 @@ export function HomeScreen({ navigation }: TabProps<"Home">): ReactElement {
   return (
     <Page title={me?.fullName ?? "Home"} subtitle={me?.employerName} footer={footer}>
       <PageScroll contentContainerClassName="gap-3 px-4 pb-2">
-        <SyncPill />
+        <SyncPill heardAt={query.dataUpdatedAt} />
         <RefusalNotices openVisit={openVisit} />
-        <StatusCard visit={visit} />
+        <StatusCard visit={visit} heardAt={query.dataUpdatedAt} />
         {visit?.reported !== false && (
           <SavedCopyLine
             query={query}
             reassurance={canCheckIn ? "You can still check in." : undefined}
           />
         )}
+        {assemblyPoint ? (
+          <RowGroup caption="Fire assembly point">
+            <Row glyph="users" title={assemblyPoint} />
+          </RowGroup>
+        ) : null}
         {openVisit && <CheckOutReminder />}
         {me?.deletionRequestedAt && (
           <Notice tone="warning" title="Deletion requested" detail={WORDING.deletionStopsCheckIn} />
@@ -85,24 +86,9 @@ export function HomeScreen({ navigation }: TabProps<"Home">): ReactElement {
             />
           </Notice>
         )}
-        <RowGroup>
-          <Row
-            glyph="file-text"
-            title={pending === undefined ? "Documents" : countOf(pending, "pending document")}
-            detail={pending ? "Waiting for your signature" : null}
-            onPress={() => navigation.navigate("Documents")}
-          />
-          {shortfall && (
-            <Row
-              glyph="map-pin"
-              title="Set up location"
-              detail={shortfall.cause}
-              onPress={() => navigation.navigate("LocationPrompt")}
-            />
-          )}
-        </RowGroup>
+        <Reminders navigation={navigation} />
       </PageScroll>
-      {leaving && <CheckOutDialog visit={leaving} onClose={() => setLeaving(null)} />}
+      {leaving && <CheckOutDialog visit={leaving} onDone={closeDialog} onCancel={closeDialog} />}
     </Page>
   )
 }

@@ -1,11 +1,13 @@
 import { useIsFocused } from "@react-navigation/native"
 import { type ReactElement, useEffect, useEffectEvent, useState } from "react"
 import { View } from "react-native"
+import { CheckOutDialog } from "@/components/check-out/check-out-dialog"
 import { AlreadyOnSite } from "@/components/scan/already-on-site"
 import { CameraNeeded } from "@/components/scan/camera-needed"
 import { Viewfinder } from "@/components/scan/viewfinder"
 import { ActionButton } from "@/components/ui/action-button"
 import { Notice } from "@/components/ui/notice"
+import { Page, PageScroll } from "@/components/ui/page"
 import { useCameraAccess } from "@/hooks/use-camera-access"
 import { useGateScanner } from "@/hooks/use-gate-scanner"
 import { messageOf } from "@/lib/words"
@@ -13,17 +15,30 @@ import type { ScreenProps } from "@/navigation/routes"
 import type { GatePass } from "@/services/attendance/gate-code"
 import { readQrFromPicture } from "@/services/device/qr-picture"
 
-export function ScanScreen({ navigation }: ScreenProps<"Scan">): ReactElement {
+export function ScanScreen(props: ScreenProps<"Scan">): ReactElement {
+  // A gate link can arrive while the scanner is showing the outcome of another code.
+  return <Scanner key={props.route.params?.code} {...props} />
+}
+
+function Scanner({ navigation, route }: ScreenProps<"Scan">): ReactElement {
+  const linkedCode = route.params?.code
   const openDeclaration = (pass: GatePass): void => navigation.replace("Declaration", pass)
   const { state, handleScan, reject } = useGateScanner(openDeclaration, navigation.isFocused)
   const camera = useCameraAccess()
   const [cameraFailed, setCameraFailed] = useState(false)
   const isFocused = useIsFocused()
 
+  const judgeLink = useEffectEvent(handleScan)
+  useEffect(() => {
+    if (linkedCode) judgeLink(linkedCode)
+  }, [linkedCode])
+  const [needsCamera, setNeedsCamera] = useState(!linkedCode)
+  if (state.is === "rejected" && !needsCamera) setNeedsCamera(true)
+
   const askForCamera = useEffectEvent(() => void camera.request())
   useEffect(() => {
-    if (camera.access === "undetermined") askForCamera()
-  }, [camera.access])
+    if (needsCamera && camera.access === "undetermined") askForCamera()
+  }, [needsCamera, camera.access])
 
   function scanPicture(): void {
     readQrFromPicture?.().then(
@@ -48,6 +63,27 @@ export function ScanScreen({ navigation }: ScreenProps<"Scan">): ReactElement {
         onCheckInAgain={() => openDeclaration(state.pass)}
         onDone={navigation.goBack}
       />
+    )
+  }
+  if (state.is === "on-another-site") {
+    return (
+      <Page title="Scan" subtitle={state.pass.site.name}>
+        <CheckOutDialog
+          visit={state.visit}
+          nextSiteName={state.pass.site.name}
+          onDone={() => openDeclaration(state.pass)}
+          onCancel={navigation.goBack}
+        />
+      </Page>
+    )
+  }
+  if (!needsCamera) {
+    return (
+      <Page title="Scan" onBack={navigation.goBack}>
+        <PageScroll>
+          <Notice tone="neutral" glyph="loader" title="Checking the code…" />
+        </PageScroll>
+      </Page>
     )
   }
   if (camera.access === "checking" || !isFocused) return <View className="flex-1 bg-ink" />

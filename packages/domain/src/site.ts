@@ -2,13 +2,8 @@ import * as z from "zod"
 import { boundarySchema } from "./boundary"
 import { documentSchema } from "./documents"
 import { idSchema, sha256Schema, versionSchema } from "./fields"
-import { GATE_CODE_MAX_LENGTH, GATE_CODE_PREFIX } from "./gate-link"
 import { type Language, languageSchema } from "./language"
 import { ppeListSchema } from "./ppe"
-
-export function looksLikeGateCode(scanned: string): boolean {
-  return scanned.startsWith(GATE_CODE_PREFIX) && scanned.length <= GATE_CODE_MAX_LENGTH
-}
 
 const agreementTranslationsSchema = z.partialRecord(languageSchema.exclude(["en"]), z.string())
 export type AgreementTranslations = z.infer<typeof agreementTranslationsSchema>

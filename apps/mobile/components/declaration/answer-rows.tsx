@@ -1,4 +1,4 @@
-import type { ReactElement } from "react"
+import type { ReactElement, ReactNode } from "react"
 import { Pressable, View } from "react-native"
 import { AppText } from "@/components/ui/app-text"
 import { Glyph } from "@/components/ui/glyph"
@@ -30,7 +30,8 @@ export function ToggleRow({
   statement,
   value,
   onChange,
-}: AnswerProps<boolean>): ReactElement {
+  children,
+}: AnswerProps<boolean> & { children?: ReactNode }): ReactElement {
   function toggle(): void {
     haptics.tick()
     onChange(!value)
@@ -40,24 +41,27 @@ export function ToggleRow({
       role="switch"
       aria-checked={value}
       onPress={toggle}
-      className="min-h-18 flex-row items-center gap-3 px-4 py-3 active:bg-muted"
+      className="min-h-18 justify-center gap-2 px-4 py-3 active:bg-muted"
     >
-      <Wording title={title} statement={statement} />
-      <View
-        className={classes(
-          "h-9 w-15 justify-center rounded-full border-2 px-0.5",
-          value ? "items-end border-primary bg-primary" : "border-outline",
-        )}
-      >
+      <View className="flex-row items-center gap-3">
+        <Wording title={title} statement={statement} />
         <View
           className={classes(
-            "size-7 items-center justify-center rounded-full",
-            value ? "bg-background" : "bg-outline",
+            "h-9 w-15 justify-center rounded-full border-2 px-0.5",
+            value ? "items-end border-primary bg-primary" : "border-outline",
           )}
         >
-          {value && <Glyph name="check" size={18} />}
+          <View
+            className={classes(
+              "size-7 items-center justify-center rounded-full",
+              value ? "bg-background" : "bg-outline",
+            )}
+          >
+            {value && <Glyph name="check" size={18} />}
+          </View>
         </View>
       </View>
+      {children}
     </Pressable>
   )
 }

@@ -1,22 +1,16 @@
-import { DECLARATION_STATEMENTS, type SafetyDocument, type Site } from "@cwc/domain"
-import type { ReactElement } from "react"
+import {
+  agreementIn,
+  type Language,
+  type SafetyDocument,
+  type Site,
+  statementsIn,
+} from "@cwc/domain"
+import type { ReactElement, ReactNode } from "react"
 import { Row, RowGroup } from "@/components/ui/row"
+import type { Answers } from "@/services/attendance/declaration-form"
 import { AgreementText } from "./agreement-text"
 import { ToggleRow, YesNoRow } from "./answer-rows"
-
-export interface Answers {
-  ppe: boolean
-  ramsAck: boolean
-  fitForWork: boolean | null
-  masterAgreementAccepted: boolean
-}
-
-export const UNANSWERED: Answers = {
-  ppe: false,
-  ramsAck: false,
-  fitForWork: null,
-  masterAgreementAccepted: false,
-}
+import { PpePictures } from "./ppe-pictures"
 
 const SHORT_NAMES: Record<keyof Answers, string> = {
   ppe: "PPE",
@@ -33,6 +27,7 @@ export function unconfirmedItems(answers: Answers): string[] {
 
 interface DeclarationItemsProps {
   site: Site
+  language: Language
   answers: Answers
   onAnswer: (item: keyof Answers, value: boolean) => void
   onOpenRams: (rams: SafetyDocument) => void
@@ -40,33 +35,41 @@ interface DeclarationItemsProps {
 
 export function DeclarationItems({
   site,
+  language,
   answers,
   onAnswer,
   onOpenRams,
 }: DeclarationItemsProps): ReactElement {
-  const toggle = (item: Exclude<keyof Answers, "fitForWork">, title: string): ReactElement => (
+  const statements = statementsIn(language)
+  const toggle = (
+    item: Exclude<keyof Answers, "fitForWork">,
+    title: string,
+    below?: ReactNode,
+  ): ReactElement => (
     <ToggleRow
       title={title}
-      statement={DECLARATION_STATEMENTS[item]}
+      statement={statements[item]}
       value={answers[item]}
       onChange={(value) => onAnswer(item, value)}
-    />
+    >
+      {below}
+    </ToggleRow>
   )
   return (
     <RowGroup>
-      {toggle("ppe", "PPE")}
+      {toggle("ppe", "PPE", <PpePictures items={site.requiredPpe} />)}
       {toggle("ramsAck", "RAMS acknowledged")}
       {site.rams.map((rams) => (
         <Row key={rams.id} glyph="file-text" title={rams.title} onPress={() => onOpenRams(rams)} />
       ))}
       <YesNoRow
         title="Fit for work"
-        statement={DECLARATION_STATEMENTS.fitForWork}
+        statement={statements.fitForWork}
         value={answers.fitForWork}
         onChange={(value) => onAnswer("fitForWork", value)}
       />
       {toggle("masterAgreementAccepted", "Master safety agreement")}
-      <AgreementText text={site.masterAgreementText} />
+      <AgreementText text={agreementIn(site, language).text} />
     </RowGroup>
   )
 }

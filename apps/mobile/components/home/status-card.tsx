@@ -1,22 +1,24 @@
 import { formatElapsed, formatRecent } from "@cwc/domain"
 import type { ReactElement } from "react"
 import { View } from "react-native"
-import { KEEP_APP_OPEN, NOT_REPORTED, REPORTED } from "@/components/sync/wording"
 import { AppText } from "@/components/ui/app-text"
-import { Glyph, type GlyphName } from "@/components/ui/glyph"
-import { type StatusTone, TINT } from "@/components/ui/tone"
+import { Glyph } from "@/components/ui/glyph"
+import { TINT } from "@/components/ui/tone"
 import { useAnnouncement } from "@/hooks/use-announcement"
 import { useNow } from "@/hooks/use-now"
 import { classes } from "@/lib/classes"
 import type { Visit } from "@/services/attendance/visit"
+import { rollCallWords, type StatusWords } from "./roll-call-words"
 
-interface Status {
-  tone: StatusTone
+interface Status extends StatusWords {
   headline: string
   place?: string
-  glyph: GlyphName
-  note: string
-  advice?: string
+}
+
+interface StatusCardProps {
+  visit: Visit | null | undefined
+  /** When the server last said where the worker is. */
+  heardAt: number
 }
 
 const ENDINGS = {
@@ -25,7 +27,7 @@ const ENDINGS = {
   admin: "Your employer checked you out of",
 }
 
-function statusOf(visit: Visit | null | undefined, now: number): Status {
+function statusOf({ visit, heardAt }: StatusCardProps, now: number): Status {
   if (visit === undefined) {
     return {
       tone: "neutral",
@@ -44,19 +46,8 @@ function statusOf(visit: Visit | null | undefined, now: number): Status {
   }
   const { siteName, checkInAt, checkOutAt, checkOutMethod, reported } = visit
   if (checkOutAt === null) {
-    const onSite = {
-      headline: "On site",
-      place: `at ${siteName} since ${formatRecent(checkInAt, now)}`,
-    }
-    return reported
-      ? { ...onSite, tone: "success", glyph: "check-circle", note: REPORTED }
-      : {
-          ...onSite,
-          tone: "warning",
-          glyph: "cloud-off",
-          note: NOT_REPORTED,
-          advice: KEEP_APP_OPEN,
-        }
+    const place = `at ${siteName} since ${formatRecent(checkInAt, now)}`
+    return { headline: "On site", place, ...rollCallWords(visit, heardAt, now) }
   }
   const ending = `${ENDINGS[checkOutMethod ?? "manual"]} ${siteName}, ${formatRecent(checkOutAt, now)}`
   return reported
@@ -75,8 +66,8 @@ function statusOf(visit: Visit | null | undefined, now: number): Status {
 }
 
 /** Big enough to hold up to the person on the gate. */
-export function StatusCard({ visit }: { visit: Visit | null | undefined }): ReactElement {
-  const { tone, headline, place, glyph, note, advice } = statusOf(visit, useNow())
+export function StatusCard(props: StatusCardProps): ReactElement {
+  const { tone, headline, place, glyph, note, advice } = statusOf(props, useNow())
   useAnnouncement(`${headline}. ${note}`)
   return (
     <View

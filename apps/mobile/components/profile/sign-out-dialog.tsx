@@ -3,11 +3,15 @@ import { ConfirmDialog, type DialogAnswer } from "@/components/ui/confirm-dialog
 import { Notice } from "@/components/ui/notice"
 import { useAccount } from "@/hooks/use-account"
 import { useDrafts } from "@/hooks/use-drafts"
+import { useVisit } from "@/hooks/use-visit"
 import { countOf } from "@/lib/words"
 import { checkOutByHand } from "@/services/attendance/attendance"
-import type { Visit } from "@/services/attendance/visit"
+import { type Visit, whileOnSite } from "@/services/attendance/visit"
 import { syncBeforeLeaving } from "@/services/profile/leaving"
 import { signOut } from "@/services/session/session"
+
+const CHECK_IN_UNSENT =
+  "Your check-in hasn't been sent, so you are not on the fire roll call. If you are staying on site, stay signed in until it has gone."
 
 function signingOut(label: string, run: DialogAnswer["run"]): DialogAnswer {
   return { label, run, weight: "danger", busyLabel: "Signing out…" }
@@ -18,6 +22,7 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElemen
   const { attendance, queue } = useAccount()
   const { drafts } = useDrafts()
   const [visit] = useState(attendance.openVisit)
+  const isCheckInUnsent = whileOnSite(useVisit().visit)?.reported === false
   const [unsent, setUnsent] = useState<string[]>([])
 
   async function leave(visitToEnd: Visit | null): Promise<void> {
@@ -34,12 +39,12 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElemen
     return (
       <ConfirmDialog
         {...dialog}
-        // Otherwise the second tap of a double one would land on "Sign out anyway".
         favoursCancel
         title="Not everything has been sent"
         message="This stays on the phone, hidden from anyone else. Your employer won't get it until you sign in here again."
         answers={[signingOut("Sign out anyway", signOut)]}
       >
+        {isCheckInUnsent && <Notice tone="danger" title={CHECK_IN_UNSENT} />}
         <Notice
           tone="warning"
           glyph="upload-cloud"
@@ -54,7 +59,11 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElemen
       <ConfirmDialog
         {...dialog}
         title={`You are on site at ${visit.siteName}`}
-        message="Signing out of the app doesn't take you off the fire roll call. If you are leaving, check out first."
+        message={
+          isCheckInUnsent
+            ? CHECK_IN_UNSENT
+            : "Signing out of the app doesn't take you off the fire roll call. If you are leaving, check out first."
+        }
         answers={[
           { ...signingOut("Check out and sign out", () => leave(visit)), weight: "main" },
           signingOut("Sign out only", () => leave(null)),

@@ -1,6 +1,6 @@
 import { formatRecent } from "@cwc/domain"
 import { type ReactElement, useEffect, useEffectEvent } from "react"
-import { KEEP_APP_OPEN, NOT_REPORTED, REPORTED } from "@/components/sync/wording"
+import { rollCallWords } from "@/components/home/roll-call-words"
 import { ActionButton } from "@/components/ui/action-button"
 import { FullState } from "@/components/ui/full-state"
 import { Notice } from "@/components/ui/notice"
@@ -21,7 +21,8 @@ export function AlreadyOnSite({
   onDone,
 }: AlreadyOnSiteProps): ReactElement | null {
   const now = useNow()
-  const open = whileOnSite(useVisit().visit ?? null)
+  const latest = useVisit()
+  const open = whileOnSite(latest.visit)
   const stands = open?.clientId === visit.clientId
 
   // The visit can be refused or ended while this is on the screen. Home says which, and why.
@@ -31,7 +32,8 @@ export function AlreadyOnSite({
   }, [stands])
   if (!stands) return null
 
-  const { siteName, checkInAt, reported } = open
+  const { siteName, checkInAt } = open
+  const { tone, glyph, note, advice } = rollCallWords(open, latest.query.dataUpdatedAt, now)
   const footer = (
     <>
       <ActionButton label="Check in again" weight="secondary" onPress={onCheckInAgain} />
@@ -42,16 +44,12 @@ export function AlreadyOnSite({
     <Page title="Scan" onBack={onDone} footer={footer}>
       <PageScroll>
         <FullState
-          glyph={reported ? "check-circle" : "cloud-off"}
-          tone={reported ? "success" : "warning"}
+          glyph={glyph}
+          tone={tone}
           title="Already on site"
           sentence={`You have been checked in at ${siteName} since ${formatRecent(checkInAt, now)}.`}
         >
-          {reported ? (
-            <Notice tone="success" title={REPORTED} />
-          ) : (
-            <Notice tone="warning" title={NOT_REPORTED} detail={KEEP_APP_OPEN} />
-          )}
+          <Notice tone={tone} title={note} detail={advice} />
         </FullState>
       </PageScroll>
     </Page>

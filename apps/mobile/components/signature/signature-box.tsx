@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react"
+import { type ReactElement, useEffect, useState } from "react"
 import { View } from "react-native"
 import { SignatureCanvas } from "@/components/device/signature-canvas"
 import type { Drawing } from "@/components/device/signature-types"
@@ -21,6 +21,8 @@ const OBJECTIONS = {
 export function SignatureBox({ onChange, onDrawingChange }: SignatureBoxProps): ReactElement {
   const [sheetNumber, setSheetNumber] = useState(0)
   const [mark, setMark] = useState<Mark | null>(null)
+  // A box that is replaced mid-stroke never hears the finger lift.
+  useEffect(() => () => onDrawingChange(false), [onDrawingChange])
 
   function judge(drawing: Drawing | null): void {
     const judged = drawing && judgeMark(drawing.strokes)

@@ -3,12 +3,15 @@ import { Pressable } from "react-native"
 import { useStore } from "zustand"
 import { StatusTag, type StatusTagProps } from "@/components/ui/status-tag"
 import { useAccount } from "@/hooks/use-account"
+import { useNow } from "@/hooks/use-now"
 import { useActions } from "@/hooks/use-queue"
 import { countOf } from "@/lib/words"
+import { isRecent } from "@/services/attendance/visit"
 import { SyncSheet } from "./sync-sheet"
 
-export function SyncPill(): ReactElement {
+export function SyncPill({ heardAt }: { heardAt: number }): ReactElement {
   const [isOpen, setIsOpen] = useState(false)
+  const now = useNow()
   const actions = useActions()
   const unreadable = useStore(useAccount().queue.state, (state) => state.unreadableCount)
   const refused = actions.filter((action) => action.refused).length
@@ -21,7 +24,12 @@ export function SyncPill(): ReactElement {
     tags.push({ label: `${refused} not accepted`, tone: "danger", glyph: "alert-octagon" })
   if (unreadable > 0)
     tags.push({ label: `${unreadable} unreadable`, tone: "danger", glyph: "help-circle" })
-  if (tags.length === 0) tags.push({ label: "All synced", tone: "success", glyph: "check" })
+  if (tags.length === 0)
+    tags.push({
+      label: "All synced",
+      tone: isRecent(heardAt, now) ? "success" : "neutral",
+      glyph: "check",
+    })
 
   return (
     <>

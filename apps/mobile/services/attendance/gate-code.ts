@@ -1,10 +1,13 @@
-import { looksLikeGateCode, SECOND_MS, type Site } from "@cwc/domain"
+import { readGateCode, SECOND_MS, type Site } from "@cwc/domain"
 import { withinTime } from "@/lib/time-limit"
 import { sha256Hex } from "@/services/device/crypto"
+import { SERVER_URL } from "@/services/device/server-address"
 import type { Records } from "@/services/records/records"
 
 /** There is a queue behind the worker, so a refresh gets only this long. */
 const REFRESH_WAIT_MS = 4 * SECOND_MS
+
+export const OLD_POSTER_HINT = "The poster may be an old one. Ask the site manager."
 
 export interface GatePass {
   site: Site
@@ -13,19 +16,22 @@ export interface GatePass {
 
 export type GateCodeMatch =
   | { is: "site"; pass: GatePass }
+  | { is: "not-a-gate-code" }
   | { is: "unknown" }
   /** Unknown to a list that could not be refreshed. `listedAt` is null if there never was one. */
   | { is: "unknown-offline"; listedAt: number | null }
 
+export function siteWithCode(sites: readonly Site[], sha256: string): Site | undefined {
+  return sites.find(({ active, qrTokenSha256 }) => active && qrTokenSha256 === sha256)
+}
+
 /** A known code needs no network. An unknown one may be a new site, so the list is refreshed first. */
 export async function matchGateCode(records: Records, scanned: string): Promise<GateCodeMatch> {
-  const qrToken = scanned.trim()
-  if (!looksLikeGateCode(qrToken)) return { is: "unknown" }
+  const qrToken = readGateCode(scanned, SERVER_URL)
+  if (!qrToken) return { is: "not-a-gate-code" }
   const hash = await sha256Hex(qrToken)
   const match = (): GateCodeMatch | undefined => {
-    const site = records
-      .read("sites")
-      .find(({ active, qrTokenSha256 }) => active && qrTokenSha256 === hash)
+    const site = siteWithCode(records.read("sites"), hash)
     return site && { is: "site", pass: { site, qrToken } }
   }
 

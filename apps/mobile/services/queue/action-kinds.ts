@@ -50,16 +50,17 @@ const KINDS: { [Kind in ActionKind]: KindDefinition<Kind> } = {
         createdAt,
         uploadedUrls: [signatureUrl = ""],
       } = action
-      const { qrToken, fix, agreementVersion, rams, signatureSha256 } = action.payload
-      // Only a declaration with every item confirmed is ever queued.
-      const answers = {
-        ppe: true,
-        ramsAck: true,
-        fitForWork: true,
-        masterAgreementAccepted: true,
-      } as const
-      const declaration = { ...answers, agreementVersion, rams, signatureSha256 }
-      const checkIn: CheckInRequest = { clientId, qrToken, checkInAt: createdAt, fix, declaration }
+      const { qrToken, fix, answers, shown, agreementVersion, rams, signatureSha256 } =
+        action.payload
+      const declaration = { ...answers, agreementVersion, rams, signatureSha256, shown }
+      // The server judges the answers, so they go as they were given.
+      const checkIn: Record<keyof CheckInRequest, unknown> = {
+        clientId,
+        qrToken,
+        checkInAt: createdAt,
+        fix,
+        declaration,
+      }
       const signed: DeclarationRequest = {
         clientId,
         attendanceId: clientId,
@@ -75,8 +76,9 @@ const KINDS: { [Kind in ActionKind]: KindDefinition<Kind> } = {
   },
   checkOut: {
     label: ({ siteName }) => `Check out of ${siteName}`,
-    steps({ clientId, createdAt, payload: { checkInClientId, method, fix } }) {
-      const body: CheckOutRequest = { clientId, checkOutAt: createdAt, method, fix }
+    steps({ clientId, createdAt, payload }) {
+      const { checkInClientId, method, fix, source, leftAt = createdAt } = payload
+      const body: CheckOutRequest = { clientId, checkOutAt: leftAt, method, fix, source }
       return [post(`/attendance/${checkInClientId}/check-out`, "attendance", body, "attendance")]
     },
   },

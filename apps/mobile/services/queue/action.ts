@@ -1,4 +1,4 @@
-import { claimCategorySchema, fileTypeSchema } from "@cwc/domain"
+import { claimCategorySchema, fileTypeSchema, languageSchema, ppeListSchema } from "@cwc/domain"
 import * as z from "zod"
 
 // This is the stored format. It checks shape alone: a rule that changed, or that reads the clock,
@@ -28,6 +28,8 @@ const hoursAnswerSchema = z.object({
   dates: z.string(),
 })
 
+const declarationItemSchema = z.enum(["ppe", "ramsAck", "fitForWork", "masterAgreementAccepted"])
+
 const PAYLOAD_SCHEMAS = {
   checkIn: z.object({
     siteId: z.string(),
@@ -37,12 +39,27 @@ const PAYLOAD_SCHEMAS = {
     agreementVersion: z.number(),
     rams: z.array(z.object({ documentId: z.string(), version: z.number() })),
     signatureSha256: z.string(),
+    // Before 0.3 these two were not stored, and only a form with every item confirmed was queued.
+    answers: z
+      .record(declarationItemSchema, z.boolean())
+      .default({ ppe: true, ramsAck: true, fitForWork: true, masterAgreementAccepted: true }),
+    shown: z
+      .object({
+        language: languageSchema,
+        statements: z.record(declarationItemSchema, z.string()),
+        requiredPpe: ppeListSchema,
+        siteName: z.string(),
+      })
+      .optional(),
   }),
   checkOut: z.object({
     checkInClientId: z.string(),
     siteName: z.string(),
     method: z.enum(["manual", "auto_geofence"]),
     fix: storedFixSchema,
+    /** Both are absent where the worker was leaving as the action was made. */
+    source: z.enum(["stated", "guessed"]).optional(),
+    leftAt: z.string().optional(),
   }),
   signDocument: z.object({
     assignmentId: z.string(),

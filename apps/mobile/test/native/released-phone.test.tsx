@@ -16,7 +16,7 @@ test("the first release's credentials, caches, draft and card form all open with
   }
   phone.airplaneMode = true
   await phone.launch()
-  await seeStatus(/^On site at Example Wharf.*On the fire roll call/)
+  await seeStatus(/^On site at Example Wharf.*Fire roll call last confirmed/)
   await see("Sam Sample")
   await see("1 pending document")
 

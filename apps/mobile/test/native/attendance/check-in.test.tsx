@@ -121,8 +121,8 @@ test("a fix over 60 s old at Submit is replaced", async () => {
   phone.position = outsideBy(10, 30)
   await scan(site.qrToken)
   await fillDeclaration()
-  await phone.passTime(61 * SECOND)
   phone.position = ON_SITE
+  await phone.passTime(61 * SECOND)
   await press("Submit")
 
   await seeStatus(/On the fire roll call/)

@@ -6,6 +6,7 @@ import {
   intercept,
   listOn,
   phone,
+  press,
   restart,
   see,
   seeStatus,
@@ -16,15 +17,14 @@ import {
   fenceIsUp,
   HOUR,
   namesOnRollCall,
+  setClock,
   visitsOf,
 } from "../support/attendance"
 
-/** Sets the phone's clock to that time, so many days ago. The server's stays. */
-function setClock(daysAgo: number, hours: number, minutes: number) {
-  phone.clockOffsetMs = 0
-  const then = new Date()
-  then.setDate(then.getDate() - daysAgo)
-  phone.clockOffsetMs = then.setHours(hours, minutes, 0, 0) - Date.now()
+async function endNightShift() {
+  await press("Check out")
+  await press("I'm leaving now")
+  await seeStatus(/^Not on site/)
 }
 
 test("field case: a clock 2 h slow, and set back again mid-shift, keeps order and is flagged", async () => {
@@ -70,7 +70,7 @@ test("field case: in at 18:30 and out at 07:10 is one record, and Home says sinc
 
   await phone.setAirplaneMode(true)
   setClock(1, 7, 10)
-  await checkOut()
+  await endNightShift()
   phone.clockOffsetMs = 0
   await phone.setAirplaneMode(false)
   await see("All synced")
@@ -113,7 +113,7 @@ test("field case: a night shift across a clock change shows its true length", as
   await restart()
   await checkInAt(site)
   phone.clockOffsetMs += Date.parse("2025-10-26T06:01:00+00:00") - Date.now()
-  await checkOut()
+  await endNightShift()
   phone.clockOffsetMs = 0
   await phone.setAirplaneMode(false)
   await seeStatus(/06:01, after 9 h [01] min/)

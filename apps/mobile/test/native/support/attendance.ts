@@ -48,3 +48,15 @@ export function holdFixes() {
 
 /** Lets whatever the app has already set going run as far as it can without the network. */
 export const settle = () => new Promise((resolve) => setImmediate(resolve))
+
+/** Sets the phone's clock to that time, so many days ago. The server's stays. */
+export function setClock(daysAgo: number, hours: number, minutes: number) {
+  phone.clockOffsetMs = 0
+  const then = new Date()
+  then.setDate(then.getDate() - daysAgo)
+  phone.clockOffsetMs = then.setHours(hours, minutes, 0, 0) - Date.now()
+}
+
+/** With the flags that only the office sees, newest first. */
+export const officeRecords = async (company: any): Promise<any[]> =>
+  (await company.admin.get("/admin/attendance")).items

@@ -41,8 +41,14 @@ export function sampleActions(backend: Backend) {
       async checkIn() {
         const { bytes, mark } = await attach()
         const signatureSha256 = createHash("sha256").update(bytes).digest("hex")
+        const answers = {
+          ppe: true,
+          ramsAck: true,
+          fitForWork: true,
+          masterAgreementAccepted: true,
+        }
         return [
-          { siteId, siteName, qrToken, fix, agreementVersion, rams: [], signatureSha256 },
+          { siteId, siteName, qrToken, fix, agreementVersion, rams: [], signatureSha256, answers },
           fact("checkIn", number),
           fact("declaration", number, mark),
         ]
