@@ -6,14 +6,22 @@ import { join } from "node:path"
 import { setFlagsFromString } from "node:v8"
 import { announce, giveUp, MANIFEST, ROOT, succeeds } from "../scripts/commands.mjs"
 
-const MODES = ["demo", "serve", "stand-in"]
-const USAGE = `Usage: construction-worker-check [demo | serve | stand-in | --version]
+/** The apps that each command needs built. */
+const COMMANDS = new Map([
+  ["demo", "backend web mobile"],
+  ["serve", "backend web mobile"],
+  ["stand-in", "backend web"],
+  ["invite-owner", "backend"],
+])
+const USAGE = `Usage: construction-worker-check [COMMAND | --version]
 
   demo      The default. A demo company on 127.0.0.1, kept in DATA_DIR (./.data).
   serve     Real records. Needs PostgreSQL, mail and TLS.
   stand-in  An empty server in memory, with the /stand-in routes, for tests.
+  invite-owner COMPANY NAME EMAIL [--new-company]
+            Invites a company's owner to the office, creating the company if it is the first.
 
-All three read PORT and OPERATOR_KEY from the environment. The rest of serve's settings are in
+The servers read PORT and OPERATOR_KEY from the environment. The rest of the settings are in
 ${join(ROOT, "docs/deployment.md")}`
 
 const [mode = "demo", ...extra] = process.argv.slice(2)
@@ -25,12 +33,14 @@ if (["--version", "-v"].includes(mode)) {
   console.log(MANIFEST.version)
   process.exit(0)
 }
-if (!MODES.includes(mode) || extra.length > 0) giveUp(USAGE)
+if (!COMMANDS.has(mode) || (extra.length > 0 && mode !== "invite-owner")) giveUp(USAGE)
 
 // A clone builds whatever has changed. The package has no build script, and comes built.
 if (existsSync(join(ROOT, "scripts/build.mjs"))) {
-  const apps = mode === "stand-in" ? "backend web" : ""
-  const isBuilt = succeeds(`"${process.execPath}" scripts/build.mjs ${apps}`, "stderr")
+  const isBuilt = succeeds(
+    `"${process.execPath}" scripts/build.mjs ${COMMANDS.get(mode)}`,
+    "stderr",
+  )
   if (!isBuilt) giveUp("The build failed.")
 }
 if (mode === "demo") announce("Starting the demo")

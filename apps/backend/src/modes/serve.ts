@@ -1,32 +1,18 @@
 import { APP_NAME } from "@cwc/domain"
 import pino from "pino"
-import { openPostgres } from "../db/postgres"
 import { loggableError } from "../logging"
-import { createSmtpMailer } from "../mail/smtp-mailer"
 import { createServer } from "../server"
-import { listenUntilStopped, refuseToStart, settlePort } from "./lifecycle"
+import { listenUntilStopped, settlePort } from "./lifecycle"
+import { causeOf, connectDatabase, connectMail, stopBecause } from "./production"
 import { serveSettings } from "./serve-settings"
 import { readSettings } from "./settings"
 
-/** These faults involve no worker's data, so their cause can be shown in full. */
-function causeOf(error: NodeJS.ErrnoException): string | undefined {
-  const cause = error.cause instanceof Error ? error.cause : error
-  return cause.message.trim() || error.code
-}
-
-function stopBecause(fault: string): (error: Error) => never {
-  return (error) => refuseToStart(`${fault}: ${causeOf(error)}`)
-}
-
 const settings = readSettings(serveSettings)
 const { PUBLIC_URL, HOST } = settings
-const sender = settings.MAIL_FROM ?? { name: APP_NAME, address: `no-reply@${PUBLIC_URL.hostname}` }
-const mailer = createSmtpMailer(settings.SMTP_URL, sender, PUBLIC_URL.hostname)
+const mailer = connectMail(settings)
 
 const app = await createServer({
-  database: await openPostgres(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE).catch(
-    stopBecause("DATABASE_URL didn't work"),
-  ),
+  database: await connectDatabase(settings),
   mailer,
   publicUrl: PUBLIC_URL.origin,
   operatorKey: settings.OPERATOR_KEY,

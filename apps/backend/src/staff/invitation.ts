@@ -15,6 +15,10 @@ const ROLE_PHRASES: Record<StaffRole, string> = {
 }
 
 /** The link holds no secret: signing in takes a code that is mailed to the same address. */
+export function officeLink(publicUrl: string, email: string): string {
+  return `${publicUrl}${OFFICE_PATH}#${new URLSearchParams({ email })}`
+}
+
 export function staffInvitation(
   publicUrl: string,
   company: { id: string; name: string },
@@ -28,7 +32,7 @@ export function staffInvitation(
     text: [
       `Hello ${fullName},`,
       `${company.name} uses ${APP_NAME} for site check-in and the fire roll call. You are invited ${ROLE_PHRASES[role]}. Open the office and sign in:`,
-      `${publicUrl}${OFFICE_PATH}#${new URLSearchParams({ email })}`,
+      officeLink(publicUrl, email),
       "There is no password. We mail you a code each time you sign in.",
     ].join("\n\n"),
   }
