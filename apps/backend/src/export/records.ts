@@ -61,7 +61,9 @@ export const workerExportSchema = z
         disputeReason: optionalText,
         adminNote: optionalText,
         actorName: optionalText,
-        entriesBefore: payPeriodSchema.shape.entries.nullable(),
+        entriesBefore: z
+          .array(payPeriodSchema.shape.entries.element.omit({ siteName: true }))
+          .nullable(),
       }),
     ),
     claims: z.array(claimSchema),
