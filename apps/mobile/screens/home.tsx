@@ -3,10 +3,12 @@ import { type ReactElement, useState } from "react"
 import { View } from "react-native"
 import { useStore } from "zustand"
 import { CheckOutDialog } from "@/components/check-out/check-out-dialog"
+import { BrowserNotices } from "@/components/device/browser-parts"
 import { CheckOutReminder } from "@/components/home/check-out-reminder"
 import { RefusalNotices } from "@/components/home/refusal-notices"
 import { Reminders } from "@/components/home/reminders"
 import { StatusCard } from "@/components/home/status-card"
+import { DeletionCancelled } from "@/components/profile/deletion"
 import { SavedCopyLine } from "@/components/records/load-states"
 import { SyncPill } from "@/components/sync/sync-pill"
 import { ActionButton } from "@/components/ui/action-button"
@@ -15,6 +17,7 @@ import { Page, PageScroll } from "@/components/ui/page"
 import { Row, RowGroup } from "@/components/ui/row"
 import { useMe } from "@/hooks/use-me"
 import { useOfflineCopies } from "@/hooks/use-offline-copies"
+import { useActions } from "@/hooks/use-queue"
 import { useRecords } from "@/hooks/use-records"
 import { useVisit } from "@/hooks/use-visit"
 import type { TabProps } from "@/navigation/routes"
@@ -27,6 +30,7 @@ export function HomeScreen({ navigation }: TabProps<"Home">): ReactElement {
   const openVisit = whileOnSite(visit)
   const sites = useRecords("sites").data?.items ?? []
   const assemblyPoint = sites.find(({ id }) => id === openVisit?.siteId)?.assemblyPoint
+  const hasUnsent = useActions().some((action) => !action.refused)
   const inviteIgnored = useStore(signInProgress, (progress) => progress.inviteIgnored)
   const [leaving, setLeaving] = useState<Visit | null>(null)
   const closeDialog = (): void => setLeaving(null)
@@ -73,6 +77,7 @@ export function HomeScreen({ navigation }: TabProps<"Home">): ReactElement {
         {me?.deletionRequestedAt && (
           <Notice tone="warning" title="Deletion requested" detail={WORDING.deletionStopsCheckIn} />
         )}
+        <DeletionCancelled />
         {inviteIgnored && (
           <Notice
             tone="info"
@@ -87,6 +92,7 @@ export function HomeScreen({ navigation }: TabProps<"Home">): ReactElement {
           </Notice>
         )}
         <Reminders navigation={navigation} />
+        <BrowserNotices hasUnsent={hasUnsent} />
       </PageScroll>
       {leaving && <CheckOutDialog visit={leaving} onDone={closeDialog} onCancel={closeDialog} />}
     </Page>
