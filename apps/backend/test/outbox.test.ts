@@ -176,6 +176,7 @@ test("mail queued in a transaction that fails is never sent", async () => {
 test("erasure takes a worker's waiting mail, and an erasure notice names nobody while it waits", async () => {
   responseCode = 451
   const worker = await company.inviteWorker()
+  await company.admin.post(`/admin/workers/${worker.id}/deactivate`)
   await company.admin.post(`/admin/workers/${worker.id}/erase`)
   const id = await transact((db) => outbox.queue(db, notice(worker.email, "erasure_notice")))
   expect(await outbox.firstTry(id)).toBe("failed")
