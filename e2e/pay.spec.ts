@@ -65,7 +65,7 @@ test("check 9: a short reason shows an error, and a valid one disputes the perio
   expect(await held("/pay-periods")).toMatchObject([{ state: "awaiting" }])
 
   await button(page, "Back").tap()
-  await button(page, "Keep editing").tap()
+  await button(page, "Dispute").tap()
   await expect(field(page, "Reason")).toHaveValue("Wrong")
 
   await field(page, "Reason").fill("Sunday was nine hours")
@@ -89,7 +89,7 @@ test("a resolved period returns to awaiting, and confirming locks it", async ({
   const adminNote = "The gate log shows you left at three."
   await admin.post(`/admin/pay-periods/${period.id}/state`, { state: "resolved", adminNote })
   await expect(status(page)).toHaveText("Awaiting")
-  await expect(page.getByText(adminNote)).toBeVisible()
+  await expect(page.getByText(adminNote, { exact: true })).toBeVisible()
   await expect(timeline(page)).toHaveText([
     /Awaiting/,
     /Disputed/,
@@ -166,7 +166,7 @@ test("check 10: a claim with a PDF shows submitted, and then paid on its timelin
   const adminNote = "In Friday's pay."
   await admin.post(`/admin/claims/${claims[0].id}/state`, { state: "paid", adminNote })
   await expect(timeline(page)).toHaveText([/Submitted\d/, /Approved\d/, /Paid\d/])
-  await expect(page.getByText(adminNote)).toBeVisible()
+  await expect(page.getByText(adminNote, { exact: true })).toBeVisible()
 
   await button(page, /^Receipt 1/).tap()
   await expect(page.locator("canvas")).toBeVisible()

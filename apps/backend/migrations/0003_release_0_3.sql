@@ -203,6 +203,7 @@ ALTER TABLE "attendance" ADD COLUMN "check_out_by" text;--> statement-breakpoint
 ALTER TABLE "attendance" ADD COLUMN "reviewed_at" timestamp(3) with time zone;--> statement-breakpoint
 ALTER TABLE "attendance" ADD COLUMN "reviewed_by" text;--> statement-breakpoint
 ALTER TABLE "attendance" ADD COLUMN "shown" jsonb;--> statement-breakpoint
+ALTER TABLE "certifications" ADD COLUMN "replaces" uuid[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE "admin_keys" ADD COLUMN "id" uuid DEFAULT gen_random_uuid() NOT NULL;--> statement-breakpoint
 ALTER TABLE "admin_keys" ADD COLUMN "name" text DEFAULT 'Company key' NOT NULL;--> statement-breakpoint
 ALTER TABLE "admin_keys" ADD COLUMN "role" text DEFAULT 'owner' NOT NULL;--> statement-breakpoint

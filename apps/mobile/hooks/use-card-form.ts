@@ -8,7 +8,8 @@ import {
   keepCardPhoto,
   keptCardForm,
 } from "@/services/profile/card-form"
-import { formCorrecting, refusedCard } from "@/services/profile/new-card"
+import type { HeldCard } from "@/services/profile/cards"
+import { formCorrecting, formReplacing, refusedCard } from "@/services/profile/new-card"
 import type { CacheFolder } from "@/services/records/cache-folder"
 import { useAccount } from "./use-account"
 
@@ -30,7 +31,10 @@ async function photoFrom(
 }
 
 /** The form is kept on disk until its screen is left, so that it outlives a kill. */
-export function useCardForm(refusedId?: string): CardFormState {
+export function useCardForm({
+  refusedId,
+  card,
+}: { refusedId?: string; card?: HeldCard } = {}): CardFormState {
   const account = useAccount()
   const { cache } = account
   const [form, setForm] = useState<CardForm | null>(null)
@@ -40,6 +44,7 @@ export function useCardForm(refusedId?: string): CardFormState {
 
   useEffect(() => {
     async function restore(): Promise<void> {
+      if (card) return setForm(await formReplacing(cache, card))
       const refused = refusedCard(account.queue.state.getState().actions, refusedId)
       const kept = await (refused ? formCorrecting(account, refused) : keptCardForm(cache))
       if (!kept.picking) return setForm(kept)
@@ -50,7 +55,7 @@ export function useCardForm(refusedId?: string): CardFormState {
     }
     void restore()
     return () => forgetCardForm(cache)
-  }, [account, cache, refusedId])
+  }, [account, cache, refusedId, card])
 
   useEffect(() => {
     // The fields are still on screen, and saving the card reports a full disk.

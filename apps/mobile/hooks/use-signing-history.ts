@@ -1,8 +1,14 @@
 import { useEffect } from "react"
-import { mergeSignings, queuedSignings, type Signing } from "@/services/documents/signing"
+import {
+  mergeSignings,
+  queuedSignings,
+  type Signing,
+  signingsIn,
+} from "@/services/documents/signing"
 import { useAccount } from "./use-account"
 import { type History, useHistory } from "./use-history"
 import { useActions } from "./use-queue"
+import { useRecords } from "./use-records"
 import { useStampWatch } from "./use-stamp-watch"
 
 type SigningHistory = Omit<History<unknown>, "items"> & { signings: Signing[] }
@@ -11,6 +17,8 @@ export function useSigningHistory(): SigningHistory {
   const { records } = useAccount()
   const { items = [], query, older } = useHistory("signingHistory")
   const queued = queuedSignings(useActions())
+  const assignments = useRecords("assignments").data?.items ?? []
+  const visits = useRecords("attendance").data?.items ?? []
   useStampWatch(
     "signingHistory",
     items.some((entry) => entry.kind === "document" && !entry.stampedCopyUrl),
@@ -22,5 +30,6 @@ export function useSigningHistory(): SigningHistory {
     void records.client.invalidateQueries({ queryKey: ["signingHistory"], exact: true })
   }, [records, queuedCount])
 
-  return { signings: mergeSignings(queued, items), query, older }
+  const history = { items, hasOlder: older !== null }
+  return { signings: mergeSignings(history, signingsIn(assignments, visits), queued), query, older }
 }

@@ -3,6 +3,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigat
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 import type { GatePass } from "@/services/attendance/gate-code"
 import type { SeenHours } from "@/services/pay/hours"
+import type { HeldCard } from "@/services/profile/cards"
 import type { AnyFile } from "@/services/records/downloads"
 
 export type TabRoutes = {
@@ -23,7 +24,8 @@ export type StackRoutes = {
   Claim: { clientId: string; pickError?: string | null }
   File: { title: string; subtitle?: string; file: AnyFile; shareable?: boolean }
   Document: { assignmentId: string }
-  AddCertification: { refusedId: string } | undefined
+  AddCertification: { refusedId?: string; card?: HeldCard } | undefined
+  Card: { clientId: string }
   SigningHistory: undefined
   YourData: undefined
 }

@@ -6,6 +6,7 @@ import { useUniwind } from "uniwind"
 import { useColour } from "@/hooks/use-colour"
 import { useLocationOffer } from "@/hooks/use-location-offer"
 import { AddCertificationScreen } from "@/screens/add-certification"
+import { CardScreen } from "@/screens/card"
 import { ClaimScreen } from "@/screens/claim"
 import { DeclarationScreen } from "@/screens/declaration"
 import { DisputeScreen } from "@/screens/dispute"
@@ -65,6 +66,7 @@ export function SignedInStack(): ReactElement | null {
         <Stack.Screen name="Dispute" component={DisputeScreen} />
         <Stack.Screen name="Claim" component={ClaimScreen} />
         <Stack.Screen name="AddCertification" component={AddCertificationScreen} />
+        <Stack.Screen name="Card" component={CardScreen} />
         <Stack.Screen name="SigningHistory" component={SigningHistoryScreen} />
         <Stack.Screen name="YourData" component={YourDataScreen} />
       </Stack.Navigator>

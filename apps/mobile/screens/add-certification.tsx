@@ -1,6 +1,8 @@
+import { isSameCardType } from "@cwc/domain"
 import { type ReactElement, useEffect, useRef, useState } from "react"
 import { Keyboard, type ScrollView } from "react-native"
 import { CardFields } from "@/components/profile/card-fields"
+import { ReplaceCardDialog } from "@/components/profile/replace-card-dialog"
 import { ActionButton } from "@/components/ui/action-button"
 import { DiscardGuard } from "@/components/ui/discard-guard"
 import { LoadingRows } from "@/components/ui/loading-rows"
@@ -8,26 +10,38 @@ import { Notice } from "@/components/ui/notice"
 import { Page, PageScroll } from "@/components/ui/page"
 import { useAccount } from "@/hooks/use-account"
 import { useCardForm } from "@/hooks/use-card-form"
+import { useCertifications } from "@/hooks/use-certifications"
 import { useActions } from "@/hooks/use-queue"
 import { useTask } from "@/hooks/use-task"
 import type { ScreenProps } from "@/navigation/routes"
 import { haptics } from "@/services/device/haptics"
 import { BLANK_CARD_FORM } from "@/services/profile/card-form"
-import { addCard, readCardForm, refusedCard } from "@/services/profile/new-card"
+import type { HeldCard } from "@/services/profile/cards"
+import { addCard, type NewCard, readCardForm, refusedCard } from "@/services/profile/new-card"
 
 export function AddCertificationScreen({
   navigation,
   route,
 }: ScreenProps<"AddCertification">): ReactElement {
   const account = useAccount()
-  const state = useCardForm(route.params?.refusedId)
+  const state = useCardForm(route.params)
   const form = state.form ?? BLANK_CARD_FORM
   const { card, errors } = readCardForm(form)
   const refusal = refusedCard(useActions(), form.corrects)?.lastError
+  const { cards } = useCertifications()
+  const [askingAbout, setAskingAbout] = useState<HeldCard[] | null>(null)
   const [wasTried, setWasTried] = useState(false)
   const [isSaved, setIsSaved] = useState(false)
   const scroller = useRef<ScrollView>(null)
   const saving = useTask()
+
+  async function store({ payload, ...rest }: NewCard, alsoReplaces: string[]): Promise<void> {
+    const replaces = [...(payload.replaces ?? []), ...alsoReplaces]
+    await addCard(account, { ...rest, payload: { ...payload, replaces } })
+    haptics.success()
+    setAskingAbout(null)
+    setIsSaved(true)
+  }
 
   async function save(): Promise<void> {
     Keyboard.dismiss()
@@ -37,9 +51,12 @@ export function AddCertificationScreen({
       else scroller.current?.scrollToEnd()
       return haptics.failure()
     }
-    await addCard(account, card)
-    haptics.success()
-    setIsSaved(true)
+    const sameType = cards.filter(
+      (held) =>
+        isSameCardType(held.type, card.payload.type) && !form.replaces?.includes(held.clientId),
+    )
+    if (sameType.length > 0) setAskingAbout(sameType)
+    else await store(card, [])
   }
 
   // After the render that lifts the guard.
@@ -59,7 +76,11 @@ export function AddCertificationScreen({
     </>
   )
   return (
-    <Page title="Add certification" onBack={navigation.goBack} footer={footer}>
+    <Page
+      title={route.params?.card ? "Correct certification" : "Add certification"}
+      onBack={navigation.goBack}
+      footer={footer}
+    >
       <PageScroll ref={scroller} contentContainerClassName="gap-5 px-4 pt-2 pb-4">
         {refusal && <Notice tone="danger" title="This card was not accepted" detail={refusal} />}
         {state.form ? (
@@ -68,6 +89,13 @@ export function AddCertificationScreen({
           <LoadingRows />
         )}
       </PageScroll>
+      {card && askingAbout && (
+        <ReplaceCardDialog
+          sameType={askingAbout}
+          onAnswer={(replaces) => store(card, replaces)}
+          onCancel={() => setAskingAbout(null)}
+        />
+      )}
       <DiscardGuard
         active={!isSaved && Boolean(form.type || form.number || form.expiry || form.photo)}
       />

@@ -16,6 +16,7 @@ export function ClaimScreen({ navigation, route }: ScreenProps<"Claim">): ReactE
       claim={claim}
       query={query}
       onBack={navigation.goBack}
+      onCopied={(draft) => navigation.replace("Claim", draft)}
       onOpenReceipt={(title, file) => navigation.navigate("File", { title, file })}
     />
   )

@@ -9,18 +9,29 @@ import { useAccount } from "@/hooks/use-account"
 import { useTask } from "@/hooks/use-task"
 import type { ScreenProps } from "@/navigation/routes"
 import { haptics } from "@/services/device/haptics"
+import { LONGEST_PASTE } from "@/services/drafts/draft"
+import { keepReason } from "@/services/pay/dispute-reason"
 import { answerHours } from "@/services/pay/hours"
 
 const { min, max } = DISPUTE_REASON_LENGTH
 
 export function DisputeScreen({ navigation, route }: ScreenProps<"Dispute">): ReactElement {
   const { seen, earlierReason } = route.params
-  const { queue } = useAccount()
+  const { queue, workerId } = useAccount()
   const [typed, setTyped] = useState(earlierReason)
+  const [isKept, setIsKept] = useState(true)
   const [wasTried, setWasTried] = useState(false)
   const [isSent, setIsSent] = useState(false)
   const sending = useTask()
   const reading = disputeReasonSchema.safeParse(typed)
+
+  function change(text: string): void {
+    setTyped(text)
+    keepReason(workerId, seen.periodId, text).then(
+      () => setIsKept(true),
+      () => setIsKept(false),
+    )
+  }
 
   async function send(): Promise<void> {
     setWasTried(true)
@@ -48,12 +59,13 @@ export function DisputeScreen({ navigation, route }: ScreenProps<"Dispute">): Re
           placeholder="Which day is wrong, and what should it be?"
           multiline
           value={typed}
-          onChangeText={setTyped}
+          maxLength={LONGEST_PASTE}
+          onChangeText={change}
           hint={`${min} to ${max} characters. ${typed.trim().length} so far.`}
           error={wasTried ? reading.error?.issues[0]?.message : null}
         />
       </PageScroll>
-      <DiscardGuard active={!isSent && typed.trim() !== earlierReason} />
+      <DiscardGuard active={!isSent && !isKept} />
     </Page>
   )
 }

@@ -5,12 +5,15 @@ import {
   formatDate,
   londonDate,
 } from "@cwc/domain"
+import { useNavigationState } from "@react-navigation/native"
 import { type ReactElement, useState } from "react"
 import { View } from "react-native"
 import { stampProgress } from "@/components/documents/stamp"
 import { RecordList } from "@/components/records/record-list"
 import { RefusedActions } from "@/components/records/refused-actions"
+import { ActionButton } from "@/components/ui/action-button"
 import { type Choice, ChoiceChips } from "@/components/ui/choice-chips"
+import { Notice } from "@/components/ui/notice"
 import { Page } from "@/components/ui/page"
 import { Row } from "@/components/ui/row"
 import { StatusTag, type StatusTagProps } from "@/components/ui/status-tag"
@@ -55,9 +58,12 @@ export function DocumentsScreen({ navigation }: TabProps<"Documents">): ReactEle
   const query = useRecords("assignments")
   const assignments = useAssignments() ?? []
   const [filter, setFilter] = useState<Filter>("all")
+  const isOpenTab = useNavigationState(({ routes, index }) => routes[index]?.name === "Documents")
+  if (!isOpenTab && filter !== "all") setFilter("all")
   useStampWatch("assignments", assignments.some(awaitsStamp))
 
   const shown = assignments.filter(({ document }) => filter === "all" || document.type === filter)
+  const hidesPending = assignments.some((held) => held.state === "pending" && !shown.includes(held))
   const signed = shown
     .filter(({ state }) => state === "signed")
     .sort((a, b) => (b.signedAt ?? "").localeCompare(a.signedAt ?? ""))
@@ -72,6 +78,15 @@ export function DocumentsScreen({ navigation }: TabProps<"Documents">): ReactEle
         header={
           <View className="gap-2 px-4 pt-1">
             <RefusedActions kind="signDocument" />
+            {hidesPending && (
+              <Notice tone="warning" title="This filter hides something that you need to sign">
+                <ActionButton
+                  label="Show all"
+                  weight="secondary"
+                  onPress={() => setFilter("all")}
+                />
+              </Notice>
+            )}
           </View>
         }
         sections={[

@@ -6,12 +6,12 @@ import { Page } from "@/components/ui/page"
 import { useAccount } from "@/hooks/use-account"
 import { useTask } from "@/hooks/use-task"
 import type { ScreenProps } from "@/navigation/routes"
-import { shareFile } from "@/services/device/share"
+import { shareCopy } from "@/services/documents/share-copy"
 
-/** A RAMS, stamped copy, receipt or card photo, to read and not to sign. */
+/** A RAMS, stamped copy or receipt, to read and not to sign. */
 export function FileScreen({ navigation, route }: ScreenProps<"File">): ReactElement {
   const { title, subtitle, file, shareable } = route.params
-  const { downloads } = useAccount()
+  const account = useAccount()
   const sharing = useTask()
   const footer = shareable && (
     <>
@@ -20,7 +20,7 @@ export function FileScreen({ navigation, route }: ScreenProps<"File">): ReactEle
         label="Save or share"
         glyph="share"
         weight="secondary"
-        onPress={() => sharing.run(async () => shareFile(await downloads.fetch(file), file.type))}
+        onPress={() => sharing.run(() => shareCopy(account, route.params))}
       />
     </>
   )

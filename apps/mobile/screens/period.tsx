@@ -1,10 +1,11 @@
 import { canAnswerPayPeriod, formatDate, type PayPeriod } from "@cwc/domain"
-import { type ReactElement, useState } from "react"
+import { type ReactElement, useEffect, useEffectEvent, useState } from "react"
 import { View } from "react-native"
+import { ChangedDays } from "@/components/pay/changed-days"
 import { ConfirmHoursDialog } from "@/components/pay/confirm-hours-dialog"
 import { Remark, Summary } from "@/components/pay/summary"
 import { Timeline } from "@/components/pay/timeline"
-import { tagOf } from "@/components/pay/wording"
+import { hoursWorked, tagOf } from "@/components/pay/wording"
 import { NotLoaded, SavedCopyLine } from "@/components/records/load-states"
 import { QUEUED_SENTENCE } from "@/components/sync/wording"
 import { ActionButton } from "@/components/ui/action-button"
@@ -13,8 +14,8 @@ import { Notice } from "@/components/ui/notice"
 import { Page, PageScroll } from "@/components/ui/page"
 import { Row, RowGroup } from "@/components/ui/row"
 import { usePayPeriods } from "@/hooks/use-pay-periods"
-import { countOf } from "@/lib/words"
 import type { ScreenProps } from "@/navigation/routes"
+import { forgetReasonIfDone, keptReason } from "@/services/pay/dispute-reason"
 import { datesOf, seenHoursOf } from "@/services/pay/hours"
 import { DETAIL_REFRESH_MS } from "@/services/pay/refresh"
 
@@ -22,6 +23,12 @@ export function PeriodScreen({ navigation, route }: ScreenProps<"Period">): Reac
   const { periods, query } = usePayPeriods(DETAIL_REFRESH_MS)
   const period = periods.find(({ id }) => id === route.params.periodId)
   const [confirming, setConfirming] = useState<PayPeriod | null>(null)
+  const stepsOnServer = period && !period.queued ? period.history.length : 0
+  const tidyReason = useEffectEvent(() => period && forgetReasonIfDone(period).catch(() => {}))
+  useEffect(() => {
+    if (stepsOnServer > 0) void tidyReason()
+  }, [stepsOnServer])
+
   if (!period) {
     return (
       <Page title="Hours" onBack={navigation.goBack}>
@@ -32,13 +39,18 @@ export function PeriodScreen({ navigation, route }: ScreenProps<"Period">): Reac
 
   const { refusedAnswer } = period
   const earlierReason = refusedAnswer?.kind === "disputeHours" ? refusedAnswer.payload.reason : ""
+  const dispute = async (): Promise<void> =>
+    navigation.navigate("Dispute", {
+      seen: seenHoursOf(period),
+      earlierReason: (await keptReason(period)) ?? earlierReason,
+    })
   const footer = canAnswerPayPeriod(period.state) && (
     <View className="flex-row flex-wrap gap-2">
       <ActionButton
         label="Dispute"
         weight="secondary"
         className="grow"
-        onPress={() => navigation.navigate("Dispute", { seen: seenHoursOf(period), earlierReason })}
+        onPress={() => void dispute()}
       />
       <ActionButton label="Confirm" className="grow-[3]" onPress={() => setConfirming(period)} />
     </View>
@@ -50,16 +62,20 @@ export function PeriodScreen({ navigation, route }: ScreenProps<"Period">): Reac
         {refusedAnswer && (
           <Notice
             tone="danger"
-            title={`Your ${earlierReason ? "dispute" : "confirmation"} was not accepted`}
+            title={
+              earlierReason ? "Your dispute was not accepted" : "Your confirmation was not accepted"
+            }
             detail={refusedAnswer.lastError}
           />
         )}
         <Summary
-          figure={countOf(period.totalHours, "hour")}
+          figure={hoursWorked(period.totalHours)}
           tag={tagOf(period)}
           sentence={period.queued ? QUEUED_SENTENCE : undefined}
         />
         {!period.queued && <SavedCopyLine query={query} />}
+        <ChangedDays period={period} />
+        <Remark caption="What you wrote" text={earlierReason} />
         <Remark caption="Your dispute" text={period.disputeReason} />
         <Remark caption="Employer's note" text={period.adminNote} />
         <RowGroup caption="Days">
@@ -69,7 +85,7 @@ export function PeriodScreen({ navigation, route }: ScreenProps<"Period">): Reac
               key={index}
               title={formatDate(date, "EEE d MMM")}
               detail={siteName}
-              trailing={<AppText look="strong">{countOf(hours, "hour")}</AppText>}
+              trailing={<AppText look="strong">{hoursWorked(hours)}</AppText>}
             />
           ))}
         </RowGroup>

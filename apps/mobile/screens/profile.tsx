@@ -38,7 +38,8 @@ export function ProfileScreen({ navigation }: TabProps<"Profile">): ReactElement
             kind="addCertification"
             onCorrect={(refusedId) => navigation.navigate("AddCertification", { refusedId })}
           />
-          <Certifications onOpen={openFile} />
+          <RefusedActions kind="removeCertification" />
+          <Certifications onOpen={(clientId) => navigation.navigate("Card", { clientId })} />
           <RecentSignings
             onOpen={openFile}
             onSeeAll={() => navigation.navigate("SigningHistory")}

@@ -14,6 +14,10 @@ export const certificationSchema = z
     expiresOn: calendarDateSchema,
     photoUrl: fileUrlSchema,
     verified: z.boolean(),
+    replaces: z
+      .array(idSchema)
+      .optional()
+      .describe("The cards that it corrected or replaced, as its request named them."),
     removedAt: instantSchema.nullable().default(null).describe("Lists leave out removed cards."),
   })
   .meta({ id: "Certification" })

@@ -7,6 +7,7 @@ import {
   lineSchema,
   readTypedAmount,
   readTypedDate,
+  readTypedExpiry,
 } from "../src"
 
 describe("amounts", () => {
@@ -115,4 +116,28 @@ test("a line of text is tidied, and refused where it can't be stored", () => {
   for (const typed of ["   ", "\u200b", "a\0b", "a\ud800", "x".repeat(21)]) {
     expect(name.safeParse(typed).success).toBe(false)
   }
+})
+
+test.each([
+  ["12£50", 1250],
+  ["12 pounds 50p", 1250],
+  ["12£", 1200],
+  ["1£2£3", false],
+  ["12£5", false],
+  ["12gbp50", false],
+])("a currency sign inside %s never joins the figures around it", (typed, pence) => {
+  const reading = readTypedAmount(typed)
+  expect(reading.ok && reading.value).toBe(pence)
+})
+
+test.each([
+  ["03/2028", "2028-03-31"],
+  ["Feb 28", "2028-02-29"],
+  ["2027-04", "2027-04-30"],
+  ["25/03/2028", "2028-03-25"],
+  ["25/03", false],
+  ["25 March", false],
+])("an expiry of %s is read as %s", (typed, date) => {
+  const reading = readTypedExpiry(typed)
+  expect(reading.ok && reading.value).toBe(date)
 })

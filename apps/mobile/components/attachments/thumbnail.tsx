@@ -1,35 +1,38 @@
-import type { FileType } from "@cwc/domain"
 import type { ReactElement } from "react"
 import { Image, View } from "react-native"
+import { PdfPreview } from "@/components/device/pdf-preview"
+import type { PdfFault } from "@/components/device/pdf-view-types"
 import { AppText } from "@/components/ui/app-text"
 import { Glyph } from "@/components/ui/glyph"
 import { RoundButton } from "@/components/ui/round-button"
 import { useFileUri } from "@/hooks/use-file-uri"
+import type { AnyFile } from "@/services/records/downloads"
 
 interface ThumbnailProps {
   label: string
-  type: FileType
-  /** Its name in `files`. A new picture needs a new name. */
-  fileName: string
+  /** A new picture needs a new name. */
+  file: AnyFile
   onRemove: () => void
+  onPdfFault?: (fault: PdfFault) => void
 }
 
-function Picture(file: Pick<ThumbnailProps, "fileName" | "type">): ReactElement {
+function Picture({ file, onPdfFault }: Omit<ThumbnailProps, "label" | "onRemove">): ReactElement {
   const { data: uri } = useFileUri(file)
-  if (!uri) return <Glyph name="image" size={28} tone="muted" />
-  return <Image source={{ uri }} alt="" aria-hidden resizeMethod="resize" className="size-16" />
+  const isPdf = file.type === "application/pdf"
+  if (!uri) return <Glyph name={isPdf ? "file-text" : "image"} size={28} tone="muted" />
+  if (isPdf) return <PdfPreview uri={uri} onFault={(fault) => onPdfFault?.(fault)} />
+  return <Image source={{ uri }} alt="" resizeMethod="resize" className="size-16 bg-paper" />
 }
 
-/** A file on this phone: a small picture of it, its name and a way to remove it. */
-export function Thumbnail({ label, type, fileName, onRemove }: ThumbnailProps): ReactElement {
+/** An attached file: a small picture of it, its name and a way to remove it. */
+export function Thumbnail({ label, onRemove, ...picture }: ThumbnailProps): ReactElement {
   return (
     <View className="flex-row items-center gap-3 rounded-card border border-divider bg-card p-2">
-      <View className="size-16 items-center justify-center overflow-hidden rounded-lg bg-muted">
-        {type === "application/pdf" ? (
-          <Glyph name="file-text" size={28} tone="muted" />
-        ) : (
-          <Picture fileName={fileName} type={type} />
-        )}
+      <View
+        aria-hidden
+        className="pointer-events-none size-16 items-center justify-center overflow-hidden rounded-lg bg-muted"
+      >
+        <Picture {...picture} />
       </View>
       <AppText look="secondary" className="min-w-0 flex-1 font-medium">
         {label}

@@ -54,7 +54,10 @@ function Drawn({ page, width, onError }: Omit<PdfPageProps, "isNear">): ReactEle
 export function PdfPage({ isNear, ...props }: PdfPageProps): ReactElement {
   const { width, height } = props.page.getViewport({ scale: 1 })
   return (
-    <div className="relative w-full shrink-0 bg-paper" style={{ aspectRatio: width / height }}>
+    <div
+      className="relative shrink-0 bg-paper"
+      style={{ width: "var(--page-width, 100%)", aspectRatio: width / height }}
+    >
       {isNear && <Drawn {...props} />}
     </div>
   )

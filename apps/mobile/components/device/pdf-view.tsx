@@ -10,7 +10,15 @@ export function PdfView(props: PdfViewProps): ReactElement {
   return <OneFile key={props.uri} {...props} />
 }
 
-function OneFile({ ref, uri, onLoad, onPage, onReachEnd, onError }: PdfViewProps): ReactElement {
+function OneFile({
+  ref,
+  uri,
+  zoom = 1,
+  onLoad,
+  onPage,
+  onReachEnd,
+  onError,
+}: PdfViewProps): ReactElement {
   const pdf = useRef<PdfRef>(null)
   const reading = useRef({ pageCount: 0, askedPage: 0, ended: false, failed: false })
 
@@ -49,6 +57,7 @@ function OneFile({ ref, uri, onLoad, onPage, onReachEnd, onError }: PdfViewProps
         source={{ uri }}
         style={FILL}
         trustAllCerts={false}
+        scale={zoom}
         fitPolicy={FIT_WIDTH}
         renderActivityIndicator={() => <ActivityIndicator />}
         onLoadComplete={(pageCount) => {

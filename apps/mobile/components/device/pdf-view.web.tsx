@@ -4,6 +4,7 @@ import {
   useEffect,
   useEffectEvent,
   useImperativeHandle,
+  useLayoutEffect,
   useRef,
   useState,
 } from "react"
@@ -37,9 +38,17 @@ function measure(scroller: HTMLElement): { current: number; near: number[]; atEn
   }
 }
 
-function OneFile({ ref, uri, onLoad, onPage, onReachEnd, onError }: PdfViewProps): ReactElement {
+function OneFile({
+  ref,
+  uri,
+  zoom = 1,
+  onLoad,
+  onPage,
+  onReachEnd,
+  onError,
+}: PdfViewProps): ReactElement {
   const scrollerRef = useRef<HTMLDivElement>(null)
-  const reading = useRef({ page: 0, ended: false, failed: false })
+  const reading = useRef({ page: 0, place: 0, ended: false, failed: false })
   const [pages, setPages] = useState<PDFPageProxy[]>([])
   const [view, setView] = useState({ first: 0, last: -1, width: 0 })
 
@@ -55,13 +64,14 @@ function OneFile({ ref, uri, onLoad, onPage, onReachEnd, onError }: PdfViewProps
     if (!scroller?.clientHeight || pages.length === 0 || reading.current.failed) return
     const { current, near, atEnd } = measure(scroller)
     const [first = 0, last = 0] = near
-    const width = scroller.clientWidth
+    const width = scroller.clientWidth * zoom
     if (first !== view.first || last !== view.last || width !== view.width) {
       setView({ first, last, width })
     }
     if (current !== reading.current.page) onPage(current)
     if (atEnd && !reading.current.ended) onReachEnd()
     reading.current.page = current
+    reading.current.place = scroller.scrollTop / scroller.scrollHeight
     reading.current.ended ||= atEnd
   }
 
@@ -95,6 +105,15 @@ function OneFile({ ref, uri, onLoad, onPage, onReachEnd, onError }: PdfViewProps
     return () => observer.disconnect()
   }, [pages])
 
+  // Without this, zooming out would land on the last page and count as having read to it.
+  useLayoutEffect(() => {
+    const scroller = scrollerRef.current
+    if (!scroller) return
+    scroller.style.setProperty("--page-width", `${zoom * 100}%`)
+    scroller.scrollTop = reading.current.place * scroller.scrollHeight
+    followResize()
+  }, [zoom])
+
   useImperativeHandle(ref, () => ({
     goToPage(page) {
       const scroller = scrollerRef.current
@@ -114,7 +133,7 @@ function OneFile({ ref, uri, onLoad, onPage, onReachEnd, onError }: PdfViewProps
         aria-label="Document pages"
         tabIndex={0}
         data-testid="pdf-view"
-        className="absolute inset-0 flex flex-col gap-2 overflow-y-scroll"
+        className="absolute inset-0 flex flex-col gap-2 overflow-x-auto overflow-y-scroll"
         onScroll={follow}
       >
         {pages.map((page, index) => (

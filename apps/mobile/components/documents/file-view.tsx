@@ -1,5 +1,4 @@
 import type { ReactElement } from "react"
-import { Image } from "react-native"
 import { ActionButton } from "@/components/ui/action-button"
 import { FullState } from "@/components/ui/full-state"
 import { LoadingRows } from "@/components/ui/loading-rows"
@@ -7,6 +6,7 @@ import { PageScroll } from "@/components/ui/page"
 import { useFileUri } from "@/hooks/use-file-uri"
 import type { AnyFile } from "@/services/records/downloads"
 import { PdfReader } from "./pdf-reader"
+import { PhotoViewer } from "./photo-viewer"
 
 interface FileViewProps {
   file: AnyFile
@@ -19,16 +19,7 @@ export function FileView({ file, title, onReadChange }: FileViewProps): ReactEle
   const { data: uri, error, isFetching, refetch } = useFileUri(file)
   if (uri && file.type === "application/pdf")
     return <PdfReader uri={uri} onReadChange={onReadChange} />
-  if (uri)
-    return (
-      <Image
-        source={{ uri }}
-        alt={title}
-        accessibilityLabel={title}
-        resizeMode="contain"
-        className="flex-1"
-      />
-    )
+  if (uri) return <PhotoViewer uri={uri} title={title} />
   if (!error || isFetching) return <LoadingRows count={6} />
   return (
     <PageScroll>

@@ -6,6 +6,7 @@ import { AppText } from "@/components/ui/app-text"
 import { FullState } from "@/components/ui/full-state"
 import { PageScroll } from "@/components/ui/page"
 import { RoundButton } from "@/components/ui/round-button"
+import { ViewerBar } from "./viewer-bar"
 
 interface PdfReaderProps {
   uri: string
@@ -17,6 +18,7 @@ export function PdfReader({ uri, onReadChange }: PdfReaderProps): ReactElement {
   const view = useRef<PdfViewHandle>(null)
   const [page, setPage] = useState(1)
   const [pageCount, setPageCount] = useState(0)
+  const [zoom, setZoom] = useState(1)
   const [failed, setFailed] = useState(false)
 
   function turnTo(wanted: number): void {
@@ -46,34 +48,34 @@ export function PdfReader({ uri, onReadChange }: PdfReaderProps): ReactElement {
       <PdfView
         ref={view}
         uri={uri}
+        zoom={zoom}
         onLoad={setPageCount}
         onPage={setPage}
         onReachEnd={() => onReadChange?.(true)}
         onError={fail}
       />
-      {pageCount > 1 && (
-        <View className="absolute bottom-3 flex-row items-center self-center rounded-full bg-scrim">
-          <RoundButton
-            label="Previous page"
-            glyph="chevron-up"
-            tone="onCamera"
-            disabled={page <= 1}
-            onPress={() => turnTo(page - 1)}
-          />
-          <AppText
-            look="secondary"
-            tone="onCamera"
-            className="font-semibold"
-          >{`Page ${page} of ${pageCount}`}</AppText>
-          <RoundButton
-            label="Next page"
-            glyph="chevron-down"
-            tone="onCamera"
-            disabled={page >= pageCount}
-            onPress={() => turnTo(page + 1)}
-          />
-        </View>
-      )}
+      <ViewerBar zoom={zoom} onZoom={setZoom}>
+        {pageCount > 1 && (
+          <>
+            <RoundButton
+              label="Previous page"
+              glyph="chevron-up"
+              disabled={page <= 1}
+              onPress={() => turnTo(page - 1)}
+            />
+            <AppText
+              look="secondary"
+              className="shrink text-center font-semibold"
+            >{`Page ${page} of ${pageCount}`}</AppText>
+            <RoundButton
+              label="Next page"
+              glyph="chevron-down"
+              disabled={page >= pageCount}
+              onPress={() => turnTo(page + 1)}
+            />
+          </>
+        )}
+      </ViewerBar>
     </View>
   )
 }

@@ -1,5 +1,7 @@
 import type { Assignment } from "@cwc/domain"
+import { strFromU8 } from "fflate"
 import { type ReactElement, useState } from "react"
+import { Image } from "react-native"
 import { SignatureBox } from "@/components/signature/signature-box"
 import { ActionButton } from "@/components/ui/action-button"
 import { ConfirmDialog } from "@/components/ui/confirm-dialog"
@@ -18,7 +20,7 @@ export function SignSteps({ assignment, onClose }: SignStepsProps): ReactElement
   const { queue } = useAccount()
   const [png, setPng] = useState<Uint8Array | null>(null)
   const [isDrawing, setIsDrawing] = useState(false)
-  const [isConfirming, setIsConfirming] = useState(false)
+  const [step, setStep] = useState<"drawing" | "confirming" | "drawn">("drawing")
   const { title, version } = assignment.document
 
   async function sign(signature: Uint8Array): Promise<void> {
@@ -27,13 +29,18 @@ export function SignSteps({ assignment, onClose }: SignStepsProps): ReactElement
     onClose()
   }
 
-  if (png && isConfirming) {
+  function signAgain(): void {
+    setPng(null)
+    setStep("drawing")
+  }
+
+  if (png && step === "confirming") {
     return (
       <ConfirmDialog
         title="Sign this document?"
         message={`You confirm that you have read and understood version ${version} of “${title}”. A signature can't be taken back.`}
         answers={[{ label: "Confirm and sign", busyLabel: "Signing…", run: () => sign(png) }]}
-        onCancel={onClose}
+        onCancel={() => setStep("drawn")}
       />
     )
   }
@@ -43,10 +50,23 @@ export function SignSteps({ assignment, onClose }: SignStepsProps): ReactElement
       scrollEnabled={!isDrawing}
       onClose={onClose}
       footer={
-        <ActionButton label="Continue" disabled={!png} onPress={() => setIsConfirming(true)} />
+        <ActionButton label="Continue" disabled={!png} onPress={() => setStep("confirming")} />
       }
     >
-      <SignatureBox onChange={setPng} onDrawingChange={setIsDrawing} />
+      {png && step === "drawn" ? (
+        <>
+          <Image
+            source={{ uri: `data:image/png;base64,${btoa(strFromU8(png, true))}` }}
+            alt="Your signature"
+            accessibilityLabel="Your signature"
+            resizeMode="contain"
+            className="h-44 w-full rounded-card border border-outline bg-paper"
+          />
+          <ActionButton label="Sign again" glyph="rotate-ccw" weight="quiet" onPress={signAgain} />
+        </>
+      ) : (
+        <SignatureBox onChange={setPng} onDrawingChange={setIsDrawing} />
+      )}
     </Sheet>
   )
 }

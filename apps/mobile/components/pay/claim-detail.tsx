@@ -2,8 +2,14 @@ import { formatDate, formatPence } from "@cwc/domain"
 import type { ReactElement } from "react"
 import { type Loading, SavedCopyLine } from "@/components/records/load-states"
 import { QUEUED_SENTENCE } from "@/components/sync/wording"
+import { ActionButton } from "@/components/ui/action-button"
+import { Notice } from "@/components/ui/notice"
 import { Page, PageScroll } from "@/components/ui/page"
 import { Row, RowGroup } from "@/components/ui/row"
+import { useAccount } from "@/hooks/use-account"
+import { useTask } from "@/hooks/use-task"
+import type { StackRoutes } from "@/navigation/routes"
+import { copyToDraft } from "@/services/drafts/hand-over"
 import type { HeldClaim } from "@/services/pay/claims"
 import type { AnyFile } from "@/services/records/downloads"
 import { Remark, Summary } from "./summary"
@@ -14,6 +20,7 @@ interface ClaimDetailProps {
   claim: HeldClaim
   query: Loading
   onOpenReceipt: (title: string, file: AnyFile) => void
+  onCopied: (draft: StackRoutes["Claim"]) => void
   onBack: () => void
 }
 
@@ -21,8 +28,22 @@ export function ClaimDetail({
   claim,
   query,
   onOpenReceipt,
+  onCopied,
   onBack,
 }: ClaimDetailProps): ReactElement {
+  const account = useAccount()
+  const copying = useTask()
+  const footer = claim.state === "rejected" && (
+    <>
+      {copying.error && <Notice tone="danger" title={copying.error} />}
+      <ActionButton
+        label="Copy to a new claim"
+        glyph="copy"
+        busyLabel={copying.busy && "Copying…"}
+        onPress={() => copying.run(() => copyToDraft(account, claim).then(onCopied))}
+      />
+    </>
+  )
   const receipts = claim.receipts.map((receipt, index) => {
     const title = `Receipt ${index + 1}`
     const isPdf = receipt.type === "application/pdf"
@@ -37,7 +58,12 @@ export function ClaimDetail({
     )
   })
   return (
-    <Page title={CATEGORY_LABELS[claim.category]} subtitle={formatDate(claim.date)} onBack={onBack}>
+    <Page
+      title={CATEGORY_LABELS[claim.category]}
+      subtitle={formatDate(claim.date)}
+      onBack={onBack}
+      footer={footer}
+    >
       <PageScroll>
         <Summary
           figure={formatPence(claim.amountPence)}

@@ -14,7 +14,7 @@ import { useNow } from "@/hooks/use-now"
 import { useTask } from "@/hooks/use-task"
 import { listOf } from "@/lib/words"
 import { haptics } from "@/services/device/haptics"
-import { type Draft, readDraft } from "@/services/drafts/draft"
+import { type Draft, LONGEST_PASTE, readDraft } from "@/services/drafts/draft"
 import { submitDraft } from "@/services/drafts/hand-over"
 import { DeleteDraftButton } from "./delete-draft-button"
 import { ReceiptsField } from "./receipts-field"
@@ -24,9 +24,6 @@ const CATEGORIES = claimCategorySchema.options.map((value) => ({
   value,
   label: CATEGORY_LABELS[value],
 }))
-
-/** Far past the rule's limit, which has its own message. Android can't read back a huge draft. */
-const LONGEST_PASTE = 5000
 
 interface ClaimFormProps {
   id: string

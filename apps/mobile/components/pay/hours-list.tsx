@@ -3,9 +3,8 @@ import { RecordList } from "@/components/records/record-list"
 import { Row } from "@/components/ui/row"
 import { StatusTag } from "@/components/ui/status-tag"
 import { usePayPeriods } from "@/hooks/use-pay-periods"
-import { countOf } from "@/lib/words"
 import { datesOf } from "@/services/pay/hours"
-import { tagOf } from "./wording"
+import { hoursWorked, tagOf } from "./wording"
 
 export function HoursList({ onOpen }: { onOpen: (id: string) => void }): ReactElement {
   const { periods, query, older } = usePayPeriods()
@@ -22,7 +21,7 @@ export function HoursList({ onOpen }: { onOpen: (id: string) => void }): ReactEl
       renderRow={(period) => (
         <Row
           title={datesOf(period)}
-          detail={`${countOf(period.totalHours, "hour")}${period.refusedAnswer ? ". Your answer was not accepted." : ""}`}
+          detail={`${hoursWorked(period.totalHours)}${period.refusedAnswer ? ". Your answer was not accepted." : ""}`}
           trailing={<StatusTag {...tagOf(period)} />}
           onPress={() => onOpen(period.id)}
         />

@@ -2,16 +2,24 @@ import { FILE_RULES, MAX_RECEIPTS, MEGABYTE } from "@cwc/domain"
 import { type ReactElement, useState } from "react"
 import { SourceSheet } from "@/components/attachments/source-sheet"
 import { Thumbnail } from "@/components/attachments/thumbnail"
+import type { PdfFault } from "@/components/device/pdf-view-types"
 import { ActionButton } from "@/components/ui/action-button"
 import { Notice } from "@/components/ui/notice"
 import { Labelled } from "@/components/ui/text-field"
 import { useAccount } from "@/hooks/use-account"
 import { useTask } from "@/hooks/use-task"
 import type { Selection } from "@/services/device/pickers"
-import type { Draft } from "@/services/drafts/draft"
+import type { Draft, DraftReceipt } from "@/services/drafts/draft"
 import { addReceipts, beginPick, endPick } from "@/services/drafts/receipt-picking"
 
 const LIMITS = `Up to ${MAX_RECEIPTS} photos or PDFs, each up to ${FILE_RULES.receipt.maxBytes / MEGABYTE} MB`
+
+const PDF_FAULTS: Record<PdfFault, (name: string) => string> = {
+  locked: (name) =>
+    `“${name}” was not added. It is locked with a password. Add a copy without one, or a photo.`,
+  damaged: (name) =>
+    `“${name}” was not added. It is damaged and won't open. Save it again, or add a photo.`,
+}
 
 export function ReceiptsField({ draft, error }: { draft: Draft; error?: string }): ReactElement {
   const { drafts, workerId } = useAccount()
@@ -21,8 +29,14 @@ export function ReceiptsField({ draft, error }: { draft: Draft; error?: string }
   const room = MAX_RECEIPTS - draft.receipts.length
 
   async function keep(selection: Selection): Promise<void> {
-    await addReceipts(drafts, draft.id, selection.picked)
     setLeftOut(selection.leftOut)
+    await addReceipts(drafts, draft.id, selection.picked)
+  }
+
+  function refuse(receipt: DraftReceipt, fault: PdfFault): void {
+    setLeftOut((earlier) => [earlier, PDF_FAULTS[fault](receipt.name)].filter(Boolean).join("\n"))
+    // A failed write comes back as the draft's `saving`.
+    drafts.removeReceipt(draft.id, receipt).catch(() => {})
   }
 
   return (
@@ -32,8 +46,8 @@ export function ReceiptsField({ draft, error }: { draft: Draft; error?: string }
         <Thumbnail
           key={receipt.id}
           label={receipt.name}
-          type={receipt.type}
-          fileName={drafts.fileName(draft.id, receipt)}
+          file={{ type: receipt.type, fileName: drafts.fileName(draft.id, receipt) }}
+          onPdfFault={(fault) => refuse(receipt, fault)}
           onRemove={() => tidying.run(() => drafts.removeReceipt(draft.id, receipt))}
         />
       ))}

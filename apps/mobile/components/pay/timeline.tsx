@@ -1,4 +1,4 @@
-import { formatInstant } from "@cwc/domain"
+import { formatDate, formatInstant, type PayPeriod } from "@cwc/domain"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 import { AppText } from "@/components/ui/app-text"
@@ -6,11 +6,13 @@ import { Glyph, type GlyphName } from "@/components/ui/glyph"
 import { RowGroup } from "@/components/ui/row"
 import { type StatusTone, TINT } from "@/components/ui/tone"
 import { classes } from "@/lib/classes"
-import { type PayState, STATE_TAGS } from "./wording"
+import { beforeAndAfter, type PayState, STATE_TAGS } from "./wording"
 
 interface Step {
   label: string
   detail: string
+  /** What was said or changed. */
+  lines?: (string | undefined)[]
   glyph: GlyphName
   /** None for a step that is still to come. */
   tone?: StatusTone
@@ -29,19 +31,41 @@ const GLYPHS: Partial<Record<PayState, GlyphName>> = {
   awaiting: "clock",
   disputed: "flag",
   rejected: "x",
+  void: "x",
 }
 
-export function Timeline({
-  history,
-}: {
-  history: { state: PayState; at: string }[]
-}): ReactElement {
-  const steps: Step[] = [
-    ...history.map(({ state, at }) => ({
+type HistoryEntry = Omit<PayPeriod["history"][number], "state"> & { state: PayState }
+
+function whenAndWho({ at, by }: Pick<HistoryEntry, "at" | "by">): string {
+  return by ? `${formatInstant(at)} · ${by}` : formatInstant(at)
+}
+
+const quoted = (words: string | undefined): string | undefined => words && `“${words}”`
+
+function stepsOf({ state, disputeReason, corrections = [], ...entry }: HistoryEntry): Step[] {
+  return [
+    {
       ...STATE_TAGS[state],
-      detail: formatInstant(at),
+      detail: whenAndWho(entry),
       glyph: GLYPHS[state] ?? "check",
+      lines: [quoted(disputeReason ?? entry.adminNote)],
+    },
+    ...corrections.map(({ days, ...correction }): Step => ({
+      label: "Hours corrected",
+      detail: whenAndWho(correction),
+      glyph: "edit-3",
+      tone: "info",
+      lines: [
+        ...days.map((day) => `${formatDate(day.date, "EEE d MMM")} · ${beforeAndAfter(day)}`),
+        quoted(correction.adminNote),
+      ],
     })),
+  ]
+}
+
+export function Timeline({ history }: { history: HistoryEntry[] }): ReactElement {
+  const steps: Step[] = [
+    ...history.flatMap(stepsOf),
     ...(STILL_TO_COME[history.at(-1)?.state ?? "draft"] ?? []).map((label): Step => ({
       label,
       detail: "Still to come",
@@ -51,7 +75,7 @@ export function Timeline({
   return (
     <RowGroup caption="Timeline">
       <View role="list" className="px-4 pt-4">
-        {steps.map(({ label, detail, glyph, tone }, index) => (
+        {steps.map(({ label, detail, lines, glyph, tone }, index) => (
           <View key={index} role="listitem" accessible className="flex-row gap-3">
             <View className="items-center">
               <View
@@ -71,6 +95,11 @@ export function Timeline({
               <AppText look="secondary" tone="muted">
                 {detail}
               </AppText>
+              {lines?.filter(Boolean).map((line) => (
+                <AppText key={line} look="secondary">
+                  {line}
+                </AppText>
+              ))}
             </View>
           </View>
         ))}

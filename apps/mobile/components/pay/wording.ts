@@ -1,6 +1,8 @@
 import {
+  type ChangedDay,
   type ClaimCategory,
   type ClaimState,
+  formatHours,
   formatPence,
   MAX_CLAIM_PENCE,
   type PayPeriodState,
@@ -8,6 +10,7 @@ import {
 } from "@cwc/domain"
 import { WAITING_TO_SEND } from "@/components/sync/wording"
 import type { StatusTagProps } from "@/components/ui/status-tag"
+import { countOf } from "@/lib/words"
 
 export type PayState = ClaimState | PayPeriodState
 
@@ -26,6 +29,15 @@ export const STATE_TAGS: Record<PayState, StatusTagProps> = {
 
 export function tagOf({ state, queued }: { state: PayState; queued: boolean }): StatusTagProps {
   return queued ? WAITING_TO_SEND : STATE_TAGS[state]
+}
+
+/** "8 hours" or "7 h 20 min" */
+export function hoursWorked(hours: number): string {
+  return Number.isInteger(hours) ? countOf(hours, "hour") : formatHours(hours)
+}
+
+export function beforeAndAfter({ before, after }: ChangedDay): string {
+  return `Was ${formatHours(before)}, now ${formatHours(after)}`
 }
 
 export const CATEGORY_LABELS: Record<ClaimCategory, string> = {

@@ -1,3 +1,4 @@
+import { readTypedExpiry } from "@cwc/domain"
 import { type ReactElement, useState } from "react"
 import { View } from "react-native"
 import { SourceSheet } from "@/components/attachments/source-sheet"
@@ -22,6 +23,10 @@ export function CardFields(props: CardFieldsProps): ReactElement {
   const { cache } = useAccount()
   const required = useMe()?.requiredCertTypes ?? []
   const [isChoosing, setIsChoosing] = useState(false)
+  const sentPhoto = form.photoUrl ? ({ url: form.photoUrl, type: "image/jpeg" } as const) : null
+  const photo = form.photo
+    ? { fileName: cache.pathTo(form.photo.file), type: form.photo.type }
+    : sentPhoto
 
   return (
     <>
@@ -54,17 +59,17 @@ export function CardFields(props: CardFieldsProps): ReactElement {
       />
       <DateField
         label="Expiry date"
+        read={readTypedExpiry}
         value={form.expiry}
         error={errors.expiry}
         onChangeText={(expiry) => change({ expiry })}
       />
-      <Labelled label="Photo" error={form.photo ? null : (recoveryError ?? errors.photo)}>
-        {form.photo ? (
+      <Labelled label="Photo" error={photo ? null : (recoveryError ?? errors.photo)}>
+        {photo ? (
           <Thumbnail
             label="Card photo"
-            type={form.photo.type}
-            fileName={cache.pathTo(form.photo.file)}
-            onRemove={() => change({ photo: null })}
+            file={photo}
+            onRemove={() => change({ photo: null, photoUrl: undefined })}
           />
         ) : (
           <ActionButton

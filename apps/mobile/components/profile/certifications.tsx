@@ -5,7 +5,6 @@ import { WAITING_TO_SEND } from "@/components/sync/wording"
 import { Row, RowGroup } from "@/components/ui/row"
 import { StatusTag, type StatusTagProps } from "@/components/ui/status-tag"
 import { useCertifications } from "@/hooks/use-certifications"
-import type { StackRoutes } from "@/navigation/routes"
 import type { HeldCard } from "@/services/profile/cards"
 
 const TAGS: Record<HeldCard["standing"], StatusTagProps> = {
@@ -15,21 +14,17 @@ const TAGS: Record<HeldCard["standing"], StatusTagProps> = {
   replaced: { label: "Replaced", tone: "neutral" },
 }
 
-export function Certifications({
-  onOpen,
-}: {
-  onOpen: (file: StackRoutes["File"]) => void
-}): ReactElement {
+export function Certifications({ onOpen }: { onOpen: (clientId: string) => void }): ReactElement {
   const { cards, query } = useCertifications()
   return (
     <RowGroup caption="Certifications">
-      {cards.map(({ clientId, type, number, expiresOn, verified, standing, queued, photo }) => (
+      {cards.map(({ clientId, type, number, expiresOn, verified, standing, queued }) => (
         <Row
           key={clientId}
           title={type}
           detail={`No. ${number}${verified ? " · Verified" : ""}\nExpiry ${formatDate(expiresOn)}`}
           trailing={<StatusTag {...(queued ? WAITING_TO_SEND : TAGS[standing])} />}
-          onPress={photo && (() => onOpen({ title: type, subtitle: number, file: photo }))}
+          onPress={() => onOpen(clientId)}
         />
       ))}
       {!query.data && <NotLoadedRow query={query} />}

@@ -21,17 +21,19 @@ interface Opens {
 }
 
 export function SigningRow({ signing, onOpen }: Opens & { signing: Signing }): ReactElement {
-  const { kind, title, version, signedAt, stampedCopyUrl, queued } = signing
-  const isDocument = kind === "document"
+  const { title, signedAt, stampedCopyUrl, queued } = signing
+  const isDocument = signing.kind === "document"
   const progress = isDocument || queued ? stampProgress(signing) : null
   return (
     <Row
       glyph={isDocument ? "file-text" : "shield"}
       title={title}
-      detail={`${isDocument ? `Version ${version}` : "Declaration"} · ${formatInstant(signedAt)}`}
+      detail={`${isDocument ? `Version ${signing.version}` : "Declaration"} · ${formatInstant(signedAt)}`}
       trailing={progress && <StatusTag {...progress} />}
       onPress={
-        stampedCopyUrl ? () => onOpen(stampedCopyRoute(title, version, stampedCopyUrl)) : undefined
+        isDocument && stampedCopyUrl
+          ? () => onOpen(stampedCopyRoute(title, signing.version, stampedCopyUrl))
+          : undefined
       }
     />
   )

@@ -7,17 +7,18 @@ import { TextField } from "./text-field"
 
 interface DateFieldProps {
   label: string
-  /** As typed. The form reads it with `readTypedDate`. */
+  /** As typed. The form reads it with `read`. */
   value: string
   onChangeText: (typed: string) => void
   error?: string | null
   /** The last day that the calendar offers, as YYYY-MM-DD. */
   max?: string
+  read?: typeof readTypedDate
 }
 
 /** Says back in words what it understood, so that a swapped day and month is seen. */
-export function DateField({ max, ...field }: DateFieldProps): ReactElement {
-  const reading = readTypedDate(field.value)
+export function DateField({ max, read = readTypedDate, ...field }: DateFieldProps): ReactElement {
+  const reading = read(field.value)
   const date = reading.ok ? reading.value : null
   return (
     <TextField

@@ -3,19 +3,27 @@ import { discardPickerCopy, readPickerCopy } from "./picker-cache"
 
 /** By area, so that a long till receipt stays legible. Even pure noise then fits the size limit. */
 const MAX_PIXELS = 4_000_000
+/** At four bytes a pixel, a PNG of this many fits it too. */
+const MAX_PNG_PIXELS = 2_500_000
 const JPEG_QUALITY = 0.7
 
-/** Redraws any photo as a JPEG, which converts HEIC and leaves its GPS tags behind. */
-export async function encodeAsJpeg(uri: string): Promise<Uint8Array> {
+/** Redraws any photo, which converts HEIC and leaves its GPS tags behind. */
+export async function redrawPhoto(
+  uri: string,
+  type: "image/jpeg" | "image/png",
+): Promise<Uint8Array> {
+  const isPng = type === "image/png"
   const context = ImageManipulator.manipulate(uri)
   let image = await context.renderAsync()
-  const scale = Math.sqrt(MAX_PIXELS / (image.width * image.height))
+  const scale = Math.sqrt((isPng ? MAX_PNG_PIXELS : MAX_PIXELS) / (image.width * image.height))
   if (scale < 1) {
     const fullSize = image
     image = await context.resize({ width: Math.floor(fullSize.width * scale) }).renderAsync()
     fullSize.release()
   }
-  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
+  const saved = await image.saveAsync(
+    isPng ? { format: SaveFormat.PNG } : { format: SaveFormat.JPEG, compress: JPEG_QUALITY },
+  )
   image.release()
   context.release()
   return readPickerCopy(saved.uri).finally(() => discardPickerCopy(saved.uri))

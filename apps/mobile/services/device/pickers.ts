@@ -3,8 +3,10 @@ import { type DocumentPickerAsset, getDocumentAsync } from "expo-document-picker
 import * as ImagePicker from "expo-image-picker"
 import { Platform } from "react-native"
 import { isImageCutShort } from "@/lib/image-ending"
+import { withoutPadding } from "@/lib/pdf-padding"
+import { mayBeTransparent } from "@/lib/transparency"
 import { messageOf } from "@/lib/words"
-import { encodeAsJpeg } from "./photo-encoding"
+import { redrawPhoto } from "./photo-encoding"
 import { discardPickerCopy, readPickerCopy } from "./picker-cache"
 
 export interface Picked {
@@ -35,7 +37,9 @@ const failWith =
     throw new Error(message, { cause })
   }
 
-async function readPhoto(asset: ImagePicker.ImagePickerAsset): Promise<Picked> {
+export async function readPhoto(
+  asset: Pick<ImagePicker.ImagePickerAsset, "uri" | "fileName" | "fileSize">,
+): Promise<Picked> {
   if ((asset.fileSize ?? 0) > MAX_ORIGINAL_PHOTO_MB * MEGABYTE) {
     throw new Error(`That photo is over ${MAX_ORIGINAL_PHOTO_MB} MB. Choose a smaller one.`)
   }
@@ -43,9 +47,11 @@ async function readPhoto(asset: ImagePicker.ImagePickerAsset): Promise<Picked> {
   if (original.length === 0) throw new Error("That photo is empty. Choose another.")
   if (isImageCutShort(original)) throw new Error("That photo is cut short. Take or save it again.")
 
-  const bytes = await encodeAsJpeg(asset.uri).catch(failWith(NOT_A_PHOTO))
-  const name = `${asset.fileName?.replace(/\.\w+$/, "") || "Photo"}.jpg`
-  return { bytes, type: "image/jpeg", name }
+  // A phone can't put white behind a picture, so that is left to whatever shows it.
+  const type = mayBeTransparent(original) ? "image/png" : "image/jpeg"
+  const bytes = await redrawPhoto(asset.uri, type).catch(failWith(NOT_A_PHOTO))
+  const stem = asset.fileName?.replace(/\.\w+$/, "") || "Photo"
+  return { bytes, type, name: `${stem}.${type === "image/png" ? "png" : "jpg"}` }
 }
 
 async function readPdf({ uri, size, name }: DocumentPickerAsset): Promise<Picked> {
@@ -58,7 +64,7 @@ async function readPdf({ uri, size, name }: DocumentPickerAsset): Promise<Picked
   if (verdict.type !== "application/pdf") {
     throw new Error("That file is a picture, not a PDF. Add it from your photos.")
   }
-  return { bytes, type: verdict.type, name }
+  return { bytes: withoutPadding(bytes), type: verdict.type, name }
 }
 
 /** One at a time, to spare memory. The picker's copies go whether or not they could be read. */
@@ -90,17 +96,7 @@ async function readEach<Asset extends { uri: string; name?: string; fileName?: s
   }
 }
 
-/** Save the form first: Android may kill the app while the camera or a picker is open. */
-export async function takePhoto(): Promise<Selection> {
-  if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) {
-    throw new Error("The camera isn't allowed. Turn it on for this app in Settings.")
-  }
-  const { assets } = await ImagePicker.launchCameraAsync(PHOTOS_ONLY).catch(
-    failWith("The camera couldn't take that photo. Try again, or choose one from your photos."),
-  )
-  return readEach(assets, readPhoto)
-}
-
+/** Save the form first: Android may kill the app while a picker is open. */
 export async function pickPhotos(limit: number): Promise<Selection> {
   const { assets } = await ImagePicker.launchImageLibraryAsync({
     ...PHOTOS_ONLY,

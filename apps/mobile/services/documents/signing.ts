@@ -1,4 +1,4 @@
-import type { Assignment, SigningHistoryEntry } from "@cwc/domain"
+import type { Assignment, Attendance, SigningHistoryEntry } from "@cwc/domain"
 import { newId } from "@/services/device/crypto"
 import { type Action, ofKind } from "@/services/queue/action"
 import type { Queue } from "@/services/queue/queue"
@@ -23,33 +23,91 @@ export function awaitsStamp({ signedCopies }: Assignment): boolean {
   return signedCopies.some((copy) => !copy.stampedCopyUrl)
 }
 
-export type Signing = SigningHistoryEntry & { queued: boolean }
+export type Signing = Omit<SigningHistoryEntry, "kind" | "version"> & { queued: boolean } & (
+    | { kind: "declaration" }
+    | { kind: "document"; version: number }
+  )
 
 /** Signatures still on this phone, newest first. */
 export function queuedSignings(actions: readonly Action[]): Signing[] {
   return ofKind(actions, "checkIn", "signDocument")
     .filter((action) => !action.refused)
     .map(({ kind, payload, clientId, createdAt }): Signing => {
-      const common = { id: clientId, signedAt: createdAt, stampedCopyUrl: null, queued: true }
+      const common = {
+        id: clientId,
+        clientId,
+        signedAt: createdAt,
+        stampedCopyUrl: null,
+        queued: true,
+      }
       return kind === "checkIn"
         ? {
             ...common,
             kind: "declaration",
             title: payload.siteName,
-            version: payload.agreementVersion,
           }
         : { ...common, kind: "document", title: payload.title, version: payload.documentVersion }
     })
     .reverse()
 }
 
-/** A signature whose answer was lost is in both lists, with the same kind and time. */
-export function mergeSignings(queued: Signing[], stored: SigningHistoryEntry[]): Signing[] {
-  const timeOf = (entry: SigningHistoryEntry): number => Date.parse(entry.signedAt)
-  const unsent = queued.filter(
-    (own) => !stored.some((entry) => entry.kind === own.kind && timeOf(entry) === timeOf(own)),
+/** What Home and Documents know to be signed, which can be newer than the saved history. */
+export function signingsIn(
+  assignments: readonly Assignment[],
+  visits: readonly Attendance[],
+): Signing[] {
+  const ofDocuments = assignments.flatMap(({ id, document: { title }, signedCopies }) =>
+    signedCopies.map(({ documentVersion: version, signedAt, stampedCopyUrl }): Signing => {
+      return {
+        id: `${id}/${version}`,
+        kind: "document",
+        title,
+        version,
+        signedAt,
+        stampedCopyUrl,
+        queued: false,
+      }
+    }),
   )
-  return [...unsent, ...stored.map((entry) => ({ ...entry, queued: false }))].sort(
-    (a, b) => timeOf(b) - timeOf(a),
+  const ofVisits = visits
+    .filter(
+      ({ checkInBy, reviewFlags }) => !checkInBy && !reviewFlags.includes("signature_pending"),
+    )
+    .map(({ id, clientId, siteName: title, checkInAt: signedAt }): Signing => {
+      return {
+        id,
+        clientId,
+        kind: "declaration",
+        title,
+        signedAt,
+        stampedCopyUrl: null,
+        queued: false,
+      }
+    })
+  return [...ofDocuments, ...ofVisits]
+}
+
+const timeOf = (signing: Signing): number => Date.parse(signing.signedAt)
+
+function isSameSigning(one: Signing, other: Signing): boolean {
+  if (one.kind !== other.kind) return false
+  return (
+    timeOf(one) === timeOf(other) || (one.clientId !== undefined && one.clientId === other.clientId)
   )
+}
+
+/** Newest first, each once. While older pages are unread, nothing is added from beyond the last. */
+export function mergeSignings(
+  history: { items: SigningHistoryEntry[]; hasOlder: boolean },
+  known: Signing[],
+  queued: Signing[],
+): Signing[] {
+  const merged: Signing[] = history.items.map((entry) => ({ ...entry, queued: false }))
+  const since = history.hasOlder ? Math.min(...merged.map(timeOf)) : -Infinity
+  for (const signing of [...known.filter((each) => timeOf(each) >= since), ...queued]) {
+    const listed = merged.find((each) => isSameSigning(each, signing))
+    if (listed) listed.stampedCopyUrl ??= signing.stampedCopyUrl
+    else merged.push(signing)
+  }
+  return merged.sort((a, b) => timeOf(b) - timeOf(a))
 }

@@ -14,6 +14,9 @@ import type { PayloadOf } from "@/services/queue/action"
 
 const DRAFT_FORMAT = 1
 
+/** Far past any rule's limit, which has its own message. Android can't read back a huge draft. */
+export const LONGEST_PASTE = 5000
+
 const receiptSchema = z.object({ id: z.string(), type: fileTypeSchema, name: z.string() })
 export type DraftReceipt = z.infer<typeof receiptSchema>
 

@@ -1,8 +1,11 @@
 import { formatPence } from "@cwc/domain"
 import { asTypedDate } from "@/lib/typed-date"
+import { newId } from "@/services/device/crypto"
 import { files } from "@/services/device/files"
+import type { HeldClaim } from "@/services/pay/claims"
 import { type Action, ofKind, type PayloadOf } from "@/services/queue/action"
 import type { Queue } from "@/services/queue/queue"
+import type { Downloads } from "@/services/records/downloads"
 import type { Records } from "@/services/records/records"
 import type { Draft } from "./draft"
 import type { Drafts, ReceiptFile } from "./drafts"
@@ -35,6 +38,44 @@ export async function dropSubmittedDrafts(
   }
 }
 
+function asTyped({
+  date,
+  category,
+  amountPence,
+  description,
+}: PayloadOf<"submitClaim">): Partial<Draft> {
+  const amount = formatPence(amountPence).replace(/[£,]/g, "")
+  return { date: asTypedDate(date), category, amount, description }
+}
+
+/** Starts a new draft from a claim. Gives its id, and a warning if a receipt could not be fetched. */
+export async function copyToDraft(
+  { drafts, downloads }: { drafts: Drafts; downloads: Downloads },
+  claim: HeldClaim,
+): Promise<{ clientId: string; pickError: string | null }> {
+  const receipts: ReceiptFile[] = []
+  for (const [index, receipt] of claim.receipts.entries()) {
+    const bytes = await downloads
+      .fetch(receipt)
+      .then(files.read)
+      .catch(() => null)
+    if (bytes)
+      receipts.push({ id: newId(), type: receipt.type, name: `Receipt ${index + 1}`, bytes })
+  }
+  const clientId = newId()
+  await drafts.change(clientId, {
+    ...asTyped(claim),
+    receipts: await drafts.keepFiles(clientId, receipts),
+  })
+  const isWhole = receipts.length === claim.receipts.length
+  return {
+    clientId,
+    pickError: isWhole
+      ? null
+      : "Not every receipt could be fetched. Add any that is missing below.",
+  }
+}
+
 export async function returnToDraft(
   drafts: Drafts,
   { clientId, payload, attachments, lastError }: Action<"submitClaim">,
@@ -51,10 +92,7 @@ export async function returnToDraft(
     })
   }
   await drafts.change(clientId, {
-    date: asTypedDate(payload.date),
-    category: payload.category,
-    amount: formatPence(payload.amountPence).replace(/[£,]/g, ""),
-    description: payload.description,
+    ...asTyped(payload),
     receipts: await drafts.keepFiles(clientId, receipts),
     refusal: lastError,
   })

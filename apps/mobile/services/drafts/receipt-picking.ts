@@ -6,6 +6,8 @@ import { diskFull } from "@/services/disk-full"
 import { type DraftReceipt, draftReceiptsSchema } from "./draft"
 import type { Drafts } from "./drafts"
 
+const CUT_SHORT = "The app closed while you were adding a receipt. Add any that is missing below."
+
 const pickKeyOf = (workerId: string): string => `receipt-pick/${workerId}`
 
 export async function addReceipts(drafts: Drafts, id: string, picked: Picked[]): Promise<void> {
@@ -39,7 +41,9 @@ export async function resumePick(
     await endPick(workerId)
     const { picked, leftOut } = await recoverPickedPhotos()
     if (picked.length > 0) await addReceipts(drafts, clientId, picked)
-    return drafts.find(clientId) ? { clientId, pickError: leftOut } : null
+    return drafts.find(clientId)
+      ? { clientId, pickError: picked.length > 0 ? leftOut : CUT_SHORT }
+      : null
   } catch (error) {
     return { clientId, pickError: messageOf(error) }
   }

@@ -1,4 +1,4 @@
-import { canAnswerPayPeriod, formatDate, type PayPeriod } from "@cwc/domain"
+import { canAnswerPayPeriod, type ChangedDay, formatDate, type PayPeriod } from "@cwc/domain"
 import { newId } from "@/services/device/crypto"
 import { type Action, ofKind, type PayloadOf } from "@/services/queue/action"
 import type { Queue } from "@/services/queue/queue"
@@ -24,6 +24,21 @@ export function seenHoursOf(period: PayPeriod): SeenHours {
   return { periodId: period.id, revision: period.revision, dates: datesOf(period) }
 }
 
+/** Each day that differs from when the worker last answered, or from when it was first sent. */
+export function changesSinceAnswer({ history }: PayPeriod): ChangedDay[] {
+  const answered = history.findLastIndex(
+    ({ state }) => state === "disputed" || state === "confirmed",
+  )
+  const corrections = history.slice(Math.max(answered, 0)).flatMap((step) => step.corrections ?? [])
+  const days = new Map<string, ChangedDay>()
+  for (const day of corrections.flatMap((correction) => correction.days)) {
+    days.set(day.date, { ...day, before: days.get(day.date)?.before ?? day.before })
+  }
+  return [...days.values()]
+    .filter((day) => day.before !== day.after)
+    .sort((a, b) => a.date.localeCompare(b.date))
+}
+
 function answersTo(periodId: string, actions: readonly Action[]): Answer[] {
   return ofKind(actions, "confirmHours", "disputeHours").filter(
     ({ payload }) => payload.periodId === periodId,
@@ -39,15 +54,13 @@ export function withQueuedAnswer(period: PayPeriod, actions: readonly Action[]):
   if (!answer || !canAnswerPayPeriod(period.state))
     return { ...period, queued: false, refusedAnswer }
 
-  const state = answer.kind === "confirmHours" ? "confirmed" : "disputed"
+  const disputeReason = answer.kind === "disputeHours" ? answer.payload.reason : undefined
+  const state = disputeReason ? "disputed" : "confirmed"
   return {
     ...period,
-    ...(answer.kind === "disputeHours" && {
-      disputeReason: answer.payload.reason,
-      adminNote: null,
-    }),
+    ...(disputeReason && { disputeReason, adminNote: null }),
     state,
-    history: [...period.history, { state, at: answer.createdAt }],
+    history: [...period.history, { state, at: answer.createdAt, disputeReason }],
     queued: true,
     refusedAnswer,
   }

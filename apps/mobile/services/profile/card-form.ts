@@ -23,6 +23,10 @@ const cardFormSchema = z.object({
   picking: z.boolean(),
   /** The clientId of the refused card that this corrects. */
   corrects: z.string().optional(),
+  /** The clientIds of the held cards that this takes the place of. */
+  replaces: z.array(z.string()).optional(),
+  /** The photo of the card being corrected, which the server has already. */
+  photoUrl: z.string().optional(),
 })
 export type CardForm = z.infer<typeof cardFormSchema>
 

@@ -7,6 +7,7 @@ import {
   type Compliance,
   currentCards,
   type Site,
+  unsignedRamsTitles,
   type Worker,
 } from "@cwc/domain"
 import { type Action, ofKind } from "@/services/queue/action"
@@ -41,13 +42,22 @@ export function heldCards(
       queued: true,
       photo: photo && { fileName: fileName(clientId, photo), type: photo.type },
     }))
-  const sent = stored.map((card) => ({
-    ...card,
-    queued: false,
-    photo: { url: card.photoUrl, type: "image/jpeg" as const },
-  }))
+  const gone = ofKind(actions, "addCertification", "removeCertification")
+    .filter((action) => !action.refused)
+    .flatMap(({ kind, payload }) =>
+      kind === "removeCertification" ? payload.cardClientId : (payload.replaces ?? []),
+    )
+  const sent = stored
+    .filter(
+      (card) => !card.removedAt && !stored.some((other) => other.replaces?.includes(card.clientId)),
+    )
+    .map((card) => ({
+      ...card,
+      queued: false,
+      photo: { url: card.photoUrl, type: "image/jpeg" as const },
+    }))
   // Oldest first, so that of two with the same expiry date the later addition stands.
-  const cards = [...sent.reverse(), ...queued]
+  const cards = [...sent.reverse(), ...queued].filter((card) => !gone.includes(card.clientId))
   const current = currentCards(cards).sort((a, b) => a.expiresOn.localeCompare(b.expiresOn))
   const replaced = cards.filter((card) => !current.includes(card)).reverse()
   return [
@@ -71,19 +81,12 @@ export function complianceOf(
   if (!cards || !sites || !assignments) {
     return { status: me.complianceStatus, reasons: me.complianceReasons }
   }
-  const unsigned = sites
-    .flatMap((site) => (site.active ? site.rams : []))
-    .filter(
-      (rams) =>
-        !assignments.some(
-          ({ state, document }) =>
-            state === "signed" && document.id === rams.id && document.version >= rams.version,
-        ),
-    )
+  const siteRams = sites.flatMap((site) => (site.active ? site.rams : []))
+  const signed = assignments.flatMap(({ state, document }) => (state === "signed" ? document : []))
   return assessCompliance({
     certifications: cards,
     requiredCertTypes: me.requiredCertTypes,
-    unsignedRamsTitles: [...new Set(unsigned.map((rams) => rams.title))].sort(),
+    unsignedRamsTitles: unsignedRamsTitles(siteRams, signed),
     today,
   })
 }

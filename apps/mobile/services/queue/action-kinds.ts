@@ -136,11 +136,17 @@ const KINDS: { [Kind in ActionKind]: KindDefinition<Kind> } = {
       const {
         clientId,
         payload,
-        uploadedUrls: [photoUrl = ""],
+        uploadedUrls: [photoUrl = payload.photoUrl ?? ""],
       } = action
       const body: CertificationRequest = { ...payload, clientId, photoUrl }
       return [...uploads(action, "certification"), post("/certifications", "certifications", body)]
     },
+  },
+  removeCertification: {
+    label: ({ type }) => `Remove ${type}`,
+    steps: ({ clientId, payload }) => [
+      post(`/certifications/${payload.cardClientId}/remove`, "certifications", { clientId }),
+    ],
   },
   requestDeletion: {
     label: () => "Request data deletion",

@@ -74,7 +74,15 @@ const PAYLOAD_SCHEMAS = {
     amountPence: z.number(),
     description: z.string(),
   }),
-  addCertification: z.object({ type: z.string(), number: z.string(), expiresOn: z.string() }),
+  addCertification: z.object({
+    type: z.string(),
+    number: z.string(),
+    expiresOn: z.string(),
+    replaces: z.array(z.string()).optional(),
+    /** In place of an attachment, where a correction keeps the photo already sent. */
+    photoUrl: z.string().optional(),
+  }),
+  removeCertification: z.object({ cardClientId: z.string(), type: z.string() }),
   requestDeletion: z.object({}),
 }
 

@@ -1,8 +1,10 @@
 import { extensionOf, type FileType } from "@cwc/domain"
 import pLimit from "p-limit"
+import { withoutPadding } from "@/lib/pdf-padding"
 import { files } from "@/services/device/files"
 import { diskFull } from "@/services/disk-full"
 import type { CacheFolder } from "./cache-folder"
+import { noteOpened, openedFiles } from "./opened-files"
 
 interface ServerFile {
   url: string
@@ -13,9 +15,9 @@ interface ServerFile {
 export type AnyFile = ServerFile | { fileName: string; type: FileType }
 
 export interface Downloads {
-  /** The name of the file on this phone, fetching it first if need be. */
+  /** The name of the file on this phone, fetching it first if need be. It is kept while there is room. */
   fetch(file: AnyFile): Promise<string>
-  /** Fetches these PDFs so that they open with no signal. The first call clears out the rest. */
+  /** Fetches these PDFs so that they open with no signal. */
   keepOffline(urls: readonly string[]): Promise<void>
 }
 
@@ -30,40 +32,57 @@ export function createDownloads(
   folder: CacheFolder,
 ): Downloads {
   const underWay = new Map<string, Promise<string>>()
+  const opening = new Set<ServerFile>()
   const oneAtATime = pLimit(1)
-  let clearedOut = false
+  const tidying = pLimit(1)
+  let keptOffline: ServerFile[] | undefined
 
   async function fetchIfAbsent(file: ServerFile): Promise<string> {
     const name = nameFor(file)
     if (!(await files.exists(folder.pathTo(name)))) {
-      await folder.write(name, await download(file.url)).catch(diskFull)
+      const bytes = await download(file.url)
+      const content = file.type === "application/pdf" ? withoutPadding(bytes) : bytes
+      await folder.write(name, content).catch(diskFull)
     }
     return folder.pathTo(name)
   }
 
-  async function fetch(file: AnyFile): Promise<string> {
-    if ("fileName" in file) return file.fileName
+  function fetchOnce(file: ServerFile): Promise<string> {
     const fetching =
       underWay.get(file.url) ?? fetchIfAbsent(file).finally(() => underWay.delete(file.url))
     underWay.set(file.url, fetching)
     return fetching
   }
 
-  async function clearOut(wanted: ServerFile[]): Promise<void> {
-    const kept = new Set(wanted.map((file) => folder.pathTo(nameFor(file))))
+  /** Nothing goes until it is known what must stay. */
+  async function clearOut(): Promise<void> {
+    if (!keptOffline) return
+    const opened = (await openedFiles(folder)).map((file) => file.name)
     const held = await files.list(folder.pathTo(FOLDER))
+    const inUse = [...keptOffline, ...opening].map((file) => folder.pathTo(nameFor(file)))
+    const kept = new Set([...inUse, ...opened])
     await Promise.all(held.filter((name) => !kept.has(name)).map((name) => files.remove(name)))
   }
 
   return {
-    fetch,
+    async fetch(file) {
+      if ("fileName" in file) return file.fileName
+      opening.add(file)
+      try {
+        const name = await fetchOnce(file)
+        // A full disk must not stop a file that is already here from opening.
+        await tidying(() => noteOpened(folder, name).then(clearOut)).catch(() => {})
+        return name
+      } finally {
+        opening.delete(file)
+      }
+    },
     keepOffline: (urls) =>
       oneAtATime(async () => {
-        const wanted = urls.map((url): ServerFile => ({ url, type: "application/pdf" }))
-        if (!clearedOut) await clearOut(wanted)
-        clearedOut = true
+        keptOffline = urls.map((url) => ({ url, type: "application/pdf" }))
+        await tidying(clearOut)
         // One that fails is tried again next time, and must not hold back the rest.
-        for (const file of wanted) await fetch(file).catch(() => {})
+        for (const file of keptOffline) await fetchOnce(file).catch(() => {})
       }),
   }
 }

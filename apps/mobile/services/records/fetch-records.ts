@@ -9,10 +9,11 @@ export async function fetchRecords<Name extends ResourceName>(
   signal: AbortSignal,
   cursor?: string,
 ): Promise<Page<RecordOf<Name>>> {
-  const { path, schema, keep } = RESOURCES[name]
+  const { path, schema, keep, filters } = RESOURCES[name]
   if (keep === "one") return { items: [await api.get(path, schema, signal)], nextCursor: null }
 
   const query = new URLSearchParams({
+    ...filters,
     ...(keep === "all" ? {} : { limit: String(keep) }),
     ...(cursor ? { cursor } : {}),
   })

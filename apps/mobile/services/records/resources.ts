@@ -22,7 +22,12 @@ const DEFINITIONS = {
   attendance: { path: "/attendance", schema: attendanceSchema, keep: 3 },
   assignments: { path: "/assignments", schema: assignmentSchema, keep: "all" },
   certifications: { path: "/certifications", schema: certificationSchema, keep: "all" },
-  payPeriods: { path: "/pay-periods", schema: payPeriodSchema, keep: HISTORY_PAGE },
+  payPeriods: {
+    path: "/pay-periods",
+    schema: payPeriodSchema,
+    filters: { includeVoid: "true" },
+    keep: HISTORY_PAGE,
+  },
   claims: { path: "/claims", schema: claimSchema, keep: HISTORY_PAGE },
   signingHistory: {
     path: "/signing-history",
@@ -39,6 +44,7 @@ export type RecordOf<Name extends ResourceName> = z.infer<(typeof DEFINITIONS)[N
 export const RESOURCES = DEFINITIONS as {
   [Name in ResourceName]: {
     path: string
+    filters?: Record<string, string>
     schema: z.ZodType<RecordOf<Name>>
     keep: "one" | "all" | number
   }

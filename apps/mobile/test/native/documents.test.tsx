@@ -35,6 +35,10 @@ test("a RAMS is signed only from its end, a full disk loses nothing, and the sta
   await openTab("Documents")
   await fireEvent.press(await screen.findByRole("radio", { name: "Policy" }))
   await see("None of this type")
+  await see("This filter hides something that you need to sign")
+  await openTab("Home")
+  await openTab("Documents")
+  await see("To sign")
   await fireEvent.press(screen.getByRole("radio", { name: "RAMS" }))
   await openRams()
   await see("Page 1 of 3")
@@ -42,6 +46,9 @@ test("a RAMS is signed only from its end, a full disk loses nothing, and the sta
   expect(button("Read and sign")).toBeDisabled()
   await phone.scrollPdf(1)
   await readAndDraw()
+  await press("Cancel")
+  await screen.findByLabelText("Your signature")
+  await press("Continue")
 
   phone.diskFull = true
   await press("Confirm and sign")
@@ -54,6 +61,7 @@ test("a RAMS is signed only from its end, a full disk loses nothing, and the sta
   await see("Page 1 of 4")
   await press("Save or share")
   await eventually(() => expect(phone.shared).toHaveLength(1))
+  expect(phone.shared[0]!.name).toBe(`${RAMS_TITLE} - Stamped copy of version 1.pdf`)
   const [{ stampedCopyUrl }] = await listOn(worker, "/assignments")
   expect(Buffer.from(phone.shared[0]!.bytes).equals(await worker.api.get(stampedCopyUrl))).toBe(
     true,
@@ -169,4 +177,39 @@ test("a download gives way to a check-in and its signature, then starts again", 
     "POST /declarations",
     download,
   ])
+})
+
+test("with no signal, Profile lists what was signed, and a copy opened before a restart still opens", async () => {
+  const { worker, site } = await seedWithRams()
+  await reachHome(worker)
+  intercept(/^GET \/signing-history/, dropRequest)
+  await checkInAt(site)
+  await signRams()
+  await press("Stamped copy")
+  await see("Page 1 of 4")
+  await restart()
+  await see("All synced")
+  await openTab("Documents")
+  await see("Stamped")
+  await phone.setAirplaneMode(true)
+
+  await openTab("Profile")
+  await see(/^Declaration · /)
+  await press(new RegExp(`^${RAMS_TITLE}`))
+  await see("Page 1 of 4")
+})
+
+test("past the size limit the files opened longest ago go, and a site's RAMS never does", async () => {
+  const { createDownloads } = require("@/services/records/downloads")
+  const { cacheFolderOf } = require("@/services/records/cache-folder")
+  const large = new Uint8Array(40 * 1024 * 1024).fill(1)
+  const downloads = createDownloads(
+    async () => large,
+    cacheFolderOf("ann", new AbortController().signal),
+  )
+  await downloads.keepOffline(["/files/rams"])
+  for (const id of ["rams", "a", "b", "a", "c"])
+    await downloads.fetch({ url: `/files/${id}`, type: "application/pdf" })
+  const held = [...phone.files.keys()].flatMap((path) => /files\/(\w+)\.pdf$/.exec(path)?.[1] ?? [])
+  expect(held.sort()).toEqual(["a", "c", "rams"])
 })

@@ -16,16 +16,17 @@ import { addReceipt, draftsOnDisk, openExpenses, seePayStatus, startClaim } from
 
 const signOut = () => act(() => require("@/services/session/session").signOut())
 
-test("a kill behind the camera keeps what was typed, and on Android the photo", async () => {
+test("a kill behind the photo picker keeps what was typed, and on Android the photo", async () => {
   await startClaim()
   phone.nextPick = [{ name: "till.jpg", bytes: await sampleFiles().photoJpeg() }]
   phone.killedWhilePicking = true
   await press("Add receipt")
-  await press("Take a photo")
+  await press("Choose from photos")
   await eventually(() => expect(phone.killedWhilePicking).toBe(false))
   await restart()
   await eventually(() => screen.getByDisplayValue("Parking at the wharf"))
   expect(screen.queryAllByText("till.jpg")).toHaveLength(Platform.OS === "android" ? 1 : 0)
+  if (Platform.OS === "ios") await see(/^The app closed while you were adding a receipt/)
 })
 
 test("a kill between queueing a claim and dropping its draft leaves one claim", async () => {

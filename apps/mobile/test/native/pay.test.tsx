@@ -73,6 +73,45 @@ describe("hours", () => {
     ])
   })
 
+  test("a typed reason outlives a kill; a correction shows before and after, with every note", async () => {
+    const { admin, period } = await openPeriod(/^2 Mar to/, "2026-03-02", "2026-03-08")
+    const path = `/admin/pay-periods/${period.id}`
+    await press("Dispute")
+    await type("Reason", "Sunday was longer")
+    await restart()
+    await openTab("Pay")
+    await press(/^2 Mar to/)
+    await press("Dispute")
+    expect(await screen.findByLabelText("Reason")).toHaveDisplayValue("Sunday was longer")
+    await press("Send dispute")
+    await seePayStatus("Disputed")
+
+    const [monday, sunday] = period.entries
+    await admin.patch(path, {
+      entries: [monday, { ...sunday, hours: 9 }],
+      adminNote: "From the gate log",
+    })
+    await admin.patch(path, { entries: [monday, { ...sunday, hours: 9.3333 }] })
+    await admin.post(`${path}/state`, { state: "resolved", adminNote: "Sorry about that" })
+    await awaitRefresh()
+    for (const words of [
+      "Was 7 h 30 min, now 9 h 20 min",
+      "“Sunday was longer”",
+      "“From the gate log”",
+      "“Sorry about that”",
+      "16 h 50 min",
+    ])
+      await see(words)
+    await press("Dispute")
+    expect(await screen.findByLabelText("Reason")).toHaveDisplayValue("")
+    await press("Back")
+
+    await admin.post(`${path}/state`, { state: "void", adminNote: "Wrong week" })
+    await awaitRefresh()
+    await seePayStatus("Withdrawn")
+    expect(screen.queryByRole("button", { name: "Confirm" })).toBeNull()
+  })
+
   test.each([
     ["2026-03-29", "2026-03-30", "29 Mar to 30 Mar 2026", ["Sun 29 Mar", "Mon 30 Mar"]],
     ["2026-10-25", "2026-10-26", "25 Oct to 26 Oct 2026", ["Sun 25 Oct", "Mon 26 Oct"]],
@@ -176,7 +215,7 @@ describe("expenses", () => {
 
   test("field case: killed after the first of two receipts uploads, one claim has both", async () => {
     const { worker } = await startClaim()
-    await addReceipt("till.jpg", "Choose from photos")
+    await addReceipt("till.jpg")
     await addReceipt("parking.pdf")
     const uploads = holdReplies("POST /uploads")
     await press("Submit claim")

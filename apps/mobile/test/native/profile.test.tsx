@@ -74,6 +74,8 @@ test("a card added with no signal changes the badge at once, and arrives after a
   await press("Choose expiry date from a calendar")
   await phone.pickDate(IN_TEN_DAYS)
   await addPhoto("Take a photo")
+  await press("Take photo")
+  await press("Use photo")
   await see("Card photo")
   phone.diskFull = true
   await press("Save certification")

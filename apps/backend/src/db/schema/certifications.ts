@@ -25,6 +25,7 @@ export const certifications = pgTable(
     expiresOn: date().notNull(),
     photoFileId: uuid().notNull(),
     verified: boolean().notNull().default(false),
+    replaces: uuid().array().notNull().default([]),
     /** The row is kept, or a late repeat of its request would add the card again. */
     removedAt: instant(),
     createdAt: instant()

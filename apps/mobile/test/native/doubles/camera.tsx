@@ -1,6 +1,7 @@
-import { useEffect, useEffectEvent } from "react"
+import { useEffect, useEffectEvent, useImperativeHandle } from "react"
 import { View } from "react-native"
 import { permissionResponse, prompt } from "./permissions"
+import { cached } from "./pickers"
 import { native, state } from "./state"
 import { usePhoneEvent } from "./use-phone-event"
 
@@ -14,13 +15,21 @@ export const Camera = {
   }),
 }
 
+const takePictureAsync = native(() => {
+  const [inView] = state.nextPick ?? []
+  if (!inView || state.permissions.camera !== "granted") throw new Error("Failed to capture image")
+  return { uri: cached(inView.bytes, ".jpg") }
+})
+
 function setTorch(on: boolean) {
   state.torchOn = on
 }
 
 /** Reports a code several times in a row, and only with permission. */
 export function CameraView({
+  ref,
   enableTorch,
+  onCameraReady,
   barcodeScannerSettings,
   onBarcodeScanned,
   onMountError,
@@ -34,6 +43,10 @@ export function CameraView({
   }
   usePhoneEvent("qr", scan)
   usePhoneEvent("camera-failure", () => onMountError?.({ message: "Camera is in use" }))
+
+  useImperativeHandle(ref, () => ({ takePictureAsync }))
+  const reportReady = useEffectEvent(() => onCameraReady?.())
+  useEffect(() => void reportReady(), [])
 
   const scanAtStart = useEffectEvent(scan)
   useEffect(() => scanAtStart(), [])

@@ -7,13 +7,14 @@ import { usePhoneEvent } from "./use-phone-event"
 
 function countPages(bytes: Uint8Array) {
   const raw = Buffer.from(bytes).toString("latin1")
+  if (raw.includes("/Encrypt")) throw new Error("Password required or incorrect password.")
   const packed = Array.from(raw.matchAll(/\/ObjStm[^]*?stream\r?\n([^]*?)endstream/g), ([, data]) =>
     inflateSync(Buffer.from(data!, "latin1")).toString("latin1"),
   )
   const trees =
     [raw, ...packed].join("").match(/<<(?:(?!<<|>>)[^])*\/Type\s*\/Pages\b[^]*?>>/g) ?? []
   const count = Math.max(0, ...trees.map((tree) => Number(/\/Count\s+(\d+)/.exec(tree)?.[1] ?? 0)))
-  if (!raw.startsWith("%PDF-") || !raw.includes("%%EOF") || count === 0)
+  if (!raw.slice(0, 1024).includes("%PDF-") || !raw.slice(-1024).includes("%%EOF") || count === 0)
     throw new Error("Load pdf failed.")
   return count
 }
@@ -23,7 +24,7 @@ function show(pdf: typeof state.openPdf) {
 }
 
 /** Reads the real file. It has no scroll-end event, and short last pages never become current. */
-export default function Pdf({ ref, source, trustAllCerts = true, ...events }: any) {
+export default function Pdf({ ref, source, trustAllCerts = true, singlePage, ...events }: any) {
   if (trustAllCerts || !source.uri.startsWith("file://")) {
     throw new Error("The PDF view must be given a local file, with trustAllCerts off.")
   }
@@ -47,7 +48,7 @@ export default function Pdf({ ref, source, trustAllCerts = true, ...events }: an
       .then(countPages)
       .then(
         (pageCount) => {
-          show({ uri, pageCount, page: 1 })
+          if (!singlePage) show({ uri, pageCount, page: 1 })
           events.onLoadComplete?.(pageCount, uri, { width: 595, height: 842 })
         },
         (error) => events.onError?.(error),
@@ -55,7 +56,7 @@ export default function Pdf({ ref, source, trustAllCerts = true, ...events }: an
   )
   useEffect(() => {
     void load(source.uri)
-    return () => show(null)
-  }, [source.uri])
+    return singlePage ? undefined : () => show(null)
+  }, [source.uri, singlePage])
   return <View testID="pdf" />
 }

@@ -3,10 +3,9 @@ import { extname } from "node:path"
 import { Platform } from "react-native"
 import { File, Paths } from "./file-system"
 import { host } from "./host"
-import { permissionResponse, prompt } from "./permissions"
 import { killProcess, native, state } from "./state"
 
-function cached(bytes: Uint8Array, extension: string) {
+export function cached(bytes: Uint8Array, extension: string) {
   const copy = new File(Paths.cache, `${randomUUID()}${extension}`)
   copy.write(bytes)
   return copy.uri
@@ -38,14 +37,6 @@ function pickPhotos() {
 }
 
 export const imagePicker = {
-  requestCameraPermissionsAsync: native(() => {
-    prompt("camera")
-    return permissionResponse("camera")
-  }),
-  launchCameraAsync: native(() => {
-    if (state.permissions.camera !== "granted") throw new Error("Missing camera permission")
-    return pickPhotos()
-  }),
   launchImageLibraryAsync: native(pickPhotos),
   getPendingResultAsync: native(() => {
     const result = state.pendingPick
@@ -72,9 +63,9 @@ function manipulate(uri: string) {
         .resize({ width })
         .raw()
         .toBuffer({ resolveWithObject: true })
-      const saveAsync = native(async (options: { format: "jpeg" | "png"; compress: number }) => {
+      const saveAsync = native(async (options: { format: "jpeg" | "png"; compress?: number }) => {
         const image = host.sharp(data, { raw: info })
-        const quality = Math.round(options.compress * 100)
+        const quality = options.compress && Math.round(options.compress * 100)
         const bytes = await image.toFormat(options.format, { quality }).toBuffer()
         return { uri: cached(bytes, `.${options.format}`), width: info.width, height: info.height }
       })

@@ -26,12 +26,12 @@ export async function startClaim() {
   return seeded
 }
 
-export async function addReceipt(name: string, source = "Take a photo") {
+export async function addReceipt(name: string) {
   const isPdf = name.endsWith(".pdf")
   const { samplePdf, photoJpeg } = sampleFiles()
   phone.nextPick = [{ name, bytes: await (isPdf ? samplePdf(1) : photoJpeg()) }]
   await press("Add receipt")
-  await press(isPdf ? "Choose a PDF" : source)
+  await press(isPdf ? "Choose a PDF" : "Choose from photos")
   await see(name)
   await eventually(() => expect(screen.queryByText("Take a photo")).toBeNull())
 }

@@ -1,0 +1,40 @@
+import { formatDate } from "@cwc/domain"
+import type { ReactElement } from "react"
+import { ConfirmDialog } from "@/components/ui/confirm-dialog"
+import { Row, RowGroup } from "@/components/ui/row"
+import type { HeldCard } from "@/services/profile/cards"
+
+interface ReplaceCardDialogProps {
+  sameType: HeldCard[]
+  /** Given the clientIds of the cards to replace. */
+  onAnswer: (replaces: string[]) => Promise<void>
+  onCancel: () => void
+}
+
+export function ReplaceCardDialog({
+  sameType,
+  onAnswer,
+  onCancel,
+}: ReplaceCardDialogProps): ReactElement {
+  return (
+    <ConfirmDialog
+      title="Does this replace your other card?"
+      message="If you keep both, the one that expires last is the one that counts."
+      onCancel={onCancel}
+      answers={[
+        { label: "Replace it", run: () => onAnswer(sameType.map((card) => card.clientId)) },
+        { label: "Keep both", weight: "secondary", run: () => onAnswer([]) },
+      ]}
+    >
+      <RowGroup>
+        {sameType.map(({ clientId, type, number, expiresOn }) => (
+          <Row
+            key={clientId}
+            title={type}
+            detail={`No. ${number} · Expiry ${formatDate(expiresOn)}`}
+          />
+        ))}
+      </RowGroup>
+    </ConfirmDialog>
+  )
+}
