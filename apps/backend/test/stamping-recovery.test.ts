@@ -55,6 +55,7 @@ test("a copy that is finished twice, or after its worker's erasure, is not store
     return system.$count(files, eq(files.workerId, worker.id))
   }
   expect(await finishLate()).toBe(2)
+  await company.admin.post(`/admin/workers/${worker.id}/deactivate`)
   await company.admin.post(`/admin/workers/${worker.id}/erase`)
   expect(await finishLate()).toBe(0)
 })
@@ -64,6 +65,7 @@ test("erasing workers as they sign leaves nothing of theirs, and stamping goes o
     const worker = await company.addWorker()
     await sign(worker, await giveDocument(company, worker))
     await sleep(delay)
+    await company.admin.post(`/admin/workers/${worker.id}/deactivate`)
     await company.admin.post(`/admin/workers/${worker.id}/erase`)
     const next = await company.addWorker()
     const assignment = await giveDocument(company, next)

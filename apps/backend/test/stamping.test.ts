@@ -4,6 +4,7 @@ import { eq, sql } from "drizzle-orm"
 import { afterAll, expect, test } from "vitest"
 import { files } from "../src/db/schema/files"
 import { sha256Hex } from "../src/secrets"
+import { apiClient } from "./support/api"
 import { pagePicture, pageTexts } from "./support/poppler"
 import { giveDocument, sign, stampedCopyUrl } from "./support/records"
 import { samplePdf } from "./support/sample-files"
@@ -158,4 +159,16 @@ test.each([
 
 test("an edit-protected PDF with a wrong startxref is refused, since its pages would be lost", async () => {
   await expect(company.addDocument(misindexed(editProtected))).rejects.toThrow("damaged")
+})
+
+test("a site manager can open the stamped copy of a PDF that had to be repaired", async () => {
+  const { copy, worker, assignment } = await stamp(misindexed(pdf))
+  const site = await company.addSite([worker], { ramsDocIds: [assignment.documentId] })
+  const { key } = await company.admin.post("/admin/keys", {
+    name: "Manager",
+    role: "site_manager",
+    siteIds: [site.id],
+  })
+  const opened = await apiClient(server.url, key).get(await stampedCopyUrl(worker, assignment))
+  expect(opened.equals(copy)).toBe(true)
 })
