@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto"
 import { sql } from "drizzle-orm"
 import { afterAll, expect, test } from "vitest"
 import { idempotencyKeys } from "../src/db/schema/idempotency"
-import { sweepIdempotencyKeys } from "../src/http/idempotency"
+import { idempotencyKeySweep } from "../src/http/idempotency"
 import { apiClient, boundaryAround, form } from "./support/api"
 import { samplePdf } from "./support/sample-files"
 import { startTestServer } from "./support/test-server"
@@ -111,6 +111,6 @@ test("erasing a worker leaves no answer that names them, and a late retry doesn'
 test("keys are swept away after a day", async () => {
   await system.update(idempotencyKeys).set({ createdAt: sql`now() - interval '25 hours'` })
   await admin.post("/admin/sites", siteNamed("Recent Yard"), newKey())
-  await sweepIdempotencyKeys(system)
+  await idempotencyKeySweep.run((work) => server.database.transact({ role: "system" }, work))
   expect(await system.$count(idempotencyKeys)).toBe(1)
 })

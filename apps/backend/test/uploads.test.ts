@@ -5,6 +5,7 @@ import sharp from "sharp"
 import { afterAll, expect, test } from "vitest"
 import { files } from "../src/db/schema/files"
 import { form } from "./support/api"
+import { checkIn } from "./support/check-in"
 import { photoJpeg, samplePdf, signaturePng } from "./support/sample-files"
 import { startTestServer } from "./support/test-server"
 
@@ -31,6 +32,21 @@ test("a file is served to its owner and employer, and to nobody else", async () 
     expect(await stranger.send("GET", url)).toMatchObject({ status: 404, body: missing.body })
   }
   expect((await server.anonymous.send("GET", url)).status).toBe(401)
+})
+
+test("staff opening a worker's file is logged as a read of its kind of record", async () => {
+  const looked = await company.addWorker()
+  const { declaration } = await checkIn(looked, await company.addSite([looked]))
+  const reads = async () =>
+    (await looked.api.get("/me/access-log")).items
+      .map(({ action }) => action)
+      .filter((action) => /^(claims|declarations)\.read/.test(action))
+      .sort()
+  const urls = [declaration.signatureUrl, await looked.upload("receipt", await photoJpeg())]
+  for (const url of urls) await looked.api.get(url)
+  expect(await reads()).toEqual([])
+  for (const url of urls) await company.admin.get(url)
+  expect(await reads()).toEqual(["claims.read", "declarations.read"])
 })
 
 test("a photo loses its metadata", async () => {
@@ -144,8 +160,9 @@ test("every kind of PNG is accepted, and looks the same afterwards", async () =>
   }
 })
 
+const smallPdf = await samplePdf()
 const largePdf = (size: number) =>
-  Buffer.concat([Buffer.from("%PDF-"), randomBytes(size), Buffer.from("%%EOF")])
+  Buffer.concat([smallPdf, Buffer.from(`%${randomBytes(size / 2).toString("hex")}`)])
 
 test("large uploads sent together are each stored whole, past stalled and refused ones", async () => {
   const stalled = request(`${server.url}/uploads`, {

@@ -41,6 +41,27 @@ export function extensionOf(type: FileType): string {
 
 const asLatin1 = (bytes: Uint8Array): string => String.fromCharCode(...bytes)
 
+/** PDF readers look this far for the opening, past a byte-order mark or a stray line. */
+const PDF_OPENING_BYTES = 1024
+const PDF_END = "%%EOF"
+
+function opensAs(type: FileType, bytes: Uint8Array): boolean {
+  const { opensWith } = FORMATS[type]
+  const length = type === "application/pdf" ? PDF_OPENING_BYTES : opensWith.length
+  return asLatin1(bytes.subarray(0, length)).includes(opensWith)
+}
+
+/** Padding may follow a PDF's last end mark, but not the start of a revision that never ends. */
+function reachesItsEnd(pdf: Uint8Array): boolean {
+  for (let at = pdf.length; at > 0; ) {
+    at = pdf.lastIndexOf(PDF_END.charCodeAt(0), at - 1)
+    if (asLatin1(pdf.subarray(at, at + PDF_END.length)) === PDF_END) {
+      return !/\d\s+\d+\s+obj\b/.test(asLatin1(pdf.subarray(at, at + PDF_OPENING_BYTES)))
+    }
+  }
+  return false
+}
+
 export type FileVerdict =
   | { ok: true; type: FileType }
   | { ok: false; cause: "empty" | "too_large" | "wrong_type" | "truncated"; message: string }
@@ -58,8 +79,7 @@ export function inspectFile(purpose: FilePurpose, bytes: Uint8Array): FileVerdic
   const oversize = oversizeMessage(purpose, bytes.length)
   if (oversize) return { ok: false, cause: "too_large", message: oversize }
 
-  const opening = asLatin1(bytes.subarray(0, 8))
-  const type = types.find((allowed) => opening.startsWith(FORMATS[allowed].opensWith))
+  const type = types.find((allowed) => opensAs(allowed, bytes))
   if (!type) {
     const names = types
       .map((allowed) => FORMATS[allowed].name)
@@ -67,7 +87,7 @@ export function inspectFile(purpose: FilePurpose, bytes: Uint8Array): FileVerdic
       .replace(/, (?=\w+$)/, " or ")
     return { ok: false, cause: "wrong_type", message: `That ${noun} isn't a ${names} file.` }
   }
-  if (type === "application/pdf" && !asLatin1(bytes.subarray(-2048)).includes("%%EOF")) {
+  if (type === "application/pdf" && !reachesItsEnd(bytes)) {
     return { ok: false, cause: "truncated", message: "That PDF is cut short. Save it again." }
   }
   return { ok: true, type }

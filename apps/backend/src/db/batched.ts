@@ -1,7 +1,7 @@
-import { setImmediate as endOfTurn } from "node:timers/promises"
+import { setImmediate as letOthersRun } from "node:timers/promises"
 
 /**
- * Serves the calls of one turn of the event loop with one query, whose result they share. Nothing is
+ * Serves calls that arrive together with one query, whose result they share. Nothing is
  * remembered, and the query starts after every call that it serves, so no answer is older than its question.
  */
 export function batched<Result>(
@@ -10,7 +10,7 @@ export function batched<Result>(
   let gathering: { keys: string[]; result: Promise<Result> } | undefined
 
   async function queryGathered(): Promise<Result> {
-    await endOfTurn()
+    await letOthersRun()
     const keys = gathering?.keys ?? []
     gathering = undefined
     return query(keys)

@@ -33,10 +33,13 @@ end $$`
 
 // Nor storage. Files are compressed already, and a slice of one can then be read on its own.
 const STORE_FILES_AS_THEY_ARE = `
-do $$ begin
-  if exists (select from pg_attribute
-    where attrelid = 'files'::regclass and attname = 'content' and attstorage <> 'e')
-  then alter table files alter content set storage external; end if;
+do $$ declare entry record; begin
+  for entry in select attrelid::regclass as name from pg_attribute
+    where attrelid in ('files'::regclass, 'file_slices'::regclass)
+      and attname = 'content' and attstorage <> 'e'
+  loop
+    execute format('alter table %s alter content set storage external', entry.name);
+  end loop;
 end $$`
 
 // A role that no policy names is shown no rows, so its backup would succeed and be empty. This

@@ -1,40 +1,53 @@
 import { FILE_RULES, type FilePurpose, type FileType, inspectFile } from "@cwc/domain"
-import sharp from "sharp"
+import pLimit from "p-limit"
+import sharp, { type Metadata } from "sharp"
 import { Refusal } from "../http/refusals"
-import { oneAtATime } from "../one-at-a-time"
 import { plainPng } from "./plain-png"
 
 const MAX_PHOTO_PIXELS = 64_000_000
+/** A progressive picture can only be decoded whole, at up to eight bytes for each pixel. */
+const MAX_PROGRESSIVE_PIXELS = 25_000_000
 const MAX_SIGNATURE_PIXELS = 4_000_000
 
 // Each image is decoded once, so a cache would only hold people's photos in memory.
 sharp.cache(false)
 
 // Even a small file can unpack to hundreds of megabytes. Signatures can't, and never wait here.
-const photoLine = oneAtATime()
+const onePhotoAtATime = pLimit(1)
 
 export interface AcceptedFile {
   type: FileType
   content: Buffer
 }
 
-/** Decoding proves that the image is whole; encoding it afresh leaves its metadata behind. */
-async function reEncode(purpose: FilePurpose, type: FileType, sent: Buffer): Promise<Buffer> {
-  const limitInputPixels = purpose === "signature" ? MAX_SIGNATURE_PIXELS : MAX_PHOTO_PIXELS
-  const image = sharp(sent, { limitInputPixels, autoOrient: true, failOn: "error" })
-  // Optimised coding would hold the whole picture in memory, to save a few per cent.
-  const jpeg = { quality: 88, optimiseCoding: false }
-  try {
-    return await (type === "image/png" ? image.png() : image.jpeg(jpeg)).toBuffer()
-  } catch (error) {
-    const { noun } = FILE_RULES[purpose]
+/** Judged from the header, before any memory is spent on the picture. */
+function requireSmallEnough(purpose: FilePurpose, header: Metadata): void {
+  const { noun } = FILE_RULES[purpose]
+  const pixels = header.width * header.height
+  const limit = purpose === "signature" ? MAX_SIGNATURE_PIXELS : MAX_PHOTO_PIXELS
+  if (pixels > limit) {
+    throw new Refusal("bad_file", `That ${noun} is over the ${limit / 1e6} megapixel limit.`)
+  }
+  if (header.isProgressive && pixels > MAX_PROGRESSIVE_PIXELS) {
     throw new Refusal(
       "bad_file",
-      String(error).includes("pixel limit")
-        ? `That ${noun} is over the ${limitInputPixels / 1e6} megapixel limit.`
-        : `That ${noun} is damaged or cut short.`,
+      `That ${noun} is progressive (interlaced), and over the ${MAX_PROGRESSIVE_PIXELS / 1e6} megapixel limit for those. Save it smaller, or as an ordinary JPEG.`,
     )
   }
+}
+
+/** Decoding proves that the image is whole; encoding it afresh leaves its metadata behind. */
+async function reEncode(purpose: FilePurpose, type: FileType, sent: Buffer): Promise<Buffer> {
+  function refuseAsDamaged(): never {
+    throw new Refusal("bad_file", `That ${FILE_RULES[purpose].noun} is damaged or cut short.`)
+  }
+  const image = sharp(sent, { limitInputPixels: false, autoOrient: true, failOn: "error" })
+  requireSmallEnough(purpose, await image.metadata().catch(refuseAsDamaged))
+  // Dark print on a see-through ground would vanish in dark mode.
+  if (purpose !== "signature") image.flatten({ background: "white" })
+  // Optimised coding would hold the whole picture in memory, to save a few per cent.
+  const jpeg = { quality: 88, optimiseCoding: false }
+  return (type === "image/png" ? image.png() : image.jpeg(jpeg)).toBuffer().catch(refuseAsDamaged)
 }
 
 /** Checks a file by its content and gives what is safe to store, or refuses it with the cause. */
@@ -45,10 +58,8 @@ export async function acceptFile(purpose: FilePurpose, sent: Buffer): Promise<Ac
   }
   const { type } = verdict
   if (type === "application/pdf") return { type, content: sent }
-  const plain = type === "image/png" ? await plainPng(sent) : undefined
   const encode = (): Promise<Buffer> => reEncode(purpose, type, sent)
-  return {
-    type,
-    content: plain ?? (await (purpose === "signature" ? encode() : photoLine(encode))),
-  }
+  if (purpose !== "signature") return { type, content: await onePhotoAtATime(encode) }
+  const plain = type === "image/png" ? await plainPng(sent) : undefined
+  return { type, content: plain ?? (await encode()) }
 }

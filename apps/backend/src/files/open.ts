@@ -1,7 +1,8 @@
 import type { FileType } from "@cwc/domain"
-import { eq, sql } from "drizzle-orm"
+import { and, eq, sql } from "drizzle-orm"
 import type { Transact } from "../db/database"
 import { prepared } from "../db/prepared"
+import { fileSlices } from "../db/schema/file-slices"
 import { files } from "../db/schema/files"
 import { found } from "../http/refusals"
 
@@ -16,6 +17,19 @@ const sliceAt = prepared((db) => {
     .where(eq(files.id, sql.placeholder("id")))
 })
 
+const storedSliceAt = prepared((db) =>
+  db
+    .select({ slice: fileSlices.content })
+    .from(fileSlices)
+    .where(
+      and(
+        eq(fileSlices.workerId, sql.placeholder("workerId")),
+        eq(fileSlices.fileId, sql.placeholder("id")),
+        eq(fileSlices.start, sql.placeholder("start")),
+      ),
+    ),
+)
+
 export interface OpenFile {
   type: FileType
   size: number
@@ -24,12 +38,14 @@ export interface OpenFile {
 }
 
 export async function openFile(transact: Transact, id: string): Promise<OpenFile> {
-  const { type, ownSize, baseFileId } = found(
+  const { type, workerId, ownSize, slicedSize, baseFileId } = found(
     await transact((db) =>
       db
         .select({
           type: files.type,
           ownSize: sql<number>`octet_length(${files.content})`,
+          workerId: files.workerId,
+          slicedSize: sql<number>`coalesce(${files.slicedSize}, 0)`,
           baseFileId: files.baseFileId,
         })
         .from(files)
@@ -43,6 +59,11 @@ export async function openFile(transact: Transact, id: string): Promise<OpenFile
     for (let start = 1; start <= ownSize; start += SLICE_BYTES) {
       yield found(await transact((db) => sliceAt(db).execute({ id, start }))).slice
     }
+    for (let start = 0; start < slicedSize; ) {
+      const { slice } = found(await transact((db) => storedSliceAt(db).execute({ workerId, id, start })))
+      yield slice
+      start += slice.length
+    }
   }
-  return { type, size: ownSize + (base?.size ?? 0), slices: readSlices() }
+  return { type, size: ownSize + slicedSize + (base?.size ?? 0), slices: readSlices() }
 }

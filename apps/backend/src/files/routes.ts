@@ -3,37 +3,21 @@ import {
   extensionOf,
   FILE_RULES,
   idSchema,
+  STAFF_ROLES,
   uploadPurposeSchema,
   uploadResultSchema,
 } from "@cwc/domain"
-import { and, eq, sql } from "drizzle-orm"
+import { and, eq } from "drizzle-orm"
 import * as z from "zod"
-import type { Db } from "../db/database"
-import { prepared } from "../db/prepared"
 import { files } from "../db/schema/files"
 import { Download } from "../http/download"
-import { found } from "../http/refusals"
+import { Refusal } from "../http/refusals"
 import { defineRoute, filePartSchema, idParams } from "../http/route"
-import { sha256Hex } from "../secrets"
 import { acceptFile } from "./accept"
+import { logOpening } from "./log-opening"
 import { openFile } from "./open"
+import { storeUpload } from "./store-upload"
 import { fileUrl } from "./urls"
-
-const insertUpload = prepared((db) =>
-  db
-    .insert(files)
-    .values({
-      companyId: sql.placeholder("companyId"),
-      workerId: sql.placeholder("workerId"),
-      clientId: sql.placeholder("clientId"),
-      purpose: sql.placeholder("purpose"),
-      type: sql.placeholder("type"),
-      sha256: sql.placeholder("sha256"),
-      content: sql.placeholder("content"),
-    })
-    .onConflictDoNothing({ target: [files.workerId, files.clientId] })
-    .returning({ id: files.id }),
-)
 
 const upload = defineRoute({
   method: "POST",
@@ -46,38 +30,42 @@ const upload = defineRoute({
   ),
   body: z.object({ clientId: idSchema, purpose: uploadPurposeSchema, file: filePartSchema }),
   response: uploadResultSchema,
-  async handle({ caller, body: { clientId, purpose, file }, autocommit }) {
-    const findOriginal = (db: Db): Promise<{ id: string }[]> =>
-      db
-        .select({ id: files.id })
-        .from(files)
-        .where(and(eq(files.workerId, caller.workerId), eq(files.clientId, clientId)))
+  async handle(context) {
+    const { companyId, workerId } = context.caller
+    const { clientId, purpose, file: sent } = context.body
 
-    const stored = await acceptFile(purpose, file).then(
-      async (accepted) => {
-        const row = { clientId, purpose, sha256: sha256Hex(file), ...caller, ...accepted }
-        const [inserted] = await autocommit((db) => insertUpload(db).execute(row))
-        return inserted ?? found(await autocommit(findOriginal))
-      },
-      async (refusal: unknown) => {
-        // A repeat gets its original, whatever it carries this time.
-        const [original] = await autocommit(findOriginal)
-        if (!original) throw refusal
-        return original
-      },
-    )
-    return { url: fileUrl(stored.id) }
+    /** A repeat gets its original, whatever it carries this time. */
+    async function originalOr(failure: unknown): Promise<string> {
+      const repeated = and(eq(files.workerId, workerId), eq(files.clientId, clientId))
+      const [original] = await context.autocommit((db) =>
+        db.select({ id: files.id }).from(files).where(repeated),
+      )
+      if (!original) throw failure
+      return original.id
+    }
+
+    async function store(): Promise<string> {
+      const { type, content } = await acceptFile(purpose, sent)
+      if (type === "application/pdf") await context.services.stamping.tryOn(content)
+      const accepted = { companyId, workerId, clientId, purpose, sent, type, content }
+      const id = await storeUpload(context, accepted)
+      if (!id) throw new Refusal("already_exists")
+      return id
+    }
+
+    return { url: fileUrl(await store().catch(originalOr)) }
   },
 })
 
 const download = defineRoute({
   method: "GET",
   url: "/files/:id",
-  callers: ["worker", "owner"],
+  callers: ["worker", ...STAFF_ROLES],
   operationId: "downloadFile",
-  summary: "A file, for its owner or their employer",
+  summary: "A file, for its worker, or for staff who may see the record that it belongs to",
   params: idParams,
-  async handle({ params, autocommit }) {
+  async handle({ caller, params, transact, autocommit }) {
+    if (caller.role !== "worker") await transact((db) => logOpening(db, caller, params.id))
     const { type, size, slices } = await openFile(autocommit, params.id)
     return new Download(type, Readable.from(slices, { objectMode: false }), {
       "content-length": String(size),

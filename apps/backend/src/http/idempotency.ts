@@ -1,4 +1,4 @@
-import { STAFF_ROLES } from "@cwc/domain"
+import { HOUR_MS, STAFF_ROLES } from "@cwc/domain"
 import { and, eq, lt, sql } from "drizzle-orm"
 import type { FastifyRequest } from "fastify"
 import pLimit from "p-limit"
@@ -6,6 +6,7 @@ import * as z from "zod"
 import type { Db, Transact } from "../db/database"
 import { idempotencyKeys } from "../db/schema/idempotency"
 import { inSavepoint } from "../db/transactions"
+import type { Sweep } from "../jobs/sweeps"
 import { sha256Hex } from "../secrets"
 import type { NamedCaller } from "./callers"
 import { Download } from "./download"
@@ -122,8 +123,11 @@ export async function forgetAnswers(db: Db, companyId: string): Promise<void> {
     .where(eq(idempotencyKeys.companyId, companyId))
 }
 
-export async function sweepIdempotencyKeys(system: Db): Promise<void> {
-  await system
-    .delete(idempotencyKeys)
-    .where(lt(idempotencyKeys.createdAt, sql`now() - interval '24 hours'`))
+export const idempotencyKeySweep: Sweep = {
+  name: "idempotency keys",
+  everyMs: HOUR_MS,
+  async run(transact) {
+    const isOld = lt(idempotencyKeys.createdAt, sql`now() - interval '24 hours'`)
+    await transact((db) => db.delete(idempotencyKeys).where(isOld))
+  },
 }

@@ -1,6 +1,6 @@
 import { finished } from "node:stream/promises"
 import type { FastifyReply, FastifyRequest } from "fastify"
-import { type Line, oneAtATime } from "../one-at-a-time"
+import pLimit, { type LimitFunction } from "p-limit"
 import { Refusal } from "./refusals"
 import { Spool } from "./spool"
 
@@ -39,10 +39,10 @@ async function readForm(request: FastifyRequest, fileSize: number, spool: Spool)
   return form
 }
 
-/** Waits for this request's turn, which then lasts until it has been answered or dropped. */
-function takeTurn(line: Line, reply: FastifyReply): Promise<void> {
+/** Waits for a place under the limit, and keeps it until the request is answered or dropped. */
+function holdPlace(limit: LimitFunction, reply: FastifyReply): Promise<void> {
   return new Promise((begin) => {
-    void line(async () => {
+    void limit(async () => {
       begin()
       await finished(reply.raw).catch(() => {})
     })
@@ -56,13 +56,13 @@ function takeTurn(line: Line, reply: FastifyReply): Promise<void> {
 export function multipartReader(
   maxFileBytes: number,
 ): (request: FastifyRequest, reply: FastifyReply) => Promise<void> {
-  const largeFiles = oneAtATime()
+  const largeFiles = pLimit(1)
   return async (request, reply) => {
     const spool = new Spool()
     try {
       const { fields, fileField } = await readForm(request, maxFileBytes, spool)
       if (spool.isOnDisk) {
-        await takeTurn(largeFiles, reply)
+        await holdPlace(largeFiles, reply)
         if (reply.raw.destroyed) throw new Refusal("malformed", "That upload was abandoned.")
       }
       if (fileField) fields.set(fileField, await spool.read())

@@ -2,8 +2,20 @@ import { randomUUID } from "node:crypto"
 import { type FileHandle, open, unlink } from "node:fs/promises"
 import { tmpdir } from "node:os"
 import { join } from "node:path"
+import { setTimeout as sleep } from "node:timers/promises"
+import pLimit from "p-limit"
 
 const IN_MEMORY_BYTES = 256 * 1024
+
+// Large uploads share one pace of about 30 MB a second, which leaves the main thread mostly free.
+const oneWriteAtATime = pLimit(1)
+const PACE_BYTES_PER_MS = 32 * 1024
+
+function appendAtPace(file: FileHandle, chunk: Buffer): Promise<unknown> {
+  return oneWriteAtATime(() =>
+    Promise.all([file.appendFile(chunk), sleep(chunk.length / PACE_BYTES_PER_MS)]),
+  )
+}
 
 /** With no name, no other program can open it, and it goes when closed or when the server dies. */
 async function openNamelessFile(): Promise<FileHandle> {
@@ -29,7 +41,7 @@ export class Spool {
       this.#size += chunk.length
       if (this.#size <= IN_MEMORY_BYTES) continue
       this.#file ??= await openNamelessFile()
-      for (const held of this.#chunks.splice(0)) await this.#file.appendFile(held)
+      for (const held of this.#chunks.splice(0)) await appendAtPace(this.#file, held)
     }
   }
 
