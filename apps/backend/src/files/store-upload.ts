@@ -73,9 +73,9 @@ export async function storeUpload(
   { transact, autocommit }: Record<"transact" | "autocommit", Transact>,
   upload: Upload,
 ): Promise<string | undefined> {
-  if (Math.max(upload.sent.length, upload.content.length) > MEGABYTE) {
-    return storeInSlices(transact, upload)
-  }
+  const isLarge = Math.max(upload.sent.length, upload.content.length) > MEGABYTE
+  // A day's pack reads its signatures straight from their rows.
+  if (isLarge && upload.purpose !== "signature") return storeInSlices(transact, upload)
   const row = { sha256: sha256Hex(upload.sent), slicedSize: null, ...upload }
   const [file] = await autocommit((db) => insertFile(db).execute(row))
   return file?.id

@@ -1,7 +1,7 @@
 import type { FilePurpose, FileType } from "@cwc/domain"
 import { type SQL, sql } from "drizzle-orm"
 import type { AnyPgColumn, ForeignKeyBuilder } from "drizzle-orm/pg-core"
-import { check, index, pgTable, primaryKey, text, unique, uuid } from "drizzle-orm/pg-core"
+import { check, index, integer, pgTable, primaryKey, text, unique, uuid } from "drizzle-orm/pg-core"
 import { bytes, companyColumns, instant, ownedReference } from "../columns"
 import { ownerMay, allow, companyRows, ownRows, policies } from "../policies"
 import { belongsToWorker } from "./workers"
@@ -35,6 +35,8 @@ export const files = pgTable(
     /** Of the bytes as they arrived, before any metadata was removed. */
     sha256: text().notNull(),
     content: bytes().notNull(),
+    /** Set for a large receipt or photo, whose bytes are in `file_slices` and not in `content`. */
+    slicedSize: integer(),
     /** A stamped copy is this document's bytes followed by `content`. Read it with `openFile`. */
     baseFileId: uuid(),
     createdAt: instant()
