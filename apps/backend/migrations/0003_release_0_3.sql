@@ -37,6 +37,16 @@ CREATE TABLE "attendance_corrections" (
 );
 --> statement-breakpoint
 ALTER TABLE "attendance_corrections" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "file_slices" (
+	"company_id" uuid NOT NULL,
+	"worker_id" uuid NOT NULL,
+	"file_id" uuid NOT NULL,
+	"start" integer NOT NULL,
+	"content" "bytea" NOT NULL,
+	CONSTRAINT "file_slices_worker_id_file_id_start_pk" PRIMARY KEY("worker_id","file_id","start")
+);
+--> statement-breakpoint
+ALTER TABLE "file_slices" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
 	"company_id" uuid NOT NULL,
 	"key_hash" text NOT NULL,
@@ -213,6 +223,7 @@ ALTER TABLE "assignments" ADD COLUMN "by_hand" boolean DEFAULT false NOT NULL;--
 ALTER TABLE "assignments" ADD COLUMN "withdrawn_at" timestamp(3) with time zone;--> statement-breakpoint
 ALTER TABLE "document_signatures" ADD COLUMN "phone_signed_at" timestamp(3) with time zone;--> statement-breakpoint
 ALTER TABLE "documents" ADD COLUMN "site_id" uuid;--> statement-breakpoint
+ALTER TABLE "files" ADD COLUMN "sliced_size" integer;--> statement-breakpoint
 ALTER TABLE "claim_decisions" ADD COLUMN "actor_name" text;--> statement-breakpoint
 ALTER TABLE "pay_periods" ADD COLUMN "settled" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "period_steps" ADD COLUMN "actor_name" text;--> statement-breakpoint
@@ -239,6 +250,8 @@ ALTER TABLE "access_log_workers" ADD CONSTRAINT "access_log_workers_worker_id_fk
 ALTER TABLE "access_log_workers" ADD CONSTRAINT "access_log_workers_entry_id_fk" FOREIGN KEY ("company_id","entry_id") REFERENCES "public"."access_log"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance_corrections" ADD CONSTRAINT "attendance_corrections_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance_corrections" ADD CONSTRAINT "attendance_corrections_attendance_id_fk" FOREIGN KEY ("worker_id","attendance_id") REFERENCES "public"."attendance"("worker_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "file_slices" ADD CONSTRAINT "file_slices_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "file_slices" ADD CONSTRAINT "file_slices_file_id_fk" FOREIGN KEY ("worker_id","file_id") REFERENCES "public"."files"("worker_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mail_outbox" ADD CONSTRAINT "mail_outbox_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mail_outbox" ADD CONSTRAINT "mail_outbox_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -387,6 +400,15 @@ CREATE POLICY "admin_insert" ON "attendance_corrections" AS PERMISSIVE FOR INSER
 CREATE POLICY "site_manager_select" ON "attendance_corrections" AS PERMISSIVE FOR SELECT TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "site_manager_insert" ON "attendance_corrections" AS PERMISSIVE FOR INSERT TO "cwc_site_manager" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "payroll_select" ON "attendance_corrections" AS PERMISSIVE FOR SELECT TO "cwc_payroll" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "system_all" ON "file_slices" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
+CREATE POLICY "worker_select" ON "file_slices" AS PERMISSIVE FOR SELECT TO "cwc_worker" USING (worker_id = nullif(current_setting('cwc.worker_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "worker_insert" ON "file_slices" AS PERMISSIVE FOR INSERT TO "cwc_worker" WITH CHECK (worker_id = nullif(current_setting('cwc.worker_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "admin_select" ON "file_slices" AS PERMISSIVE FOR SELECT TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and (select true from files f
+  where f.worker_id = file_slices.worker_id and f.id = file_slices.file_id));--> statement-breakpoint
+CREATE POLICY "site_manager_select" ON "file_slices" AS PERMISSIVE FOR SELECT TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and (select true from files f
+  where f.worker_id = file_slices.worker_id and f.id = file_slices.file_id));--> statement-breakpoint
+CREATE POLICY "payroll_select" ON "file_slices" AS PERMISSIVE FOR SELECT TO "cwc_payroll" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and (select true from files f
+  where f.worker_id = file_slices.worker_id and f.id = file_slices.file_id));--> statement-breakpoint
 CREATE POLICY "system_all" ON "idempotency_keys" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
 CREATE POLICY "admin_select" ON "idempotency_keys" AS PERMISSIVE FOR SELECT TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "admin_insert" ON "idempotency_keys" AS PERMISSIVE FOR INSERT TO "cwc_admin" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint

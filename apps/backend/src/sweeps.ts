@@ -1,4 +1,5 @@
 import { keptRecordsSweep } from "./erasure/keep"
+import { idempotencyKeySweep } from "./http/idempotency"
 import type { Sweep } from "./jobs/sweeps"
 import { oldMailSweep } from "./mail/records"
 import { retentionSweep } from "./retention/sweep"
@@ -11,5 +12,6 @@ export const sweeps: readonly Sweep[] = [
   keptRecordsSweep,
   oldMailSweep,
   signInSweep,
+  idempotencyKeySweep,
   staffTokenSweep,
 ]

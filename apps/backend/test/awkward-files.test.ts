@@ -37,7 +37,11 @@ test.each([
 test.each([
   ["cut short and padded with zeros", joined(pdf.subarray(0, -200), ZEROS), /cut short/],
   ["cut short in a later revision", joined(pdf, "\n90 0 obj\n<</Length 99>>stream\n"), /cut short/],
-  ["noise between a PDF's first and last lines", joined("%PDF-1.4\n", randomBytes(4000), "%%EOF"), /damaged/],
+  [
+    "noise between a PDF's first and last lines",
+    joined("%PDF-1.4\n", randomBytes(4000), "%%EOF"),
+    /damaged/,
+  ],
   ["locked", await protectedPdf({ userPassword: "open sesame" }), /locked with a password/],
 ])("a PDF receipt that is %s is refused with the cause", async (_, file, cause) => {
   expect(await sendReceipt(file)).toMatchObject({
@@ -61,6 +65,8 @@ test("a 48-megapixel progressive JPEG is refused from its header, and a small on
 
 test("a see-through picture is put on white, so that it shows on any background", async () => {
   const url = await worker.upload("receipt", await picture(2, 1, "#0000").png().toBuffer())
-  const pixels = await sharp(await worker.api.get(url)).raw().toBuffer()
+  const pixels = await sharp(await worker.api.get(url))
+    .raw()
+    .toBuffer()
   expect([...pixels]).toEqual(Array(6).fill(255))
 })

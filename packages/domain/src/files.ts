@@ -53,7 +53,7 @@ function opensAs(type: FileType, bytes: Uint8Array): boolean {
 
 /** Padding may follow a PDF's last end mark, but not the start of a revision that never ends. */
 function reachesItsEnd(pdf: Uint8Array): boolean {
-  for (let at = pdf.length; at > 0; ) {
+  for (let at = pdf.length; at > 0;) {
     at = pdf.lastIndexOf(PDF_END.charCodeAt(0), at - 1)
     if (asLatin1(pdf.subarray(at, at + PDF_END.length)) === PDF_END) {
       return !/\d\s+\d+\s+obj\b/.test(asLatin1(pdf.subarray(at, at + PDF_OPENING_BYTES)))

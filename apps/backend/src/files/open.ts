@@ -59,8 +59,10 @@ export async function openFile(transact: Transact, id: string): Promise<OpenFile
     for (let start = 1; start <= ownSize; start += SLICE_BYTES) {
       yield found(await transact((db) => sliceAt(db).execute({ id, start }))).slice
     }
-    for (let start = 0; start < slicedSize; ) {
-      const { slice } = found(await transact((db) => storedSliceAt(db).execute({ workerId, id, start })))
+    for (let start = 0; start < slicedSize;) {
+      const { slice } = found(
+        await transact((db) => storedSliceAt(db).execute({ workerId, id, start })),
+      )
       yield slice
       start += slice.length
     }
