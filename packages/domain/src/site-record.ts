@@ -6,6 +6,7 @@ import {
   type TimeSource,
   timeSourceSchema,
 } from "./attendance"
+import { formatInstant } from "./dates"
 import { declarationSchema } from "./declaration"
 import { statementsSchema } from "./declaration-words"
 import { idSchema, instantSchema, paragraphSchema, sha256Schema, versionSchema } from "./fields"
@@ -55,6 +56,16 @@ const correctionSchema = z
   })
   .meta({ id: "AttendanceCorrection" })
 export type Correction = z.infer<typeof correctionSchema>
+
+export function describeCorrection(
+  { at, by, reason, earlier }: Correction,
+  formatTime: (instant: string) => string | null = formatInstant,
+): string {
+  const times = [earlier.startedAt, earlier.endedAt].flatMap((time) =>
+    time ? formatTime(time) : [],
+  )
+  return `${times.join(" to ")} was set aside${by ? ` by ${by}` : ""} on ${formatInstant(at)}: ${reason}`
+}
 
 /** A visit as the office reads it. The optional fields are those that payroll doesn't get. */
 export const siteRecordSchema = attendanceSchema

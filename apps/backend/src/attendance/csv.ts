@@ -1,4 +1,5 @@
 import {
+  describeCorrection,
   describeSource,
   HOUR_MS,
   londonDate,
@@ -15,14 +16,6 @@ const ukTime = (instant: string | null): string | null =>
 function hoursOnSite({ startedAt, endedAt }: SiteRecord): number | null {
   if (!endedAt) return null
   return Number(((Date.parse(endedAt) - Date.parse(startedAt)) / HOUR_MS).toFixed(2))
-}
-
-function correctionsOf({ corrections }: SiteRecord): string {
-  const lines = corrections.map(
-    ({ earlier, by, at, reason }) =>
-      `${ukTime(earlier.startedAt)} to ${ukTime(earlier.endedAt)} was set aside${by ? ` by ${by}` : ""} on ${ukTime(at)}: ${reason}`,
-  )
-  return lines.join("\n")
 }
 
 const TIMES: CsvColumns<SiteRecord> = {
@@ -55,7 +48,7 @@ const HISTORY: CsvColumns<SiteRecord> = {
   "Out time from": (row) =>
     row.checkOutSource && describeSource(row.checkOutSource, row.checkOutBy),
   "Reviewed by": (row) => row.reviewedBy,
-  Corrections: correctionsOf,
+  Corrections: (row) => row.corrections.map((each) => describeCorrection(each, ukTime)).join("\n"),
 }
 
 export function attendanceCsv(role: StaffRole, batches: AsyncIterable<SiteRecord[]>): Download {

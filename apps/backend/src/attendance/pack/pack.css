@@ -64,7 +64,8 @@ th:nth-child(3) {
 th:nth-child(4) {
   width: 30%;
 }
-tr {
+tr,
+ol {
   break-inside: avoid;
 }
 img {

@@ -1,5 +1,5 @@
 import {
-  type Correction,
+  describeCorrection,
   describeSource,
   formatInstant,
   londonDate,
@@ -29,21 +29,13 @@ function timeCell(
   </td>`
 }
 
-function correctionNote(date: string, { at, by, reason, earlier }: Correction): string {
-  const times = [earlier.startedAt, earlier.endedAt].flatMap((time) =>
-    time ? timeOn(date, time) : [],
-  )
-  const who = by ? ` by ${by}` : ""
-  return `${times.join(" to ")} was set aside${who} on ${formatInstant(at)}: ${reason}`
-}
-
 function notesOn(date: string, visit: SiteRecord): string[] {
   const { reviewFlags, corrections, reviewedAt, reviewedBy } = visit
   const notes = reviewFlags.map((flag) => REVIEW_FLAG_NAMES[flag])
   if (visit.declarationId && visit.enteredAt === visit.startedAt) {
     notes.push(`Made the declaration at ${timeOn(date, visit.checkInAt)}`)
   }
-  notes.push(...corrections.map((correction) => correctionNote(date, correction)))
+  notes.push(...corrections.map((each) => describeCorrection(each, (time) => timeOn(date, time))))
   if (reviewedAt) notes.push(`Reviewed by ${reviewedBy} on ${formatInstant(reviewedAt)}`)
   return notes
 }
