@@ -1,5 +1,7 @@
+import { randomUUID } from "node:crypto"
 import { DECLARATION_STATEMENTS, statementsIn } from "@cwc/domain"
 import { afterAll, describe, expect, test } from "vitest"
+import { visitors } from "../src/db/schema/roll-call"
 import { form } from "./support/api"
 import { checkInBody } from "./support/check-in"
 import { samplePdf } from "./support/sample-files"
@@ -141,6 +143,29 @@ describe("a day's pack", () => {
     )
     expect(signatures).toEqual(Array(3).fill(await admin.get(night.declaration.signatureUrl)))
     expect(await packFor(wharf, "2026-01-01")).toContain("0 visits recorded")
+  })
+
+  test("lists that day's visitors", async () => {
+    const { wharf, yard } = await arrange()
+    const visitor = (fullName: string, site, day: string) => ({
+      id: randomUUID(),
+      companyId: company.id,
+      siteId: site.id,
+      fullName,
+      arrivedAt: when(`${day} 09:00`),
+      leftAt: when(`${day} 10:00`),
+      enteredBy: "North gate",
+    })
+    await server.database.system
+      .insert(visitors)
+      .values([
+        visitor("Val <Example>", wharf, "Tue"),
+        visitor("Other", wharf, "Mon"),
+        visitor("Other", yard, "Tue"),
+      ])
+    expect(await packFor(wharf)).toMatch(
+      /1 visit recorded.*Val &lt;Example&gt;.*09:00.*North gate.*10:00/,
+    )
   })
 
   test("holds every visit of a busy day", async () => {

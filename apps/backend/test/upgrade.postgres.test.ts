@@ -2,6 +2,7 @@ import { execFileSync } from "node:child_process"
 import { randomUUID } from "node:crypto"
 import { readdirSync, readFileSync } from "node:fs"
 import { join } from "node:path"
+import { DECLARATION_STATEMENTS } from "@cwc/domain"
 import { expect, inject, onTestFinished, test } from "vitest"
 import { openPostgres } from "../src/db/postgres"
 import { apiClient, form } from "./support/api"
@@ -40,6 +41,17 @@ test.each(versions)("the database of release %s opens whole, and carries on", as
   for (const [url, sha256] of Object.entries(before.sha256ByFile)) {
     expect(sha256Of(await api.get(url)), url).toBe(sha256)
   }
+
+  const [{ id: oldVisit, siteName }] = before.exported.attendance
+  await admin.patch(`/admin/sites/${before.site.id}`, { name: "Renamed" })
+  expect(await admin.get(`/admin/attendance/${oldVisit}`)).toMatchObject({
+    checkOutSource: "phone",
+  })
+  expect(await admin.get(`/admin/attendance/${oldVisit}/declaration`)).toMatchObject({
+    siteName,
+    fullName: before.exported.worker.fullName,
+    statementsShown: DECLARATION_STATEMENTS,
+  })
 
   const upload = async (purpose, file) =>
     (await api.post("/uploads", form({ clientId: randomUUID(), purpose }, file))).url

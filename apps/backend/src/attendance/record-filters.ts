@@ -17,7 +17,7 @@ import { workers } from "../db/schema/workers"
 import { found } from "../http/refusals"
 import { siteNameOf } from "../sites/records"
 import { declarationIdColumn, inState } from "./records"
-import { startOfUkDay } from "./uk-days"
+import { startOfUkDay, stayTouches } from "./uk-days"
 
 /** A signature follows its check-in within seconds, so one this late is worth asking about. */
 const SIGNATURE_LATE_MS = HOUR_MS
@@ -66,16 +66,14 @@ export function awaitingReview(role: StaffRole): (SQL | undefined)[] {
 }
 
 export function touchesUkDay(date: string, within: SQL | undefined): SQL | undefined {
-  const [dayStart, dayEnd] = [startOfUkDay(date), startOfUkDay(date, 1)]
   const startedLately = and(
-    gte(attendance.startedAt, sql`${dayStart} - interval '24 hours'`),
-    lt(attendance.startedAt, dayEnd),
+    gte(attendance.startedAt, sql`${startOfUkDay(date)} - interval '24 hours'`),
+    lt(attendance.startedAt, startOfUkDay(date, 1)),
   )
   return and(
     amongTheFew(and(within, startedLately), LASTED_OVER_A_DAY, isOpen),
     within,
-    lt(attendance.startedAt, dayEnd),
-    gte(sql`coalesce(${attendance.endedAt}, ${isoTime(Date.now())})`, dayStart),
+    stayTouches(date, attendance.startedAt, attendance.endedAt),
   )
 }
 

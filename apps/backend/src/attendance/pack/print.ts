@@ -22,11 +22,13 @@ interface Pack {
   /** Times on any other date are printed with theirs. */
   date: string
   visitIds: string[]
+  visitors?: Markup[]
 }
 
 /** The page, with one gap for the register's rows and one for the declarations. */
-function outline({ title, subject, visitIds }: Pack, printedBy: string): Markup {
-  const count = visitIds.length === 1 ? "1 visit" : `${visitIds.length} visits`
+function outline({ title, subject, visitIds, visitors = [] }: Pack, printedBy: string): Markup {
+  const total = visitIds.length + visitors.length
+  const count = total === 1 ? "1 visit" : `${total} visits`
   return html`<main>
     <header>
       <h1>${title}</h1>
@@ -47,7 +49,7 @@ function outline({ title, subject, visitIds }: Pack, printedBy: string): Markup 
         </tr>
       </thead>
       <tbody>
-        ${trustedMarkup(GAP)}
+        ${trustedMarkup(GAP)} ${visitors}
       </tbody>
     </table>
     ${trustedMarkup(GAP)}

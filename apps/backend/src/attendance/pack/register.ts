@@ -15,7 +15,14 @@ function timeOn(date: string, instant: string): string {
   return londonDate(instant) === date ? londonTime(instant) : formatInstant(instant)
 }
 
-function timeCell(
+export function personCell(name: string, detail: string): Markup {
+  return html`<td>
+    <b>${name}</b>
+    <p class="small">${detail}</p>
+  </td>`
+}
+
+export function timeCell(
   date: string,
   at: string | null,
   source: TimeSource | null,
@@ -51,10 +58,7 @@ function signatureCell({ fullName, signature }: Entry, termsNumber: number | nul
 export function registerRow(entry: Entry, date: string, termsNumber: number | null): Markup {
   const { visit } = entry
   return html`<tr>
-    <td>
-      <b>${entry.fullName}</b>
-      <p class="small">${visit.trade}</p>
-    </td>
+    ${personCell(entry.fullName, visit.trade)}
     ${timeCell(date, visit.startedAt, visit.checkInSource, visit.checkInBy)}
     ${timeCell(date, visit.endedAt, visit.checkOutSource, visit.checkOutBy)}
     <td class="small">${notesOn(date, visit).map((note) => html`<p>${note}</p>`)}</td>

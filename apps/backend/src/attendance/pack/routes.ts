@@ -9,6 +9,7 @@ import { visitIdFor } from "../office-changes"
 import { touchesUkDay } from "../record-filters"
 import { readSiteRecord } from "../site-records"
 import { printVisits } from "./print"
+import { visitorRows } from "./visitors"
 
 const LONG_DATE = "EEEE d MMMM yyyy"
 
@@ -35,6 +36,7 @@ const printDay = defineRoute({
       subject: `${siteName}, ${formatDate(date, LONG_DATE)}`,
       date,
       visitIds: visits.map(({ id }) => id),
+      visitors: await transact((db) => visitorRows(db, params.id, date)),
     })
   },
 })
