@@ -97,6 +97,7 @@ const config: ExpoConfig = {
     "./plugins/with-background-launch",
     "./plugins/with-links-opened-once",
     "./plugins/with-no-backups",
+    "./plugins/with-safe-pdf-close",
     "./plugins/with-release-signing",
     ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     "@config-plugins/react-native-pdf",
