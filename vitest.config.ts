@@ -26,6 +26,7 @@ export default defineConfig({
           globalSetup: "apps/backend/test/support/postgres-setup.ts",
         },
       },
+      { test: { ...serverTests, name: "web", include: ["apps/web/test/**/*.test.ts"] } },
       {
         resolve: { alias: { "@": fileURLToPath(new URL("apps/mobile", import.meta.url)) } },
         test: {

@@ -94,7 +94,9 @@ test("the page's steps lead to On site, with no camera and no location", async (
     context.waitForEvent("page"),
     page.getByRole("link", { name: "fire warden's roll call" }).click(),
   ])
-  await expect(rollCall.locator("#onSite")).toContainText("Alex Demo")
+  await expect(rollCall.getByRole("region", { name: "On site", exact: true })).toContainText(
+    "Alex Demo",
+  )
 })
 
 test("the demo answers only to a loopback name, and has no stand-in routes", async () => {
@@ -131,5 +133,7 @@ test("a restart on another port keeps changes, and the page's links still work",
   await page.goto(demo.url + poster)
   await expect(page.getByRole("img", { name: "The site's QR code" })).toBeVisible()
   await page.goto(demo.url + rollCall)
-  await expect(page.locator("#onSite")).toContainText("Priya Sample")
+  await expect(page.getByRole("region", { name: "On site", exact: true })).toContainText(
+    "Priya Sample",
+  )
 })

@@ -57,12 +57,7 @@ const plainTokens = {
 const buildAssets = () =>
   build({
     absWorkingDir: SOURCE,
-    entryPoints: [
-      "./**/*.css",
-      "./**/*.md",
-      "./**/browser/main.ts",
-      "./roll-call/browser/service-worker.ts",
-    ],
+    entryPoints: ["./**/*.css", "./**/*.md", "./**/browser/main.ts"],
     outbase: SOURCE,
     outdir: join(OUTPUT, "assets"),
     bundle: true,

@@ -14,6 +14,7 @@ import { erasureRoutes } from "./erasure/routes"
 import { exportRoutes } from "./export/routes"
 import { fileRoutes } from "./files/routes"
 import type { Route } from "./http/route"
+import { webPageRoutes } from "./http/web-pages"
 import { mailRoutes } from "./mail/routes"
 import { adminClaimRoutes } from "./pay/claim-admin-routes"
 import { claimRoutes } from "./pay/claim-routes"
@@ -22,8 +23,7 @@ import { payListRoutes } from "./pay/list-routes"
 import { adminPeriodRoutes } from "./pay/period-admin-routes"
 import { periodRoutes } from "./pay/period-routes"
 import { retentionRoutes } from "./retention/routes"
-import { adminRollCallRoutes } from "./roll-call/admin-routes"
-import { wardenRoutes } from "./roll-call/warden-routes"
+import { rollCallRoutes } from "./roll-call/routes"
 import { siteRoutes } from "./sites/routes"
 import { keyRoutes } from "./staff/key-routes"
 import { staffRoutes } from "./staff/member-routes"
@@ -66,6 +66,6 @@ export const scopedRoutes: readonly Route[] = [
   ...siteRoutes,
   ...attendanceRoutes,
   ...adminAttendanceRoutes,
-  ...adminRollCallRoutes,
-  ...wardenRoutes,
+  ...rollCallRoutes,
+  ...webPageRoutes,
 ]

@@ -1,14 +1,32 @@
+import { MINUTE_MS, UNLABELLED_WARDEN } from "@cwc/domain"
 import { and, eq, gt, sql } from "drizzle-orm"
+import { isoTime } from "../clock"
 import type { Db } from "../db/database"
 import { rollCallLinks } from "../db/schema/roll-call"
 import type { NamedCaller } from "./callers"
+import { found } from "./refusals"
 
-export async function findWarden(system: Db, hash: string): Promise<NamedCaller | undefined> {
+export type Warden = NamedCaller & { role: "warden" }
+
+export async function findWarden(system: Db, hash: string): Promise<Warden | undefined> {
   const [link] = await system
     .select()
     .from(rollCallLinks)
     .where(and(eq(rollCallLinks.secretHash, hash), gt(rollCallLinks.expiresAt, sql`now()`)))
   if (!link) return undefined
-  const { id, companyId, siteId } = link
-  return { role: "warden", companyId, siteId, actor: { id, name: "Fire warden" } }
+  const { id, companyId, siteId, label, lastOpenedAt } = link
+  const now = Date.now()
+  // An open page asks every second, which is too often to write.
+  if (!lastOpenedAt || now - Date.parse(lastOpenedAt) > MINUTE_MS) {
+    const opened = { lastOpenedAt: isoTime(now) }
+    await system.update(rollCallLinks).set(opened).where(eq(rollCallLinks.id, id))
+  }
+  return { role: "warden", companyId, siteId, actor: { id, name: label ?? UNLABELLED_WARDEN } }
+}
+
+export async function readOwnLink(
+  db: Db,
+  { actor }: Warden,
+): Promise<typeof rollCallLinks.$inferSelect> {
+  return found(await db.select().from(rollCallLinks).where(eq(rollCallLinks.id, actor.id)))
 }

@@ -1,104 +1,62 @@
-import { DAY_MS, idSchema, instantSchema, pageSchema } from "@cwc/domain"
-import { and, eq, gt, sql } from "drizzle-orm"
-import * as z from "zod"
-import { isoTime } from "../clock"
-import { onlyRow } from "../db/database"
-import { newestFirst, pageQuerySchema, toPage } from "../db/paging"
-import { rollCallLinks } from "../db/schema/roll-call"
-import { found } from "../http/refusals"
+import { finishedRollCallSchema, idSchema, pageSchema } from "@cwc/domain"
+import { logAccess } from "../access-log/log-access"
+import { pageQuerySchema, toPage } from "../db/paging"
 import { defineRoute, idParams } from "../http/route"
-import { newSecret, sha256Hex } from "../secrets"
 import { siteNameOf } from "../sites/records"
-import { PAGE_PATH } from "./browser/paths"
-import { readRollCall } from "./read"
-import { rollCallSchema } from "./schema"
+import { listSchema, readList } from "./list"
+import { workerIdsOf } from "./people"
+import { findFinished, listFinished, readReport } from "./reports"
 
-const LINK_LIFE_MS = 90 * DAY_MS
+/** Each report names the whole crew. */
+const REPORTS_PER_PAGE = 10
 
-const linkSchema = z.object({
-  id: idSchema,
-  siteId: idSchema,
-  createdAt: instantSchema,
-  expiresAt: instantSchema,
-})
-
-const showRollCall = defineRoute({
+const showList = defineRoute({
   method: "GET",
   url: "/admin/sites/:id/roll-call",
-  callers: ["owner"],
+  callers: ["owner", "site_manager"],
   operationId: "getRollCall",
   summary: "The fire roll call: who is on site, who may be, and who has not been seen",
   params: idParams,
-  response: rollCallSchema,
-  handle: ({ params, transact }) => transact((db) => readRollCall(db, params.id)),
+  response: listSchema,
+  handle: ({ caller, params, transact }) => transact((db) => readList(db, caller, params.id)),
 })
 
-const createLink = defineRoute({
-  method: "POST",
-  url: "/admin/sites/:id/roll-call-links",
-  callers: ["owner"],
-  operationId: "createRollCallLink",
-  summary: "Make a fire warden's link to this site's roll call, good for 90 days",
-  params: idParams,
-  response: linkSchema.extend({
-    url: z.string().describe("Shown once; only a hash of its secret is stored."),
-  }),
-  handle: ({ caller: { companyId }, params, services, transact }) =>
-    transact(async (db) => {
-      await siteNameOf(db, params.id)
-      const secret = newSecret()
-      const link = {
-        companyId,
-        siteId: params.id,
-        secretHash: sha256Hex(secret),
-        expiresAt: isoTime(Date.now() + LINK_LIFE_MS),
-      }
-      const stored = onlyRow(await db.insert(rollCallLinks).values(link).returning())
-      // A browser never sends the fragment, so the secret stays out of logs and referrers.
-      return { ...stored, url: `${services.publicUrl}${PAGE_PATH}#${secret}` }
-    }),
-})
-
-const listLinks = defineRoute({
+const listReports = defineRoute({
   method: "GET",
-  url: "/admin/sites/:id/roll-call-links",
-  callers: ["owner"],
-  operationId: "listRollCallLinks",
-  summary: "The site's roll-call links that still work",
+  url: "/admin/sites/:id/roll-calls",
+  callers: ["owner", "site_manager"],
+  operationId: "listFinishedRollCalls",
+  summary: `The site's finished roll calls with their reports, newest first, ${REPORTS_PER_PAGE} at most a page`,
   params: idParams,
   query: pageQuerySchema,
-  response: pageSchema(linkSchema),
-  handle: ({ params, query, transact }) =>
+  response: pageSchema(finishedRollCallSchema),
+  handle: ({ caller, params: { id }, query, transact }) =>
     transact(async (db) => {
-      await siteNameOf(db, params.id)
-      const { where, orderBy, limit } = newestFirst(
-        query,
-        [rollCallLinks.createdAt, rollCallLinks.id],
-        eq(rollCallLinks.siteId, params.id),
-        gt(rollCallLinks.expiresAt, sql`now()`),
-      )
-      const links = await db
-        .select()
-        .from(rollCallLinks)
-        .where(where)
-        .orderBy(...orderBy)
-        .limit(limit)
-      return toPage(links, query, (link) => link.createdAt)
+      const site = { id, name: await siteNameOf(db, id) }
+      const wanted = { ...query, limit: Math.min(query.limit, REPORTS_PER_PAGE) }
+      const page = toPage(await listFinished(db, id, wanted), wanted, (one) => one.startedAt)
+      const items = await Promise.all(page.items.map((one) => readReport(db, site, one)))
+      const named = items.flatMap(({ report }) => workerIdsOf(report.people))
+      await logAccess(db, caller, "roll_call.read", named)
+      return { ...page, items }
     }),
 })
 
-const revokeLink = defineRoute({
-  method: "DELETE",
-  url: "/admin/sites/:id/roll-call-links/:linkId",
-  callers: ["owner"],
-  operationId: "revokeRollCallLink",
-  summary: "Revoke a roll-call link at once",
-  params: idParams.extend({ linkId: idSchema }),
-  response: linkSchema,
-  async handle({ params, transact }) {
-    const named = and(eq(rollCallLinks.siteId, params.id), eq(rollCallLinks.id, params.linkId))
-    return found(await transact((db) => db.delete(rollCallLinks).where(named).returning()))
-  },
+const showReport = defineRoute({
+  method: "GET",
+  url: "/admin/sites/:id/roll-calls/:rollCallId",
+  callers: ["owner", "site_manager"],
+  operationId: "getFinishedRollCall",
+  summary: "One finished roll call, with its report",
+  params: idParams.extend({ rollCallId: idSchema }),
+  response: finishedRollCallSchema,
+  handle: ({ caller, params: { id, rollCallId }, transact }) =>
+    transact(async (db) => {
+      const site = { id, name: await siteNameOf(db, id) }
+      const finished = await readReport(db, site, await findFinished(db, id, rollCallId))
+      await logAccess(db, caller, "roll_call.read", workerIdsOf(finished.report.people))
+      return finished
+    }),
 })
 
-export const adminRollCallRoutes = [showRollCall, createLink, listLinks, revokeLink]
+export const adminRoutes = [showList, listReports, showReport]

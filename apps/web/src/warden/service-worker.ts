@@ -11,7 +11,7 @@ interface OpenPage {
   navigate(url: string): Promise<unknown>
 }
 declare const self: {
-  addEventListener(type: "install" | "activate" | "fetch", on: (event: WorkerEvent) => void): void
+  addEventListener(type: string, on: (event: WorkerEvent) => void): void
   skipWaiting(): Promise<void>
   clients: { matchAll(): Promise<OpenPage[]> }
 }
@@ -50,6 +50,7 @@ self.addEventListener("install", (event) => {
 })
 
 self.addEventListener("activate", (event) => event.waitUntil(dropOlderCopies()))
+self.addEventListener("message", (event) => event.waitUntil(keepCopy()))
 
 // The kept copy always comes first: on one bar of signal a request can hang for minutes.
 self.addEventListener("fetch", (event) => {

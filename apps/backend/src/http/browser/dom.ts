@@ -3,7 +3,7 @@ export function element<Kind extends HTMLElement = HTMLElement>(id: string): Kin
 }
 
 /** Writing the same words again would drop a selection, and make a screen reader repeat them. */
-export function setText(target: Element, text: string): void {
+function setText(target: Element, text: string): void {
   if (target.textContent !== text) target.textContent = text
 }
 

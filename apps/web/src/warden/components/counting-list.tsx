@@ -1,0 +1,58 @@
+import type { Standing } from "@cwc/domain"
+import { type ReactElement, type ReactNode, useCallback } from "react"
+import { ActionButton } from "../../shared/action-button"
+import { useSteadyOrder } from "../hooks/use-steady-order"
+import type { Phone } from "../phone/phone"
+import { BottomBar } from "./bottom-bar"
+import { Sections } from "./sections"
+
+interface CountingListProps {
+  phone: Phone
+  standings: Standing[]
+  today: number
+  onOpen: (personId: string) => void
+  onAdd: () => void
+  /** Shown below the last row. */
+  children: ReactNode
+}
+
+export function CountingList({
+  phone,
+  standings,
+  today,
+  onOpen,
+  onAdd,
+  children,
+}: CountingListProps): ReactElement {
+  const { places, isOutOfOrder, regroup, hasJustMoved } = useSteadyOrder(standings)
+  const tickSafe = useCallback(
+    (personId: string) => {
+      if (!hasJustMoved()) phone.tick(personId, "safe")
+    },
+    [phone, hasJustMoved],
+  )
+
+  function showMissingFirst(): void {
+    regroup()
+    scrollTo(0, 0)
+  }
+
+  return (
+    <>
+      <Sections
+        standings={standings}
+        places={places}
+        today={today}
+        onSafe={tickSafe}
+        onOpen={onOpen}
+      />
+      {children}
+      <BottomBar>
+        <ActionButton onClick={onAdd}>Add person</ActionButton>
+        <ActionButton weight={isOutOfOrder ? "main" : "secondary"} onClick={showMissingFirst}>
+          Missing first
+        </ActionButton>
+      </BottomBar>
+    </>
+  )
+}
