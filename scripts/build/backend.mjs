@@ -23,6 +23,7 @@ const buildPrograms = () =>
       serve: join(SOURCE, "modes/serve.ts"),
       "stand-in": join(SOURCE, "modes/stand-in.ts"),
       "crew-reader": join(SOURCE, "crew-import/reader/main.ts"),
+      "invite-owner": join(SOURCE, "modes/invite-owner.ts"),
       "pdf-worker": join(SOURCE, "stamping/pdf-process/main.ts"),
     },
     outdir: OUTPUT,
