@@ -19,12 +19,15 @@ const BUILDERS = {
   web: async () => (await import("./web.mjs")).buildWeb(),
 }
 
+/** @param {string} name */
+export const sourceHashOf = (name) => hashSources([`apps/${name}`, "packages", "scripts/build"])
+
 /** Builds each named app, unless its build in place was made from these same sources. */
 export async function ensureBuilt(names = Object.keys(BUILDERS)) {
   ensureDependencies()
   for (const name of names) {
     const build = BUILDERS[name] ?? giveUp(`Choose from: ${Object.keys(BUILDERS).join(", ")}`)
-    const sources = hashSources([`apps/${name}`, "packages", "scripts/build"])
+    const sources = sourceHashOf(name)
     const builtFrom = join(ROOT, `dist/${name}.sha256`)
     if (existsSync(builtFrom) && readFileSync(builtFrom, "utf8") === sources) continue
     rmSync(builtFrom, { force: true })
