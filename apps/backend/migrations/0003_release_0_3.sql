@@ -334,7 +334,8 @@ CREATE POLICY "site_manager_select" ON "documents" AS PERMISSIVE FOR SELECT TO "
 CREATE POLICY "site_manager_insert" ON "documents" AS PERMISSIVE FOR INSERT TO "cwc_site_manager" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "site_manager_update" ON "documents" AS PERMISSIVE FOR UPDATE TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and site_id = any((select string_to_array(current_setting('cwc.site_ids', true), ',')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "site_manager_select" ON "files" AS PERMISSIVE FOR SELECT TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and case purpose
-  when 'document' then id in (select v.file_id from document_versions v)
+  when 'document' then id in (select unnest(array[v.file_id, md5('repaired ' || v.file_id::text)::uuid])
+    from document_versions v)
   when 'certification' then (select true from certifications c where c.worker_id = files.worker_id and files.id in (c.photo_file_id) limit 1)
   else (select true from document_signatures c where c.worker_id = files.worker_id and files.id in (c.signature_file_id, c.stamped_file_id) limit 1)
     or (select true from declarations c where c.worker_id = files.worker_id and files.id in (c.signature_file_id) limit 1) end);--> statement-breakpoint

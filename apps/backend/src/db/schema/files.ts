@@ -14,8 +14,13 @@ const citedIn = (table: string, columns: string): SQL =>
     `(select true from ${table} c where c.worker_id = files.worker_id and files.id in (${columns}) limit 1)`,
   )
 
+/** A repaired document's id follows from the original's, so servers that race store it once. */
+export const repairedFileId = (originalId: SQL | string): SQL =>
+  sql`md5('repaired ' || ${originalId}::text)::uuid`
+
 const citedAtManagedSite = sql`${companyRows} and case purpose
-  when 'document' then id in (select v.file_id from document_versions v)
+  when 'document' then id in (select unnest(array[v.file_id, ${repairedFileId(sql`v.file_id`)}])
+    from document_versions v)
   when 'certification' then ${citedIn("certifications", "c.photo_file_id")}
   else ${citedIn("document_signatures", "c.signature_file_id, c.stamped_file_id")}
     or ${citedIn("declarations", "c.signature_file_id")} end`
