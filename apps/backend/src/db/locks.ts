@@ -9,5 +9,3 @@ export function recordLock(id: SQLWrapper | string): SQL {
 export async function lockRecord(db: Db, id: string): Promise<void> {
   await db.execute(sql`select ${recordLock(id)}`)
 }
-
-export { lockRecord as takeTurnOn, recordLock as turnOn }

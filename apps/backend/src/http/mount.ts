@@ -1,5 +1,6 @@
 import { errorBodySchema, MEGABYTE } from "@cwc/domain"
 import type { FastifyInstance, FastifyRequest, FastifySchema } from "fastify"
+import * as z from "zod"
 import { MissingRow } from "../db/database"
 import { isDatabaseError } from "../db/errors"
 import { blankReader } from "./blanks"
@@ -24,6 +25,11 @@ declare module "fastify" {
   }
 }
 
+const DOWNLOAD_RESPONSE = {
+  description: "A file or a page",
+  content: { "*/*": { schema: z.unknown().meta({ type: "string", format: "binary" }) } },
+}
+
 function schemaOf(route: Route): FastifySchema {
   const credentials = credentialsFor(route.callers)
   return {
@@ -37,7 +43,7 @@ function schemaOf(route: Route): FastifySchema {
     ...(route.query && { querystring: route.query }),
     ...(honoursIdempotencyKey(route) && { headers: idempotencyHeaderSchema }),
     ...(route.body && { body: route.body }),
-    response: { ...(route.response && { 200: route.response }), "4xx": errorBodySchema },
+    response: { 200: route.response ?? DOWNLOAD_RESPONSE, "4xx": errorBodySchema },
   }
 }
 
