@@ -92,7 +92,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     stamping,
   }
   await scheduleSweeps(sweeps, { jobs, database, services })
-  const findCaller = callerFinder(database.system, options.operatorKey)
+  const findCaller = callerFinder(database, options.operatorKey)
   const mountOn = (scope: FastifyInstance, route: Route): void =>
     mountRoute(scope, route, { database, services, findCaller })
   const mount = (route: Route): void => mountOn(app, route)
@@ -102,7 +102,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   await app.register(compress, { globalDecompression: false })
   await app.register(multipart)
   await options.extend?.(app, mount)
-  await serveApiDocs(app)
+  await serveApiDocs(app, publicUrl)
   mount(healthRoute(database.system))
   await app.register(serveSignIn, {
     system: database.system,

@@ -27,7 +27,7 @@ test("records are named schemas, and each named schema is used", () => {
   const cited = JSON.stringify(document).match(/(?<="#\/components\/schemas\/)[^"]+/g)
   const names = Object.keys(document.components.schemas).sort()
   expect([...new Set(cited)].sort()).toEqual(names)
-  expect(names).toEqual(expect.arrayContaining(["Attendance", "Site", "Worker", "ErrorBody"]))
+  expect(names).toEqual(expect.arrayContaining(["Attendance", "Site", "WorkerRecord", "ErrorBody"]))
 })
 
 test("a file is described as bytes, and a create as taking an Idempotency-Key", () => {

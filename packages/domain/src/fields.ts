@@ -69,7 +69,9 @@ export function pageSchema<Item extends z.ZodType>(
   return z.object({ items: z.array(item), nextCursor: z.string().nullable() })
 }
 
-export const errorBodySchema = z.object({
-  error: z.object({ code: z.string(), message: z.string() }),
-})
+export const errorBodySchema = z
+  .object({
+    error: z.object({ code: z.string(), message: z.string() }),
+  })
+  .meta({ id: "ErrorBody" })
 export type ErrorBody = z.infer<typeof errorBodySchema>

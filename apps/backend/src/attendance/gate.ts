@@ -1,5 +1,5 @@
 import type { Boundary, CheckInRequest, RamsShown, SiteTerms } from "@cwc/domain"
-import { and, eq, gte, isNotNull, isNull, or, sql } from "drizzle-orm"
+import { and, eq, gte, isNotNull, isNull, type SQL, sql } from "drizzle-orm"
 import { isoTime } from "../clock"
 import { type Db, onlyRow } from "../db/database"
 import { isoText, jsonRow } from "../db/json-rows"
@@ -56,16 +56,13 @@ const gateAndVisits = prepared((db) => {
     .where(
       and(eq(gateCodes.tokenSha256, given.tokenSha256), eq(siteWorkers.workerId, given.workerId)),
     )
-  const visits = outlinesWhere(
-    and(
-      eq(attendance.workerId, given.workerId),
-      or(
-        isNull(attendance.checkOutAt),
-        eq(attendance.clientId, given.clientId),
-        and(isNotNull(attendance.entryClientId), gte(attendance.endedAt, given.madeAt)),
-      ),
-    ),
-  )
+  const idsWhere = (where: SQL | undefined): SQL =>
+    sql`select id from ${attendance} where ${and(eq(attendance.workerId, given.workerId), where)}`
+  // Each has an index. Joined by `or`, they can be planned as a read of the worker's whole history.
+  const visits = outlinesWhere(sql`${attendance.id} = any(array(
+    ${idsWhere(isNull(attendance.checkOutAt))}
+    union all ${idsWhere(eq(attendance.clientId, given.clientId))}
+    union all ${idsWhere(and(isNotNull(attendance.entryClientId), gte(attendance.endedAt, given.madeAt)))}))`)
   return db.select({ gate: sql<Gate | null>`${gate}`, visits }).from(sql`(select) as one_row`)
 })
 

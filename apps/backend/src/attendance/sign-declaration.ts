@@ -12,10 +12,15 @@ import { ownUpload } from "../files/own-uploads"
 import { fileIdIn } from "../files/urls"
 import { found, Refusal } from "../http/refusals"
 import { placeholders } from "./placeholders"
-import { answerColumns, hasIdOrClientId, readDeclarations } from "./records"
+import { answerColumns, readDeclarations } from "./records"
 import type { WorkerKey } from "./visits"
 
 const given = placeholders("id", "workerId", "clientId", "attendanceId", "fileId", "signedAt")
+
+// A request names its visit by id or by clientId. An `or` can be planned as a read of all the worker's visits.
+const citedId = sql`coalesce(
+  (select id from ${attendance} where client_id = ${given.attendanceId} and worker_id = ${given.workerId}),
+  ${given.attendanceId})`
 
 /** Finds the attendance and, if the file is the signature that it names, stores the declaration. */
 const signCited = prepared((db) => {
@@ -37,8 +42,7 @@ const signCited = prepared((db) => {
           eq(files.sha256, attendance.signatureSha256),
         ),
       )
-      .where(and(eq(attendance.workerId, given.workerId), hasIdOrClientId(given.attendanceId)))
-      .limit(1),
+      .where(eq(attendance.id, citedId)),
   )
   const stored = db.$with("stored").as(
     db
