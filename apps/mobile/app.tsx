@@ -20,7 +20,7 @@ function SessionScreens(): ReactElement | null {
   if (current.is === "signed-out") {
     return (
       <InstallFirst>
-        <SignInScreen endedByServer={current.byServer} />
+        <SignInScreen endedByServer={current.ended} />
       </InstallFirst>
     )
   }

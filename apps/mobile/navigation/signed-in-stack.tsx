@@ -3,6 +3,7 @@ import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import type { ReactElement } from "react"
 import { useUniwind } from "uniwind"
+import { WithRollCallAlerts } from "@/components/roll-call/alerts"
 import { useColour } from "@/hooks/use-colour"
 import { useLocationOffer } from "@/hooks/use-location-offer"
 import { AddCertificationScreen } from "@/screens/add-certification"
@@ -51,7 +52,10 @@ export function SignedInStack(): ReactElement | null {
       documentTitle={{ formatter: () => APP_NAME }}
     >
       {/* A swipe back would steal the first stroke of a signature. */}
-      <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
+      <Stack.Navigator
+        layout={({ children }) => <WithRollCallAlerts>{children}</WithRollCallAlerts>}
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+      >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="LocationPrompt" component={LocationPromptScreen} />
         <Stack.Screen name="Scan" component={ScanScreen} options={{ animation: "none" }} />

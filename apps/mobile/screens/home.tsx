@@ -5,7 +5,6 @@ import { useStore } from "zustand"
 import { CheckOutDialog } from "@/components/check-out/check-out-dialog"
 import { BrowserNotices } from "@/components/device/browser-parts"
 import { CheckOutReminder } from "@/components/home/check-out-reminder"
-import { RefusalNotices } from "@/components/home/refusal-notices"
 import { Reminders } from "@/components/home/reminders"
 import { StatusCard } from "@/components/home/status-card"
 import { DeletionCancelled } from "@/components/profile/deletion"
@@ -60,7 +59,6 @@ export function HomeScreen({ navigation }: TabProps<"Home">): ReactElement {
     <Page title={me?.fullName ?? "Home"} subtitle={me?.employerName} footer={footer}>
       <PageScroll contentContainerClassName="gap-3 px-4 pb-2">
         <SyncPill heardAt={query.dataUpdatedAt} />
-        <RefusalNotices openVisit={openVisit} />
         <StatusCard visit={visit} heardAt={query.dataUpdatedAt} />
         {visit?.reported !== false && (
           <SavedCopyLine

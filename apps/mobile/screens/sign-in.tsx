@@ -4,16 +4,21 @@ import { View } from "react-native"
 import { useStore } from "zustand"
 import { BrowserLimits } from "@/components/device/browser-parts"
 import { GateLinkNotice } from "@/components/scan/gate-link-notice"
+import { EndedSessionNotices } from "@/components/sync/ended-session-notices"
 import { ActionButton } from "@/components/ui/action-button"
 import { AppText } from "@/components/ui/app-text"
 import { LogoMark } from "@/components/ui/logo-mark"
-import { Notice } from "@/components/ui/notice"
 import { Page, PageScroll } from "@/components/ui/page"
 import { TextField } from "@/components/ui/text-field"
 import { useColour } from "@/hooks/use-colour"
+import type { EndedSession } from "@/services/session/ended-session"
 import { signIn, signInProgress } from "@/services/session/sign-in"
 
-export function SignInScreen({ endedByServer }: { endedByServer: boolean }): ReactElement {
+export function SignInScreen({
+  endedByServer,
+}: {
+  endedByServer: EndedSession | null
+}): ReactElement {
   const [typed, setTyped] = useState("")
   const { stepsUnderWay, error } = useStore(signInProgress)
   const logoColour = useColour("primary-foreground")
@@ -38,6 +43,7 @@ export function SignInScreen({ endedByServer }: { endedByServer: boolean }): Rea
       }
     >
       <PageScroll>
+        {endedByServer && <EndedSessionNotices {...endedByServer} />}
         <View className="grow items-center justify-center gap-3 pt-6">
           <View className="mb-2 size-20 items-center justify-center rounded-sheet bg-primary">
             <LogoMark size={52} color={logoColour} />
@@ -49,13 +55,6 @@ export function SignInScreen({ endedByServer }: { endedByServer: boolean }): Rea
             Check in at the gate, even with no signal.
           </AppText>
         </View>
-        {endedByServer && (
-          <Notice
-            tone="warning"
-            title="Please sign in again"
-            detail="Anything unsent is safe on this phone, and will be sent once you do. Until then, an unsent check-in is not on the fire roll call, and leaving won't check you out."
-          />
-        )}
         <GateLinkNotice />
         <TextField
           label="E-mail or invite link"

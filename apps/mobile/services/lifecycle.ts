@@ -6,15 +6,25 @@ import { onBackgroundWake, scheduleBackgroundWake } from "@/services/device/back
 import { onGeofenceExit } from "@/services/device/geofence"
 import { onLink } from "@/services/device/links"
 import { onNetworkChange } from "@/services/device/network"
+import { onSecretChangedInAnotherTab } from "@/services/device/other-tabs"
 import type { Account } from "@/services/session/account"
 import { revokeRetiredTokens } from "@/services/session/credentials"
-import { currentAccount } from "@/services/session/session"
+import { currentAccount, followOtherTab } from "@/services/session/session"
 import { followLink } from "@/services/session/sign-in"
 
 /** Sends what is queued and puts the geofence back. */
 export async function catchUp(): Promise<void> {
   const account = await currentAccount()
   await Promise.all([account?.queue.sync(), account?.autoSignOut.restore(), revokeRetiredTokens()])
+}
+
+/** With no screen to poll, this is how a check-in that the server has lost gets sent again. */
+async function catchUpInPocket(account: Account | null): Promise<void> {
+  await catchUp()
+  if (!account?.attendance.openVisit()?.reported) return
+  await account.records.refresh("attendance")
+  await account.rollCall.settled()
+  await account.queue.sync()
 }
 
 function whenWoken(by: string, work: (account: Account | null) => Promise<void>): Promise<void> {
@@ -28,7 +38,7 @@ function whenWoken(by: string, work: (account: Account | null) => Promise<void>)
 
 /** For the entry file: the system may start the app for one of these, with no screen. */
 export function defineBackgroundWork(): void {
-  onBackgroundWake(() => whenWoken("schedule", catchUp))
+  onBackgroundWake(() => whenWoken("schedule", catchUpInPocket))
   onGeofenceExit(() =>
     whenWoken("exit", async (account) => {
       await account?.autoSignOut.handleExit()
@@ -55,6 +65,7 @@ export function followPhoneEvents(): () => void {
   const stops = [
     () => appState.remove(),
     onLink((url) => (isGateLink(url) ? keepGateLink(url) : void followLink(url))),
+    onSecretChangedInAnotherTab(() => void followOtherTab()),
     onNetworkChange((connected) => void (connected && onReconnect())),
   ]
   void catchUp()

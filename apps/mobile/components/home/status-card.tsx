@@ -1,6 +1,7 @@
 import { formatElapsed, formatRecent } from "@cwc/domain"
 import type { ReactElement } from "react"
 import { View } from "react-native"
+import { rollCallWords, type StatusWords } from "@/components/roll-call/status-words"
 import { AppText } from "@/components/ui/app-text"
 import { Glyph } from "@/components/ui/glyph"
 import { TINT } from "@/components/ui/tone"
@@ -8,7 +9,6 @@ import { useAnnouncement } from "@/hooks/use-announcement"
 import { useNow } from "@/hooks/use-now"
 import { classes } from "@/lib/classes"
 import type { Visit } from "@/services/attendance/visit"
-import { rollCallWords, type StatusWords } from "./roll-call-words"
 
 interface Status extends StatusWords {
   headline: string

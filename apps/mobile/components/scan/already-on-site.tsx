@@ -1,6 +1,6 @@
 import { formatRecent } from "@cwc/domain"
 import { type ReactElement, useEffect, useEffectEvent } from "react"
-import { rollCallWords } from "@/components/home/roll-call-words"
+import { rollCallWords } from "@/components/roll-call/status-words"
 import { ActionButton } from "@/components/ui/action-button"
 import { FullState } from "@/components/ui/full-state"
 import { Notice } from "@/components/ui/notice"

@@ -18,7 +18,7 @@ function progressOf(action: Action, { actions, lanes }: QueueState, now: number)
   const lane = laneName && firstIn(laneName, actions) === action ? lanes[laneName] : undefined
   const arrived = laneName === "gate-signature" ? "Only your signature is left. " : ""
   if (lane?.is === "sending") return `${arrived}Sending…`
-  if (lane?.is !== "waiting") return `${arrived}Waiting for an earlier action.`
+  if (lane?.is !== "waiting") return `${arrived}Waiting to be sent.`
   const seconds = Math.max(1, Math.round((lane.until - now) / SECOND_MS))
   const wait = seconds < 60 ? `${seconds} s` : `${Math.round(seconds / 60)} min`
   return `${arrived}${action.lastError ?? ""} Next try in ${wait}.`

@@ -6,6 +6,7 @@ import {
   statementsIn,
 } from "@cwc/domain"
 import pLimit from "p-limit"
+import { withBackgroundTime } from "@/services/device/background-time"
 import { newId, sha256Hex } from "@/services/device/crypto"
 import type { PayloadOf } from "@/services/queue/action"
 import type { Queue } from "@/services/queue/queue"
@@ -38,8 +39,10 @@ export interface AttendanceService {
 
 type Departure = Omit<PayloadOf<"checkOut">, "checkInClientId" | "siteName">
 
-export async function checkOutByHand(attendance: AttendanceService, visit: Visit): Promise<void> {
-  await attendance.checkOut(visit, "manual", await readCheckOutFix())
+export function checkOutByHand(attendance: AttendanceService, visit: Visit): Promise<void> {
+  return withBackgroundTime(async () =>
+    attendance.checkOut(visit, "manual", await readCheckOutFix()),
+  )
 }
 
 export function createAttendanceService(queue: Queue, records: Records): AttendanceService {
@@ -96,7 +99,7 @@ export function createAttendanceService(queue: Queue, records: Records): Attenda
       ]
       return () => stops.forEach((stop) => stop())
     },
-    checkIn: (declaration) => oneAtATime(() => checkIn(declaration)),
+    checkIn: (declaration) => withBackgroundTime(() => oneAtATime(checkIn, declaration)),
     checkOut(visit, method, fix) {
       const site = siteOf(visit)
       return depart(visit, { method, fix: site ? reportableCheckOutFix(site.boundary, fix) : null })

@@ -32,6 +32,8 @@ export function latestVisit(
       const { checkInClientId, method, leftAt = createdAt } = action.payload
       if (visit?.clientId !== checkInClientId || visit.checkOutAt) continue
       visit = { ...visit, checkOutAt: leftAt, checkOutMethod: method, reported: false }
+    } else if (records[0]?.clientId === clientId) {
+      visit = { ...records[0], reported: true }
     } else if (!records.some((record) => record.clientId === clientId)) {
       const { siteId, siteName } = action.payload
       visit = {

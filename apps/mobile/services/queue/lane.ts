@@ -19,6 +19,12 @@ export interface Lane {
   stop(): void
 }
 
+export interface LaneSurroundings {
+  clock: Clock
+  /** Keeps a pocketed app running until the work ends. */
+  keepAwake(work: () => Promise<void>): Promise<void>
+}
+
 /** Resolves at a moment when none of these lanes is sending. */
 export async function settled(lanes: readonly Lane[]): Promise<void> {
   while (lanes.some((lane) => lane.running()))
@@ -28,7 +34,7 @@ export async function settled(lanes: readonly Lane[]): Promise<void> {
 /** Sends one request at a time until none is left, backing off after each failure. */
 export function createLane(
   sendNext: () => Promise<Outcome>,
-  clock: Clock,
+  { clock, keepAwake }: LaneSurroundings,
   onState: (state: LaneState) => void,
 ): Lane {
   let run: Promise<void> | undefined
@@ -63,7 +69,7 @@ export function createLane(
   function wake(): void {
     endWait()
     if (run) calledMidSend = "wake"
-    else if (!stopped) run = Promise.resolve().then(drain)
+    else if (!stopped) run = keepAwake(() => Promise.resolve().then(drain))
   }
 
   return {

@@ -1,8 +1,9 @@
 import pLimit from "p-limit"
 import { createStore, type StoreApi } from "zustand/vanilla"
-import type { Clock } from "@/lib/clock"
 import { messageOf } from "@/lib/words"
 import { ApiFailure } from "@/services/api/failure"
+import type { NoteDecision } from "@/services/decision-log"
+import type { TabNews, Tabs } from "@/services/device/other-tabs"
 import { diskFull } from "@/services/disk-full"
 import { type Action, ACTION_FORMAT, type ActionKind, type PayloadOf } from "./action"
 import { type LaneName, LANES, nextStepOf } from "./action-kinds"
@@ -12,13 +13,16 @@ import {
   createActionStore,
   type Storage,
 } from "./action-store"
-import { createLane, settled, type Outcome } from "./lane"
+import { createLane, type LaneSurroundings, type Outcome, settled } from "./lane"
 import { firstIn, type QueueState } from "./queue-state"
 import { type Sender, sendStep } from "./send-step"
 
-export interface QueueOptions extends Storage, Pick<Sender, "api" | "onRecord"> {
+export interface QueueOptions extends Storage, LaneSurroundings, Pick<Sender, "api" | "onRecord"> {
   workerId: string
-  clock: Clock
+  tabs: Tabs
+  note: NoteDecision
+  /** Takes in the answers that another tab has been given. */
+  reloadRecords(): Promise<void>
   /** Puts on disk what `onRecord` was given, or rejects. */
   saveRecords(): Promise<void>
   /** Runs before an action moves to "Not accepted". If it fails, the action is tried again. */
@@ -31,6 +35,8 @@ export type NewAction = {
     payload: PayloadOf<Kind>
     clientId: string
     files?: AttachedFile[]
+    /** For an action that is being sent again. Otherwise it is now. */
+    createdAt?: string
   }
 }[ActionKind]
 
@@ -47,10 +53,15 @@ export interface Queue {
   close(): Promise<void>
 }
 
+function factsOf({ kind, stepsDone, attempts }: Action): Parameters<NoteDecision>[1] {
+  return { kind, step: stepsDone + 1, attempts }
+}
+
 export async function openQueue(options: QueueOptions): Promise<Queue> {
-  const { clock } = options
+  const { clock, tabs, note } = options
   const store = createActionStore(options, options.workerId)
   const stored = await store.load()
+  await store.tidy()
   const state = createStore<QueueState>(() => ({ ...stored, lanes: {} }))
   const actions = (): Action[] => state.getState().actions
   const others = (clientId: string): Action[] =>
@@ -88,17 +99,19 @@ export async function openQueue(options: QueueOptions): Promise<Queue> {
     await writeProgress(action).catch(() => next ?? sentButOnDisk.add(action.clientId))
     const updated = actions().map((held) => (held.clientId === action.clientId ? action : held))
     state.setState({ actions: next ? updated : others(action.clientId) })
+    tabs.announce("changed")
   }
 
   async function recordFailure(action: Action, error: unknown): Promise<Outcome> {
     const failed = { ...action, attempts: action.attempts + 1, lastError: messageOf(error) }
-    const isRefusal = error instanceof ApiFailure && error.kind === "refused"
+    const cause = error instanceof ApiFailure ? error.kind : "phone"
     const refused =
-      isRefusal &&
+      cause === "refused" &&
       (await options.onRefused(failed, store.fileName).then(
         () => true,
         () => false,
       ))
+    note(refused ? "queue.refused" : "queue.retry", { ...factsOf(failed), cause })
     await recordProgress({ ...failed, refused })
     return refused ? "sent" : { failed: failed.attempts }
   }
@@ -108,7 +121,7 @@ export async function openQueue(options: QueueOptions): Promise<Queue> {
     await settled(lanes.slice(0, LANES.indexOf(name)))
     const action = firstIn(name, actions())
     const step = action && nextStepOf(action)
-    if (closed || !step) return "idle"
+    if (closed || !step || !tabs.isSender.getState()) return "idle"
 
     // An upload part-way up would fill the link, so it starts again after the fire list is right.
     if (name === "attendance") abortRequests()
@@ -116,6 +129,7 @@ export async function openQueue(options: QueueOptions): Promise<Queue> {
     inFlight.set(name, controller)
     try {
       const advanced = await sendStep({ ...options, store }, action, step, controller.signal)
+      note("queue.sent", factsOf(action))
       await recordProgress(advanced)
       const next = nextStepOf(advanced)
       if (next) lanes[LANES.indexOf(next.lane)]?.nudge()
@@ -129,7 +143,7 @@ export async function openQueue(options: QueueOptions): Promise<Queue> {
   const lanes = LANES.map((name) =>
     createLane(
       () => sendNext(name),
-      clock,
+      options,
       (laneState) =>
         state.setState((current) => ({ lanes: { ...current.lanes, [name]: laneState } })),
     ),
@@ -142,7 +156,7 @@ export async function openQueue(options: QueueOptions): Promise<Queue> {
       ...given,
       format: ACTION_FORMAT,
       sequence: ++lastSequence,
-      createdAt: new Date(clock.now()).toISOString(),
+      createdAt: given.createdAt ?? new Date(clock.now()).toISOString(),
       attachments: files.map(({ id, type, name }) => ({ id, type, name })),
       stepsDone: 0,
       uploadedUrls: [],
@@ -153,15 +167,40 @@ export async function openQueue(options: QueueOptions): Promise<Queue> {
     await store.create(action, files).catch(diskFull)
     sentButOnDisk.delete(action.clientId)
     state.setState({ actions: [...others(action.clientId), action] })
-    lanes.forEach((lane) => lane.wake())
+    note("queue.saved", { kind: action.kind, held: actions().length })
+    sendNow()
   }
+
+  function sendNow(): void {
+    lanes.forEach((lane) => lane.wake())
+    tabs.announce("send")
+  }
+
+  async function reload(): Promise<void> {
+    const before = actions()
+    // In this order, so that an action which has gone from the disk is already among the records.
+    const onDisk = await store.load()
+    await options.reloadRecords()
+    if (before !== actions()) return reload()
+    lastSequence = Math.max(lastSequence, onDisk.actions.at(-1)?.sequence ?? 0)
+    const unsent = onDisk.actions.filter(({ clientId }) => !sentButOnDisk.has(clientId))
+    state.setState({ ...onDisk, actions: unsent })
+  }
+
+  async function followOtherTabs(news: TabNews): Promise<void> {
+    await oneAtATime(reload).catch(() => {})
+    lanes.forEach((lane) => (news === "send" ? lane.wake() : lane.nudge()))
+  }
+
+  tabs.onNews((news) => void followOtherTabs(news))
+  tabs.isSender.subscribe((isSender) => (isSender ? followOtherTabs("send") : abortRequests()))
 
   return {
     state,
     fileName: store.fileName,
     add: (action) => oneAtATime(() => save(action)),
     async sync() {
-      lanes.forEach((lane) => lane.wake())
+      sendNow()
       await oneAtATime(removeSent).catch(() => {})
       await settled(lanes)
     },
@@ -170,6 +209,7 @@ export async function openQueue(options: QueueOptions): Promise<Queue> {
         if (!actions().some((action) => action.clientId === clientId && action.refused)) return
         await store.remove(clientId)
         state.setState({ actions: others(clientId) })
+        tabs.announce("changed")
       }),
     async close() {
       closed = true

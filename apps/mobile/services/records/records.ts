@@ -1,5 +1,5 @@
 import { type Page, pageSchema, SECOND_MS } from "@cwc/domain"
-import { QueryClient, type QueryFunctionContext } from "@tanstack/react-query"
+import { hashKey, QueryClient, type QueryFunctionContext } from "@tanstack/react-query"
 import pLimit from "p-limit"
 import * as z from "zod"
 import { parseJson } from "@/lib/parse-json"
@@ -20,6 +20,15 @@ export interface Records {
   client: QueryClient
   query<Name extends ResourceName>(name: Name): RecordsQuery<Name>
   read<Name extends ResourceName>(name: Name): RecordOf<Name>[]
+  /** Reads from the server now. Never rejects. */
+  refresh(name: ResourceName): Promise<void>
+  /** Hears how each read from the server ends: with its page, or with null if it failed. */
+  onRead<Name extends ResourceName>(
+    name: Name,
+    listener: (page: Page<RecordOf<Name>> | null) => void,
+  ): void
+  /** Takes in what another browser tab has saved since. */
+  reload(): Promise<void>
   /** Takes in the answer to one of our own writes. It reaches the disk with `saveAccepted`. */
   accept<Name extends ResourceName>(name: Name, record: RecordOf<Name>): Promise<void>
   /** Resolves once every answer taken in so far is on disk. Rejects if there is no room. */
@@ -43,12 +52,17 @@ export async function openRecords(
   })
   const cached = <Name extends ResourceName>(name: Name): Page<RecordOf<Name>> | undefined =>
     client.getQueryData([name])
+  const heardAt = (name: ResourceName): number => client.getQueryState([name])?.dataUpdatedAt ?? 0
 
   const unsaved = new Set<ResourceName>()
   const oneAtATime = pLimit(1)
 
-  function save(name: ResourceName, page: Page<unknown> | undefined): Promise<void> {
-    const text = JSON.stringify({ format: FORMAT, savedAt: Date.now(), page })
+  function save(
+    name: ResourceName,
+    page: Page<unknown> | undefined,
+    savedAt: number,
+  ): Promise<void> {
+    const text = JSON.stringify({ format: FORMAT, savedAt, page })
     return folder.write(`${name}.json`, new TextEncoder().encode(text))
   }
 
@@ -57,10 +71,16 @@ export async function openRecords(
     const page = pageSchema(RESOURCES[name].schema)
     const schema = z.object({ format: z.literal(FORMAT), savedAt: z.number(), page })
     const saved = parseJson(schema, new TextDecoder().decode(bytes))
-    if (saved) client.setQueryData([name], saved.page, { updatedAt: saved.savedAt })
+    if (!saved || saved.savedAt <= heardAt(name)) return
+    await client.cancelQueries({ queryKey: [name], exact: true })
+    client.setQueryData([name], saved.page, { updatedAt: saved.savedAt })
   }
 
-  await Promise.all(RESOURCE_NAMES.map(restore))
+  async function reload(): Promise<void> {
+    await Promise.all(RESOURCE_NAMES.map(restore))
+  }
+
+  await reload()
   await client.invalidateQueries()
 
   const query: Records["query"] = (name) => ({
@@ -68,7 +88,7 @@ export async function openRecords(
     async queryFn({ signal }) {
       const page = await fromServer(name, signal)
       // A read that can't be kept costs only a refetch.
-      if (!signal.aborted) save(name, page).catch(() => {})
+      if (!signal.aborted) save(name, page, Date.now()).catch(() => {})
       return page
     },
   })
@@ -77,6 +97,16 @@ export async function openRecords(
     client,
     query,
     read: (name) => cached(name)?.items ?? [],
+    reload,
+    refresh: (name) => client.prefetchQuery({ ...query(name), staleTime: 0 }),
+    onRead(name, listener) {
+      client.getQueryCache().subscribe((event) => {
+        if (event.type !== "updated" || event.query.queryHash !== hashKey([name])) return
+        const { action } = event
+        if (action.type === "error") listener(null)
+        if (action.type === "success" && !action.manual) listener(cached(name) ?? null)
+      })
+    },
     async accept(name, record) {
       // A read that set off before the write would bring back the older record.
       await client.cancelQueries({ queryKey: [name], exact: true })
@@ -87,7 +117,9 @@ export async function openRecords(
           items: merged(held?.items ?? [], record),
           nextCursor: held?.nextCursor ?? null,
         }
-        client.setQueryData([name], page)
+        // An answer about an earlier visit is no news of the latest one. It still counts as newer.
+        const isPartial = name === "attendance" && page.items[0] !== record
+        client.setQueryData([name], page, { updatedAt: isPartial ? heardAt(name) + 1 : Date.now() })
         unsaved.add(name)
       }
       void client.invalidateQueries({ refetchType: "none" })
@@ -97,7 +129,7 @@ export async function openRecords(
       oneAtATime(async () => {
         for (const name of unsaved) {
           const page = cached(name)
-          await save(name, page)
+          await save(name, page, heardAt(name))
           // Another answer may have come in meanwhile, and its own call will write it.
           if (cached(name) === page) unsaved.delete(name)
         }

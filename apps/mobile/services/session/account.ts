@@ -2,14 +2,18 @@ import { systemClock } from "@/lib/clock"
 import { type Api, createApi } from "@/services/api/client"
 import { type AttendanceService, createAttendanceService } from "@/services/attendance/attendance"
 import { type AutoSignOut, startAutoSignOut } from "@/services/attendance/auto-sign-out"
+import { type RollCallWatch, watchRollCall } from "@/services/attendance/roll-call-watch"
 import { createDecisionLog, type DecisionLog } from "@/services/decision-log"
+import { withBackgroundTime } from "@/services/device/background-time"
 import { files } from "@/services/device/files"
 import { keyValue } from "@/services/device/key-value"
+import { joinTabs } from "@/services/device/other-tabs"
 import { SERVER_URL } from "@/services/device/server-address"
 import { type Drafts, openDrafts } from "@/services/drafts/drafts"
 import { dropSubmittedDrafts, returnToDraft } from "@/services/drafts/hand-over"
 import { givingWay } from "@/services/queue/giving-way"
 import { openQueue, type Queue } from "@/services/queue/queue"
+import { sendWhenServerReturns } from "@/services/queue/server-return"
 import { cacheFolderOf, type CacheFolder } from "@/services/records/cache-folder"
 import { createDownloads, type Downloads } from "@/services/records/downloads"
 import { fetchRecords } from "@/services/records/fetch-records"
@@ -26,6 +30,7 @@ export interface Account {
   queue: Queue
   drafts: Drafts
   attendance: AttendanceService
+  rollCall: RollCallWatch
   autoSignOut: AutoSignOut
   close(): Promise<void>
 }
@@ -53,12 +58,17 @@ export async function openAccount(workerId: string, api: Api): Promise<Account> 
       : givingWay(queue.state, cancelled, (signal) => fetchRecords(api, name, signal))
   const records = await openRecords(fromServer, cache)
   const drafts = await openDrafts({ keyValue, files }, workerId)
+  const tabs = joinTabs(workerId)
   const queue = await openQueue({
     workerId,
     api,
     keyValue,
     files,
     clock: systemClock,
+    tabs,
+    note: log.note,
+    keepAwake: withBackgroundTime,
+    reloadRecords: records.reload,
     onRecord: records.accept,
     saveRecords: records.saveAccepted,
     async onRefused(action, fileName) {
@@ -68,6 +78,8 @@ export async function openAccount(workerId: string, api: Api): Promise<Account> 
     },
   })
   await dropSubmittedDrafts(drafts, queue, records)
+  sendWhenServerReturns(queue, records)
+  const rollCall = await watchRollCall({ queue, records, cache, tabs, note: log.note })
   const attendance = createAttendanceService(queue, records)
   const autoSignOut = startAutoSignOut(attendance, log.note)
   const download = (url: string): Promise<Uint8Array> =>
@@ -83,10 +95,12 @@ export async function openAccount(workerId: string, api: Api): Promise<Account> 
     queue,
     drafts,
     attendance,
+    rollCall,
     autoSignOut,
     async close() {
       closing.abort()
       await Promise.allSettled([queue.close(), autoSignOut.stop()])
+      tabs.leave()
       records.client.clear()
     },
   }

@@ -2,7 +2,6 @@ import { workerSchema } from "@cwc/domain"
 import pLimit from "p-limit"
 import { createStore } from "zustand/vanilla"
 import { disarmGeofence } from "@/services/device/geofence"
-import { keyValue } from "@/services/device/key-value"
 import type { SignedIn } from "@/services/device/sign-in-browser"
 import { diskFull } from "@/services/disk-full"
 import { wipeCaches } from "@/services/records/cache-folder"
@@ -16,16 +15,19 @@ import {
   revokeRetiredTokens,
   saveCredentials,
 } from "./credentials"
+import {
+  type EndedSession,
+  forgetEndedSession,
+  keepEndedSession,
+  readEndedSession,
+} from "./ended-session"
 
 export type Session =
   | { is: "opening" }
   /** The keychain or the disk could not be read. Nothing is lost, and it is tried again. */
   | { is: "unreadable" }
-  | { is: "signed-out"; byServer: boolean }
+  | { is: "signed-out"; ended: EndedSession | null }
   | { is: "signed-in"; account: Account; credentials: Credentials }
-
-// Kept on disk: a background task can meet the 401 long before anyone sees the sign-in screen.
-const ENDED_BY_SERVER_KEY = "signed-out-by-server"
 
 export const session = createStore<Session>(() => ({ is: "opening" }))
 
@@ -39,9 +41,9 @@ function end(token: string, byServer: boolean): Promise<void> {
     if (current.is !== "signed-in" || current.credentials.token !== token) return
     // A full disk must not keep someone signed in. The forgotten token then lapses by itself.
     await retireToken(current.credentials).catch(() => {})
-    if (byServer) await keyValue.set(ENDED_BY_SERVER_KEY, "yes").catch(() => {})
+    const ended = byServer ? await keepEndedSession(current.account) : null
     await forgetCredentials()
-    become({ is: "signed-out", byServer })
+    become({ is: "signed-out", ended })
     await current.account.close()
     await wipeCaches()
     void revokeRetiredTokens()
@@ -71,12 +73,24 @@ export function currentAccount(): Promise<Account | null> {
       // Finishes a sign-out that was cut short.
       await disarmGeofence()
       await wipeCaches()
-      become({ is: "signed-out", byServer: (await keyValue.get(ENDED_BY_SERVER_KEY)) !== null })
+      become({ is: "signed-out", ended: await readEndedSession() })
     } catch {
       become({ is: "unreadable" })
     }
     return null
   })
+}
+
+/** Browser tabs share one sign-in, so each follows a sign-in or sign-out made in another. */
+export async function followOtherTab(): Promise<void> {
+  await oneAtATime(async () => {
+    const current = session.getState()
+    const signedIn = current.is === "signed-in" ? current : undefined
+    if ((await readCredentials())?.token === signedIn?.credentials.token) return
+    become({ is: "opening" })
+    await signedIn?.account.close()
+  })
+  await currentAccount()
 }
 
 export async function startSession(signedIn: SignedIn): Promise<void> {
@@ -85,7 +99,7 @@ export async function startSession(signedIn: SignedIn): Promise<void> {
     const account = await open(await saveCredentials(signedIn, me.id).catch(diskFull))
     await account.records.accept("me", me)
     await account.records.saveAccepted().catch(() => {})
-    await keyValue.remove(ENDED_BY_SERVER_KEY)
+    await forgetEndedSession()
     void account.queue.sync()
     void account.autoSignOut.restore()
     // Whatever the worker does next, every tab must work even if the signal goes straight away.

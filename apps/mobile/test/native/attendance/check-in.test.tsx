@@ -208,7 +208,7 @@ test("a refused signature leaves the worker on site, and Home asks them to check
   const { worker, site } = seeded
   intercept("POST /declarations", refuse(422, "The signature doesn't match."))
   await checkInAt(site)
-  await see(/You are on the fire roll call\. Scan the code and check in again\./)
+  await see(/Your check-in did arrive\. Scan the code and check in again\./)
   await seeStatus(/On the fire roll call/)
   await fenceIsUp()
   expect(await visitsOf(worker)).toMatchObject([

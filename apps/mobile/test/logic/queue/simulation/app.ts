@@ -3,6 +3,7 @@ import type { Action } from "@/services/queue/action"
 import type { Storage } from "@/services/queue/action-store"
 import { openQueue, type Queue } from "@/services/queue/queue"
 import type { TestWorker } from "../support/backend"
+import { plainSurroundings } from "../support/surroundings"
 import type { Wire } from "./wire"
 import type { Run, World } from "./world"
 
@@ -45,6 +46,7 @@ export function launch(world: World, wire: Wire, worker: TestWorker, sabotage: S
 
   void openQueue({
     ...(sabotage.storage?.(storage) ?? storage),
+    ...plainSurroundings(),
     workerId: worker.id,
     clock,
     api: createApi({

@@ -6,6 +6,7 @@ import { manualClock, quiet } from "./manual-clock"
 import { type Around, memoryDisk } from "./memory-disk"
 import { modelBackend } from "./model-backend"
 import { sampleActions } from "./sample-actions"
+import { plainSurroundings } from "./surroundings"
 
 type Fault = Reply | "offline" | "hang" | "lost reply" | undefined
 
@@ -58,6 +59,7 @@ export async function testPhone(backend: Backend = modelBackend()) {
       clock.dropTimers()
       phone.queue = await openQueue({
         ...disk.storage(around),
+        ...plainSurroundings(),
         workerId: phone.worker.id,
         clock,
         api: createApi({
