@@ -86,13 +86,14 @@ test("the preview matches the import, which mails nobody and adds nobody twice",
     "RenÃ©e Test,twice@example.com",
     "Two People,a@example.com; b@example.com",
     "#REF!,ref@example.com",
+    "\u001b[32mAnn Test,control@example.com",
   ].join("\n")
   const expected = [
     [2, "added"],
     [3, "exists"],
     [4, "deactivated"],
     [5, "duplicate"],
-    ...[6, 7, 8, 9, 10].map((line) => [line, "invalid"]),
+    ...[6, 7, 8, 9, 10, 11].map((line) => [line, "invalid"]),
   ]
 
   expect(outcomes(await send(company, file))).toEqual(expected)
@@ -126,7 +127,7 @@ test.each([
   ["an old workbook", Buffer.from("d0cf11e0a1b11ae1", "hex"), 422, ".xls"],
   ["a cut-off workbook", workbook({ Crew: [["Name", "Email"]] }).slice(0, 200), 422, "damaged"],
   ["no header", "Ann,a@example.com", 422, "No header"],
-  ["nothing", "", 422, "No header"],
+  ["nothing", "", 422, "empty"],
   ["two address columns", "Name,Email,E-mail\nAnn,a@example.com,b@example.com", 422, "two columns"],
   ["an unclosed quotation mark", 'Name,Email\n"Ann,a@example.com\nBo,b@example.com', 422, "Line 2"],
   ["10,001 rows", crewOf(10_001), 413, "10,000 rows"],

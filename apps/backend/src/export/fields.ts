@@ -10,6 +10,8 @@ export interface Names {
 /** These mean nothing to a reader. */
 const FOR_PROGRAMS = /^(id|authSubject|receiptUrls)$|(?<!^site)Id$|Ids$|Sha256$/
 
+const CODES = /^(state|kind|role|type|purpose|subject|reviewFlags|requiredPpe)$|(State|Method|Source)$/
+
 const LABELS: Record<string, string> = {
   ppe: "Wearing PPE",
   rams: "RAMS shown",
@@ -43,6 +45,7 @@ function shownText(field: string, text: string, names: Names): Markup | string |
     const path = names.filePaths.get(text)
     return path && html`<a href="${path}">${path}</a>`
   }
+  if (CODES.test(field)) return text.replaceAll("_", " ")
   if (/^at$|At$/.test(field)) return formatInstant(text)
   return /^(date|start|end|until|expiresOn)$/.test(field)
     ? formatDate(text)
@@ -61,6 +64,7 @@ function shown(field: string, value: unknown, names: Names): Markup | string | u
 /** Every field of a record that holds something, so that the page can't fall behind the export. */
 export function fieldList(record: object, names: Names): Markup {
   const fields = Object.entries(record).flatMap(([field, value]) => {
+    if (field === "siteId" && "siteName" in record) return []
     const content = !FOR_PROGRAMS.test(field) && shown(field, value, names)
     return content
       ? html`<dt>${labelOf(field)}</dt>

@@ -26,7 +26,7 @@ const SECTIONS: { [List in keyof Items]: [title: string, line: (item: Items[List
   claimDecisions: ["Decisions on claims", (step) => `${formatInstant(step.at)}, ${step.state}`],
   devices: ["Signed-in phones", (phone) => `Last used ${formatInstant(phone.lastUsedAt)}`],
   deletionRequests: ["Deletion requests", (request) => formatInstant(request.requestedAt)],
-  accessLog: ["Who looked", (line) => `${formatInstant(line.at)}, ${line.actorName}`],
+  accessLog: ["Who looked", (line) => `${formatInstant(line.at)}, ${line.actorName}, ${line.subject.replace("_", " ")}`],
   files: ["Files", (file) => `${formatInstant(file.createdAt)}, ${file.purpose.replace("_", " ")}`],
 }
 

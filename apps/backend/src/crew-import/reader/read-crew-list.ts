@@ -9,6 +9,7 @@ const ZIP_SIGNATURE = "504b0304"
 const OLD_OFFICE_SIGNATURE = "d0cf11e0"
 
 async function readSheets(bytes: Buffer): Promise<Sheet[]> {
+  if (bytes.length === 0) throw new Unreadable("That file is empty.")
   const signature = bytes.toString("hex", 0, 4)
   if (signature === OLD_OFFICE_SIGNATURE) {
     throw new Unreadable(`That is an old .xls workbook, or has a password. ${HOW_TO_SAVE}`)
@@ -41,6 +42,6 @@ export async function readCrewList(bytes: Buffer): Promise<CrewList> {
     }
   }
   throw new Unreadable(
-    'No header was found. Above the people, add a row with "Name" (or "First name" and "Surname") and "Email".',
+    'No header has both a name column and an address column. Above the people, put a row with "Name" (or "First name" and "Surname") and "Email".',
   )
 }

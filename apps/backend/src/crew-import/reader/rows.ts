@@ -5,8 +5,8 @@ import type { Field, Header, SheetRow } from "./header"
 const NO_TRADE = "Not stated"
 const LONGEST_ECHO = 300
 
-// "?" and U+FFFD replace letters that a character set lacks. The rest is UTF-8 once misread as Latin.
-const GARBLED = /[?\ufffd]|[ÂÃÄÅÈ][\u0080-\u00bf‚„…†‡›™˜]|â€/
+// "?" and U+FFFD replace letters that a character set lacks. The pairs are UTF-8 once misread as Latin.
+const GARBLED = /[?\ufffd]|(?!\s)\p{Cc}|[ÂÃÄÅÈ][\u0080-\u00bf‚„…†‡›™˜]|â€/u
 const NO_VALUE = /^(#[A-Z/0]+[!?]?|n\/a|null|none|tbc|unknown|[-–—]+)$/i
 
 function joinName(cell: (field: Field) => string): string {
@@ -24,7 +24,7 @@ function faultIn(typed: ListedWorker["values"], row: SheetRow, header: Header): 
   }
   const garbled = [typed.fullName, typed.trade].find((text) => GARBLED.test(text))
   return (
-    garbled && `Some letters in "${garbled}" have been lost. Retype it, and save the file as .xlsx.`
+    garbled && `Some letters in "${garbled}" are garbled. Retype it, and save the file as .xlsx.`
   )
 }
 
