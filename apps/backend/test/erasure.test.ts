@@ -6,6 +6,7 @@ import { dumpOf } from "./privacy/stored-data"
 import { tracesIn } from "./privacy/world"
 import { checkOut } from "./support/check-in"
 import { certificationRequest, giveDocument, sign, stampedCopyUrl } from "./support/records"
+import { holdDrill, linkTo } from "./support/roll-call"
 import { photoJpeg } from "./support/sample-files"
 import { startTestServer } from "./support/test-server"
 import { atTime } from "./support/time-travel"
@@ -27,6 +28,7 @@ async function addLeaver(surname: string) {
   const worker = await company.addWorker({ fullName: `Sam ${surname}`, trade: randomUUID() })
   const site = await company.addSite([worker])
   const visit = await addVisit(worker, site)
+  await holdDrill((await linkTo(admin, site)).api, [worker.id])
   const assignment = await giveDocument(company, worker)
   await sign(worker, assignment)
   const copy = (await stampedCopyUrl(worker, assignment)).slice(-36)
@@ -120,7 +122,9 @@ test.each([
     expect((await admin.send("POST", `${path}/reactivate`)).status).toBe(409)
     expect((await admin.get(`/admin/workers?search=${surname}`)).items).toEqual([])
     expect((await admin.get("/admin/workers?erased=true")).items).toMatchObject([{ kept: keep }])
-    for (const { url } of (await admin.get(`${path}/export`)).files) await admin.get(url)
+    const left = await admin.get(`${path}/export`)
+    expect(left.rollCallTicks).toHaveLength(kept === "safety" ? 1 : 0)
+    for (const { url } of left.files) await admin.get(url)
     expect((await company.inviteWorker({ email: worker.email })).id).not.toBe(worker.id)
 
     await atTime("2090-06-30T22:59:00Z", () => runSweep(server, keptRecordsSweep))

@@ -2,6 +2,7 @@ import { strFromU8, unzipSync } from "fflate"
 import { afterAll, expect, test } from "vitest"
 import { sha256Of } from "./support/check-in"
 import { certificationRequest, giveDocument, sign, stampedCopyUrl } from "./support/records"
+import { holdDrill, linkTo } from "./support/roll-call"
 import { startTestServer } from "./support/test-server"
 import { addClaim, addHours, addVisit } from "./support/work-history"
 
@@ -11,9 +12,14 @@ const company = await server.addCompany()
 const worker = await company.addWorker({ fullName: "Ștefan <script>Test</script>" })
 const colleague = await company.addWorker({ fullName: "Colin Colleague" })
 const site = await company.addSite([worker, colleague])
-await addVisit(worker, site)
+await addVisit(worker, site, { open: true })
 await addVisit(colleague, site)
 await addHours(company, worker, site, "2026-03-02")
+const corrected = await addHours(company, worker, site, "2026-03-03", false)
+await company.admin.patch(`/admin/pay-periods/${corrected.id}`, {
+  entries: [{ date: "2026-03-03", hours: 6, siteId: site.id }],
+})
+await holdDrill((await linkTo(company.admin, site)).api, [worker.id, colleague.id])
 await addClaim(company, worker)
 await worker.api.post("/certifications", await certificationRequest(worker))
 const assignment = await giveDocument(company, worker)
@@ -33,9 +39,14 @@ test.each([
     ])
     const zip = unzipSync(body)
     const [page, json] = [strFromU8(zip["index.html"]!), strFromU8(zip["data.json"]!)]
-    const { files, attendance, claims } = JSON.parse(json)
+    const { files, attendance, claims, payPeriodSteps, rollCallTicks, rollCallListings } =
+      JSON.parse(json)
 
     expect(await api.get(path)).toMatchObject({ attendance, claims })
+    expect(payPeriodSteps.at(-1).entriesBefore).toMatchObject([{ hours: 8 }])
+    expect(rollCallTicks).toMatchObject([{ answer: "safe" }])
+    expect(rollCallListings[0].person.id).toBe(worker.id)
+    expect(page).not.toMatch(/\dT\d\d:/)
     expect(files).toHaveLength(5)
     expect(Object.keys(zip)).toHaveLength(7)
     for (const file of files) {

@@ -4,6 +4,7 @@ import { retentionSweep } from "../src/retention/sweep"
 import { readEverything, rowsOnlyIn } from "./privacy/catalogue"
 import { dumpOf } from "./privacy/stored-data"
 import { tracesIn } from "./privacy/world"
+import { gateEntry, holdDrill, linkTo } from "./support/roll-call"
 import { startTestServer } from "./support/test-server"
 import { atTime } from "./support/time-travel"
 import { addClaim, addHours, addVisit, runSweep } from "./support/work-history"
@@ -115,6 +116,21 @@ test("pay goes with its receipts, counting from when it was settled", async () =
   expect(await inDump(settled)).toEqual(settled)
   expect(besides(await apply30Days(admin, "pay", time, [1, 2]), settled)).toEqual([])
   expect(await inDump(settled)).toEqual([])
+})
+
+test("a visitor who has left goes from roll calls too, and roll calls go with attendance", async () => {
+  const { admin, worker, site } = await addFirm()
+  const { api: warden } = await linkTo(admin, site, { canSignIn: true })
+  const names = ["Vic Departed", "Val Staying"]
+  const [left, staying] = names.map((fullName) => gateEntry({ visitor: { fullName } }))
+  for (const arrival of [left, staying]) await warden.post("/roll-call/arrivals", arrival)
+  const drill = await holdDrill(warden, [left!.clientId, worker.id])
+  await warden.post("/roll-call/departures", gateEntry({ visitorId: left!.clientId }))
+
+  await apply30Days(admin, "visitors", daysOn(31), [1])
+  expect(await inDump([...names, left!.clientId, drill])).toEqual(["Val Staying", drill])
+  await apply30Days(admin, "attendance", daysOn(31), [0, 3])
+  expect(await inDump([drill])).toEqual([])
 })
 
 test("old entries leave the access log", async () => {

@@ -42,6 +42,9 @@ test.each(versions)("the database of release %s opens whole, and carries on", as
     expect(sha256Of(await api.get(url)), url).toBe(sha256)
   }
 
+  const { invitationState } = await admin.get(`/admin/workers/${before.exported.worker.id}`)
+  expect(invitationState).toBe("signed_in")
+
   const [{ id: oldVisit, siteName }] = before.exported.attendance
   await admin.patch(`/admin/sites/${before.site.id}`, { name: "Renamed" })
   expect(await admin.get(`/admin/attendance/${oldVisit}`)).toMatchObject({

@@ -1,6 +1,7 @@
 import { HOUR_MS, londonDate } from "@cwc/domain"
 import { and, eq, isNull, lt, type SQL, sql } from "drizzle-orm"
 import type { Db } from "../db/database"
+import { oneRow } from "../db/paging"
 import { accessLogWorkers } from "../db/schema/access-log"
 import { attendance } from "../db/schema/attendance"
 import { certifications } from "../db/schema/certifications"
@@ -21,8 +22,8 @@ import {
   removeVisits,
 } from "../retention/removals"
 import { NO_INVITE_LINK } from "../workers/invitation"
-import type { Kept } from "../workers/records"
-import type { WorkerTable } from "./preview"
+import { type Kept, readWorkers } from "../workers/records"
+import { findObstacles, type WorkerTable } from "./preview"
 
 const NEVER_KEPT = [
   workerTokens,
@@ -48,6 +49,11 @@ export async function eraseAllBut(db: Db, id: string, kept: Kept): Promise<void>
   for (const table of NEVER_KEPT) await db.delete(table).where(theirs(table))
   if (kept.records.includes("safety")) {
     await removePositions(db, theirs(attendance))
+    // A hint is a few letters of the address.
+    await db
+      .update(rollCallPeople)
+      .set({ person: sql`${rollCallPeople.person} - 'hint'` })
+      .where(theirs(rollCallPeople))
     await db
       .update(siteWorkers)
       .set({ withdrawnAt: sql`now()` })
@@ -90,7 +96,11 @@ export const keptRecordsSweep: Sweep = {
     const isDue = lt(workers.keptUntil, londonDate(Date.now()))
     for (const worker of await transact((db) => db.select().from(workers).where(isDue))) {
       await transact(async (db) => {
-        await db.delete(workers).where(and(eq(workers.id, worker.id), isDue))
+        const stillDue = and(eq(workers.id, worker.id), isDue)
+        const [kept] = await readWorkers(db, oneRow(stillDue))
+        // The office may have logged hours for them since.
+        if (!kept || (await findObstacles(db, kept)).length > 0) return
+        await db.delete(workers).where(stillDue)
         await forgetAnswers(db, worker.companyId)
       })
     }

@@ -10,7 +10,8 @@ export interface Names {
 /** These mean nothing to a reader. */
 const FOR_PROGRAMS = /^(id|authSubject|receiptUrls)$|(?<!^site)Id$|Ids$|Sha256$/
 
-const CODES = /^(state|kind|role|type|purpose|subject|reviewFlags|requiredPpe)$|(State|Method|Source)$/
+const CODES =
+  /^(state|kind|role|type|purpose|subject|reviewFlags|requiredPpe)$|(State|Method|Source)$/
 
 const LABELS: Record<string, string> = {
   ppe: "Wearing PPE",
@@ -46,7 +47,7 @@ function shownText(field: string, text: string, names: Names): Markup | string |
     return path && html`<a href="${path}">${path}</a>`
   }
   if (CODES.test(field)) return text.replaceAll("_", " ")
-  if (/^at$|At$/.test(field)) return formatInstant(text)
+  if (/^(at|since|inDoubtUntil)$|At$/.test(field)) return formatInstant(text)
   return /^(date|start|end|until|expiresOn)$/.test(field)
     ? formatDate(text)
     : text && html`<span>${text}</span>`

@@ -11,6 +11,8 @@ const SECTIONS: { [List in keyof Items]: [title: string, line: (item: Items[List
   sites: ["Sites", (site) => site.name],
   attendance: ["Site visits", (visit) => `${formatInstant(visit.startedAt)}, ${visit.siteName}`],
   declarations: ["Signed declarations", (signed) => formatInstant(signed.signedAt)],
+  rollCallTicks: ["Fire roll calls", (tick) => `${formatInstant(tick.at)}, ${tick.answer}`],
+  rollCallListings: ["Saved fire lists", ({ person }) => `Listed as ${person.fullName}`],
   assignments: ["Documents", (assignment) => assignment.document.title],
   certifications: ["Certifications", (card) => `${card.type}, ${card.number}`],
   removedCertifications: ["Removed certifications", (card) => `${card.type}, ${card.number}`],
@@ -26,7 +28,10 @@ const SECTIONS: { [List in keyof Items]: [title: string, line: (item: Items[List
   claimDecisions: ["Decisions on claims", (step) => `${formatInstant(step.at)}, ${step.state}`],
   devices: ["Signed-in phones", (phone) => `Last used ${formatInstant(phone.lastUsedAt)}`],
   deletionRequests: ["Deletion requests", (request) => formatInstant(request.requestedAt)],
-  accessLog: ["Who looked", (line) => `${formatInstant(line.at)}, ${line.actorName}, ${line.subject.replace("_", " ")}`],
+  accessLog: [
+    "Who looked",
+    (line) => `${formatInstant(line.at)}, ${line.actorName}, ${line.subject.replace("_", " ")}`,
+  ],
   files: ["Files", (file) => `${formatInstant(file.createdAt)}, ${file.purpose.replace("_", " ")}`],
 }
 

@@ -32,6 +32,7 @@ import { readAssignments } from "../documents/records"
 import { fileUrl } from "../files/urls"
 import { readClaims, readPayPeriods } from "../pay/records"
 import { readWorker, workerRecordSchema } from "../workers/records"
+import { exportedRollCallsSchema, exportRollCalls } from "./roll-calls"
 
 const optionalText = z.string().nullable()
 
@@ -48,6 +49,7 @@ export const workerExportSchema = z
     ),
     attendance: z.array(exportedVisitSchema),
     declarations: z.array(declarationSchema),
+    ...exportedRollCallsSchema.shape,
     assignments: z.array(assignmentSchema),
     certifications: z.array(certificationSchema),
     removedCertifications: z.array(certificationSchema.extend({ removedAt: instantSchema })),
@@ -125,6 +127,7 @@ export async function exportWorker(db: Db, workerId: string): Promise<WorkerExpo
       .orderBy(sites.createdAt),
     attendance: await exportVisits(db, workerId),
     declarations: await readDeclarations(db, all(declarations, declarations.signedAt)),
+    ...(await exportRollCalls(db, workerId)),
     assignments: await readAssignments(db, all(assignments, assignments.createdAt)),
     certifications: cards.filter((card) => !card.removedAt),
     removedCertifications: cards.flatMap(({ removedAt, ...card }) =>
