@@ -23,8 +23,12 @@ async function cameraFrame(text: string | null): Promise<Buffer> {
   return wall.composite(poster).jpeg({ quality: 92 }).toBuffer()
 }
 
-/** A phone-sized Chromium whose camera is a file, standing at the sample site. */
-export async function openPhone(serverUrl: string, contextOptions = {}) {
+/** A phone-sized Chromium whose camera is a file, at the sample site. A `profile` folder outlives it. */
+export async function openPhone(
+  serverUrl: string,
+  contextOptions = {},
+  { profile = "", args = [] as string[] } = {},
+) {
   const folder = await mkdtemp(join(tmpdir(), "cwc-camera-"))
   const cameraFile = join(folder, "camera.mjpeg")
   // Chromium reads the file each time the camera starts.
@@ -35,17 +39,17 @@ export async function openPhone(serverUrl: string, contextOptions = {}) {
     "--use-fake-device-for-media-stream",
     `--use-file-for-fake-video-capture=${cameraFile}`,
   ]
-  const browser = await chromium.launch({
-    ...BROWSER_OPTIONS,
-    args: [...BROWSER_OPTIONS.args, ...camera],
-  })
-  const context = await browser.newContext({
+  const launch = { ...BROWSER_OPTIONS, args: [...BROWSER_OPTIONS.args, ...camera, ...args] }
+  const options = {
     ...PHONE,
     baseURL: serverUrl,
     permissions: ["camera", "geolocation"],
     geolocation: { latitude: SITE_CENTRE.lat, longitude: SITE_CENTRE.lng, accuracy: 8 },
     ...contextOptions,
-  })
+  }
+  const browser = profile ? null : await chromium.launch(launch)
+  const context = await (browser?.newContext(options) ??
+    chromium.launchPersistentContext(profile, { ...launch, ...options }))
   context.setDefaultTimeout(30_000)
   const page = await context.newPage()
   const faults: string[] = []
@@ -65,7 +69,7 @@ export async function openPhone(serverUrl: string, contextOptions = {}) {
     faults,
     pointCameraAt,
     async close() {
-      await browser.close()
+      await (browser ?? context).close()
       await rm(folder, { recursive: true })
     },
   }
@@ -128,6 +132,11 @@ export async function signIn(page: Page, server: Server, email: string, typed = 
   await enterMailedCode(page, server, email, mailsBefore)
 }
 
+export const appIsSaved = (page: Page) =>
+  expect
+    .poll(() => page.evaluate("!!navigator.serviceWorker.controller"), { timeout: 30_000 })
+    .toBe(true)
+
 /** Signs in, and waits until everything that the app needs offline has arrived. */
 export async function reachHome(page: Page, server: Server, email: string) {
   const offlineParts = [/\.wasm$/, /pdf\.worker/].map((part) =>
@@ -136,6 +145,7 @@ export async function reachHome(page: Page, server: Server, email: string) {
   await signIn(page, server, email)
   await expect(siteStatus(page)).toContainText(/on site/i)
   await Promise.all(offlineParts)
+  await appIsSaved(page)
   await page.waitForLoadState("networkidle")
 }
 

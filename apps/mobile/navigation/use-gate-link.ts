@@ -2,6 +2,7 @@ import { StackActions, useNavigation, useNavigationState } from "@react-navigati
 import { useEffect } from "react"
 import { useStore } from "zustand"
 import { takeGateLink, waitingGateLink } from "@/services/attendance/gate-link"
+import type { StackRoutes } from "./routes"
 
 /** Hands an opened poster link to the scanner, once the location prompt has been answered. */
 export function useGateLink(): void {
@@ -13,6 +14,6 @@ export function useGateLink(): void {
   useEffect(() => {
     const code = waiting && !isAskingForLocation && takeGateLink()
     // Pushed, so that a form that is open stays as it is underneath.
-    if (code) navigation.dispatch(StackActions.push("Scan", { code }))
+    if (code) navigation.dispatch(StackActions.push("Scan", { code } satisfies StackRoutes["Scan"]))
   }, [waiting, isAskingForLocation, navigation])
 }

@@ -17,4 +17,3 @@ export function readGateCode(scanned: string, publicUrl: string): string | null 
   const code = text.toLowerCase().startsWith(linkStart) ? text.slice(linkStart.length) : text
   return code.length <= GATE_CODE_MAX_LENGTH && GATE_CODE.test(code) ? code : null
 }
-export * from "./web-app"

@@ -1,13 +1,20 @@
 import { APP_NAME } from "@cwc/domain"
 import pino from "pino"
+import { holdsWebBuild } from "../http/web-app"
 import { loggableError } from "../logging"
+import { builtFolder } from "../paths"
+import { offerPhoneApp } from "../phone-app/offer-phone-app"
+import { phoneAppSettings } from "../phone-app/settings"
 import { createServer } from "../server"
 import { listenUntilStopped, settlePort } from "./lifecycle"
 import { causeOf, connectDatabase, connectMail, stopBecause } from "./production"
 import { serveSettings } from "./serve-settings"
 import { readSettings } from "./settings"
 
-const settings = readSettings(serveSettings)
+const settings = readSettings(serveSettings.and(phoneAppSettings))
+const webBuild = builtFolder("mobile")
+if (settings.WEB_APP && !holdsWebBuild(webBuild))
+  console.error("The web app is not offered, because it hasn't been built. Run npm run build.")
 const { PUBLIC_URL, HOST } = settings
 const mailer = connectMail(settings)
 
@@ -19,6 +26,7 @@ const app = await createServer({
   secret: settings.AUTH_SECRET,
   rateLimits: true,
   trustProxy: settings.TRUST_PROXY,
+  extend: (server, mount) => offerPhoneApp(server, mount, { settings, webBuild }),
   logger: {
     level: "info",
     // Written in batches off the main thread, and flushed on exit.

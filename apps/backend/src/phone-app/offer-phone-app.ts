@@ -25,7 +25,7 @@ export async function offerPhoneApp(
   const routes = [...associationRoutes(settings), getAppRoute(settings)]
 
   if (!folder) {
-    retireWebApp(app)
+    if (!given.WEB_APP) retireWebApp(app)
     routes.push(getAppRoute(settings, "/"), invitationRoute(settings), ...gatePageRoutes(settings))
   } else if (isDemo) {
     await serveWebApp(app, folder, ["picture-check-in"], [`/${INVITE_PATH}/:token`])

@@ -84,7 +84,8 @@ export class File extends Entry {
     if (!state.files.delete(this.path)) throw new Error(`No such file: ${this.uri}`)
   }
 
-  move(to: File, options: { overwrite?: boolean } = {}) {
+  move(place: File | Directory, options: { overwrite?: boolean } = {}) {
+    const to = place instanceof File ? place : new File(place, this.name)
     return native(() => {
       to.requireParent()
       if (to.exists && !options.overwrite) throw new Error(`File already exists: ${to.uri}`)

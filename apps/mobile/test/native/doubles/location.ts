@@ -2,8 +2,8 @@ import { Platform } from "react-native"
 import { permissionResponse, prompt, responseFor } from "./permissions"
 import { type Fence, native, never, setAppState, state } from "./state"
 
-export const Accuracy = { Lowest: 1, Low: 2, Balanced: 3, High: 4, Highest: 5 }
-export const GeofencingEventType = { Enter: 1, Exit: 2 }
+export const Accuracy = { Lowest: 1, Low: 2, Balanced: 3, High: 4, Highest: 5 } as const
+export const GeofencingEventType = { Enter: 1, Exit: 2 } as const
 
 const APPROXIMATE_ACCURACY_M = 3000
 const isIos = Platform.OS === "ios"
@@ -11,9 +11,9 @@ const isIos = Platform.OS === "ios"
 function foreground() {
   const response = permissionResponse("location")
   const precise = state.preciseLocation
-  if (isIos) return { ...response, ios: { accuracy: precise ? "full" : "reduced" } }
+  if (isIos) return { ...response, ios: { accuracy: precise ? "full" : "reduced" } as const }
   const accuracy = precise ? "fine" : "coarse"
-  return { ...response, android: { accuracy: response.granted ? accuracy : "none" } }
+  return { ...response, android: { accuracy: response.granted ? accuracy : "none" } as const }
 }
 
 function background() {
@@ -81,7 +81,7 @@ export const getCurrentPositionAsync = native(
 )
 
 /** Succeeds with location off or approximate, as the real one does. */
-export const startGeofencingAsync = native((task: string, [region]: Fence[]) => {
+export const startGeofencingAsync = native((task: string, [region]: Fence[] = []) => {
   requireBackground()
   if (!region) throw new Error("Regions array cannot be empty.")
   state.fence = { ...region, task, spent: false }

@@ -5,7 +5,9 @@ import { File, Paths } from "./file-system"
 import { host } from "./host"
 import { killProcess, native, state } from "./state"
 
-export function cached(bytes: Uint8Array, extension: string) {
+export type SaveOptions = { format?: "jpeg" | "png" | "webp"; compress?: number }
+
+function cached(bytes: Uint8Array, extension: string) {
   const copy = new File(Paths.cache, `${randomUUID()}${extension}`)
   copy.write(bytes)
   return copy.uri
@@ -15,7 +17,7 @@ export function cached(bytes: Uint8Array, extension: string) {
 function pick() {
   const chosen = state.nextPick
   state.nextPick = null
-  if (!chosen) return { canceled: true, assets: null }
+  if (!chosen) return { canceled: true, assets: null } as const
   const assets = chosen.map(({ name, bytes }) => ({
     uri: cached(bytes, extname(name)),
     name,
@@ -23,7 +25,7 @@ function pick() {
     size: bytes.length,
     fileSize: bytes.length,
   }))
-  return { canceled: false, assets }
+  return { canceled: false, assets } as const
 }
 
 function pickPhotos() {
@@ -65,9 +67,9 @@ function manipulate(uri: string) {
         .toBuffer({ resolveWithObject: true })
       const saveAsync = native(async (options: { format: "jpeg" | "png"; compress?: number }) => {
         const image = host.sharp(data, { raw: info })
-        const quality = options.compress && Math.round(options.compress * 100)
-        const bytes = await image.toFormat(options.format, { quality }).toBuffer()
-        return { uri: cached(bytes, `.${options.format}`), width: info.width, height: info.height }
+        const quality = compress && Math.round(compress * 100)
+        const bytes = await image.toFormat(format, { quality }).toBuffer()
+        return { uri: cached(bytes, `.${format}`), width: info.width, height: info.height }
       })
       return { width: info.width, height: info.height, saveAsync, release() {} }
     }),
@@ -77,7 +79,7 @@ function manipulate(uri: string) {
 
 export const imageManipulator = {
   ImageManipulator: { manipulate },
-  SaveFormat: { JPEG: "jpeg", PNG: "png" },
+  SaveFormat: { JPEG: "jpeg", PNG: "png" } as const,
 }
 
 export const sharing = {

@@ -1,4 +1,5 @@
 import { createHash, randomBytes, randomUUID } from "node:crypto"
+import type { NetworkState } from "expo-network"
 import { Platform } from "react-native"
 import { emit, listen, native, state } from "./state"
 
@@ -11,7 +12,7 @@ export const appState = {
 }
 
 export const network = {
-  addNetworkStateListener: (listener: (event: unknown) => void) => listen("network", listener),
+  addNetworkStateListener: (listener: (event: NetworkState) => void) => listen("network", listener),
 }
 
 export const linking = {
@@ -32,17 +33,18 @@ export const webBrowser = {
       state.browserVisits.push({ url, ephemeral: options.preferEphemeralSession === true })
       const redirect = await state.browser(url)
       const isAndroid = Platform.OS === "android"
-      if (!redirect?.startsWith(redirectUri)) return { type: isAndroid ? "dismiss" : "cancel" }
+      if (!redirect?.startsWith(redirectUri))
+        return { type: isAndroid ? "dismiss" : "cancel" } as const
       // On Android the redirect is an ordinary link, so the app hears it twice.
       if (isAndroid) emit("link", { url: redirect })
-      return { type: "success", url: redirect }
+      return { type: "success", url: redirect } as const
     },
   ),
 }
 
 export const crypto = {
-  CryptoDigestAlgorithm: { SHA256: "sha256" },
-  CryptoEncoding: { HEX: "hex", BASE64: "base64" },
+  CryptoDigestAlgorithm: { SHA256: "SHA-256" } as const,
+  CryptoEncoding: { HEX: "hex", BASE64: "base64" } as const,
   randomUUID,
   getRandomValues(array: Uint8Array) {
     array.set(randomBytes(array.length))
@@ -52,10 +54,11 @@ export const crypto = {
     (algorithm: string, data: Uint8Array) =>
       Uint8Array.from(createHash(algorithm).update(data).digest()).buffer,
   ),
-  digestStringAsync: native((algorithm: string, text: string, options?: { encoding: "base64" }) =>
-    createHash(algorithm)
-      .update(text)
-      .digest(options?.encoding ?? "hex"),
+  digestStringAsync: native(
+    (algorithm: string, text: string, options?: { encoding: "hex" | "base64" }) =>
+      createHash(algorithm)
+        .update(text)
+        .digest(options?.encoding ?? "hex"),
   ),
 }
 
@@ -65,7 +68,7 @@ const vibrate = native((kind: string = "selection") => {
 })
 
 export const haptics = {
-  NotificationFeedbackType: { Success: "success", Error: "error" },
+  NotificationFeedbackType: { Success: "success", Error: "error" } as const,
   selectionAsync: vibrate,
   notificationAsync: vibrate,
 }
