@@ -89,17 +89,20 @@ const config: ExpoConfig = {
       "android.permission.SYSTEM_ALERT_WINDOW",
       "android.permission.USE_BIOMETRIC",
       "android.permission.USE_FINGERPRINT",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
     ],
   },
   plugins: [
-    // Manifest changes run last to first, and this one must have the last word.
-    "./plugins/with-android-limits",
     "./plugins/with-background-launch",
     "./plugins/with-links-opened-once",
     "./plugins/with-no-backups",
     "./plugins/with-safe-pdf-close",
     "./plugins/with-release-signing",
-    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
+    // The debug manifest allows cleartext again, so development builds still reach Metro.
+    [
+      "expo-build-properties",
+      { android: { usesCleartextTraffic: false }, ios: { enableSceneSupport: true } },
+    ],
     "@config-plugins/react-native-pdf",
     "expo-background-task",
     "expo-task-manager",

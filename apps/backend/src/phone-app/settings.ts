@@ -26,7 +26,7 @@ export const phoneAppSettings = z
     APP_ID: z
       .string()
       .trim()
-      .regex(/^[a-z][a-z\d]*(\.[a-z][a-z\d]*)+$/i, APP_ID_HINT)
+      .regex(/^[\w-]+(\.[\w-]+)+$/, APP_ID_HINT)
       .optional(),
     ANDROID_CERT_SHA256: fingerprints.optional(),
     APPLE_TEAM_ID: z

@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useImperativeHandle } from "react"
+import type { CameraViewProps } from "expo-camera"
+import { type Ref, useEffect, useEffectEvent, useImperativeHandle } from "react"
 import { View } from "react-native"
 import { permissionResponse, prompt } from "./permissions"
 import { cached } from "./pickers"
@@ -6,6 +7,7 @@ import { native, state } from "./state"
 import { usePhoneEvent } from "./use-phone-event"
 
 const REPEATS = 3
+const NOWHERE = { origin: { x: 0, y: 0 }, size: { width: 0, height: 0 } }
 
 export const Camera = {
   getCameraPermissionsAsync: native(() => permissionResponse("camera")),
@@ -28,18 +30,19 @@ function setTorch(on: boolean) {
 /** Reports a code several times in a row, and only with permission. */
 export function CameraView({
   ref,
-  enableTorch,
+  enableTorch = false,
   onCameraReady,
   barcodeScannerSettings,
   onBarcodeScanned,
   onMountError,
-}: any) {
+}: CameraViewProps & { ref?: Ref<unknown> }) {
   function scan() {
     const scanning = barcodeScannerSettings?.barcodeTypes.includes("qr")
     if (!scanning || state.qrInView === null || state.permissions.camera !== "granted") return
     const data = state.qrInView
     state.qrInView = null
-    for (let frame = 0; frame < REPEATS; frame++) onBarcodeScanned?.({ type: "qr", data })
+    for (let frame = 0; frame < REPEATS; frame++)
+      onBarcodeScanned?.({ type: "qr", data, cornerPoints: [], bounds: NOWHERE })
   }
   usePhoneEvent("qr", scan)
   usePhoneEvent("camera-failure", () => onMountError?.({ message: "Camera is in use" }))

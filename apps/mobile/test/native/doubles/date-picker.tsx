@@ -1,3 +1,4 @@
+import type { AndroidNativeProps } from "@react-native-community/datetimepicker"
 import { useEffect } from "react"
 import { View } from "react-native"
 import { listen, state } from "./state"
@@ -5,7 +6,7 @@ import { listen, state } from "./state"
 interface Options {
   value: Date
   maximumDate?: Date
-  onValueChange(event: unknown, date: Date): void
+  onValueChange?: AndroidNativeProps["onValueChange"]
 }
 
 /** Answers with an instant just after local midnight, which in summer is yesterday in UTC. */
@@ -15,7 +16,7 @@ function show({ value, maximumDate, onValueChange }: Options, closesOnPick: bool
     const date = new Date(`${day}T00:30`)
     if (maximumDate && date > maximumDate) return
     if (closesOnPick) close()
-    onValueChange({ nativeEvent: { timestamp: date.getTime() } }, date)
+    onValueChange?.({ nativeEvent: { timestamp: date.getTime(), utcOffset: 0 } }, date)
   })
   function close() {
     subscription.remove()

@@ -61,7 +61,8 @@ export class File extends Entry {
   }
 
   /** A full disk takes part of the content before it fails. */
-  write(content: Uint8Array, options: { append?: boolean } = {}) {
+  write(given: string | Uint8Array, options: { append?: boolean } = {}) {
+    const content = Buffer.from(given)
     this.requireParent()
     const held = options.append && this.exists ? [this.bytesSync()] : []
     const added = state.diskFull ? content.subarray(0, content.length >> 1) : content
@@ -84,8 +85,8 @@ export class File extends Entry {
     if (!state.files.delete(this.path)) throw new Error(`No such file: ${this.uri}`)
   }
 
-  move(place: File | Directory, options: { overwrite?: boolean } = {}) {
-    const to = place instanceof File ? place : new File(place, this.name)
+  move(place: { uri: string }, options: { overwrite?: boolean } = {}) {
+    const to = place instanceof File ? place : new File(place.uri, this.name)
     return native(() => {
       to.requireParent()
       if (to.exists && !options.overwrite) throw new Error(`File already exists: ${to.uri}`)

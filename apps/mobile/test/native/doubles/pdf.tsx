@@ -1,9 +1,12 @@
 import { inflateSync } from "node:zlib"
-import { useEffect, useEffectEvent, useImperativeHandle } from "react"
+import { type Ref, useEffect, useEffectEvent, useImperativeHandle } from "react"
 import { View } from "react-native"
+import type { PdfProps } from "react-native-pdf"
 import { File } from "./file-system"
 import { state } from "./state"
 import { usePhoneEvent } from "./use-phone-event"
+
+type Props = PdfProps & { source: { uri: string }; ref?: Ref<unknown> }
 
 function countPages(bytes: Uint8Array) {
   const raw = Buffer.from(bytes).toString("latin1")
@@ -24,7 +27,7 @@ function show(pdf: typeof state.openPdf) {
 }
 
 /** Reads the real file. It has no scroll-end event, and short last pages never become current. */
-export default function Pdf({ ref, source, trustAllCerts = true, singlePage, ...events }: any) {
+export default function Pdf({ ref, source, trustAllCerts = true, singlePage, ...events }: Props) {
   if (trustAllCerts || !source.uri.startsWith("file://")) {
     throw new Error("The PDF view must be given a local file, with trustAllCerts off.")
   }

@@ -5,9 +5,9 @@ import { File, Paths } from "./file-system"
 import { host } from "./host"
 import { killProcess, native, state } from "./state"
 
-export type SaveOptions = { format?: "jpeg" | "png" | "webp"; compress?: number }
+type SaveOptions = { format?: "jpeg" | "png" | "webp"; compress?: number }
 
-function cached(bytes: Uint8Array, extension: string) {
+export function cached(bytes: Uint8Array, extension: string) {
   const copy = new File(Paths.cache, `${randomUUID()}${extension}`)
   copy.write(bytes)
   return copy.uri
@@ -50,11 +50,12 @@ export const imagePicker = {
 export const documentPicker = { getDocumentAsync: native(pick) }
 
 /** Really decodes and encodes, and like a phone's decoder it fills in a truncated picture. */
-function manipulate(uri: string) {
+function manipulate(uri: unknown) {
+  if (typeof uri !== "string") throw new Error("Only files are doubled.")
   let width: number | undefined
   const context = {
-    resize(size: { width: number }) {
-      width = size.width
+    resize(size: { width?: number | null }) {
+      width = size.width ?? undefined
       return context
     },
     release() {},
@@ -65,7 +66,7 @@ function manipulate(uri: string) {
         .resize({ width })
         .raw()
         .toBuffer({ resolveWithObject: true })
-      const saveAsync = native(async (options: { format: "jpeg" | "png"; compress?: number }) => {
+      const saveAsync = native(async ({ format = "jpeg", compress }: SaveOptions = {}) => {
         const image = host.sharp(data, { raw: info })
         const quality = compress && Math.round(compress * 100)
         const bytes = await image.toFormat(format, { quality }).toBuffer()

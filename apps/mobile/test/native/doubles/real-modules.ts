@@ -31,13 +31,12 @@ import * as tasks from "./tasks"
 /** The real type with any member left out, and each enum member as its value. */
 type PartOf<Real> = Real extends string
   ? `${Real}`
-  : Real extends number | boolean | ArrayBuffer | Uint8Array | Date
+  : Real extends number | boolean | ArrayBuffer | ArrayBufferView | Date
     ? Real
     : Real extends Promise<infer Value>
       ? Promise<PartOf<Value>>
       : Real extends (...given: infer Given) => infer Result
-        ? // A method, so that a double may require an argument that the app always gives.
-          { call(...given: Given): PartOf<Result> }["call"]
+        ? (...given: Given) => PartOf<Result>
         : Real extends (infer Item)[]
           ? PartOf<Item>[]
           : { [Key in keyof Real]?: PartOf<Real[Key]> }

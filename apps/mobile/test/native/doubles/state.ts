@@ -111,7 +111,7 @@ export function newPhone() {
     nextPick: null as ChosenFile[] | null,
     /** Android kills the app behind the next photo picker, and keeps its result for later. */
     killedWhilePicking: false,
-    pendingPick: null as unknown,
+    pendingPick: null as { assets: { uri: string }[] | null } | null,
     torchOn: false,
     qrInView: null as string | null,
     shared: [] as (ChosenFile & { mimeType?: string })[],

@@ -1,13 +1,13 @@
-import { createHash, randomBytes, randomUUID } from "node:crypto"
+import { createHash, randomFillSync, randomUUID } from "node:crypto"
 import type { NetworkState } from "expo-network"
 import { Platform } from "react-native"
-import { emit, listen, native, state } from "./state"
+import { emit, listen, native, type PhoneState, state } from "./state"
 
 export const appState = {
   get currentState() {
     return state.appState
   },
-  addEventListener: (type: string, listener: (next: string) => void) =>
+  addEventListener: (type: string, listener: (next: PhoneState["appState"]) => void) =>
     listen(type === "change" ? "app-state" : `app-${type}`, listener),
 }
 
@@ -27,13 +27,13 @@ export const webBrowser = {
   openAuthSessionAsync: native(
     async (
       url: string,
-      redirectUri: string,
+      redirectUri?: string | null,
       options: { preferEphemeralSession?: boolean } = {},
     ) => {
       state.browserVisits.push({ url, ephemeral: options.preferEphemeralSession === true })
       const redirect = await state.browser(url)
       const isAndroid = Platform.OS === "android"
-      if (!redirect?.startsWith(redirectUri))
+      if (!redirectUri || !redirect?.startsWith(redirectUri))
         return { type: isAndroid ? "dismiss" : "cancel" } as const
       // On Android the redirect is an ordinary link, so the app hears it twice.
       if (isAndroid) emit("link", { url: redirect })
@@ -46,13 +46,14 @@ export const crypto = {
   CryptoDigestAlgorithm: { SHA256: "SHA-256" } as const,
   CryptoEncoding: { HEX: "hex", BASE64: "base64" } as const,
   randomUUID,
-  getRandomValues(array: Uint8Array) {
-    array.set(randomBytes(array.length))
-    return array
-  },
+  getRandomValues: <Filled extends NodeJS.TypedArray>(array: Filled) => randomFillSync(array),
   digest: native(
-    (algorithm: string, data: Uint8Array) =>
-      Uint8Array.from(createHash(algorithm).update(data).digest()).buffer,
+    (algorithm: string, data: BufferSource) =>
+      Uint8Array.from(
+        createHash(algorithm)
+          .update(data as Uint8Array)
+          .digest(),
+      ).buffer,
   ),
   digestStringAsync: native(
     (algorithm: string, text: string, options?: { encoding: "hex" | "base64" }) =>

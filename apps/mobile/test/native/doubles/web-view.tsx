@@ -1,17 +1,23 @@
 import { runInNewContext } from "node:vm"
-import { useEffect, useEffectEvent, useImperativeHandle } from "react"
+import { type Ref, useEffect, useEffectEvent, useImperativeHandle } from "react"
 import { Platform, View } from "react-native"
+import type { WebViewProps } from "react-native-webview"
 import { state } from "./state"
 import { usePhoneEvent } from "./use-phone-event"
+
+type Events = "onMessage" | "onLoadEnd" | "onContentProcessDidTerminate" | "onRenderProcessGone"
+type Props = Pick<WebViewProps, "nestedScrollEnabled"> & { ref?: Ref<unknown> } & {
+  [Name in keyof Pick<WebViewProps, Events>]: (event?: { nativeEvent: object }) => void
+}
 
 function show(strokes: typeof state.padStrokes) {
   state.padStrokes = strokes
 }
 
 /** Plays the page inside the real react-native-signature-canvas. Every new one starts blank. */
-export function WebView({ ref, ...props }: any) {
+export function WebView({ ref, ...props }: Props) {
   const post = (data: string) =>
-    void Promise.resolve().then(() => props.onMessage({ nativeEvent: { data } }))
+    void Promise.resolve().then(() => props.onMessage?.({ nativeEvent: { data } }))
 
   useImperativeHandle(ref, () => ({
     injectJavaScript(script: string) {
