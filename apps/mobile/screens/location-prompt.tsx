@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect } from "react"
 import { ActionButton } from "@/components/ui/action-button"
 import { FullState } from "@/components/ui/full-state"
+import { Notice } from "@/components/ui/notice"
 import { Page, PageScroll } from "@/components/ui/page"
 import { useAccount } from "@/hooks/use-account"
 import { LOCATION_ACCESS_QUERY, useLocationAccess } from "@/hooks/use-location-access"
@@ -85,7 +86,11 @@ export function LocationPromptScreen({
           glyph={lacks === "background" ? "log-out" : "map-pin"}
           tone="info"
           {...PROMPTS[lacks]}
-        />
+        >
+          {lacks === "background" && !canAsk && (
+            <Notice tone="neutral" title="In Settings, open Location and allow it all the time." />
+          )}
+        </FullState>
       </PageScroll>
     </Page>
   )
