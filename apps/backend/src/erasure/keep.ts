@@ -49,10 +49,10 @@ export async function eraseAllBut(db: Db, id: string, kept: Kept): Promise<void>
   for (const table of NEVER_KEPT) await db.delete(table).where(theirs(table))
   if (kept.records.includes("safety")) {
     await removePositions(db, theirs(attendance))
-    // A hint is a few letters of the address.
+    // A saved fire list repeats the trade, and may hold a few letters of the address.
     await db
       .update(rollCallPeople)
-      .set({ person: sql`${rollCallPeople.person} - 'hint'` })
+      .set({ person: sql`(${rollCallPeople.person} - 'hint') || '{"detail": ""}'` })
       .where(theirs(rollCallPeople))
     await db
       .update(siteWorkers)
