@@ -92,7 +92,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     stamping,
   }
   await scheduleSweeps(sweeps, { jobs, database, services })
-  const findCaller = callerFinder(database, options.operatorKey)
+  const findCaller = callerFinder(database.system, options.operatorKey)
   const mountOn = (scope: FastifyInstance, route: Route): void =>
     mountRoute(scope, route, { database, services, findCaller })
   const mount = (route: Route): void => mountOn(app, route)

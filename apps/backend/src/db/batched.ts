@@ -1,31 +1,24 @@
 import { setImmediate as letOthersRun } from "node:timers/promises"
-import type { Db, Transact } from "./database"
 
 /**
- * Serves all the calls that arrive while waiting for a connection with one query. Nothing is
+ * Serves calls that arrive together with one query, whose result they share. Nothing is
  * remembered, and the query starts after every call that it serves, so no answer is older than its question.
  */
 export function batched<Result>(
-  autocommit: Transact,
-  query: (db: Db, keys: string[]) => Promise<Result>,
+  query: (keys: string[]) => Promise<Result>,
 ): (key: string) => Promise<Result> {
   let gathering: { keys: string[]; result: Promise<Result> } | undefined
 
-  async function queryWhenFree(keys: string[]): Promise<Result> {
-    function stopGathering(): void {
-      if (gathering?.keys === keys) gathering = undefined
-    }
+  async function queryGathered(): Promise<Result> {
     await letOthersRun()
-    return autocommit((db) => {
-      stopGathering()
-      return query(db, keys)
-    }).finally(stopGathering)
+    const keys = gathering?.keys ?? []
+    gathering = undefined
+    return query(keys)
   }
 
   return (key) => {
-    const keys = gathering?.keys ?? []
-    keys.push(key)
-    gathering ??= { keys, result: queryWhenFree(keys) }
+    gathering ??= { keys: [], result: queryGathered() }
+    gathering.keys.push(key)
     return gathering.result
   }
 }

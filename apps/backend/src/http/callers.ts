@@ -1,5 +1,5 @@
 import type { StaffRole } from "@cwc/domain"
-import type { Database } from "../db/database"
+import type { Db } from "../db/database"
 import type { Scope } from "../db/scope"
 import { sha256Hex } from "../secrets"
 import { Refusal } from "./refusals"
@@ -45,11 +45,10 @@ export function bearerHash(authorization: string | undefined): string | undefine
 }
 
 /** Looks every credential up afresh, so that revoking one takes effect on the next request. */
-export function callerFinder(database: Database, operatorKey: string): FindCaller {
-  const { system } = database
+export function callerFinder(system: Db, operatorKey: string): FindCaller {
   const operatorHash = sha256Hex(operatorKey)
   const finders: Record<Credential, (hash: string) => Promise<Caller | undefined>> = {
-    worker: tokenHolderFinder((work) => database.autocommit({ role: "system" }, work)),
+    worker: tokenHolderFinder(system),
     admin: (hash) => findStaff(system, hash),
     warden: (hash) => findWarden(system, hash),
     operator: async (hash) => (hash === operatorHash ? { role: "operator" } : undefined),

@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from "@cwc/domain"
 import { and, eq, getTableColumns, isNull, sql } from "drizzle-orm"
 import { batched } from "../db/batched"
-import { onlyRow, type Transact } from "../db/database"
+import { type Db, onlyRow } from "../db/database"
 import { jsonRows } from "../db/json-rows"
 import { prepared } from "../db/prepared"
 import { workers, workerTokens } from "../db/schema/workers"
@@ -46,14 +46,12 @@ const markUsed = prepared((db) => {
 type WorkerScope = Scope & { role: "worker" }
 
 /** Finds the worker whose token has a given hash, and keeps that token from lapsing. */
-export function tokenHolderFinder(
-  asSystem: Transact,
-): (hash: string) => Promise<WorkerScope | undefined> {
-  const read = batched(asSystem, async (db, hashes) => {
-    const { tokens } = onlyRow(await readTokens(db).execute({ hashes }))
+export function tokenHolderFinder(system: Db): (hash: string) => Promise<WorkerScope | undefined> {
+  const read = batched(async (hashes) => {
+    const { tokens } = onlyRow(await readTokens(system).execute({ hashes }))
     return new Map(tokens.map((token) => [token.tokenHash, token]))
   })
-  const keepAlive = batched(asSystem, (db, hashes) => markUsed(db).execute({ hashes }))
+  const keepAlive = batched((hashes) => markUsed(system).execute({ hashes }))
 
   return async (hash) => {
     const token = (await read(hash)).get(hash)
