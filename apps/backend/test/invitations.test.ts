@@ -22,7 +22,10 @@ test.each([
   "Ann Test; Bo Test <b@example.com>",
 ])("several addresses in one invitation are refused: %j", async (email) => {
   const { status, body } = await tryInviting(email)
-  expect([status, body.error?.message]).toEqual([422, "Enter one address at a time."])
+  expect([status, body.error?.message]).toEqual([
+    422,
+    "That is more than one e-mail address. Enter one address at a time.",
+  ])
 })
 
 test("an address that a mail program repeated as its name is one address", async () => {

@@ -24,7 +24,10 @@ function isOneAddress(typed: string): boolean {
 const typedAddressSchema = z
   .string(EMAIL_HINT)
   .max(254, { error: EMAIL_HINT, abort: true })
-  .refine(isOneAddress, { error: "Enter one address at a time.", abort: true })
+  .refine(isOneAddress, {
+    error: "That is more than one e-mail address. Enter one address at a time.",
+    abort: true,
+  })
 
 export const emailSchema = typedAddressSchema.overwrite(tidyAddress).check(z.email(EMAIL_HINT))
 
