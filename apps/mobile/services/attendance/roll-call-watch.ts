@@ -12,10 +12,9 @@ import type { Queue } from "@/services/queue/queue"
 import type { CacheFolder } from "@/services/records/cache-folder"
 import type { Records } from "@/services/records/records"
 import {
-  forgottenCopies,
   isMissingFrom,
   isRefusedCheckIn,
-  resend,
+  resendForgotten,
   sentCopySchema,
   updatedCopies,
 } from "./sent-copies"
@@ -100,19 +99,6 @@ export async function watchRollCall(options: WatchOptions): Promise<RollCallWatc
     await change({ visit, removal, copies })
   }
 
-  async function resendForgotten(page: Page<Attendance>): Promise<void> {
-    // The server isn't up to date yet. Another read follows each answer.
-    if (ofKind(queued(), "checkIn", "checkOut").some((action) => !action.refused)) return
-    const { copies } = state.getState()
-    const forgotten = forgottenCopies(copies, page, queued())
-    if (forgotten.length === 0) return
-    note("roll-call.resent", { actions: forgotten.length })
-    for (const copy of forgotten) await resend(queue, copy)
-    await change({
-      copies: copies.map((copy) => (forgotten.includes(copy) ? { ...copy, resent: true } : copy)),
-    })
-  }
-
   async function reportRemoval(page: Page<Attendance>): Promise<void> {
     const { visit } = state.getState()
     if (latest()?.reported === false) return
@@ -135,8 +121,9 @@ export async function watchRollCall(options: WatchOptions): Promise<RollCallWatc
   records.onRead("attendance", (page) => {
     if (!page) return
     void oneAtATime(async () => {
+      const { copies } = state.getState()
       // What can't be queued again is reported instead.
-      await resendForgotten(page).catch(() => {})
+      await change({ copies: await resendForgotten(copies, page, queue).catch(() => copies) })
       await reportRemoval(page)
     })
   })

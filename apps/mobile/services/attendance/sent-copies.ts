@@ -13,7 +13,7 @@ const KEPT_FOR_MS = 7 * DAY_MS
 export const sentCopySchema = z.object({
   action: actionSchema,
   signature: z.array(z.number()),
-  /** Once is all that it gets, so that no answer from the server can start a loop. */
+  /** Sent again, and not yet seen on the server. It isn't repeated, so no answer can start a loop. */
   resent: z.boolean(),
 })
 export type SentCopy = z.infer<typeof sentCopySchema>
@@ -49,24 +49,34 @@ export function isMissingFrom(page: Page<Attendance>, clientId: string, at: stri
   return !page.nextCursor || page.items.some(({ checkInAt }) => checkInAt < at)
 }
 
-/** The first copy that the server has forgotten, and every one after it. */
-export function forgottenCopies(
-  copies: readonly SentCopy[],
-  page: Page<Attendance>,
-  actions: readonly Action[],
-): SentCopy[] {
-  function isForgotten({ action, resent }: SentCopy): boolean {
-    if (resent) return false
-    if (action.kind !== "checkOut") return isMissingFrom(page, action.clientId, action.createdAt)
-    const visit = page.items.find(({ clientId }) => clientId === action.payload.checkInClientId)
-    const wasAccepted = !actions.some(({ clientId }) => clientId === action.clientId)
-    return wasAccepted && visit?.state === "on_site"
-  }
-  const first = copies.findIndex(isForgotten)
-  return first < 0 ? [] : copies.slice(first)
+function isAbsent(action: Action, page: Page<Attendance>): boolean {
+  if (action.kind !== "checkOut") return isMissingFrom(page, action.clientId, action.createdAt)
+  const visit = page.items.find(({ clientId }) => clientId === action.payload.checkInClientId)
+  return visit?.state === "on_site"
 }
 
-export function resend(queue: Queue, { action, signature }: SentCopy): Promise<void> {
-  const attached = action.attachments.map((file) => ({ ...file, bytes: new Uint8Array(signature) }))
-  return queue.add({ ...action, files: attached })
+/** Queues the first copy that the server has forgotten, and all after it. Gives the copies to keep. */
+export async function resendForgotten(
+  held: SentCopy[],
+  page: Page<Attendance>,
+  queue: Queue,
+): Promise<SentCopy[]> {
+  const queued = ofKind(queue.state.getState().actions, "checkIn", "checkOut")
+  // The server isn't up to date yet. Another read follows each answer.
+  if (queued.some((action) => !action.refused)) return held
+
+  const copies = held.map((copy) =>
+    copy.resent && !isAbsent(copy.action, page) ? { ...copy, resent: false } : copy,
+  )
+  const wasRefused = ({ clientId }: Action): boolean =>
+    queued.some((action) => action.clientId === clientId && action.stepsDone === 0)
+  const first = copies.findIndex(
+    ({ action, resent }) => !resent && isAbsent(action, page) && !wasRefused(action),
+  )
+  if (first < 0) return copies
+  for (const { action, signature } of copies.slice(first)) {
+    const bytes = new Uint8Array(signature)
+    await queue.add({ ...action, files: action.attachments.map((file) => ({ ...file, bytes })) })
+  }
+  return copies.map((copy, index) => (index < first ? copy : { ...copy, resent: true }))
 }

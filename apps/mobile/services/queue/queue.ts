@@ -167,7 +167,10 @@ export async function openQueue(options: QueueOptions): Promise<Queue> {
     await store.create(action, files).catch(diskFull)
     sentButOnDisk.delete(action.clientId)
     state.setState({ actions: [...others(action.clientId), action] })
-    note("queue.saved", { kind: action.kind, held: actions().length })
+    note(given.createdAt ? "queue.saved-again" : "queue.saved", {
+      kind: action.kind,
+      held: actions().length,
+    })
     sendNow()
   }
 

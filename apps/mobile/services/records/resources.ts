@@ -19,7 +19,8 @@ const HISTORY_PAGE = 30
 const DEFINITIONS = {
   me: { path: "/me", schema: workerSchema, keep: "one" },
   sites: { path: "/sites", schema: siteSchema, keep: "all" },
-  attendance: { path: "/attendance", schema: attendanceSchema, keep: 3 },
+  // A week's visits, so that one which a restored server has lost is noticed.
+  attendance: { path: "/attendance", schema: attendanceSchema, keep: 10 },
   assignments: { path: "/assignments", schema: assignmentSchema, keep: "all" },
   certifications: { path: "/certifications", schema: certificationSchema, keep: "all" },
   payPeriods: {

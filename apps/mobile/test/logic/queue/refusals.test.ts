@@ -114,3 +114,13 @@ test("a claim corrected the moment that it returns to draft is sent, not taken f
   expect(await heldFor(phone.worker)).toEqual(factsOf(corrected))
   expect(phone.disk.names()).toEqual([])
 })
+
+test("a check-in carries the worker's own answers, for the server to judge", async () => {
+  const phone = await testPhone()
+  const { action } = await phone.sample("checkIn")
+  action.payload.answers.ppe = false
+  await phone.queue.add(action)
+  await phone.settle()
+  const { declaration } = JSON.parse(phone.requests[0].init.body)
+  expect(declaration).toMatchObject({ ppe: false, ramsAck: true })
+})

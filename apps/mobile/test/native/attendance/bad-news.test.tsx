@@ -68,6 +68,23 @@ test("old knowledge isn't green, and the office's check-out follows the worker u
   await seeStatus(/Your employer checked you out/)
 })
 
+test("a server that has lost the check-in is sent it from the pocket, and if that fails the worker is told", async () => {
+  await onSite()
+  await phone.kill()
+  intercept("GET /attendance", async () => Response.json({ items: [], nextCursor: null }))
+  phone.sent = []
+  await phone.wakeInBackground()
+  const checkIns = () =>
+    phone.sent.filter(({ method, path }) => `${method} ${path}` === "POST /attendance")
+  expect(checkIns()).toHaveLength(1)
+
+  await restart()
+  await see("The server no longer has your check-in at Example Wharf")
+  await see(OFF_THE_LIST)
+  await seeStatus(/^Not on site/)
+  expect(checkIns()).toHaveLength(1)
+})
+
 test("a check-in deep in its backoff goes within seconds of the server's return", async () => {
   const seeded = await atTheGate()
   intercept(/./, dropRequest)

@@ -15,7 +15,7 @@ interface Step {
   take(): unknown
 }
 
-function seededRandom(seed: number) {
+export function seededRandom(seed: number) {
   let state = Math.imul(seed, 0x9e3779b1)
   return () => {
     state = (Math.imul(state, 1664525) + 1013904223) | 0
