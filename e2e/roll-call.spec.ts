@@ -1,179 +1,167 @@
-import { expect, type Page, test } from "@playwright/test"
-import { checkIn, checkOut, hoursAgo } from "../apps/backend/test/support/check-in"
-import { spawnStandIn } from "../apps/backend/test/support/stand-in-process"
+import { checkIn, checkOut } from "../apps/backend/test/support/check-in"
 import { auditScreen } from "./support/audit"
+import { PHONE } from "./support/chromium"
+import { box, expect, headline, openReady, press, rowsIn, stored, test } from "./support/roll-call"
 
-let server: Awaited<ReturnType<typeof spawnStandIn>>
-test.beforeAll(async () => {
-  server = await spawnStandIn()
+test("three wardens, one with no signal for a while, end with the same missing person", async ({ browser, wharf }) => {
+  const VISITOR = '<img src=x onerror="document.title=1"> Dee'
+  async function warden(label: string, canSignIn = false) {
+    const page = await (await browser.newContext(PHONE)).newPage()
+    await openReady(page, await wharf.addLink({ label, canSignIn }))
+    return page
+  }
+  const phones = await Promise.all([warden("Gate", true), warden("North"), warden("South")])
+  const [gate, north, south] = phones
+
+  await gate.context().setOffline(true)
+  await press(gate, "Sign someone in")
+  await gate.getByLabel("Name", { exact: true }).fill(VISITOR)
+  await gate.getByRole("button", { name: "Sign in as a visitor" }).dblclick()
+  await press(gate, "Sign someone in")
+  await gate.getByLabel("Name", { exact: true }).fill("tom")
+  await press(gate, "Sign in Tom Test")
+  await gate.reload()
+  await expect(headline(gate)).toHaveText("5 on site")
+
+  await press(north, "Add your name")
+  await north.getByLabel("Your name").fill("Nia")
+  await press(north, "Save")
+  await Promise.all([gate, north].map((phone) => press(phone, "Start roll call")))
+  await box(north, "Ada Example").tap()
+  await expect(box(south, "Ada Example")).toContainText(/Safe · \d\d:\d\d · Nia \(North\)/)
+  await box(south, "Pat").tap()
+  await box(south, "Rae Mock").press("Enter")
+  await press(south, "Not here today")
+  for (const name of ["Dee", "Tom Test"]) await box(gate, name).press("Enter")
+  await expect(headline(gate)).toHaveText("3 missing")
+
+  await gate.context().setOffline(false)
+  for (const phone of phones) {
+    await expect(phone.getByRole("checkbox", { checked: true })).toHaveCount(4)
+    await expect(headline(phone)).toHaveText("1 missing")
+    await expect(phone.getByText(/Heard from 2 others \d+ s ago/)).toBeVisible()
+    await press(phone, "Missing first")
+    await expect(rowsIn(phone, "Missing")).toHaveText([/Łukasz/])
+  }
+
+  await press(south, "End roll call")
+  await press(south, "End: it was a drill")
+  for (const phone of [gate, north]) await press(phone, "Report")
+  for (const phone of phones) {
+    await expect(rowsIn(phone, "Missing")).toHaveText([/Łukasz/])
+    await expect(rowsIn(phone, "Safe")).toHaveText([/Pat.*by South/, /<img.*Dee.*by Gate/, /Ada/, /Tom/])
+    await expect(rowsIn(phone, "Not here today")).toHaveText([/Rae Mock/])
+    await expect(phone.locator("img")).toHaveCount(0)
+    await phone.context().close()
+  }
+  const { items } = await wharf.admin.get(`${wharf.path}/roll-calls`)
+  expect(items).toMatchObject([{ kind: "drill", report: { counts: { missing: 1, safe: 4, absent: 1 } } }])
+  expect(items[0].report.people[0]).toMatchObject({ fullName: "Łukasz Przykład", status: "missing" })
 })
-test.afterAll(() => server.stop())
 
-const NAMES = ["Ada Example", "Łukasz Przykład", "<i>Pat</i> Sample", "Rae Mock", "Tom Test"]
-
-/** The first three are on site, Rae has just been signed out, and Tom has not been seen. */
-async function openRollCall(page: Page) {
-  const company = await server.addCompany()
-  const crew = await Promise.all(NAMES.map((fullName) => company.addWorker({ fullName })))
-  const site = await company.addSite(crew)
-  const shifts = await Promise.all(
-    [2, 15, 1, 3].map((hours, n) => checkIn(crew[n], site, { checkInAt: hoursAgo(hours) })),
-  )
-  await checkOut(crew[3], shifts[3], { method: "auto_geofence" })
-  const links = `/admin/sites/${site.id}/roll-call-links`
-  const link = await company.admin.post(links)
-  await page.clock.install()
-  await page.goto(link.url)
-  await expect(headline(page)).toHaveText("3 on site")
-  return { crew, site, shifts, link, revoke: () => company.admin.delete(`${links}/${link.id}`) }
-}
-
-const press = (page: Page, name: string) => page.getByRole("button", { name }).tap()
-const box = (page: Page, name: string) => page.getByRole("checkbox", { name })
-const headline = (page: Page) => page.locator("#headline")
-const onSite = (page: Page) => page.getByRole("region", { name: /^On site/ }).getByRole("listitem")
-const stored = (page: Page) => page.evaluate(() => JSON.stringify(localStorage))
-
-test("the list refreshes itself, then freezes: leavers stay and arrivals are added", async ({
-  page,
-}) => {
+test("the list refreshes itself; during a roll call leavers stay and arrivals are added", async ({ page, server, wharf }) => {
+  const { crew, site, shifts } = wharf
   const requested: string[] = []
   page.on("request", (request) => requested.push(request.url()))
-  const { crew, site, shifts } = await openRollCall(page)
-  await expect(onSite(page)).toHaveText([/<i>Pat<\/i>/, /Ada.*Joiner · since/, /Łukasz.*Overdue/])
-  await expect(page.getByText(/This link works until/)).toBeVisible()
+  await page.clock.install()
+  await openReady(page, wharf.link)
+  await expect(rowsIn(page, "On site")).toHaveText([/<i>Pat<\/i>/, /Ada.*In since/, /Łukasz.*Overdue/])
 
-  await checkOut(crew[2], shifts[2])
-  await page.clock.fastForward(10_000)
+  await checkOut(crew[2], shifts[2], { checkOutAt: new Date(Date.now() - 60_000).toISOString() })
+  await page.clock.fastForward(9_000)
   await expect(headline(page)).toHaveText("2 on site")
 
   await press(page, "Start roll call")
   await checkOut(crew[0], shifts[0], { method: "auto_geofence" })
   await checkIn(crew[4], site)
-  await page.clock.fastForward(10_000)
-  await expect(onSite(page)).toHaveText([/Ada.*Signed out/, /Łukasz/, /Tom.*Added during/])
   await expect(headline(page)).toHaveText("3 missing")
+  await expect(rowsIn(page, "Missing")).toHaveText([/Ada.*Signed out/, /Łukasz/, /Tom/])
 
   await page.getByRole("searchbox").fill("lukasz")
   await expect(page.getByRole("listitem")).toHaveText([/Łukasz/])
-  await page.getByText("Łukasz Przykład").tap()
-  await expect(headline(page)).toHaveText("2 missing")
   await page.emulateMedia({ media: "print" })
   await expect(page.getByRole("listitem")).toHaveCount(5)
   await expect(page.getByRole("button")).toHaveCount(0)
   expect(requested.filter((url) => !url.startsWith(server.url))).toEqual([])
 })
 
-test("ticks survive lost signal and a reload with none, until the end is confirmed", async ({
-  page,
-  context,
-}) => {
-  await openRollCall(page)
-  await page.evaluate(() => navigator.serviceWorker.ready)
-  await context.setOffline(true)
-  await press(page, "Start roll call")
-  await box(page, "Ada Example").tap()
-  await page.clock.fastForward(5 * 60_000)
-  expect((await page.reload())?.fromServiceWorker()).toBe(true)
-
-  await expect(headline(page)).toHaveText("2 missing")
-  await expect(box(page, "Ada Example")).toBeChecked()
-  await box(page, "Łukasz").tap()
-  await expect(page.getByText("List is 5 min old")).toBeInViewport()
-
-  await context.setOffline(false)
-  await expect(page.getByText(/List updated/)).toBeVisible()
-  await press(page, "End roll call")
-  await expect(page.getByRole("dialog")).toContainText("1 missing")
-  await press(page, "Keep going")
-  await expect(headline(page)).toHaveText("1 missing")
-  await press(page, "End roll call")
-  await press(page, "End and clear ticks")
-  await press(page, "Start roll call")
+test("quick ticks move no row, and a second tap neither unticks nor ticks someone else", async ({ page, wharf }) => {
+  await openReady(page, wharf.link)
+  await page.getByRole("button", { name: "Start roll call" }).dblclick({ position: { x: 20, y: 20 } })
   await expect(headline(page)).toHaveText("3 missing")
-})
+  await expect(page.getByRole("dialog")).toHaveCount(0)
 
-test("no double tap ticks off the wrong person", async ({ page }) => {
-  await openRollCall(page)
-  await page.getByRole("button", { name: "Start roll call" }).dblclick()
-  await expect(page.getByRole("checkbox", { checked: true })).toHaveCount(0)
-
+  const places = () => page.getByRole("checkbox").evaluateAll((rows) => rows.map((row) => [row.textContent?.match(/\w{3}/)?.[0], row.getBoundingClientRect().y + scrollY]))
+  const before = await places()
+  await box(page, "Pat").dblclick()
+  await box(page, "Ada Example").tap()
   await box(page, "Pat").tap()
-  await press(page, "Hide ticked")
-  await expect(onSite(page)).toHaveText([/Ada/, /Łukasz/])
-  await box(page, "Ada Example").dblclick()
+  await expect(headline(page)).toHaveText("1 missing")
+  expect(await places()).toEqual(before)
+
+  await press(page, "Other answers for Ada Example")
+  await press(page, "Undo: ticked by mistake")
   await expect(headline(page)).toHaveText("2 missing")
-  await press(page, "Show ticked")
-  await expect(onSite(page)).toHaveCount(3)
 })
 
-test("far down a long list, the search is at hand and the next name replaces the last", async ({
-  page,
-}) => {
-  const company = await server.addCompany()
-  const names = Array.from({ length: 40 }, (_, n) => `Worker ${n + 10}`)
-  const site = await company.addSite(
-    await Promise.all(names.map((fullName) => company.inviteWorker({ fullName }))),
-  )
+test("far down a long list the search is at hand, and namesakes can be told apart", async ({ page, wharf: { company } }) => {
+  const crew = [
+    ...Array.from({ length: 30 }, (_, n) => ({ fullName: `Worker ${n + 10}` })),
+    ...["jo.same", "jo.same82"].map((name) => ({ fullName: "Jo Same", email: `${name}@example.com` })),
+  ]
+  const site = await company.addSite(await Promise.all(crew.map((one) => company.inviteWorker(one))))
   await page.goto((await company.admin.post(`/admin/sites/${site.id}/roll-call-links`)).url)
   await press(page, "Start roll call")
-  await expect(page.getByRole("button", { name: "End roll call" })).toBeInViewport()
-  await box(page, "Worker 45").tap()
+  await box(page, "Worker 35").scrollIntoViewIfNeeded()
   await expect(page.getByRole("searchbox")).toBeInViewport({ ratio: 1 })
 
-  for (const typed of ["12", "37"]) {
+  for (const [typed, rows] of [["12", [/Worker 12/]], ["same", [/e-mail j…/, /e-mail j…/]]] as const) {
     await page.getByRole("searchbox").tap()
     await page.keyboard.type(typed)
-    await expect(page.getByRole("listitem")).toHaveText([new RegExp(`Worker ${typed}`)])
-    await box(page, `Worker ${typed}`).tap()
+    await expect(page.getByRole("listitem")).toHaveText(rows)
   }
+  await box(page, "j…82").tap()
+  await page.goBack()
+  await expect(page.getByRole("dialog")).toHaveCount(0)
+  await box(page, "j…82").press("Enter")
+  await press(page, "Safe: I have seen them")
+  await expect(page.getByRole("checkbox", { checked: true })).toHaveText([/j…82/])
 })
 
-test("a second tab shares the roll call and undoes no tick", async ({ page, context }) => {
-  const { link } = await openRollCall(page)
-  const second = await context.newPage()
-  await second.goto(`${link.url}.`)
-  await press(second, "Start roll call")
-  await box(second, "Ada Example").tap()
-  await box(page, "Łukasz").tap()
-  for (const tab of [page, second]) await expect(headline(tab)).toHaveText("1 missing")
+test("an erased worker's name leaves the page and its storage", async ({ page, wharf }) => {
+  await openReady(page, wharf.link)
+  await press(page, "Start roll call")
+  await box(page, "Ada Example").tap()
+  await checkOut(wharf.crew[0], wharf.shifts[0])
+  for (const step of ["deactivate", "erase"]) await wharf.admin.post(`/admin/workers/${wharf.crew[0].id}/${step}`)
+  await expect.poll(async () => (await page.content()) + (await stored(page))).not.toContain("Ada Example")
 })
 
-test("a revoked link wipes the phone's copy; someone else's error page does not", async ({
-  page,
-}) => {
-  const { revoke } = await openRollCall(page)
-  await page.route("**/list", (route) => route.fulfill({ status: 401, json: { error: "Wi-Fi" } }))
-  await page.clock.fastForward(2 * 60_000)
-  await expect(page.getByText("List is 2 min old")).toBeVisible()
-  expect(await stored(page)).toContain("Ada Example")
-
-  await revoke()
-  await page.unrouteAll({ behavior: "wait" })
-  await page.clock.fastForward(10_000)
-  await expect(page.getByText(/expired, been revoked/)).toBeVisible()
-  expect(await stored(page)).toBe("{}")
-  expect(await page.content()).not.toContain("Ada Example")
-})
-
-test("an expired link wipes the phone's copy even with no signal", async ({ page, context }) => {
-  const { link } = await openRollCall(page)
-  await context.setOffline(true)
-  await page.clock.setSystemTime(Date.parse(link.expiresAt) + 60_000)
-  await expect(page.getByText(/expired, been revoked/)).toBeVisible()
-  expect(await stored(page)).toBe("{}")
-})
-
-test("the page passes the accessibility audit in each state", async ({ page, context }) => {
+test("every screen passes the accessibility audit", async ({ page, context, wharf }) => {
+  test.slow()
   const audit = async () => expect(await auditScreen(page)).toEqual([])
-  await openRollCall(page)
+  await page.clock.install()
+  await openReady(page, await wharf.addLink({ canSignIn: true }))
   await audit()
+  await press(page, "Sign someone in")
+  await page.getByLabel("Name", { exact: true }).fill("t")
+  await audit()
+  await press(page, "Cancel")
   await press(page, "Start roll call")
   await box(page, "Łukasz").tap()
   await context.setOffline(true)
-  await page.clock.fastForward(3 * 3_600_000)
-  await expect(page.getByText(/For a new alarm/)).toBeVisible()
+  await page.clock.fastForward(5 * 60_000)
   await audit()
-  await press(page, "End roll call")
+  for (const [opener, closer] of [
+    ["Other answers for Łukasz", "Cancel"],
+    ["Add person", "Cancel"],
+    ["End roll call", "End: it was a real alarm"],
+  ]) {
+    await press(page, opener)
+    await audit()
+    await press(page, closer)
+  }
+  await audit()
+  await press(page, "Back to list")
   await audit()
 })
