@@ -27,7 +27,10 @@ async function openRelay(link: { url: string }) {
   return relay
 }
 
-test("with a signal that connects but carries nothing, a reload shows the saved list at once", async ({ page, wharf }) => {
+test("with a signal that connects but carries nothing, a reload shows the saved list at once", async ({
+  page,
+  wharf,
+}) => {
   const relay = await openRelay(wharf.link)
   await openReady(page, relay)
   await press(page, "Start roll call")
@@ -40,7 +43,11 @@ test("with a signal that connects but carries nothing, a reload shows the saved 
   relay.close()
 })
 
-test("with no signal the list shows its age, and days later an unended drill counts for nothing", async ({ page, context, wharf }) => {
+test("with no signal the list shows its age, and days later an unended drill counts for nothing", async ({
+  page,
+  context,
+  wharf,
+}) => {
   await page.clock.install()
   await openReady(page, wharf.link)
   await context.setOffline(true)
@@ -59,7 +66,11 @@ test("with no signal the list shows its age, and days later an unended drill cou
   await expect(headline(page)).toHaveText("3 missing")
 })
 
-test("a second tab shares the roll call with no signal, and undoes no tick", async ({ page, context, wharf }) => {
+test("a second tab shares the roll call with no signal, and undoes no tick", async ({
+  page,
+  context,
+  wharf,
+}) => {
   await openReady(page, wharf.link)
   await context.setOffline(true)
   const second = await context.newPage()
@@ -71,7 +82,10 @@ test("a second tab shares the roll call with no signal, and undoes no tick", asy
   for (const tab of [page, second]) await expect(headline(tab)).toHaveText("1 missing")
 })
 
-test("a revoked link wipes the phone's copy; someone else's error page does not", async ({ page, wharf }) => {
+test("a revoked link wipes the phone's copy; someone else's error page does not", async ({
+  page,
+  wharf,
+}) => {
   await page.clock.install()
   await openReady(page, wharf.link)
   await page.route(API, (route) => route.fulfill({ status: 401, json: { error: "Wi-Fi" } }))
@@ -86,7 +100,11 @@ test("a revoked link wipes the phone's copy; someone else's error page does not"
   expect(await page.content()).not.toContain("Ada Example")
 })
 
-test("an expired link wipes the phone's copy even with no signal", async ({ page, context, wharf }) => {
+test("an expired link wipes the phone's copy even with no signal", async ({
+  page,
+  context,
+  wharf,
+}) => {
   await page.clock.install()
   await openReady(page, wharf.link)
   await context.setOffline(true)
@@ -95,7 +113,10 @@ test("an expired link wipes the phone's copy even with no signal", async ({ page
   expect(await stored(page)).toBe("{}")
 })
 
-test("a browser that keeps nothing says that it isn't ready, and still runs a roll call", async ({ page, wharf }) => {
+test("a browser that keeps nothing says that it isn't ready, and still runs a roll call", async ({
+  page,
+  wharf,
+}) => {
   await page.addInitScript(() => {
     Reflect.deleteProperty(Navigator.prototype, "serviceWorker")
     Object.defineProperty(window, "localStorage", {
@@ -111,15 +132,21 @@ test("a browser that keeps nothing says that it isn't ready, and still runs a ro
   await expect(headline(page)).toHaveText("2 missing")
 })
 
-const NEWER_SCRIPT = `AbortSignal.timeout AbortSignal.any structuredClone requestIdleCallback BroadcastChannel
+const NEWER_SCRIPT =
+  `AbortSignal.timeout AbortSignal.any structuredClone requestIdleCallback BroadcastChannel
   HTMLDialogElement.prototype.showModal Crypto.prototype.randomUUID Navigator.prototype.locks URL.canParse
   Object.hasOwn Object.groupBy Map.groupBy Promise.withResolvers String.prototype.at Array.prototype.at
   Array.prototype.findLast Array.prototype.findLastIndex Array.prototype.toSorted Array.prototype.toReversed
   Array.prototype.toSpliced Array.prototype.with Set.prototype.union Set.prototype.difference
   Iterator.prototype.toArray`.split(/\s+/)
-const NEWER_STYLE = /@layer|@container|:has\(|oklch\(|\d[dsl]vh|&|[{;](translate|scale|rotate):|\((width|height)[<>]/
+const NEWER_STYLE =
+  /@layer|@container|:has\(|oklch\(|\d[dsl]vh|&|[{;](translate|scale|rotate):|\((width|height)[<>]/
 
-test("the page is small, and needs nothing that Safari 15 or Chrome 90 lacks", async ({ page, server, wharf }) => {
+test("the page is small, and needs nothing that Safari 15 or Chrome 90 lacks", async ({
+  page,
+  server,
+  wharf,
+}) => {
   const faults: Error[] = []
   page.on("pageerror", (error) => faults.push(error))
   await page.addInitScript(NEWER_SCRIPT.map((name) => `delete globalThis.${name}`).join("\n"))
@@ -128,24 +155,37 @@ test("the page is small, and needs nothing that Safari 15 or Chrome 90 lacks", a
   await box(page, "Ada Example").tap()
   await press(page, "End roll call")
   await press(page, "End: it was a drill")
-  await expect.poll(async () => (await wharf.admin.get(`${wharf.path}/roll-calls`)).items).toHaveLength(1)
+  await expect
+    .poll(async () => (await wharf.admin.get(`${wharf.path}/roll-calls`)).items)
+    .toHaveLength(1)
   expect(faults).toEqual([])
 
   const html = String(await server.anonymous.get("/roll-call"))
   const read = async (files: RegExp) =>
     (await Promise.all(html.match(files)!.map((file) => server.anonymous.get(file)))).join("")
   const script = await read(/\/web\/[\w-]+\.js/g)
-  const isCalled = (name: string) => new RegExp(`${name.includes(".") ? "\\." : "\\b"}${name.split(".").pop()}\\(`).test(script)
+  const isCalled = (name: string) =>
+    new RegExp(`${name.includes(".") ? "\\." : "\\b"}${name.split(".").pop()}\\(`).test(script)
   expect(NEWER_SCRIPT.filter(isCalled)).toEqual([])
   expect(gzipSync(script).length).toBeLessThan(100_000)
   expect((await read(/\/web\/[\w-]+\.css/g)).match(NEWER_STYLE)?.[0]).toBeUndefined()
 })
 
-test("a phone that holds 0.2.0's page moves to this one by itself, with its list and ticks", async ({ page, context, wharf }) => {
+test("a phone that holds 0.2.0's page moves to this one by itself, with its list and ticks", async ({
+  page,
+  context,
+  wharf,
+}) => {
   const relay = await openRelay(wharf.link)
   const released = {
-    "/roll-call": ["text/html", '<script type="module" src="/roll-call/page.js"></script>The old page'],
-    "/roll-call/page.js": ["text/javascript", 'navigator.serviceWorker.register("/roll-call-offline.js", { scope: "/roll-call" })'],
+    "/roll-call": [
+      "text/html",
+      '<script type="module" src="/roll-call/page.js"></script>The old page',
+    ],
+    "/roll-call/page.js": [
+      "text/javascript",
+      'navigator.serviceWorker.register("/roll-call-offline.js", { scope: "/roll-call" })',
+    ],
     "/roll-call-offline.js": ["text/javascript", RELEASED.serviceWorker],
   }
   relay.intercept = (path, response) =>

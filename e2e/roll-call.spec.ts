@@ -3,7 +3,10 @@ import { auditScreen } from "./support/audit"
 import { PHONE } from "./support/chromium"
 import { box, expect, headline, openReady, press, rowsIn, stored, test } from "./support/roll-call"
 
-test("three wardens, one with no signal for a while, end with the same missing person", async ({ browser, wharf }) => {
+test("three wardens, one with no signal for a while, end with the same missing person", async ({
+  browser,
+  wharf,
+}) => {
   const VISITOR = '<img src=x onerror="document.title=1"> Dee'
   async function warden(label: string, canSignIn = false) {
     const page = await (await browser.newContext(PHONE)).newPage()
@@ -49,23 +52,41 @@ test("three wardens, one with no signal for a while, end with the same missing p
   for (const phone of [gate, north]) await press(phone, "Report")
   for (const phone of phones) {
     await expect(rowsIn(phone, "Missing")).toHaveText([/Łukasz/])
-    await expect(rowsIn(phone, "Safe")).toHaveText([/Pat.*by South/, /<img.*Dee.*by Gate/, /Ada/, /Tom/])
+    await expect(rowsIn(phone, "Safe")).toHaveText([
+      /Pat.*by South/,
+      /<img.*Dee.*by Gate/,
+      /Ada/,
+      /Tom/,
+    ])
     await expect(rowsIn(phone, "Not here today")).toHaveText([/Rae Mock/])
     await expect(phone.locator("img")).toHaveCount(0)
     await phone.context().close()
   }
   const { items } = await wharf.admin.get(`${wharf.path}/roll-calls`)
-  expect(items).toMatchObject([{ kind: "drill", report: { counts: { missing: 1, safe: 4, absent: 1 } } }])
-  expect(items[0].report.people[0]).toMatchObject({ fullName: "Łukasz Przykład", status: "missing" })
+  expect(items).toMatchObject([
+    { kind: "drill", report: { counts: { missing: 1, safe: 4, absent: 1 } } },
+  ])
+  expect(items[0].report.people[0]).toMatchObject({
+    fullName: "Łukasz Przykład",
+    status: "missing",
+  })
 })
 
-test("the list refreshes itself; during a roll call leavers stay and arrivals are added", async ({ page, server, wharf }) => {
+test("the list refreshes itself; during a roll call leavers stay and arrivals are added", async ({
+  page,
+  server,
+  wharf,
+}) => {
   const { crew, site, shifts } = wharf
   const requested: string[] = []
   page.on("request", (request) => requested.push(request.url()))
   await page.clock.install()
   await openReady(page, wharf.link)
-  await expect(rowsIn(page, "On site")).toHaveText([/<i>Pat<\/i>/, /Ada.*In since/, /Łukasz.*Overdue/])
+  await expect(rowsIn(page, "On site")).toHaveText([
+    /<i>Pat<\/i>/,
+    /Ada.*In since/,
+    /Łukasz.*Overdue/,
+  ])
 
   await checkOut(crew[2], shifts[2], { checkOutAt: new Date(Date.now() - 60_000).toISOString() })
   await page.clock.fastForward(9_000)
@@ -85,13 +106,26 @@ test("the list refreshes itself; during a roll call leavers stay and arrivals ar
   expect(requested.filter((url) => !url.startsWith(server.url))).toEqual([])
 })
 
-test("quick ticks move no row, and a second tap neither unticks nor ticks someone else", async ({ page, wharf }) => {
+test("quick ticks move no row, and a second tap neither unticks nor ticks someone else", async ({
+  page,
+  wharf,
+}) => {
   await openReady(page, wharf.link)
-  await page.getByRole("button", { name: "Start roll call" }).dblclick({ position: { x: 20, y: 20 } })
+  await page
+    .getByRole("button", { name: "Start roll call" })
+    .dblclick({ position: { x: 20, y: 20 } })
   await expect(headline(page)).toHaveText("3 missing")
   await expect(page.getByRole("dialog")).toHaveCount(0)
 
-  const places = () => page.getByRole("checkbox").evaluateAll((rows) => rows.map((row) => [row.textContent?.match(/\w{3}/)?.[0], row.getBoundingClientRect().y + scrollY]))
+  const places = () =>
+    page
+      .getByRole("checkbox")
+      .evaluateAll((rows) =>
+        rows.map((row) => [
+          row.textContent?.match(/\w{3}/)?.[0],
+          row.getBoundingClientRect().y + scrollY,
+        ]),
+      )
   const before = await places()
   await box(page, "Pat").dblclick()
   await box(page, "Ada Example").tap()
@@ -104,18 +138,29 @@ test("quick ticks move no row, and a second tap neither unticks nor ticks someon
   await expect(headline(page)).toHaveText("2 missing")
 })
 
-test("far down a long list the search is at hand, and namesakes can be told apart", async ({ page, wharf: { company } }) => {
+test("far down a long list the search is at hand, and namesakes can be told apart", async ({
+  page,
+  wharf: { company },
+}) => {
   const crew = [
     ...Array.from({ length: 30 }, (_, n) => ({ fullName: `Worker ${n + 10}` })),
-    ...["jo.same", "jo.same82"].map((name) => ({ fullName: "Jo Same", email: `${name}@example.com` })),
+    ...["jo.same", "jo.same82"].map((name) => ({
+      fullName: "Jo Same",
+      email: `${name}@example.com`,
+    })),
   ]
-  const site = await company.addSite(await Promise.all(crew.map((one) => company.inviteWorker(one))))
+  const site = await company.addSite(
+    await Promise.all(crew.map((one) => company.inviteWorker(one))),
+  )
   await page.goto((await company.admin.post(`/admin/sites/${site.id}/roll-call-links`)).url)
   await press(page, "Start roll call")
   await box(page, "Worker 35").scrollIntoViewIfNeeded()
   await expect(page.getByRole("searchbox")).toBeInViewport({ ratio: 1 })
 
-  for (const [typed, rows] of [["12", [/Worker 12/]], ["same", [/e-mail j…/, /e-mail j…/]]] as const) {
+  for (const [typed, rows] of [
+    ["12", [/Worker 12/]],
+    ["same", [/e-mail j…/, /e-mail j…/]],
+  ] as const) {
     await page.getByRole("searchbox").tap()
     await page.keyboard.type(typed)
     await expect(page.getByRole("listitem")).toHaveText(rows)
@@ -133,8 +178,11 @@ test("an erased worker's name leaves the page and its storage", async ({ page, w
   await press(page, "Start roll call")
   await box(page, "Ada Example").tap()
   await checkOut(wharf.crew[0], wharf.shifts[0])
-  for (const step of ["deactivate", "erase"]) await wharf.admin.post(`/admin/workers/${wharf.crew[0].id}/${step}`)
-  await expect.poll(async () => (await page.content()) + (await stored(page))).not.toContain("Ada Example")
+  for (const step of ["deactivate", "erase"])
+    await wharf.admin.post(`/admin/workers/${wharf.crew[0].id}/${step}`)
+  await expect
+    .poll(async () => (await page.content()) + (await stored(page)))
+    .not.toContain("Ada Example")
 })
 
 test("every screen passes the accessibility audit", async ({ page, context, wharf }) => {

@@ -31,6 +31,6 @@ export const READABLE_COLUMNS: [role: RequestRole, table: string, columns: strin
   [
     "warden",
     "attendance",
-    "company_id, id, worker_id, site_id, started_at, ended_at, end_guess, check_out_method, synced_at, check_in_by, entered_at, client_id, check_in_at, clock_correction_ms",
+    "company_id, id, worker_id, site_id, started_at, ended_at, end_guess, check_out_method, synced_at, check_in_by, entered_at, entry_client_id, client_id, check_in_at, clock_correction_ms",
   ],
 ]

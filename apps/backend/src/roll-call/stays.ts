@@ -40,7 +40,7 @@ const scannedAt = sql`coalesce(${attendance.checkInAt} + ${millis(attendance.clo
 const visitRows = jsonRows({
   id: attendance.id,
   workerId: attendance.workerId,
-  clientId: attendance.clientId,
+  clientId: sql<string>`coalesce(${attendance.entryClientId}, ${attendance.clientId})`,
   startedAt,
   endedAt,
   endGuess,

@@ -82,7 +82,7 @@ export const RollCallReport = memo(function RollCallReport(props: { finished: Fi
         ))}
       </dl>
       <p className={clsx("mt-4 text-lg font-bold", counts.missing > 0 && "text-danger")}>
-        {`At the end: ${counts.missing} missing, ${counts.safe} safe`}
+        {`Result: ${counts.missing} missing, ${counts.safe} safe`}
       </p>
       {PERSON_STATUSES.filter((status) => counts[status] > 0).map((status) => (
         <Group

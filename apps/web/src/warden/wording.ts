@@ -79,9 +79,9 @@ export function headline(
 
 export function detailLine(counts: StatusCounts, counting: boolean): string {
   const parts = [
-    counting && `${counts.safe} safe`,
-    counts.toCheck > 0 && `${counts.toCheck} may be on site`,
+    counts.toCheck > 0 && `${counts.toCheck} more may be on site`,
     counts.notSeen > 0 && `${counts.notSeen} not seen`,
+    counting && `${counts.safe} safe`,
   ]
   return parts.filter(Boolean).join(" · ")
 }

@@ -32,6 +32,10 @@ export function CountingList({
     [phone, hasJustMoved],
   )
 
+  const unshown = standings.filter(
+    ({ person, status }) => status === "missing" && places.get(person.id) !== status,
+  ).length
+
   function showMissingFirst(): void {
     regroup()
     scrollTo(0, 0)
@@ -50,7 +54,7 @@ export function CountingList({
       <BottomBar>
         <ActionButton onClick={onAdd}>Add person</ActionButton>
         <ActionButton weight={isOutOfOrder ? "main" : "secondary"} onClick={showMissingFirst}>
-          Missing first
+          {unshown > 0 ? `Show ${unshown} more` : "Missing first"}
         </ActionButton>
       </BottomBar>
     </>

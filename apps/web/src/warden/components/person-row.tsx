@@ -29,7 +29,7 @@ export const PersonRow = memo(function PersonRow(props: Standing & RowControls):
   const isWorrying = !tick && (tickOverturned || stay?.overdue)
   const words = (
     <span className="min-w-0 flex-1">
-      <span className="block text-xl/6 font-bold">{person.fullName}</span>{" "}
+      <span className="block text-xl/[1.2] font-bold">{person.fullName}</span>{" "}
       <span className="block text-sm">{about}</span>{" "}
       <span
         className={clsx(

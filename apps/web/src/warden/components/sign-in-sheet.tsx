@@ -57,7 +57,7 @@ export function SignInSheet({
         error={tried && !fullName && "Enter their name."}
       />
       {crew.slice(0, MAX_SUGGESTIONS).map(({ person }) => (
-        <ActionButton key={person.id} onClick={() => signIn({ workerId: person.id })}>
+        <ActionButton key={person.id} weight="main" onClick={() => signIn({ workerId: person.id })}>
           {`Sign in ${person.fullName}`}
           <span className="block text-sm font-normal">{aboutPerson(person)}</span>
         </ActionButton>
@@ -73,7 +73,7 @@ export function SignInSheet({
         value={organisation}
         onChange={setOrganisation}
       />
-      <ActionButton weight="main" onClick={signInVisitor}>
+      <ActionButton weight={crew.length > 0 ? "secondary" : "main"} onClick={signInVisitor}>
         Sign in as a visitor
       </ActionButton>
     </Sheet>
