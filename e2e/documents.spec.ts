@@ -231,6 +231,6 @@ test("the list filters by type, and says when it is showing a saved copy", async
   await page.getByRole("radio", { name: "All" }).tap()
   await server.setFault("error")
   await reconnect(page)
-  await expect(shown(page, /^Couldn't refresh, last updated/)).toBeVisible()
+  await expect(page.getByRole("status").getByText(/^Couldn't refresh, last updated/)).toBeVisible()
   await expect(row(page, TITLE)).toBeVisible()
 })

@@ -108,6 +108,7 @@ test("with no signal, a signature and a renewal put the badge right", async ({
   await button(page, "Add certification").tap()
   await page.getByRole("radio", { name: "CSCS" }).tap()
   await finishCard(page, inDays(400))
+  await button(page, "Keep both").tap()
   await expect(row(page, "CSCS")).toContainText(["Waiting to send", "Replaced"])
   await expect(badge(page)).toContainText("Non-compliantWorking at height is not signed.")
   await openTab(page, "Documents")

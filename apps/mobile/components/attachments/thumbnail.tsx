@@ -30,7 +30,7 @@ export function Thumbnail({ label, onRemove, ...picture }: ThumbnailProps): Reac
     <View className="flex-row items-center gap-3 rounded-card border border-divider bg-card p-2">
       <View
         aria-hidden
-        className="pointer-events-none size-16 items-center justify-center overflow-hidden rounded-lg bg-muted"
+        className="pointer-events-none size-16 items-center justify-center overflow-hidden rounded-lg border border-divider bg-muted"
       >
         <Picture {...picture} />
       </View>

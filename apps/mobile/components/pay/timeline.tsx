@@ -56,7 +56,7 @@ function stepsOf({ state, disputeReason, corrections = [], ...entry }: HistoryEn
       glyph: "edit-3",
       tone: "info",
       lines: [
-        ...days.map((day) => `${formatDate(day.date, "EEE d MMM")} · ${beforeAndAfter(day)}`),
+        ...days.map((day) => `${formatDate(day.date, "EEE d MMM")}\n${beforeAndAfter(day)}`),
         quoted(correction.adminNote),
       ],
     })),

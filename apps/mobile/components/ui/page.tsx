@@ -1,11 +1,14 @@
 import { createContext, type ReactElement, type ReactNode, type Ref, use } from "react"
 import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { classes } from "@/lib/classes"
 import { AppText } from "./app-text"
 import { RoundButton } from "./round-button"
 
 /** As in the systems' own bars: a pinned title that doubled would leave no room for the page. */
 const HEADER_MAX_SCALE = 1.3
+/** A longer title is set smaller, so that all of it shows and the page keeps its room. */
+const LONG_TITLE_LENGTH = 60
 
 /** Ours, because importing React Navigation's would load all of it before the sign-in screen. */
 export const AboveTabBar = createContext(false)
@@ -24,6 +27,7 @@ function PageHeader({
   subtitle,
   onBack,
 }: Omit<PageProps, "footer" | "children">): ReactElement {
+  const isLong = (title?.length ?? 0) > LONG_TITLE_LENGTH
   return (
     <View className="min-h-14 flex-row items-center px-1 pt-2 pb-1">
       <View className="w-12">
@@ -33,9 +37,12 @@ function PageHeader({
         <AppText
           role="heading"
           aria-level={1}
-          look="heading"
+          look={isLong ? "secondary" : "heading"}
           maxFontSizeMultiplier={HEADER_MAX_SCALE}
-          className="text-center leading-tight web:text-[min(1.125rem,23px)]"
+          className={classes(
+            "text-center leading-tight font-bold",
+            isLong ? "web:text-[min(0.875rem,18px)]" : "web:text-[min(1.125rem,23px)]",
+          )}
         >
           {title}
         </AppText>
