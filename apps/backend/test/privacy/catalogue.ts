@@ -1,5 +1,5 @@
-import { type SQL, sql } from "drizzle-orm"
-import type { Database, Db } from "../../src/db/database"
+import { sql } from "drizzle-orm"
+import type { Db } from "../../src/db/database"
 
 export async function rowsOf(db: Db, query: string): Promise<any[]> {
   const { rows }: any = await db.execute(sql.raw(query))
@@ -9,6 +9,8 @@ export async function rowsOf(db: Db, query: string): Promise<any[]> {
 export interface Table {
   name: string
   columns: string[]
+  /** Those that a row is made from, which leaves out generated ones. */
+  written: string[]
   forced: boolean
 }
 
@@ -18,9 +20,11 @@ export function listTables(db: Db): Promise<Table[]> {
     db,
     `select case when nspname = 'public' then relname::text else nspname || '.' || relname end as name,
        relrowsecurity and relforcerowsecurity
-         and exists (select from pg_policy where polrelid = t.oid) as forced,
+         and exists (select from pg_policy where polrelid = t.oid and polname = 'system_all') as forced,
        array(select attname::text from pg_attribute
-         where attrelid = t.oid and attnum > 0 and not attisdropped) as columns
+         where attrelid = t.oid and attnum > 0 and not attisdropped) as columns,
+       array(select quote_ident(attname) from pg_attribute
+         where attrelid = t.oid and attnum > 0 and not attisdropped and attgenerated = '') as written
      from pg_class t join pg_namespace n on n.oid = relnamespace
      where relkind in ('r', 'p', 'v', 'm', 'f') and nspname !~ '^(pg_|information_schema)'
      order by 1`,
@@ -54,23 +58,18 @@ export function listForeignKeys(db: Db): Promise<ForeignKey[]> {
 
 export type Contents = Record<string, string[]>
 
-/** Every row of every table, as text, by table. */
-export async function readEverything(system: Db): Promise<Contents> {
-  const selects = (await listAppTables(system)).map(
-    ({ name }) =>
-      `select '${name}' as name, array(select t::text from ${name} t order by 1) as rows`,
+export async function readTables(system: Db, names: string[]): Promise<Contents> {
+  const selects = names.map(
+    (name) => `select '${name}' as name, array(select t::text from ${name} t order by 1) as rows`,
   )
   const tables = await rowsOf(system, selects.join(" union all "))
   return Object.fromEntries(tables.map(({ name, rows }) => [name, rows]))
 }
 
-/** Gives a quick check whose answer differs once any row has been added, changed or removed. */
-export async function rowVersionReader(system: Db) {
-  const versions = (await listAppTables(system)).map(
-    ({ name }) => `array(select xmin::text || ctid from ${name} order by 1)`,
-  )
-  const query = `select concat(${versions.join()}) as versions`
-  return async (): Promise<string> => (await rowsOf(system, query))[0].versions
+/** Every row of every table, as text, by table. */
+export async function readEverything(system: Db): Promise<Contents> {
+  const names = (await listAppTables(system)).map(({ name }) => name)
+  return readTables(system, names)
 }
 
 /** The rows in `contents` that `other` lacks, each after its table's name. */
@@ -80,21 +79,9 @@ export function rowsOnlyIn(contents: Contents, other: Contents) {
   )
 }
 
-/** Puts back what `readEverything` read. Foreign keys are checked as each statement ends. */
-export function restoreEverything(database: Database, contents: Contents) {
-  const atOnce = (step: (table: string) => SQL) => {
-    const steps = Object.keys(contents).map(
-      (table) => sql`${sql.raw(`on_${table}`)} as (${step(table)})`,
-    )
-    return sql`with ${sql.join(steps, sql`, `)} select`
-  }
-  return database.transact({ role: "system" }, async (db) => {
-    await db.execute(atOnce((table) => sql.raw(`delete from ${table}`)))
-    await db.execute(
-      atOnce(
-        (table) => sql`insert into ${sql.raw(table)}
-          select (saved::${sql.raw(table)}).* from unnest(${sql.param(contents[table])}::text[]) saved`,
-      ),
-    )
-  })
+/** A statement that adds rows as `readEverything` read them. */
+export function insertRows({ name, written }: Table, rows: string[]) {
+  const [table, columns] = [sql.raw(name), sql.raw(written.join())]
+  return sql`insert into ${table} (${columns})
+    select ${columns} from unnest(${sql.param(rows)}::text[]::${table}[])`
 }

@@ -1,124 +1,23 @@
-import { randomUUID } from "node:crypto"
-import { inviteTokenIn } from "@cwc/domain"
-import { apiClient, boundaryAround, OPERATOR_KEY, SITE_CENTRE } from "../support/api"
-import { checkIn, checkInBody, checkOut, hoursAgo, sha256Of } from "../support/check-in"
-import {
-  certificationRequest,
-  claimRequest,
-  giveDocument,
-  periodRequest,
-  sign,
-  stampedCopyUrl,
-} from "../support/records"
-import { samplePdf, signaturePng } from "../support/sample-files"
-import type { startTestServer } from "../support/test-server"
+import { OPERATOR_KEY } from "../support/api"
+import { keyFor, linkTo } from "../support/roll-call"
+import { addStaff } from "../support/staff"
 import { type Contents, readEverything } from "./catalogue"
-
-type Server = Awaited<ReturnType<typeof startTestServer>>
-type Company = Awaited<ReturnType<Server["addCompany"]>>
+import { addPerson, addWorkplace, type Person, type Server, signOff, type Workplace } from "./person"
 
 const UUID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g
-const fileId = (url: string) => url.replace("/files/", "")
-let people = 0
 
-/**
- * A worker on a site of their own, with a row in every table. All their free text holds their
- * surname, and their location and signature are theirs alone, so that a leak can be recognised.
- */
-export async function addPerson(company: Company, surname: string, email?: string) {
-  const { admin } = company
-  const worker = await company.addWorker({
-    fullName: `Sam ${surname}`,
-    email: email ?? `${surname.toLowerCase()}@example.com`,
-  })
-  const serial = ++people
-  const signature = await signaturePng(serial)
-  const fix = { ...SITE_CENTRE, lat: Number(`53.8001234${serial}1`), accuracyM: 8 }
-  const document = await company.addDocument(await samplePdf(1), { title: `${company.name} RAMS` })
-  const site = await company.addSite([worker], {
-    name: `${company.name} Wharf`,
-    boundary: boundaryAround(),
-    ramsDocIds: [document.id],
-  })
-  const link = await admin.post(`/admin/sites/${site.id}/roll-call-links`)
-  const [pending] = (await worker.api.get("/assignments")).items
+export type Role = "worker" | "owner" | "site_manager" | "payroll" | "warden" | "operator"
 
-  const signed = await giveDocument(company, worker, await samplePdf(1))
-  const signatureUrl = await worker.upload("signature", signature)
-  await sign(worker, signed, { signatureUrl })
-  const stampedCopy = await stampedCopyUrl(worker, signed)
-
-  const past = await checkIn(worker, site, { fix, checkInAt: hoursAgo(3) })
-  await checkOut(worker, past, { fix, checkOutAt: hoursAgo(2) })
-  const declaration = { signatureSha256: sha256Of(signature) }
-  const checkInNow = checkInBody(site, { fix, declaration, checkInAt: hoursAgo(1) })
-  const attendance = await worker.api.post("/attendance", checkInNow)
-
-  const period = await admin.post("/admin/pay-periods", periodRequest(worker, site))
-  const dates = {
-    start: "2026-03-30",
-    end: "2026-04-05",
-    entries: [{ date: "2026-03-30", hours: 8, siteId: site.id }],
-  }
-  const disputed = await admin.post("/admin/pay-periods", periodRequest(worker, site, dates))
-  const dispute = { clientId: randomUUID(), revision: 1, reason: `${surname} stayed late` }
-  await worker.api.post(`/pay-periods/${disputed.id}/dispute`, dispute)
-
-  const description = `Parking for ${surname}`
-  const claim = await worker.api.post("/claims", await claimRequest(worker, { description }))
-  await admin.post(`/admin/claims/${claim.id}/state`, {
-    state: "approved",
-    adminNote: `Thanks, ${surname}`,
-  })
-  const card = await certificationRequest(worker, { number: `${surname} 1` })
-  const certification = await worker.api.post("/certifications", card)
-
-  await worker.api.post("/me/deletion", { clientId: randomUUID() })
-  await admin.post(`/admin/workers/${worker.id}/cancel-deletion`)
-
-  const leaver = await company.inviteWorker()
-
-  return {
-    worker,
-    site,
-    fix,
-    linkSecret: new URL(link.url).hash.slice(1),
-    traces: [surname, String(fix.lat), sha256Of(signature)],
-    refs: {
-      worker: worker.id,
-      /** Another of the company's workers, with no records and off site. */
-      leaver: leaver.id,
-      inviteToken: inviteTokenIn(worker.inviteUrl),
-      site: site.id,
-      gateCode: site.qrToken,
-      link: link.id,
-      document: document.id,
-      documentFile: fileId(document.fileUrl),
-      assignment: pending.id,
-      attendance: attendance.id,
-      checkInClientId: attendance.clientId,
-      pastAttendance: past.id,
-      declaration: past.declaration.id,
-      signatureFile: fileId(signatureUrl),
-      stampedCopy: fileId(stampedCopy),
-      receiptFile: fileId(claim.receiptUrls[0]),
-      photoFile: fileId(card.photoUrl),
-      period: period.id,
-      disputedPeriod: disputed.id,
-      claim: claim.id,
-      certification: certification.id,
-    },
-  }
+/** What each role may not see even of the people and sites that it deals with. */
+const CLOSED_TO: Record<Exclude<Role, "operator">, (keyof Person["markers"])[]> = {
+  worker: ["visitors", "gateCodes"],
+  owner: [],
+  site_manager: ["account", "pay"],
+  payroll: ["account", "positions", "cards", "declarations", "signOff", "visitors", "gateCodes"],
+  warden: ["account", "positions", "pay", "cards", "declarations", "signOff", "gateCodes"],
 }
 
-export type Person = Awaited<ReturnType<typeof addPerson>>
-/** The ids and codes that a request can cite. */
-export type Refs = Record<keyof Person["refs"], string>
-
-/** What every worker of a company may cite. The rest of a person's refs are theirs alone. */
-export const SHARED_IN_COMPANY = ["document", "documentFile"]
-
-/** The ids that appear only in rows which name this worker or company. */
+/** The ids that appear only in rows which name this worker, site or company. */
 export function idsOwnedBy(ownerId: string, contents: Contents) {
   const rows = Object.values(contents).flat()
   const idsIn = (some: string[]) => some.flatMap((row) => row.match(UUID) ?? [])
@@ -134,77 +33,109 @@ export function tracesIn(text: string, traces: string[]) {
 
 export interface Caller {
   name: string
-  role?: "worker" | "owner" | "warden" | "operator"
+  role?: Role
   bearer?: string
   /** Whose records they use when acting for themselves. */
   actsFor?: Person
-  /** Text that must be in nothing that they are sent, and in no row that they change. */
+  /** A warden's link that was made without `canSignIn`. */
+  onlyCallsTheRoll?: boolean
+  /** What marks other people's rows, which they may neither read nor change. */
+  notTheirs: string[]
+  /** That, and what their role may not read of their own people. */
   mustNotSee: string[]
 }
 
-/** Two companies on one server, and everyone who might call it. */
+/** Two companies on one server, and everyone who might call it. The subject works on two sites. */
 export async function buildWorld(server: Server) {
   const employer = await server.addCompany("Alderbuild")
   const rival = await server.addCompany("Birchworks")
-  const [owner, colleague, outsider] = await Promise.all([
+  const people = await Promise.all([
     addPerson(employer, "Ownerby"),
     addPerson(employer, "Mateson"),
     addPerson(rival, "Farside"),
   ])
+  const [subject, colleague, outsider] = people
+  const secondSite = await addWorkplace(employer, subject.worker, 6)
+  const secondSiteRefs = {
+    ...secondSite.refs,
+    ...(await signOff(subject.worker, { id: secondSite.refs.assignment })),
+  }
   const { token: revoked } = await server.anonymous.post("/stand-in/tokens", {
-    workerId: owner.worker.id,
+    workerId: subject.worker.id,
   })
-  await apiClient(server.url).post("/oauth2/revoke", { token: revoked })
+  await server.anonymous.post("/oauth2/revoke", { token: revoked })
+  const removed = await addStaff(server, employer)
 
   const contents = await readEverything(server.database.system)
-  const of = (person: Person) => [...person.traces, ...idsOwnedBy(person.worker.id, contents)]
-  const ofCompany = (company: Company, ...staff: Person[]) => [
-    company.name,
-    ...idsOwnedBy(company.id, contents),
-    ...staff.flatMap((person) => [...person.traces, person.refs.gateCode]),
-  ]
-  const employers = ofCompany(employer, owner, colleague)
-  const rivals = ofCompany(rival, outsider)
-  const everything = [...employers, ...rivals]
+  const of = ({ traces, worker }: Person) => [...traces, ...idsOwnedBy(worker.id, contents)]
+  const beside = ({ others }: Person) =>
+    others.flatMap(({ id, fullName }) => [fullName, ...idsOwnedBy(id, contents)])
+  const at = ({ traces, refs }: Workplace) => [...Object.values(traces), ...Object.values(refs)]
+  const crewOf = (person: Person) => [...of(person), ...beside(person)]
+  const siteOf = (person: Person) => [...crewOf(person), ...at(person.workplace)]
+  const second = [...at(secondSite), ...Object.values(secondSiteRefs)]
+  const firmOf = ({ company }: Person) => [company.name, ...idsOwnedBy(company.id, contents)]
+  const employers = [firmOf(subject), siteOf(subject), siteOf(colleague), second].flat()
+  const rivals = [firmOf(outsider), siteOf(outsider)].flat()
 
-  const asWorker = (name: string, person: Person, ...mustNotSee: string[][]): Caller => ({
-    name,
-    role: "worker",
-    bearer: person.worker.token,
-    actsFor: person,
-    mustNotSee: mustNotSee.flat(),
-  })
-  const asAdmin = (
+  async function credentialFor(role: Role, { company, worker, workplace }: Person) {
+    if (role === "worker") return worker.token
+    if (role === "warden") return workplace.gate.bearer
+    const siteIds = role === "site_manager" ? [workplace.site.id] : []
+    // One company's staff sign in, and the other's use keys.
+    return company === employer
+      ? (await addStaff(server, company, { role, siteIds, fullName: `The ${role}` })).token
+      : (await keyFor(server, company.admin, role, siteIds)).bearer
+  }
+  async function as(
     name: string,
-    { admin }: Company,
+    role: keyof typeof CLOSED_TO,
     actsFor: Person,
-    mustNotSee: string[],
-  ): Caller => ({
-    name,
-    role: "owner",
-    bearer: admin.bearer,
-    actsFor,
-    mustNotSee,
-  })
-  const asWarden = (name: string, actsFor: Person, ...mustNotSee: string[][]): Caller => ({
-    name,
-    role: "warden",
-    bearer: actsFor.linkSecret,
-    actsFor,
-    mustNotSee: mustNotSee.flat(),
-  })
+    ...others: string[][]
+  ): Promise<Caller> {
+    const notTheirs = [...new Set([others, actsFor === outsider ? employers : rivals].flat(2))]
+    const closed = people.flatMap(({ markers }) => CLOSED_TO[role].flatMap((kind) => markers[kind]))
+    const bearer = await credentialFor(role, actsFor)
+    return { name, role, bearer, actsFor, notTheirs, mustNotSee: [...notTheirs, ...closed] }
+  }
+  const everything = [...new Set([...employers, ...rivals])]
+  const stranger = { notTheirs: everything, mustNotSee: everything }
 
+  const gateLink = await as("the site's gate link", "warden", subject, siteOf(colleague), second)
   const callers: Caller[] = [
-    { name: "nobody", mustNotSee: everything },
-    asWorker("the owner", owner, of(colleague), rivals),
-    asWorker("a colleague", colleague, of(owner), rivals),
-    asWorker("another company's worker", outsider, employers),
-    asAdmin("the employer's admin", employer, owner, rivals),
-    asAdmin("another company's admin", rival, outsider, employers),
-    asWarden("a roll-call link", owner, of(colleague), rivals),
-    asWarden("another site's roll-call link", colleague, of(owner), rivals),
-    { name: "the operator", role: "operator", bearer: OPERATOR_KEY, mustNotSee: everything },
-    { name: "a revoked token", bearer: revoked, mustNotSee: everything },
+    { name: "nobody", ...stranger },
+    await as("the worker", "worker", subject, beside(subject), crewOf(colleague)),
+    await as("a colleague", "worker", colleague, beside(colleague), crewOf(subject)),
+    await as("another company's worker", "worker", outsider, beside(outsider)),
+    await as("the owner", "owner", subject),
+    await as("another company's owner", "owner", outsider),
+    await as("payroll", "payroll", subject),
+    await as("another company's payroll", "payroll", outsider),
+    await as("the site's manager", "site_manager", subject, siteOf(colleague), second),
+    await as("another site's manager", "site_manager", colleague, siteOf(subject), second),
+    await as("another company's manager", "site_manager", outsider),
+    gateLink,
+    {
+      ...gateLink,
+      name: "the site's roll-call link",
+      bearer: (await linkTo(employer.admin, subject.workplace.site)).api.bearer,
+      onlyCallsTheRoll: true,
+    },
+    await as("another site's link", "warden", colleague, siteOf(subject), second),
+    await as("another company's link", "warden", outsider),
+    { name: "the operator", role: "operator", bearer: OPERATOR_KEY, ...stranger },
+    { name: "a revoked token", bearer: revoked, ...stranger },
+    { name: "a removed owner", bearer: removed.token, ...stranger },
   ]
-  return { rival, owner, outsider, callers }
+  await employer.admin.delete(`/admin/staff/${removed.id}`)
+  await server.mailTo("")
+
+  /** By worker id, the text that shows an answer to be about them. */
+  const workerTraces = new Map<string, string[]>(
+    people
+      .flatMap(({ worker, others }) => [worker, ...others])
+      .map(({ id, fullName, email }) => [id, [fullName, email, ...idsOwnedBy(id, contents)]]),
+  )
+  for (const { worker, traces } of people) workerTraces.get(worker.id)!.push(...traces)
+  return { subject, outsider, secondSiteRefs, callers, stranger, workerTraces }
 }
