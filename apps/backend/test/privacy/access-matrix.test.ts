@@ -137,8 +137,12 @@ test("so is every format of an answer, and every filter by a worker, site or doc
 })
 
 test("only an owner's search finds a worker by their address", async () => {
-  for (const { role, bearer } of callers.filter((one) => one.actsFor === subject && isStaff(one.role))) {
-    const found = await apiClient(server.url, bearer).get(`/admin/workers?search=${subject.worker.email}`)
+  for (const { role, bearer } of callers.filter(
+    (one) => one.actsFor === subject && isStaff(one.role),
+  )) {
+    const found = await apiClient(server.url, bearer).get(
+      `/admin/workers?search=${subject.worker.email}`,
+    )
     expect(found.items, role).toHaveLength(role === "owner" ? 1 : 0)
   }
 })
@@ -198,7 +202,8 @@ describe.each(MATRIX.map((entry) => [entry.route, entry] as const))("%s", (_, en
           return { status, text: comparable([text]), changes: comparable(changes) }
         }
         const missing = await citing(randomUUID())
-        for (const value of new Set(closed)) expect(await citing(value), caller.name).toEqual(missing)
+        for (const value of new Set(closed))
+          expect(await citing(value), caller.name).toEqual(missing)
         if (entry.dropsUnknown) continue
         expect(missing.changes).toEqual([])
         // A list filtered by an unknown id may simply be empty.
@@ -213,13 +218,20 @@ describe.each(MATRIX.map((entry) => [entry.route, entry] as const))("%s", (_, en
   if (named.length > 0 && !entry.unlogged) {
     test("logs every worker whom it is asked about, shows or changes", async () => {
       for (const caller of named) {
-        const { status, shown, written, changes, logged } = await call(await afresh(caller), entry, subject.refs)
+        const { status, shown, written, changes, logged } = await call(
+          await afresh(caller),
+          entry,
+          subject.refs,
+        )
         expect(status).toBe(200)
         const exchanged = shown + cited.map((ref) => subject.refs[ref])
         // A roll call's Start only saves a copy of the list that the warden has already read.
         const changed = changes.filter((row) => !row.startsWith("roll_call_people")).join()
-        const workersIn = (rows: string[]) => rows.flatMap((row) => /^workers \((.{36})/.exec(row)?.[1] ?? [])
-        const changeEntries = logged.flatMap((row) => /^access_log \((.{36}).*\.change/.exec(row)?.[1] ?? [])
+        const workersIn = (rows: string[]) =>
+          rows.flatMap((row) => /^workers \((.{36})/.exec(row)?.[1] ?? [])
+        const changeEntries = logged.flatMap(
+          (row) => /^access_log \((.{36}).*\.change/.exec(row)?.[1] ?? [],
+        )
 
         for (const id of new Set([...workerTraces.keys(), ...workersIn(written)])) {
           const theirLog = logged.filter((row) => row.includes(id)).join()
@@ -249,6 +261,8 @@ describe.each(MATRIX.map((entry) => [entry.route, entry] as const))("%s", (_, en
     const padded = await call(caller, entry, subject.refs, forged)
     expect(plain.written).not.toEqual([])
     expect([200, 422]).toContain(padded.status)
-    expect(comparable(padded.written)).toEqual(padded.status === 200 ? comparable(plain.written) : [])
+    expect(comparable(padded.written)).toEqual(
+      padded.status === 200 ? comparable(plain.written) : [],
+    )
   })
 })

@@ -1,6 +1,14 @@
 import { type SQL, sql } from "drizzle-orm"
 import { expect, vi } from "vitest"
-import { type Contents, insertRows, listAppTables, readTables, rowsOf, rowsOnlyIn, type Table } from "./catalogue"
+import {
+  type Contents,
+  insertRows,
+  listAppTables,
+  readTables,
+  rowsOf,
+  rowsOnlyIn,
+  type Table,
+} from "./catalogue"
 import type { Server } from "./person"
 
 /** These belong to no company, and the server writes them in its own time. */

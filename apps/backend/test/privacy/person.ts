@@ -148,7 +148,10 @@ export async function addPerson(company: Company, surname: string, email?: strin
   const leaver = await company.inviteWorker({ fullName: `Lee Leaver${++serial}` })
   await admin.post(`/admin/workers/${leaver.id}/deactivate`)
   const list = `Name,Email,Trade\nNat Newcomer${++serial},${randomUUID()}@example.com,Roofer`
-  const { rows } = await admin.post("/admin/workers/import", form({ dryRun: "false" }, Buffer.from(list)))
+  const { rows } = await admin.post(
+    "/admin/workers/import",
+    form({ dryRun: "false" }, Buffer.from(list)),
+  )
   const newcomer = { id: rows[0].workerId, ...rows[0].values }
   await admin.post(`/admin/sites/${site.id}/crew`, { add: [newcomer.id] })
   await gate.post("/roll-call/arrivals", gateEntry({ workerId: newcomer.id, at: hoursAgo(3) }))

@@ -4,7 +4,8 @@ export const namesIn = (list: string) => (list.match(/\w+/g) ?? []).sort()
 
 const VISITS = "companies workers attendance attendance_corrections files"
 const SITES = "sites site_workers site_agreements site_rams gate_codes"
-const SAFETY = "declarations certifications documents document_versions assignments document_signatures"
+const SAFETY =
+  "declarations certifications documents document_versions assignments document_signatures"
 const PAY = "pay_periods hours_entries period_steps claims claim_receipts claim_decisions"
 const ROLL_CALLS = "roll_call_marks roll_call_people"
 const LOG = "access_log access_log_workers"
@@ -49,11 +50,19 @@ export const COLUMNS = [
   ["worker", "gate_codes", "company_id site_id token_sha256 withdrawn_at"],
   ["worker", "mail_outbox", MAIL_STATUS],
   ["site_manager", "mail_outbox", MAIL_STATUS],
-  ["site_manager", "workers", `${NAME} created_at email_hint required_cert_types invited_at first_signed_in_at`],
+  [
+    "site_manager",
+    "workers",
+    `${NAME} created_at email_hint required_cert_types invited_at first_signed_in_at`,
+  ],
   ["payroll", "workers", `${NAME} created_at`],
   ["payroll", "sites", "company_id id name deactivated_at"],
-  ["payroll", "attendance", `${TIMES} site_name check_in_source check_out_at check_out_source check_out_by review_flags
-      reviewed_at reviewed_by`],
+  [
+    "payroll",
+    "attendance",
+    `${TIMES} site_name check_in_source check_out_at check_out_source check_out_by review_flags
+      reviewed_at reviewed_by`,
+  ],
   ["warden", "workers", `${NAME} email_hint`],
   ["warden", "sites", "company_id id name assembly_point"],
   ["warden", "attendance", `${TIMES} clock_correction_ms`],

@@ -22,8 +22,13 @@ const { authorizationUrl } = await beginSignIn(server, { email })
 await completeSignIn(authorizationUrl, () => latestCode(server, email))
 await server.anonymous.get("/oauth2/jwks")
 await askForStaffCode(server, (await subject.company.admin.get("/admin/staff")).items[0].email)
-for (const { company } of [subject, outsider]) await company.admin.patch("/admin/retention", { positions: 90 })
-const reader = { role: "owner", companyId: subject.company.id, actor: { id: randomUUID(), name: "A reader" } } as const
+for (const { company } of [subject, outsider])
+  await company.admin.patch("/admin/retention", { positions: 90 })
+const reader = {
+  role: "owner",
+  companyId: subject.company.id,
+  actor: { id: randomUUID(), name: "A reader" },
+} as const
 const manyIds = [subject.worker.id, ...Array.from({ length: 50 }, () => randomUUID())]
 await transact(reader, (db) => logAccess(db, reader, "profile.read", manyIds))
 
@@ -131,7 +136,9 @@ describe.each(callers.filter(({ role }) => role).map((caller) => [caller.name, c
       for (const table of tables.filter(({ name }) => !mayAdd.includes(name))) {
         const others = contents[table.name]!.filter(isOthers)
         // With no right to the table, one row shows as much as all of them.
-        const tried = namesIn(WRITES[caller.role!]).includes(table.name) ? others : others.slice(0, 1)
+        const tried = namesIn(WRITES[caller.role!]).includes(table.name)
+          ? others
+          : others.slice(0, 1)
         for (const row of tried.filter((one) => !isOwnCompanysNote(table, one))) {
           const copy = insertRows(table, [row])
           expect(await attempt(scope, (db) => db.execute(copy)), table.name).toBe(DENIED)
@@ -160,7 +167,9 @@ test.each(Object.entries(WRITES))(
   "the %s role writes only where its work is, and can't edit the log",
   async (role, expected) => {
     expect(await tablesOpenTo(role, "insert, update")).toEqual(namesIn(expected))
-    expect((await tablesOpenTo(role, "update, delete, truncate")).join()).not.toContain("access_log")
+    expect((await tablesOpenTo(role, "update, delete, truncate")).join()).not.toContain(
+      "access_log",
+    )
   },
 )
 
@@ -175,7 +184,9 @@ test.each(["owner", "site_manager", "payroll", "warden"])(
     const scope = scopeOf(callers.find((caller) => caller.role === role)!)
     const logAs = (claimed: string) =>
       attempt(scope, (db) =>
-        logAccess(db, { ...reader, role: claimed as "owner" }, "profile.change", [subject.worker.id]),
+        logAccess(db, { ...reader, role: claimed as "owner" }, "profile.change", [
+          subject.worker.id,
+        ]),
       )
     expect(await logAs(role)).toBeUndefined()
     expect(await logAs(role === "owner" ? "payroll" : "owner")).toBe(DENIED)

@@ -110,7 +110,10 @@ test("a worker on site can't be erased, even once deactivated", async () => {
 async function erase({ worker, refs }: Person) {
   await checkOut(worker, { id: refs.attendance })
   for (const id of [refs.period, refs.disputedPeriod, refs.confirmedPeriod]) {
-    await admin.post(`/admin/pay-periods/${id}/state`, { state: "void", adminNote: "Paid by hand." })
+    await admin.post(`/admin/pay-periods/${id}/state`, {
+      state: "void",
+      adminNote: "Paid by hand.",
+    })
   }
   await admin.post(`/admin/claims/${refs.claim}/state`, { state: "paid" })
   await admin.post(`/admin/workers/${worker.id}/deactivate`)
@@ -171,7 +174,13 @@ test("no token, key or code is stored as it is presented", async () => {
   const authorizationCode = new URL(redirectUrl).searchParams.get("code")!
 
   const { token: staffToken } = await addStaff(server, company)
-  const hashed = [token, staffToken, admin.bearer, workplace.gate.bearer, inviteTokenIn(worker.inviteUrl)]
+  const hashed = [
+    token,
+    staffToken,
+    admin.bearer,
+    workplace.gate.bearer,
+    inviteTokenIn(worker.inviteUrl),
+  ]
   const dump = await dumpOf(server)
   expect(tracesIn(dump, [...hashed, authorizationCode, OPERATOR_KEY])).toEqual([])
   for (const secret of hashed) expect(dump).toContain(sha256Of(Buffer.from(secret)))

@@ -2,7 +2,14 @@ import { OPERATOR_KEY } from "../support/api"
 import { keyFor, linkTo } from "../support/roll-call"
 import { addStaff } from "../support/staff"
 import { type Contents, readEverything } from "./catalogue"
-import { addPerson, addWorkplace, type Person, type Server, signOff, type Workplace } from "./person"
+import {
+  addPerson,
+  addWorkplace,
+  type Person,
+  type Server,
+  signOff,
+  type Workplace,
+} from "./person"
 
 const UUID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g
 
