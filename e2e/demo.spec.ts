@@ -41,7 +41,20 @@ test("a start that is killed while seeding does no harm to the next", async ({ p
 
   demo = await spawnServer("demo", { DATA_DIR })
   expect(readdirSync(DATA_DIR)).toEqual(["cwc-demo"])
-  expect((await (await adminFrom(page)).get("/admin/workers")).items).toHaveLength(8)
+  expect((await (await adminFrom(page)).get("/admin/workers")).items).toHaveLength(10)
+})
+
+test("the office opens signed in, as each role", async ({ page }) => {
+  await page.goto(`${demo.url}/demo`)
+  for (const [name, matter] of Object.entries({
+    "Open the office": "Claims to decide",
+    "As a site manager": "Unsigned RAMS",
+    "As payroll": "Disputed hours",
+  })) {
+    const [office] = await Promise.all([page.waitForEvent("popup"), button(page, name).click()])
+    await expect(office.getByRole("link", { name: matter })).toBeVisible()
+    await office.close()
+  }
 })
 
 test("the main worker has something real for every screen", async ({ page }) => {

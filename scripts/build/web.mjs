@@ -24,6 +24,17 @@ export async function buildWeb() {
   // Under a test runner this is "test", which would bundle React's development build.
   process.env.NODE_ENV = "production"
   await build({ root: SOURCE, logLevel: "warn" })
+  // Built apart, since a chunk that the two shared would bring office code to the warden's page.
+  await build({
+    root: SOURCE,
+    logLevel: "warn",
+    build: {
+      emptyOutDir: false,
+      manifest: false,
+      chunkSizeWarningLimit: 900,
+      rolldownOptions: { input: join(SOURCE, "office.html") },
+    },
+  })
 
   const manifestFile = join(OUTPUT, "manifest.json")
   const files = new Set(filesOf(JSON.parse(await readFile(manifestFile, "utf8")), "warden.html"))

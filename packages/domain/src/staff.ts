@@ -1,8 +1,6 @@
 import * as z from "zod"
 import { idSchema, instantSchema } from "./fields"
 
-export const OFFICE_PATH = "/office"
-
 export const STAFF_ROLES = ["owner", "site_manager", "payroll"] as const
 export const staffRoleSchema = z.enum(STAFF_ROLES, "Choose owner, site_manager or payroll.")
 export type StaffRole = z.infer<typeof staffRoleSchema>

@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises"
 import { extname, join } from "node:path"
-import { ROLL_CALL_PATH, ROLL_CALL_WORKER_PATH } from "@cwc/domain"
+import { OFFICE_PATH, ROLL_CALL_PATH, ROLL_CALL_WORKER_PATH } from "@cwc/domain"
 import * as z from "zod"
 import { builtFolder } from "../paths"
 import { Download } from "./download"
@@ -41,5 +41,7 @@ const scriptOrStyle = defineRoute({
 export const webPageRoutes = [
   fileAt(ROLL_CALL_PATH, "warden.html"),
   fileAt(ROLL_CALL_WORKER_PATH, ROLL_CALL_WORKER_PATH),
+  fileAt(OFFICE_PATH, "office.html"),
+  fileAt(`${OFFICE_PATH}/*`, "office.html"),
   scriptOrStyle,
 ]

@@ -1,7 +1,8 @@
-import { idSchema, pageSchema } from "@cwc/domain"
-import { eq } from "drizzle-orm"
+import { calendarDateSchema, idSchema, pageSchema } from "@cwc/domain"
+import { eq, gte } from "drizzle-orm"
 import * as z from "zod"
 import { logAccess } from "../access-log/log-access"
+import { startOfUkDay } from "../attendance/uk-days"
 import { eqIfGiven } from "../db/filters"
 import { MAIL_KINDS, MAIL_STATUSES } from "../db/mail-states"
 import { newestFirst, pageQuerySchema, toPage } from "../db/paging"
@@ -19,6 +20,7 @@ const listMail = defineRoute({
     status: z.enum(MAIL_STATUSES).optional(),
     kind: z.enum(MAIL_KINDS).optional(),
     workerId: idSchema.optional(),
+    from: calendarDateSchema.optional().describe("Queued on this UK date or since."),
   }),
   response: pageSchema(mailRecordSchema),
   handle: ({ caller, query, transact }) =>
@@ -30,6 +32,7 @@ const listMail = defineRoute({
         eqIfGiven(mailOutbox.status, query.status),
         eqIfGiven(mailOutbox.kind, query.kind),
         eqIfGiven(mailOutbox.workerId, query.workerId),
+        query.from ? gte(mailOutbox.queuedAt, startOfUkDay(query.from)) : undefined,
       )
       const page = toPage(await readMail(db, window, caller.role), query, (mail) => mail.queuedAt)
       const workerIds = page.items.flatMap((mail) => mail.workerId ?? [])

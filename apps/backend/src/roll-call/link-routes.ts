@@ -3,15 +3,17 @@ import {
   idSchema,
   instantSchema,
   lineSchema,
+  type Page,
   pageSchema,
   ROLL_CALL_PATH,
 } from "@cwc/domain"
-import { and, eq, gt, type SQL, sql } from "drizzle-orm"
+import { and, between, eq, gt, inArray, isNull, type SQL, sql } from "drizzle-orm"
 import * as z from "zod"
 import { isoTime } from "../clock"
-import { onlyRow } from "../db/database"
+import { type Db, onlyRow } from "../db/database"
 import { newestFirst, pageQuerySchema, toPage } from "../db/paging"
 import { rollCallLinks } from "../db/schema/roll-call"
+import { sites } from "../db/schema/sites"
 import { found } from "../http/refusals"
 import { defineRoute, idParams } from "../http/route"
 import { newSecret, sha256Hex } from "../secrets"
@@ -41,6 +43,25 @@ const linkParams = idParams.extend({ linkId: idSchema })
 
 const named = ({ id, linkId }: z.infer<typeof linkParams>): SQL | undefined =>
   and(eq(rollCallLinks.siteId, id), eq(rollCallLinks.id, linkId))
+
+async function readLinks(
+  db: Db,
+  query: z.infer<typeof pageQuerySchema>,
+  ...filters: (SQL | undefined)[]
+): Promise<Page<z.infer<typeof linkSchema>>> {
+  const { where, orderBy, limit } = newestFirst(
+    query,
+    [rollCallLinks.createdAt, rollCallLinks.id],
+    ...filters,
+  )
+  const links = await db
+    .select()
+    .from(rollCallLinks)
+    .where(where)
+    .orderBy(...orderBy)
+    .limit(limit)
+  return toPage(links, query, (link) => link.createdAt)
+}
 
 const createLink = defineRoute({
   method: "POST",
@@ -84,19 +105,45 @@ const listLinks = defineRoute({
   handle: ({ params, query, transact }) =>
     transact(async (db) => {
       await siteNameOf(db, params.id)
-      const { where, orderBy, limit } = newestFirst(
+      return readLinks(
+        db,
         query,
-        [rollCallLinks.createdAt, rollCallLinks.id],
         eq(rollCallLinks.siteId, params.id),
         query.includeExpired ? undefined : gt(rollCallLinks.expiresAt, sql`now()`),
       )
-      const links = await db
-        .select()
-        .from(rollCallLinks)
-        .where(where)
-        .orderBy(...orderBy)
-        .limit(limit)
-      return toPage(links, query, (link) => link.createdAt)
+    }),
+})
+
+const listLapsingLinks = defineRoute({
+  method: "GET",
+  url: "/admin/roll-call-links",
+  callers: ["owner", "site_manager"],
+  operationId: "listLapsingRollCallLinks",
+  summary: "The links of every open site that are about to lapse, or have just lapsed",
+  query: pageQuerySchema.extend({
+    lapsingWithinDays: z.coerce
+      .number()
+      .int()
+      .min(1)
+      .max(365)
+      .default(14)
+      .describe("Before or after now."),
+  }),
+  response: pageSchema(linkSchema),
+  handle: ({ query, transact }) =>
+    transact((db) => {
+      const reachMs = query.lapsingWithinDays * DAY_MS
+      const openSites = db.select({ id: sites.id }).from(sites).where(isNull(sites.deactivatedAt))
+      return readLinks(
+        db,
+        query,
+        inArray(rollCallLinks.siteId, openSites),
+        between(
+          rollCallLinks.expiresAt,
+          isoTime(Date.now() - reachMs),
+          isoTime(Date.now() + reachMs),
+        ),
+      )
     }),
 })
 
@@ -144,4 +191,11 @@ const revokeLink = defineRoute({
     transact(async (db) => found(await db.delete(rollCallLinks).where(named(params)).returning())),
 })
 
-export const linkRoutes = [createLink, listLinks, updateLink, renewLink, revokeLink]
+export const linkRoutes = [
+  createLink,
+  listLinks,
+  listLapsingLinks,
+  updateLink,
+  renewLink,
+  revokeLink,
+]

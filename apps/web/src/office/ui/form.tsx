@@ -1,0 +1,99 @@
+import { zodResolver } from "@hookform/resolvers/zod"
+import { type ReactElement, type ReactNode, type SyntheticEvent, useEffect } from "react"
+import {
+  type DefaultValues,
+  type FieldValues,
+  FormProvider,
+  type Path,
+  useForm,
+} from "react-hook-form"
+import { useBeforeUnload, useBlocker } from "react-router"
+import type * as z from "zod"
+import { isRefusal } from "../api/client"
+import { useTask } from "../api/use-task"
+import { PushButton } from "./buttons"
+import { Notice } from "./status"
+
+const DISCARD_QUESTION = "Leave without saving what you have entered?"
+
+function LeavingGuard(): null {
+  useBeforeUnload((event) => event.preventDefault())
+  const blocker = useBlocker(true)
+  useEffect(() => {
+    if (blocker.state !== "blocked") return
+    if (confirm(DISCARD_QUESTION)) setTimeout(blocker.proceed)
+    else blocker.reset()
+  }, [blocker])
+  return null
+}
+
+/** Asks first if a form inside `holder` has something unsaved. */
+export function mayDiscard(holder: Element | null): boolean {
+  return !holder?.querySelector("form[data-unsaved=true]") || confirm(DISCARD_QUESTION)
+}
+
+export interface FormProps<Input extends FieldValues, Output, Result> {
+  schema: z.ZodType<Output, Input>
+  values: NoInfer<DefaultValues<Input>>
+  submitLabel: string
+  onSubmit: (values: Output) => Promise<Result>
+  done?: string | ((result: Result) => string)
+  /** The field that the server's refusals are about, once the schema has passed the rest. */
+  refusedField?: NoInfer<Path<Input>>
+  destructive?: boolean
+  /** Holds nothing that is worth a question before leaving. */
+  disposable?: boolean
+  cancel?: ReactNode
+  children?: ReactNode
+}
+
+export function Form<Input extends FieldValues, Output extends FieldValues, Result>(
+  props: FormProps<Input, Output, Result>,
+): ReactElement {
+  const { refusedField } = props
+  const form = useForm<Input, unknown, Output>({
+    resolver: zodResolver(props.schema),
+    defaultValues: props.values,
+  })
+  const task = useTask({ run: props.onSubmit, done: props.done })
+  const { isDirty, isSubmitting } = form.formState
+  const unsaved = isDirty && !isSubmitting && !task.isSuccess && !props.disposable
+
+  async function save(values: Output): Promise<void> {
+    await task.mutateAsync(values).catch((error: unknown) => {
+      if (refusedField && isRefusal(error))
+        form.setError(refusedField, { message: error.message }, { shouldFocus: true })
+    })
+  }
+  function submit(event: SyntheticEvent): void {
+    event.preventDefault()
+    if (!isSubmitting) void form.handleSubmit(save)()
+  }
+
+  return (
+    <FormProvider {...form}>
+      <form
+        noValidate
+        onSubmit={submit}
+        data-unsaved={unsaved}
+        className="flex max-w-2xl flex-col gap-4"
+      >
+        {props.children}
+        {task.error && !(refusedField && isRefusal(task.error)) && (
+          <Notice tone="danger">{task.error.message}</Notice>
+        )}
+        <div className="mt-2 flex flex-wrap gap-2 *:grow">
+          {props.cancel}
+          <PushButton
+            type="submit"
+            weight={props.destructive ? "danger" : "main"}
+            aria-busy={isSubmitting}
+          >
+            {props.submitLabel}
+          </PushButton>
+        </div>
+        {unsaved && <LeavingGuard />}
+      </form>
+    </FormProvider>
+  )
+}
