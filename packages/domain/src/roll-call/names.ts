@@ -8,7 +8,8 @@ export function plainLetters(text: string): string {
   return text
     .toLowerCase()
     .normalize("NFD")
-    .replace(/[^a-z\d]/gu, (mark) => PLAIN_LETTERS[mark] ?? (/\p{L}/u.test(mark) ? mark : ""))
+    .replace(/[^\p{L}\d]+/gu, "")
+    .replace(/[^a-z\d]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
 }
 
 const collator = new Intl.Collator("en-GB")

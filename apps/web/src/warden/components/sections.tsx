@@ -79,7 +79,11 @@ interface SectionsProps extends RowControls {
   places?: Places
 }
 
-export function Sections({ standings, places, ...controls }: SectionsProps): ReactElement {
+export const Sections = memo(function Sections({
+  standings,
+  places,
+  ...controls
+}: SectionsProps): ReactElement {
   const byId = new Map(standings.map((standing) => [standing.person.id, standing]))
   const rowsIn: Record<PersonStatus, Row[]> = {
     missing: [],
@@ -116,4 +120,4 @@ export function Sections({ standings, places, ...controls }: SectionsProps): Rea
   }
 
   return <>{PERSON_STATUSES.filter((status) => rowsIn[status].length > 0).map(section)}</>
-}
+})
