@@ -10,6 +10,7 @@ import {
   drawSignature,
   enterMailedCode,
   expect,
+  openTab,
   reachHome,
   scan,
   signIn,
@@ -227,7 +228,7 @@ test("a repeat check-in takes six taps, a scan and a signature", async ({ phone,
     ])
 })
 
-test("the same gate says Already on site, and another site's checks out of the first", async ({
+test("the same gate says Already on site, and another site's asks to check out of the first", async ({
   phone,
   server,
 }) => {
@@ -244,7 +245,11 @@ test("the same gate says Already on site, and another site's checks out of the f
   await expect(button(page, "Check in again")).toBeVisible()
   await button(page, "Done").tap()
 
-  await checkInAt(phone, second)
+  await scan(phone, second.qrToken)
+  await page.getByRole("alertdialog").getByRole("button", { name: "Check out" }).tap()
+  await confirmEveryItem(page)
+  await drawSignature(page)
+  await button(page, "Submit").tap()
   await expect.poll(records).toMatchObject([
     { siteId: second.id, state: "on_site" },
     { siteId: site.id, checkOutMethod: "manual" },
@@ -272,7 +277,10 @@ test("a check-in with the network off is saved, says so, and arrives once", asyn
   expect([(await records()).length, (await records("/declarations")).length]).toEqual([1, 1])
 })
 
-test("a refused check-in is shown on Home until it is acknowledged", async ({ phone, server }) => {
+test("a refused check-in is shown on every tab until it is acknowledged", async ({
+  phone,
+  server,
+}) => {
   const { page } = phone
   const { worker, site } = await employ(server)
   await reachHome(page, server, worker.email)
@@ -284,6 +292,29 @@ test("a refused check-in is shown on Home until it is acknowledged", async ({ ph
     /was not accepted.*told to refuse.*You are not on the fire roll call/,
   )
   await expect(siteStatus(page)).toContainText("Not on site")
+  await openTab(page, "Documents")
   await button(page, "I understand").tap()
+  await openTab(page, "Home")
   await expect(page.getByText("All synced")).toBeVisible()
+})
+
+test("a dialog ignores a click that comes as it opens", async ({ phone, server }) => {
+  const { page } = phone
+  const { worker, site, records } = await employ(server)
+  await reachHome(page, server, worker.email)
+  await checkInAt(phone, site)
+  await page.evaluate(() => {
+    new MutationObserver((_changes, observer) => {
+      const answer = document.querySelector<HTMLElement>("[role=alertdialog] button")
+      if (!answer) return
+      observer.disconnect()
+      globalThis.clicked = answer.textContent
+      answer.click()
+    }).observe(document.body, { childList: true, subtree: true })
+  })
+  await button(page, "Check out").tap()
+  await button(page, "Stay on site").tap()
+  expect(await page.evaluate(() => globalThis.clicked)).toBe("Check out")
+  await expect(page.getByText("All synced")).toBeVisible()
+  expect(await records()).toMatchObject([{ state: "on_site" }])
 })
