@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto"
 import { setTimeout as sleep } from "node:timers/promises"
+import { sql } from "drizzle-orm"
 import { afterAll, expect, test } from "vitest"
 import { lockRecord } from "../src/db/locks"
 import { prepared } from "../src/db/prepared"
@@ -46,6 +47,52 @@ test("callers who share the pool with the system each see their own rows alone",
 test("a failed statement is reported, and its connection is fit for the next caller", async () => {
   await expect(autocommit(scopeOf(crew[0]), (db) => db.delete(workers))).rejects.toThrow()
   expect(await readAs(crew[1])).toEqual([{ id: crew[1].id }])
+})
+
+const insertRequest = prepared((db) =>
+  db
+    .insert(deletionRequests)
+    .values({
+      companyId: company.id,
+      workerId: sql.placeholder("workerId"),
+      clientId: sql`gen_random_uuid()`,
+      requestedAt: sql`now()`,
+    })
+    .returning({ transaction: sql`pg_current_xact_id()` }),
+)
+const writeAs = (worker, workerId = worker.id) =>
+  autocommit(scopeOf(worker), (db) => insertRequest(db).execute({ workerId }))
+
+test("writes that arrive together share a commit, and one that is refused takes no other with it", async () => {
+  const writers = crew.slice(10, 15)
+  const shared = await Promise.all(writers.map((worker) => writeAs(worker)))
+  expect(new Set(shared.map(([row]) => row.transaction)).size).toBe(1)
+
+  // The third writes a row for the second, whose scope came just before its own.
+  const outcomes = await Promise.allSettled(
+    writers.map((worker, index) => writeAs(worker, writers[index === 2 ? 1 : index].id)),
+  )
+  expect(outcomes.map(({ status }) => status === "fulfilled")).toEqual([
+    true,
+    true,
+    false,
+    true,
+    true,
+  ])
+  const counts = writers.map((worker) =>
+    transact(scopeOf(worker), (db) => db.$count(deletionRequests)),
+  )
+  expect(await Promise.all(counts)).toEqual([2, 2, 1, 2, 2])
+})
+
+test("a write that waits for a lock holds up nobody who arrived with it", async () => {
+  let blocked
+  await transact({ role: "system" }, async (db) => {
+    await db.execute(sql`select from workers where id = ${crew[15].id} for update`)
+    blocked = writeAs(crew[15])
+    await Promise.all(crew.slice(16).map((worker) => writeAs(worker)))
+  })
+  expect(await blocked).toHaveLength(1)
 })
 
 test("a transaction that swallows a failed statement is not reported as stored", async () => {

@@ -19,8 +19,8 @@ const given = placeholders("id", "workerId", "clientId", "attendanceId", "fileId
 
 // A request names its visit by id or by clientId. An `or` can be planned as a read of all the worker's visits.
 const citedId = sql`coalesce(
-  (select id from ${attendance} where client_id = ${given.attendanceId} and worker_id = ${given.workerId}),
-  ${given.attendanceId})`
+  (select id from ${attendance} where id = ${given.attendanceId}),
+  (select id from ${attendance} where client_id = ${given.attendanceId} and worker_id = ${given.workerId}))`
 
 /** Finds the attendance and, if the file is the signature that it names, stores the declaration. */
 const signCited = prepared((db) => {

@@ -17,7 +17,7 @@ export type Transact = <T>(work: Work<T>) => Promise<T>
 export interface Database {
   /** Runs `work` as one transaction, and runs it again if it loses a deadlock. */
   transact<T>(scope: Scope, work: Work<T>): Promise<T>
-  /** Commits each of `work`'s statements on its own, which saves a round trip. */
+  /** Commits each of `work`'s statements as it runs, which saves round trips. */
   autocommit<T>(scope: Scope, work: Work<T>): Promise<T>
   /** Sees every company, so it is only for finding out who is calling, sign-in and sweeps. */
   system: Db

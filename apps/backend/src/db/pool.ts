@@ -34,7 +34,6 @@ export function openPool(connectionString: string, size: number): Pool {
     Client,
     connectionString,
     max: size,
-    pipeline: true,
     connectionTimeoutMillis: QUEUE_LIMIT_MS,
     // A check-in on a new connection takes several times as long, so none is closed for being idle.
     idleTimeoutMillis: 0,

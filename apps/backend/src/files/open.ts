@@ -1,7 +1,6 @@
 import type { FileType } from "@cwc/domain"
 import { and, eq, sql } from "drizzle-orm"
-import type { Transact } from "../db/database"
-import { prepared } from "../db/prepared"
+import type { Db, Transact } from "../db/database"
 import { fileSlices } from "../db/schema/file-slices"
 import { files } from "../db/schema/files"
 import { found } from "../http/refusals"
@@ -9,26 +8,20 @@ import { found } from "../http/refusals"
 // The driver decodes a slice on the main thread, so a check-in can wait that long behind one.
 export const SLICE_BYTES = 120 * 1024
 
-const sliceAt = prepared((db) => {
-  const slice = sql`substr(${files.content}, ${sql.placeholder("start")}, ${SLICE_BYTES})`
-  return db
-    .select({ slice: slice.mapWith(files.content) })
-    .from(files)
-    .where(eq(files.id, sql.placeholder("id")))
-})
+type SliceRows = Promise<{ slice: Buffer }[]>
 
-const storedSliceAt = prepared((db) =>
-  db
+function cutSlice(db: Db, id: string, start: number): SliceRows {
+  const slice = sql`substr(${files.content}, ${start + 1}, ${SLICE_BYTES})`.mapWith(files.content)
+  return db.select({ slice }).from(files).where(eq(files.id, id))
+}
+
+function storedSlice(db: Db, workerId: string, id: string, start: number): SliceRows {
+  const ofFile = and(eq(fileSlices.workerId, workerId), eq(fileSlices.fileId, id))
+  return db
     .select({ slice: fileSlices.content })
     .from(fileSlices)
-    .where(
-      and(
-        eq(fileSlices.workerId, sql.placeholder("workerId")),
-        eq(fileSlices.fileId, sql.placeholder("id")),
-        eq(fileSlices.start, sql.placeholder("start")),
-      ),
-    ),
-)
+    .where(and(ofFile, eq(fileSlices.start, start)))
+}
 
 export interface OpenFile {
   type: FileType
@@ -56,13 +49,11 @@ export async function openFile(transact: Transact, id: string): Promise<OpenFile
 
   async function* readSlices(): AsyncGenerator<Buffer> {
     if (base) yield* base.slices
-    for (let start = 1; start <= ownSize; start += SLICE_BYTES) {
-      yield found(await transact((db) => sliceAt(db).execute({ id, start }))).slice
+    for (let start = 0; start < ownSize; start += SLICE_BYTES) {
+      yield found(await transact((db) => cutSlice(db, id, start))).slice
     }
-    for (let start = 0; start < slicedSize;) {
-      const { slice } = found(
-        await transact((db) => storedSliceAt(db).execute({ workerId, id, start })),
-      )
+    for (let start = 0; workerId && start < slicedSize;) {
+      const { slice } = found(await transact((db) => storedSlice(db, workerId, id, start)))
       yield slice
       start += slice.length
     }

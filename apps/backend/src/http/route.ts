@@ -11,7 +11,7 @@ import type { Provisional } from "./provisional"
 export interface RouteContext<Role extends CallerRole, Params, Query, Body> {
   caller: Caller & { role: Role }
   transact: Transact
-  /** Commits each statement on its own, which saves a round trip. */
+  /** Commits each statement as it runs, which saves round trips. */
   autocommit: Transact
   params: Params
   query: Query
