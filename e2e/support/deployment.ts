@@ -1,4 +1,4 @@
-import { execFileSync } from "node:child_process"
+import { execFile, execFileSync } from "node:child_process"
 import { createHash, X509Certificate } from "node:crypto"
 import { once } from "node:events"
 import { mkdtempSync, readFileSync, rmSync } from "node:fs"
@@ -7,14 +7,16 @@ import { createServer } from "node:https"
 import type { AddressInfo } from "node:net"
 import { tmpdir } from "node:os"
 import { join } from "node:path"
+import { promisify } from "node:util"
+import { apiClient, OPERATOR_KEY } from "../../apps/backend/test/support/api"
+import { signIn } from "../../apps/backend/test/support/sign-in"
 import { startSmtpServer } from "../../apps/backend/test/support/smtp"
 import { spawnServer } from "../../apps/backend/test/support/stand-in-process"
 import { createDatabase, startTempPostgres } from "../../apps/backend/test/support/temp-postgres"
 import { openPhone } from "./app"
+import { installRelease } from "./install"
 
 type Settings = Record<string, string>
-
-const startServe = (settings: Settings) => spawnServer("serve", settings)
 
 function makeCertificate(folder: string) {
   const command =
@@ -26,9 +28,11 @@ function makeCertificate(folder: string) {
   }
 }
 
-/** `serve` as a firm runs it, all on loopback: PostgreSQL, a mail server and a TLS proxy in front. */
+/** The installed `serve` as a firm runs it, all on loopback: PostgreSQL, a mail server and a TLS proxy in front. */
 export async function deploy() {
   const folder = mkdtempSync(join(tmpdir(), "cwc-deployment-"))
+  const command = await installRelease(folder)
+  const startServe = (settings: Settings) => spawnServer("serve", settings, command)
   const postgres = await startTempPostgres()
   const smtp = await startSmtpServer()
   const tls = makeCertificate(folder)
@@ -60,6 +64,10 @@ export async function deploy() {
     url,
     mailTo: smtp.mailTo,
     addCompany: () => serve.addCompany(),
+    api: (bearer?: string) => apiClient(serve.url, bearer),
+    signIn: (email: string) => signIn({ url: serve.url, mailTo: smtp.mailTo }, email),
+    run: (...args: string[]) =>
+      promisify(execFile)(command, args, { env: { ...process.env, ...required, OPERATOR_KEY } }),
     /** Playwright's offline mode doesn't reach a service worker's own requests. This does. */
     setReachable: (reachable: boolean) => void (isReachable = reachable),
     /** Opening the same name again is the same phone, with its browser restarted. */

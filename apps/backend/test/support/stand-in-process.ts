@@ -8,8 +8,12 @@ export const PROJECT_ROOT = process.cwd().replace(/[\\/]apps[\\/]\w+$/, "")
 export const COMMAND = resolve(PROJECT_ROOT, "bin/construction-worker-check.mjs")
 
 /** Starts one of the server's modes as its own process, and waits until it says where it is. */
-export async function spawnServer(mode: string, env: Record<string, string> = {}) {
-  const child = spawn(process.execPath, [resolve(PROJECT_ROOT, `dist/apps/backend/${mode}.js`)], {
+export async function spawnServer(
+  mode: string,
+  env: Record<string, string> = {},
+  program = resolve(PROJECT_ROOT, `dist/apps/backend/${mode}.js`),
+) {
+  const child = spawn(process.execPath, [program, mode], {
     env: { ...process.env, PORT: "0", OPERATOR_KEY, ...env },
     stdio: ["ignore", "pipe", "pipe"],
   })
