@@ -5,12 +5,21 @@ CREATE TABLE "access_log" (
 	"day" date GENERATED ALWAYS AS ((at at time zone 'Europe/London')::date) STORED NOT NULL,
 	"actor_id" uuid NOT NULL,
 	"actor_name" text NOT NULL,
+	"issued_by" text,
 	"role" text NOT NULL,
 	"action" text NOT NULL,
 	CONSTRAINT "access_log_companyId_id_unique" UNIQUE("company_id","id")
 );
 --> statement-breakpoint
 ALTER TABLE "access_log" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "access_log_batches" (
+	"company_id" uuid NOT NULL,
+	"entry_id" uuid NOT NULL,
+	"worker_ids" uuid[] NOT NULL,
+	CONSTRAINT "access_log_batches_company_id_entry_id_pk" PRIMARY KEY("company_id","entry_id")
+);
+--> statement-breakpoint
+ALTER TABLE "access_log_batches" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "access_log_workers" (
 	"company_id" uuid NOT NULL,
 	"worker_id" uuid NOT NULL,
@@ -216,6 +225,7 @@ ALTER TABLE "attendance" ADD COLUMN "shown" jsonb;--> statement-breakpoint
 ALTER TABLE "certifications" ADD COLUMN "replaces" uuid[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE "admin_keys" ADD COLUMN "id" uuid DEFAULT gen_random_uuid() NOT NULL;--> statement-breakpoint
 ALTER TABLE "admin_keys" ADD COLUMN "name" text DEFAULT 'Company key' NOT NULL;--> statement-breakpoint
+ALTER TABLE "admin_keys" ADD COLUMN "issued_by" text;--> statement-breakpoint
 ALTER TABLE "admin_keys" ADD COLUMN "role" text DEFAULT 'owner' NOT NULL;--> statement-breakpoint
 ALTER TABLE "admin_keys" ADD COLUMN "site_ids" uuid[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE "admin_keys" ADD COLUMN "created_at" timestamp(3) with time zone DEFAULT now() NOT NULL;--> statement-breakpoint
@@ -229,6 +239,7 @@ ALTER TABLE "pay_periods" ADD COLUMN "settled" boolean DEFAULT false NOT NULL;--
 ALTER TABLE "period_steps" ADD COLUMN "actor_name" text;--> statement-breakpoint
 ALTER TABLE "period_steps" ADD COLUMN "entries_before" jsonb;--> statement-breakpoint
 ALTER TABLE "roll_call_links" ADD COLUMN "label" text;--> statement-breakpoint
+ALTER TABLE "roll_call_links" ADD COLUMN "issued_by" text;--> statement-breakpoint
 ALTER TABLE "roll_call_links" ADD COLUMN "can_sign_in" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "roll_call_links" ADD COLUMN "last_opened_at" timestamp(3) with time zone;--> statement-breakpoint
 ALTER TABLE "site_agreements" ADD COLUMN "translations" jsonb DEFAULT '{}'::jsonb NOT NULL;--> statement-breakpoint
@@ -246,6 +257,7 @@ ALTER TABLE "workers" ADD COLUMN "kept_records" text[];--> statement-breakpoint
 ALTER TABLE "workers" ADD COLUMN "kept_reason" text;--> statement-breakpoint
 ALTER TABLE "workers" ADD COLUMN "kept_until" date;--> statement-breakpoint
 ALTER TABLE "access_log" ADD CONSTRAINT "access_log_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "access_log_batches" ADD CONSTRAINT "access_log_batches_entry_id_fk" FOREIGN KEY ("company_id","entry_id") REFERENCES "public"."access_log"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "access_log_workers" ADD CONSTRAINT "access_log_workers_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "access_log_workers" ADD CONSTRAINT "access_log_workers_entry_id_fk" FOREIGN KEY ("company_id","entry_id") REFERENCES "public"."access_log"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance_corrections" ADD CONSTRAINT "attendance_corrections_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -380,12 +392,17 @@ CREATE POLICY "site_manager_select" ON "workers" AS PERMISSIVE FOR SELECT TO "cw
       (select from attendance a where a.worker_id = s.worker_id and a.site_id = s.site_id))));--> statement-breakpoint
 CREATE POLICY "payroll_select" ON "workers" AS PERMISSIVE FOR SELECT TO "cwc_payroll" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "system_all" ON "access_log" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
-CREATE POLICY "admin_insert" ON "access_log" AS PERMISSIVE FOR INSERT TO "cwc_admin" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
-CREATE POLICY "site_manager_insert" ON "access_log" AS PERMISSIVE FOR INSERT TO "cwc_site_manager" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
-CREATE POLICY "payroll_insert" ON "access_log" AS PERMISSIVE FOR INSERT TO "cwc_payroll" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
-CREATE POLICY "warden_insert" ON "access_log" AS PERMISSIVE FOR INSERT TO "cwc_warden" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "admin_insert" ON "access_log" AS PERMISSIVE FOR INSERT TO "cwc_admin" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and role = 'owner');--> statement-breakpoint
+CREATE POLICY "site_manager_insert" ON "access_log" AS PERMISSIVE FOR INSERT TO "cwc_site_manager" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and role = 'site_manager');--> statement-breakpoint
+CREATE POLICY "payroll_insert" ON "access_log" AS PERMISSIVE FOR INSERT TO "cwc_payroll" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and role = 'payroll');--> statement-breakpoint
+CREATE POLICY "warden_insert" ON "access_log" AS PERMISSIVE FOR INSERT TO "cwc_warden" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and role = 'warden');--> statement-breakpoint
 CREATE POLICY "admin_select" ON "access_log" AS PERMISSIVE FOR SELECT TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "worker_select" ON "access_log" AS PERMISSIVE FOR SELECT TO "cwc_worker" USING (exists (select from access_log_workers w where w.entry_id = id));--> statement-breakpoint
+CREATE POLICY "system_all" ON "access_log_batches" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
+CREATE POLICY "admin_insert" ON "access_log_batches" AS PERMISSIVE FOR INSERT TO "cwc_admin" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "site_manager_insert" ON "access_log_batches" AS PERMISSIVE FOR INSERT TO "cwc_site_manager" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "payroll_insert" ON "access_log_batches" AS PERMISSIVE FOR INSERT TO "cwc_payroll" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "warden_insert" ON "access_log_batches" AS PERMISSIVE FOR INSERT TO "cwc_warden" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "system_all" ON "access_log_workers" AS PERMISSIVE FOR ALL TO "cwc_system" USING (true);--> statement-breakpoint
 CREATE POLICY "admin_insert" ON "access_log_workers" AS PERMISSIVE FOR INSERT TO "cwc_admin" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "site_manager_insert" ON "access_log_workers" AS PERMISSIVE FOR INSERT TO "cwc_site_manager" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
@@ -425,6 +442,7 @@ CREATE POLICY "admin_insert" ON "mail_outbox" AS PERMISSIVE FOR INSERT TO "cwc_a
 CREATE POLICY "site_manager_insert" ON "mail_outbox" AS PERMISSIVE FOR INSERT TO "cwc_site_manager" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "payroll_insert" ON "mail_outbox" AS PERMISSIVE FOR INSERT TO "cwc_payroll" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "worker_insert" ON "mail_outbox" AS PERMISSIVE FOR INSERT TO "cwc_worker" WITH CHECK (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and (worker_id = nullif(current_setting('cwc.worker_id', true), '')::uuid or worker_id is null));--> statement-breakpoint
+CREATE POLICY "worker_select" ON "mail_outbox" AS PERMISSIVE FOR SELECT TO "cwc_worker" USING (worker_id = nullif(current_setting('cwc.worker_id', true), '')::uuid and (kind <> 'sign_in_code' or cause is not null));--> statement-breakpoint
 CREATE POLICY "operator_insert" ON "mail_outbox" AS PERMISSIVE FOR INSERT TO "cwc_operator" WITH CHECK (worker_id is null);--> statement-breakpoint
 CREATE POLICY "admin_select" ON "mail_outbox" AS PERMISSIVE FOR SELECT TO "cwc_admin" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and (kind <> 'sign_in_code' or cause is not null));--> statement-breakpoint
 CREATE POLICY "site_manager_select" ON "mail_outbox" AS PERMISSIVE FOR SELECT TO "cwc_site_manager" USING (company_id = nullif(current_setting('cwc.company_id', true), '')::uuid and worker_id in

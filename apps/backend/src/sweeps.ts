@@ -1,3 +1,4 @@
+import { accessLogSweep } from "./access-log/batches"
 import { keptRecordsSweep } from "./erasure/keep"
 import { idempotencyKeySweep } from "./http/idempotency"
 import type { Sweep } from "./jobs/sweeps"
@@ -14,4 +15,5 @@ export const sweeps: readonly Sweep[] = [
   signInSweep,
   idempotencyKeySweep,
   staffTokenSweep,
+  accessLogSweep,
 ]

@@ -17,7 +17,7 @@ const linesOf = async (worker) => (await worker.api.get("/me/access-log")).items
 
 async function companyWithReader() {
   const company = await server.addCompany()
-  const actor = { id: randomUUID(), name: "Reader" }
+  const actor = { id: randomUUID(), name: "Reader", issuedBy: null }
   const caller = { role: "owner", companyId: company.id, actor } as const
   const transact = (work) => server.database.transact(caller, work)
   const isReaders = eq(accessLog.actorId, actor.id)

@@ -157,5 +157,12 @@ test("rotating replaces only the key that asks, and no list shows a secret", asy
   expect(await statusOf(apiClient(server.url, payroll.key), "GET", "/admin/me")).toBe(200)
   const { items } = await apiClient(server.url, adminKey).get("/admin/keys")
   expect(items.map(({ name }) => name)).toEqual(["Wages", "Company key"])
-  expect(Object.keys(items[0]).sort()).toEqual(["createdAt", "id", "name", "role", "siteIds"])
+  expect(Object.keys(items[0]).sort()).toEqual([
+    "createdAt",
+    "id",
+    "issuedBy",
+    "name",
+    "role",
+    "siteIds",
+  ])
 })

@@ -1,6 +1,6 @@
 import * as z from "zod"
 import { idSchema, instantSchema } from "./fields"
-import { STAFF_ROLES } from "./staff"
+import { issuedBySchema, STAFF_ROLES } from "./staff"
 
 /** The parts of a worker's data that the access log tells apart. */
 export const ACCESS_SUBJECTS = [
@@ -23,6 +23,8 @@ export type AccessKind = (typeof ACCESS_KINDS)[number]
 
 export type AccessAction = `${AccessSubject}.${AccessKind}`
 
+export const ACTOR_ROLES = [...STAFF_ROLES, "warden"] as const
+
 /** One change, or one day's reads of one subject by one person, key or warden's link. */
 export const accessLogLineSchema = z
   .object({
@@ -30,7 +32,8 @@ export const accessLogLineSchema = z
     at: instantSchema.describe("The latest time. A repeated read is timed once each hour."),
     firstAt: instantSchema,
     actorName: z.string(),
-    role: z.enum([...STAFF_ROLES, "warden"]),
+    issuedBy: issuedBySchema,
+    role: z.enum(ACTOR_ROLES),
     action: z.string().describe("The subject and the kind, such as attendance.read."),
     subject: z.enum(ACCESS_SUBJECTS),
     kind: z.enum(ACCESS_KINDS),

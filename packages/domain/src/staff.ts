@@ -24,7 +24,18 @@ export const staffMemberSchema = z
   .meta({ id: "StaffMember" })
 export type StaffMember = z.infer<typeof staffMemberSchema>
 
+export const issuedBySchema = z
+  .string()
+  .nullable()
+  .describe("Who made the key or link, where that is known.")
+
 export const apiKeySchema = z
-  .object({ id: idSchema, name: z.string(), ...staffAccessSchema.shape, createdAt: instantSchema })
+  .object({
+    id: idSchema,
+    name: z.string(),
+    issuedBy: issuedBySchema,
+    ...staffAccessSchema.shape,
+    createdAt: instantSchema,
+  })
   .meta({ id: "ApiKey" })
 export type ApiKey = z.infer<typeof apiKeySchema>

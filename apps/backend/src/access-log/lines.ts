@@ -8,6 +8,7 @@ import { workers } from "../db/schema/workers"
 export const NAMES_PER_LINE = 3
 
 export interface Line extends AccessLogLine {
+  actorId: string
   entryIds: string[]
 }
 
@@ -16,7 +17,7 @@ export interface LineWorkers {
   hasMoreWorkers: boolean
 }
 
-const { day, actorId, actorName, role, action } = accessLog
+const { day, actorId, actorName, issuedBy, role, action } = accessLog
 const subject = sql<AccessSubject>`split_part(${action}, '.', 1)`
 const kind = sql<AccessKind>`split_part(${action}, '.', 2)`
 const eachChangeApart = sql`case when ${kind} = 'change' then ${accessLog.id} end`
@@ -39,10 +40,22 @@ export async function readLines(db: Db, query: PageQuery, workerId?: string): Pr
   // Filtering and ordering by day lets the index stop the grouping once the page is full.
   const isUpToCursor = query.cursor && lte(day, sql`${query.cursor[0]}::date + 1`)
   const lines = await db
-    .select({ id, at, firstAt, actorName, role, action, subject, kind, entryIds })
+    .select({
+      id,
+      at,
+      firstAt,
+      actorId,
+      actorName,
+      issuedBy,
+      role,
+      action,
+      subject,
+      kind,
+      entryIds,
+    })
     .from(accessLog)
     .where(and(isAboutWorker, isUpToCursor))
-    .groupBy(day, actorId, actorName, role, action, eachChangeApart)
+    .groupBy(day, actorId, actorName, issuedBy, role, action, eachChangeApart)
     .having(page.where)
     .orderBy(desc(day), ...page.orderBy)
     .limit(page.limit)

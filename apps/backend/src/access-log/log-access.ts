@@ -16,6 +16,7 @@ const insertEntry = prepared((db) => {
     companyId,
     actorId: sql.placeholder("actorId"),
     actorName: sql.placeholder("actorName"),
+    issuedBy: sql.placeholder("issuedBy"),
     role: sql.placeholder("role"),
     action: sql.placeholder("action"),
   })
@@ -44,6 +45,7 @@ export async function logAccess(
     companyId,
     actorId: actor.id,
     actorName: actor.name,
+    issuedBy: actor.issuedBy,
     role,
     action,
     workerIds: [...new Set(unlogged)],

@@ -2,10 +2,12 @@ import { accessLogLineSchema, idSchema, pageSchema } from "@cwc/domain"
 import * as z from "zod"
 import { pageQuerySchema } from "../db/paging"
 import { defineRoute } from "../http/route"
+import { unpackBatches } from "./batches"
 import { NAMES_PER_LINE, nameWorkers, readLines } from "./lines"
 
 const companyLineSchema = accessLogLineSchema
   .extend({
+    actorId: idSchema.describe("The person, key or link. It stays the same if they are renamed."),
     workers: z
       .array(z.object({ id: idSchema, fullName: z.string() }))
       .describe(`Up to ${NAMES_PER_LINE} of the workers concerned. Erased workers are left out.`),
@@ -21,7 +23,11 @@ const listOwnAccessLog = defineRoute({
   summary: "Who read or changed my data, newest first",
   query: pageQuerySchema,
   response: pageSchema(accessLogLineSchema),
-  handle: ({ caller, query, transact }) => transact((db) => readLines(db, query, caller.workerId)),
+  handle: ({ caller, query, transact }) =>
+    transact(async (db) => {
+      await unpackBatches(db, caller)
+      return readLines(db, query, caller.workerId)
+    }),
 })
 
 const listAccessLog = defineRoute({
@@ -32,8 +38,9 @@ const listAccessLog = defineRoute({
   summary: "Who read or changed workers' data, newest first",
   query: pageQuerySchema.extend({ workerId: idSchema.optional() }),
   response: pageSchema(companyLineSchema),
-  handle: ({ query, transact }) =>
+  handle: ({ caller, query, transact }) =>
     transact(async (db) => {
+      await unpackBatches(db, caller)
       const page = await readLines(db, query, query.workerId)
       return { ...page, items: await nameWorkers(db, page.items) }
     }),

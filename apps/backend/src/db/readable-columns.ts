@@ -1,16 +1,15 @@
 import type { RequestRole } from "./policies"
 
+const MAIL_STATUS = "company_id, id, worker_id, kind, status, cause, queued_at, sent_at"
+
 /**
  * Row policies choose rows. Where a role needs only part of a row, it may read only these columns,
  * so that a mistaken query fails instead of fetching an address, a position or a gate code.
  */
 export const READABLE_COLUMNS: [role: RequestRole, table: string, columns: string][] = [
+  ["worker", "mail_outbox", MAIL_STATUS],
   ["worker", "gate_codes", "company_id, site_id, token_sha256, withdrawn_at"],
-  [
-    "site_manager",
-    "mail_outbox",
-    "company_id, id, worker_id, kind, status, cause, queued_at, sent_at",
-  ],
+  ["site_manager", "mail_outbox", MAIL_STATUS],
   ["payroll", "sites", "company_id, id, name, deactivated_at"],
   [
     "payroll",

@@ -11,7 +11,12 @@ import { tokenHolderFinder } from "./worker-tokens"
 export interface Actor {
   id: string
   name: string
+  /** Who made the key or link. Its name is theirs to choose, so the name alone proves nothing. */
+  issuedBy: string | null
 }
+
+/** Whom a new key or link is put down to. One made with a key leads back to that key's issuer. */
+export const issuerOf = (actor: Actor): string => actor.issuedBy ?? actor.name
 
 export type NamedCaller = Extract<Scope, { role: StaffRole | "warden" }> & { actor: Actor }
 

@@ -11,6 +11,7 @@ const readHolder = prepared((db) => {
     .select({
       id: staff.id,
       name: staff.fullName,
+      issuedBy: sql<string | null>`null`,
       companyId: staff.companyId,
       role: staff.role,
       siteIds: staff.siteIds,
@@ -18,17 +19,17 @@ const readHolder = prepared((db) => {
     .from(staffTokens)
     .innerJoin(staff, eq(staff.id, staffTokens.staffId))
     .where(and(eq(staffTokens.tokenHash, hash), gt(staffTokens.expiresAt, sql`now()`)))
-  const { id, name, companyId, role, siteIds } = adminKeys
+  const { id, name, issuedBy, companyId, role, siteIds } = adminKeys
   return db
-    .select({ id, name, companyId, role, siteIds })
+    .select({ id, name, issuedBy, companyId, role, siteIds })
     .from(adminKeys)
     .where(eq(adminKeys.keyHash, hash))
     .unionAll(person)
 })
 
 function toCaller(holder: Actor & StaffAccess & { companyId: string }): NamedCaller {
-  const { id, name, companyId, role, siteIds } = holder
-  const actor = { id, name }
+  const { id, name, issuedBy, companyId, role, siteIds } = holder
+  const actor = { id, name, issuedBy }
   return role === "site_manager" ? { role, companyId, siteIds, actor } : { role, companyId, actor }
 }
 

@@ -14,14 +14,19 @@ export async function findWarden(system: Db, hash: string): Promise<Warden | und
     .from(rollCallLinks)
     .where(and(eq(rollCallLinks.secretHash, hash), gt(rollCallLinks.expiresAt, sql`now()`)))
   if (!link) return undefined
-  const { id, companyId, siteId, label, lastOpenedAt } = link
+  const { id, companyId, siteId, label, issuedBy, lastOpenedAt } = link
   const now = Date.now()
   // An open page asks every second, which is too often to write.
   if (!lastOpenedAt || now - Date.parse(lastOpenedAt) > MINUTE_MS) {
     const opened = { lastOpenedAt: isoTime(now) }
     await system.update(rollCallLinks).set(opened).where(eq(rollCallLinks.id, id))
   }
-  return { role: "warden", companyId, siteId, actor: { id, name: label ?? UNLABELLED_WARDEN } }
+  return {
+    role: "warden",
+    companyId,
+    siteId,
+    actor: { id, name: label ?? UNLABELLED_WARDEN, issuedBy },
+  }
 }
 
 export async function readOwnLink(

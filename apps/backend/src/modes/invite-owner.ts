@@ -43,6 +43,9 @@ async function chooseCompany(
 }
 
 const { positionals, values } = parseArgs({ args: process.argv.slice(3), strict: false })
+// A mistyped option would otherwise make this person an owner of an existing company.
+const unknown = Object.keys(values).find((option) => option !== NEW_COMPANY)
+if (unknown) fail(`There is no option --${unknown}. The only one is --${NEW_COMPANY}.`)
 if (positionals.length !== 3) fail(USAGE)
 const [name, fullName, email] = positionals
 const { data: asked, error } = staffInviteeSchema

@@ -6,6 +6,7 @@ import { isoTime, phoneClockOf, type TrueTime, trueTime } from "../clock"
 import type { Transact } from "../db/database"
 import { visitors } from "../db/schema/roll-call"
 import { siteWorkers } from "../db/schema/sites"
+import { workers } from "../db/schema/workers"
 import type { NamedCaller } from "../http/callers"
 import { Refusal } from "../http/refusals"
 import { readOwnLink } from "../http/warden-links"
@@ -44,7 +45,8 @@ async function admit(
     }
     if (!body.workerId) return
     const assigned = and(eq(siteWorkers.siteId, siteId), eq(siteWorkers.workerId, body.workerId))
-    if ((await db.$count(siteWorkers, assigned)) === 0) {
+    const notErased = and(eq(workers.id, body.workerId), isNull(workers.erasedAt))
+    if (!(await db.$count(siteWorkers, assigned)) || !(await db.$count(workers, notErased))) {
       throw new Refusal("not_found", "That worker isn't in this site's crew.")
     }
     await logAccess(db, caller, "attendance.change", [body.workerId])

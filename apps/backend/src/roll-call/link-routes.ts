@@ -2,6 +2,7 @@ import {
   DAY_MS,
   idSchema,
   instantSchema,
+  issuedBySchema,
   lineSchema,
   type Page,
   pageSchema,
@@ -14,6 +15,7 @@ import { type Db, onlyRow } from "../db/database"
 import { newestFirst, pageQuerySchema, toPage } from "../db/paging"
 import { rollCallLinks } from "../db/schema/roll-call"
 import { sites } from "../db/schema/sites"
+import { issuerOf } from "../http/callers"
 import { found } from "../http/refusals"
 import { defineRoute, idParams } from "../http/route"
 import { newSecret, sha256Hex } from "../secrets"
@@ -26,6 +28,7 @@ const linkSchema = z
     id: idSchema,
     siteId: idSchema,
     label: z.string().nullable(),
+    issuedBy: issuedBySchema,
     canSignIn: z.boolean(),
     createdAt: instantSchema,
     expiresAt: instantSchema,
@@ -74,7 +77,7 @@ const createLink = defineRoute({
   response: linkSchema.extend({
     url: z.string().describe("Shown once; only a hash of its secret is stored."),
   }),
-  handle: ({ caller: { companyId }, params, body, services, transact }) =>
+  handle: ({ caller: { companyId, actor }, params, body, services, transact }) =>
     transact(async (db) => {
       await siteNameOf(db, params.id)
       const secret = newSecret()
@@ -82,6 +85,7 @@ const createLink = defineRoute({
         companyId,
         siteId: params.id,
         secretHash: sha256Hex(secret),
+        issuedBy: issuerOf(actor),
         expiresAt: newExpiry(),
         ...body,
       }

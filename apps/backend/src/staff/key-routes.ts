@@ -4,6 +4,7 @@ import * as z from "zod"
 import { onlyRow } from "../db/database"
 import { newestFirst, pageQuerySchema, toPage } from "../db/paging"
 import { adminKeys } from "../db/schema/staff"
+import { issuerOf } from "../http/callers"
 import { found, Refusal } from "../http/refusals"
 import { defineRoute, idParams } from "../http/route"
 import { askedAccessSchema, checkAccess } from "./access"
@@ -18,10 +19,16 @@ const createKey = defineRoute({
   summary: "Make a named key for a program",
   body: askedAccessSchema.extend({ name: lineSchema("the key's name", 120) }),
   response: apiKeySchema.extend({ key: shownKeySchema }),
-  handle: ({ caller: { companyId }, body, transact }) =>
+  handle: ({ caller: { companyId, actor }, body, transact }) =>
     transact(async (db) => {
       const { key, keyHash } = newKey()
-      const values = { companyId, keyHash, name: body.name, ...(await checkAccess(db, body)) }
+      const values = {
+        companyId,
+        keyHash,
+        name: body.name,
+        issuedBy: issuerOf(actor),
+        ...(await checkAccess(db, body)),
+      }
       return { ...onlyRow(await db.insert(adminKeys).values(values).returning()), key }
     }),
 })

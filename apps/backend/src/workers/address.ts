@@ -2,6 +2,7 @@ import { eq } from "drizzle-orm"
 import { asSystem } from "../db/as-system"
 import type { Db } from "../db/database"
 import { mailOutbox } from "../db/schema/jobs"
+import { staff } from "../db/schema/staff"
 import { workers } from "../db/schema/workers"
 import type { NamedCaller } from "../http/callers"
 import { Refusal } from "../http/refusals"
@@ -33,6 +34,12 @@ export async function correctAddress(
     throw new Refusal(
       "invalid",
       "A worker's address can't be changed once they have signed in. Invite the new one.",
+    )
+  }
+  if (await db.$count(staff, eq(staff.email, email))) {
+    throw new Refusal(
+      "invalid",
+      "That address is for someone on the staff. If they also work on site, invite them as a new worker.",
     )
   }
   await refuseTakenAddress(db, email)

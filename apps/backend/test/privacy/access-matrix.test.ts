@@ -33,6 +33,9 @@ await rowsOf(system, "delete from access_log where action <> 'claims.change'")
 const { takeChanges, restore } = await watchChanges(server)
 
 const isStaff = (role?: Role) => STAFF_ROLES.some((one) => one === role)
+/** A worker is never sent their gate code, but does cite it. */
+const closedTo = (caller: Caller) =>
+  caller.role === "worker" ? caller.notTheirs : caller.mustNotSee
 const isLogRow = (row: string) => row.startsWith("access_log")
 
 function requestOf(entry: Entry, refs: Refs) {
@@ -145,6 +148,7 @@ test("only an owner's search finds a worker by their address", async () => {
     )
     expect(found.items, role).toHaveLength(role === "owner" ? 1 : 0)
   }
+  await takeChanges()
 })
 
 describe.each(MATRIX.map((entry) => [entry.route, entry] as const))("%s", (_, entry) => {
@@ -161,8 +165,8 @@ describe.each(MATRIX.map((entry) => [entry.route, entry] as const))("%s", (_, en
   const admitted = callers.filter(
     (one) => entry.roles.includes(one.role!) && !(entry.signsIn && one.onlyCallsTheRoll),
   )
-  const served = admitted.filter(({ actsFor, mustNotSee }) =>
-    cited.every((ref) => !mustNotSee.includes(actsFor!.refs[ref])),
+  const served = admitted.filter((one) =>
+    cited.every((ref) => !closedTo(one).includes(one.actsFor!.refs[ref])),
   )
 
   test(`turns away all but ${entry.roles.join(" and ")} credentials`, async () => {
@@ -194,7 +198,7 @@ describe.each(MATRIX.map((entry) => [entry.route, entry] as const))("%s", (_, en
       const values = [subject.refs[ref], (secondSiteRefs as Partial<Refs>)[ref]]
       expect.hasAssertions()
       for (const caller of admitted) {
-        const closed = caller.mustNotSee.filter((value) => values.includes(value))
+        const closed = closedTo(caller).filter((value) => values.includes(value))
         if (closed.length === 0) continue
         const citing = async (value: string) => {
           const refs = { ...caller.actsFor!.refs, [ref]: value }
@@ -225,8 +229,10 @@ describe.each(MATRIX.map((entry) => [entry.route, entry] as const))("%s", (_, en
         )
         expect(status).toBe(200)
         const exchanged = shown + cited.map((ref) => subject.refs[ref])
-        // A roll call's Start only saves a copy of the list that the warden has already read.
-        const changed = changes.filter((row) => !row.startsWith("roll_call_people")).join()
+        // These two tables hold only copies of what has already been read.
+        const changed = changes
+          .filter((row) => !/^(roll_call_people|idempotency_keys)/.test(row))
+          .join()
         const workersIn = (rows: string[]) =>
           rows.flatMap((row) => /^workers \((.{36})/.exec(row)?.[1] ?? [])
         const changeEntries = logged.flatMap(

@@ -66,10 +66,13 @@ export async function readTables(system: Db, names: string[]): Promise<Contents>
   return Object.fromEntries(tables.map(({ name, rows }) => [name, rows]))
 }
 
-/** Every row of every table, as text, by table. */
+/** Every row as text, by table. It leaves out the sweeps' timetable, which moves by itself. */
 export async function readEverything(system: Db): Promise<Contents> {
   const names = (await listAppTables(system)).map(({ name }) => name)
-  return readTables(system, names)
+  return readTables(
+    system,
+    names.filter((name) => name !== "sweep_schedule"),
+  )
 }
 
 /** The rows in `contents` that `other` lacks, each after its table's name. */

@@ -18,6 +18,14 @@ const WITHOUT_POLICIES = {
 const NAMING_ONLY_THE_COMPANY = {
   document_versions_file_id_fk: "Written by an admin, who may read every file of the company's.",
   files_base_file_id_fk: "Only stamped copies have a base, and no request role can write one.",
+  roll_call_people_mark_id_fk: "A list is saved with a Start or an End, which is about no worker.",
+}
+
+const WITHOUT_FOREIGN_KEY = {
+  "access_log.actor_id": "An entry outlasts the person, key or link that it names.",
+  "attendance_corrections.site_id": "Copied from its visit, for the site managers' policy.",
+  "documents.site_id":
+    "No site is ever deleted, and each policy that reads it checks the company too.",
 }
 
 test("every table has forced row policies, and no view goes round them", () => {
@@ -67,7 +75,7 @@ test("every column that cites a record is held by a foreign key", () => {
         )
         .map((column) => `${name}.${column}`),
     )
-  expect(unheld).toEqual([])
+  expect(unheld).toEqual(Object.keys(WITHOUT_FOREIGN_KEY))
 })
 
 test("every table of a worker's rows is emptied of them when the worker is erased", () => {

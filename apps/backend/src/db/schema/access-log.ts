@@ -1,7 +1,7 @@
-import type { AccessAction, StaffRole } from "@cwc/domain"
+import { type AccessAction, ACTOR_ROLES } from "@cwc/domain"
 import { sql } from "drizzle-orm"
 import { date, index, pgTable, primaryKey, text, unique, uuid } from "drizzle-orm/pg-core"
-import { instant, ownedReference, workerColumns } from "../columns"
+import { companyColumns, instant, ownedReference, workerColumns } from "../columns"
 import { allow, companyRows, ownerMay, policies, staffMay, workerMay } from "../policies"
 import { companies } from "./companies"
 import { belongsToWorker } from "./workers"
@@ -25,15 +25,17 @@ export const accessLog = pgTable(
       .generatedAlwaysAs(sql`(at at time zone 'Europe/London')::date`),
     actorId: uuid().notNull(),
     actorName: text().notNull(),
-    role: text().$type<StaffRole | "warden">().notNull(),
+    issuedBy: text(),
+    role: text().$type<(typeof ACTOR_ROLES)[number]>().notNull(),
     action: text().$type<AccessAction>().notNull(),
   },
   (t) => [
     unique().on(t.companyId, t.id),
     index().on(t.companyId, t.day),
     ...policies(
-      staffMay("insert"),
-      allow("warden", companyRows, "insert"),
+      ...ACTOR_ROLES.map((role) =>
+        allow(role, sql`${companyRows} and role = '${sql.raw(role)}'`, "insert"),
+      ),
       ownerMay("select"),
       allow("worker", aboutTheWorker, "select"),
     ),
@@ -57,5 +59,18 @@ export const accessLogWorkers = pgTable(
       ownerMay("select"),
       workerMay("select"),
     ),
+  ],
+)
+
+/** A row for each of many workers takes longer than reading them, so their ids first wait here. */
+export const accessLogBatches = pgTable(
+  "access_log_batches",
+  { ...companyColumns, entryId: uuid().notNull(), workerIds: uuid().array().notNull() },
+  (t) => [
+    primaryKey({ columns: [t.companyId, t.entryId] }),
+    ownedReference([t.companyId, t.entryId], [accessLog.companyId, accessLog.id]).onDelete(
+      "cascade",
+    ),
+    ...policies(staffMay("insert"), allow("warden", companyRows, "insert")),
   ],
 )

@@ -6,6 +6,9 @@ import { allow, companyRows, managedWorkerRows, ownRows, policies, staffMay } fr
 import { companies } from "./companies"
 import { belongsToWorker } from "./workers"
 
+// A code may be for another employer of the same address, so only its failure is shown.
+const isNotAWorkingCode = sql`(kind <> 'sign_in_code' or cause is not null)`
+
 export const mailOutbox = pgTable(
   "mail_outbox",
   {
@@ -41,13 +44,9 @@ export const mailOutbox = pgTable(
     ...policies(
       staffMay("insert"),
       allow("worker", sql`${companyRows} and (${ownRows} or worker_id is null)`, "insert"),
+      allow("worker", sql`${ownRows} and ${isNotAWorkingCode}`, "select"),
       allow("operator", sql`worker_id is null`, "insert"),
-      // A code may be for another employer of the same address, so only its failure is shown.
-      allow(
-        "owner",
-        sql`${companyRows} and (kind <> 'sign_in_code' or cause is not null)`,
-        "select",
-      ),
+      allow("owner", sql`${companyRows} and ${isNotAWorkingCode}`, "select"),
       allow("site_manager", sql`${managedWorkerRows} and kind = 'invitation'`, "select"),
     ),
   ],

@@ -61,6 +61,7 @@ export const rollCallLinks = pgTable(
     ...siteColumns,
     secretHash: text().notNull().unique(),
     label: text(),
+    issuedBy: text(),
     canSignIn: boolean().notNull().default(false),
     lastOpenedAt: instant(),
     expiresAt: instant().notNull(),

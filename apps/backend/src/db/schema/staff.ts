@@ -23,6 +23,7 @@ export const adminKeys = pgTable(
     keyHash: text().primaryKey(),
     id: uuid().notNull().defaultRandom(),
     name: text().notNull().default("Company key"),
+    issuedBy: text(),
     ...accessColumns,
     role: text().$type<StaffRole>().notNull().default("owner"),
   },
