@@ -6,10 +6,8 @@ import { require as requireTypeScript } from "tsx/cjs/api"
 import type * as ServerOrigin from "./services/device/server-origin"
 
 // Expo compiles this file alone, not the TypeScript that it imports.
-const { APP_SCHEME, GATE_PATH, INVITE_PATH }: typeof Domain = requireTypeScript(
-  "@cwc/domain",
-  __filename,
-)
+const { APP_SCHEME, GATE_PATH, INVITE_PATH, LANGUAGES, phrase, translatorFor }: typeof Domain =
+  requireTypeScript("@cwc/domain", __filename)
 const { serverOrigin }: typeof ServerOrigin = requireTypeScript(
   "./services/device/server-origin.ts",
   __filename,
@@ -28,15 +26,34 @@ const server = process.env.EXPO_PUBLIC_SERVER_URL ? new URL(serverAddress()) : n
 // Both systems verify the server's links over https only.
 const linkHosts = server?.protocol === "https:" ? [server.hostname] : []
 
-const CAMERA_PURPOSE =
-  "The camera scans the QR code at the site entrance, and photographs receipts and certification cards."
-const LOCATION_PURPOSE =
-  "Your location is read once when you check in and once when you check out, to confirm that you were on site."
-const BACKGROUND_LOCATION_PURPOSE =
-  "This signs you out when you leave the site, so that the fire roll call stays right. You are not tracked."
+const CAMERA_PURPOSE = phrase(
+  "The camera scans the QR code at the site entrance, and photographs receipts and certification cards.",
+)
+const PHOTOS_PURPOSE = phrase(
+  "You choose which photos to attach as receipts or certification cards.",
+)
+const LOCATION_PURPOSE = phrase(
+  "Your location is read once when you check in and once when you check out, to confirm that you were on site.",
+)
+const BACKGROUND_LOCATION_PURPOSE = phrase(
+  "This signs you out when you leave the site, so that the fire roll call stays right. You are not tracked.",
+)
 // The App Store refuses a build without this, because expo-location links CoreMotion.
-const MOTION_PURPOSE =
-  "This app never asks for your motion activity. Its location library is able to, so iOS needs this notice."
+const MOTION_PURPOSE = phrase(
+  "This app never asks for your motion activity. Its location library is able to, so iOS needs this notice.",
+)
+
+/** iOS shows these in its own dialogs, in the phone's language. Android uses its own words. */
+function purposesIn(language: Domain.Language): Record<string, string> {
+  const { t } = translatorFor(language)
+  return {
+    NSCameraUsageDescription: t(CAMERA_PURPOSE),
+    NSPhotoLibraryUsageDescription: t(PHOTOS_PURPOSE),
+    NSLocationWhenInUseUsageDescription: t(LOCATION_PURPOSE),
+    NSLocationAlwaysAndWhenInUseUsageDescription: t(BACKGROUND_LOCATION_PURPOSE),
+    NSMotionUsageDescription: t(MOTION_PURPOSE),
+  }
+}
 
 const config: ExpoConfig = {
   name: "Construction Worker Check",
@@ -48,6 +65,7 @@ const config: ExpoConfig = {
   icon: "./assets/icon.png",
   experiments: { reactCompiler: true },
   web: { output: "single", favicon: "./assets/favicon.png", lang: "en-GB" },
+  locales: Object.fromEntries(LANGUAGES.map((code) => [code, { ios: purposesIn(code) }])),
   ios: {
     bundleIdentifier: APP_ID,
     buildNumber: BUILD_NUMBER,
@@ -116,7 +134,7 @@ const config: ExpoConfig = {
       "expo-image-picker",
       {
         cameraPermission: CAMERA_PURPOSE,
-        photosPermission: "You choose which photos to attach as receipts or certification cards.",
+        photosPermission: PHOTOS_PURPOSE,
         microphonePermission: false,
       },
     ],

@@ -1,11 +1,11 @@
 import { SECOND_MS, WORDING } from "@cwc/domain"
 import { useRef, useState } from "react"
-import { lastUpdated, messageOf } from "@/lib/words"
+import { messageOf, t, whenItWas } from "@/lib/words"
 import {
   type GateCodeMatch,
   type GatePass,
   matchGateCode,
-  OLD_POSTER_HINT,
+  oldPosterHint,
 } from "@/services/attendance/gate-code"
 import { mayBeForgotten, type Visit } from "@/services/attendance/visit"
 import { haptics } from "@/services/device/haptics"
@@ -27,10 +27,11 @@ export interface GateScanner {
 }
 
 function likelyCause(match: GateCodeMatch): string | undefined {
-  if (match.is === "unknown") return OLD_POSTER_HINT
+  if (match.is === "unknown") return oldPosterHint()
   if (match.is !== "unknown-offline") return undefined
-  if (!match.listedAt) return "No signal, and your site list hasn't been downloaded yet."
-  return `No signal. Your site list was ${lastUpdated(match.listedAt, Date.now())}. ${OLD_POSTER_HINT}`
+  if (!match.listedAt) return t("No signal, and your site list hasn't been downloaded yet.")
+  const when = whenItWas(match.listedAt, Date.now())
+  return `${t("No signal. Your site list was last updated {{when}}.", { when })} ${oldPosterHint()}`
 }
 
 /** Whether the worker has already signed for this shift. */
@@ -67,7 +68,7 @@ export function useGateScanner(
     if (!isShowing()) return
     if (match.is === "site") return admit(match.pass)
     lastRejected.current = { text, at: Date.now() }
-    reject(WORDING.wrongSite, likelyCause(match))
+    reject(t(WORDING.wrongSite), likelyCause(match))
   }
 
   function handleScan(text: string): void {

@@ -1,4 +1,4 @@
-import { formatDate } from "@cwc/domain"
+import { formatDate } from "@/lib/words"
 
 /** A YYYY-MM-DD date as a date field shows it. */
 export function asTypedDate(date: string): string {

@@ -1,21 +1,44 @@
-import { formatRecent } from "@cwc/domain"
+import { type Language, type Translator, translatorFor } from "@cwc/domain"
+import { createStore } from "zustand"
 
-/** "1 queued action", "2 queued actions" */
-export function countOf(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? "" : "s"}`
+/** Null until the worker's choice has been read. A change remounts every screen; see app.tsx. */
+export const languageInUse = createStore<Language | null>(() => null)
+
+/** The language that the app's words are in, which a signed declaration records. */
+export const appLanguage = (): Language => languageInUse.getState() ?? "en"
+
+const current = (): Translator => translatorFor(appLanguage())
+
+export const t: Translator["t"] = (...args) => current().t(...args)
+export const formatDate: Translator["formatDate"] = (...args) => current().formatDate(...args)
+export const formatInstant: Translator["formatInstant"] = (at) => current().formatInstant(at)
+export const formatRecent: Translator["formatRecent"] = (...args) => current().formatRecent(...args)
+export const formatElapsed: Translator["formatElapsed"] = (...args) =>
+  current().formatElapsed(...args)
+export const formatHours: Translator["formatHours"] = (hours) => current().formatHours(hours)
+export const formatPence: Translator["formatPence"] = (pence) => current().formatPence(pence)
+
+/** For a message from a shared rule, or one that was stored before the language changed. */
+export function retell(message: string | null | undefined): string {
+  return message ? current().retell(message) : ""
 }
 
 /** "a, b and c" */
 export function listOf(items: readonly string[]): string {
-  return [items.slice(0, -1).join(", "), items.at(-1)].filter(Boolean).join(" and ")
+  const last = items.at(-1) ?? ""
+  const others = items.slice(0, -1).join(", ")
+  return others ? t("{{others}} and {{last}}", { others, last }) : last
 }
 
 /** Our services throw errors whose messages are written for the worker. */
 export function messageOf(error: unknown): string {
-  return error instanceof Error ? error.message : "Something went wrong. Please try again."
+  return error instanceof Error
+    ? retell(error.message)
+    : t("Something went wrong. Please try again.")
 }
 
-/** "last updated at 07:42", "last updated yesterday 18:30" */
-export function lastUpdated(at: number, now: number): string {
-  return `last updated ${formatRecent(at, now).replace(/^(?=\d)/, "at ")}`
+/** "at 07:42", "yesterday 18:30" */
+export function whenItWas(at: number, now: number): string {
+  const time = formatRecent(at, now)
+  return /^\d/.test(time) ? t("at {{time}}", { time }) : time
 }

@@ -3,10 +3,12 @@ import {
   createBottomTabNavigator,
 } from "@react-navigation/bottom-tabs"
 import type { ReactElement } from "react"
+import { Platform } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { Glyph, type GlyphName } from "@/components/ui/glyph"
 import { AboveTabBar } from "@/components/ui/page"
 import { useColour } from "@/hooks/use-colour"
+import { t } from "@/lib/words"
 import { DocumentsScreen } from "@/screens/documents"
 import { HomeScreen } from "@/screens/home"
 import { PayScreen } from "@/screens/pay"
@@ -18,8 +20,11 @@ import { useInterruptedForm } from "./use-interrupted-form"
 const Tab = createBottomTabNavigator<TabRoutes>()
 const BAR_HEIGHT = 60
 
-function withGlyph(name: GlyphName): BottomTabNavigationOptions {
+function tabOptions(title: string, name: GlyphName): BottomTabNavigationOptions {
   return {
+    title,
+    // iOS has no tab role, and the library's own label for it is English.
+    tabBarAccessibilityLabel: Platform.OS === "ios" ? t("{{title}}, tab", { title }) : undefined,
     tabBarIcon: ({ focused }) => (
       <Glyph name={name} size={24} tone={focused ? "neutral" : "muted"} />
     ),
@@ -42,10 +47,18 @@ export function Tabs(): ReactElement {
         tabBarStyle: { height: BAR_HEIGHT + insets.bottom, elevation: 0 },
       }}
     >
-      <Tab.Screen name="Home" component={HomeScreen} options={withGlyph("home")} />
-      <Tab.Screen name="Documents" component={DocumentsScreen} options={withGlyph("file-text")} />
-      <Tab.Screen name="Pay" component={PayScreen} options={withGlyph("credit-card")} />
-      <Tab.Screen name="Profile" component={ProfileScreen} options={withGlyph("user")} />
+      <Tab.Screen name="Home" component={HomeScreen} options={tabOptions(t("Home"), "home")} />
+      <Tab.Screen
+        name="Documents"
+        component={DocumentsScreen}
+        options={tabOptions(t("Documents"), "file-text")}
+      />
+      <Tab.Screen name="Pay" component={PayScreen} options={tabOptions(t("Pay"), "credit-card")} />
+      <Tab.Screen
+        name="Profile"
+        component={ProfileScreen}
+        options={tabOptions(t("Profile"), "user")}
+      />
     </Tab.Navigator>
   )
 }

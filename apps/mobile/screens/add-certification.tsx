@@ -13,6 +13,7 @@ import { useCardForm } from "@/hooks/use-card-form"
 import { useCertifications } from "@/hooks/use-certifications"
 import { useActions } from "@/hooks/use-queue"
 import { useTask } from "@/hooks/use-task"
+import { retell, t } from "@/lib/words"
 import type { ScreenProps } from "@/navigation/routes"
 import { haptics } from "@/services/device/haptics"
 import { BLANK_CARD_FORM } from "@/services/profile/card-form"
@@ -68,21 +69,23 @@ export function AddCertificationScreen({
     <>
       {saving.error && <Notice tone="danger" title={saving.error} />}
       <ActionButton
-        label="Save certification"
+        label={t("Save certification")}
         disabled={isSaved || !state.form}
-        busyLabel={saving.busy && "Saving…"}
+        busyLabel={saving.busy && t("Saving…")}
         onPress={() => saving.run(save)}
       />
     </>
   )
   return (
     <Page
-      title={route.params?.card ? "Correct certification" : "Add certification"}
+      title={route.params?.card ? t("Correct certification") : t("Add certification")}
       onBack={navigation.goBack}
       footer={footer}
     >
       <PageScroll ref={scroller} contentContainerClassName="gap-5 px-4 pt-2 pb-4">
-        {refusal && <Notice tone="danger" title="This card was not accepted" detail={refusal} />}
+        {refusal && (
+          <Notice tone="danger" title={t("This card was not accepted")} detail={retell(refusal)} />
+        )}
         {state.form ? (
           <CardFields {...state} form={form} errors={wasTried ? errors : {}} />
         ) : (

@@ -1,4 +1,3 @@
-import { formatDate } from "@cwc/domain"
 import { type ReactElement, useState } from "react"
 import { View } from "react-native"
 import { FileView } from "@/components/documents/file-view"
@@ -8,6 +7,7 @@ import { FullState } from "@/components/ui/full-state"
 import { Page, PageScroll } from "@/components/ui/page"
 import { useAccount } from "@/hooks/use-account"
 import { useCertifications } from "@/hooks/use-certifications"
+import { formatDate, t } from "@/lib/words"
 import type { ScreenProps } from "@/navigation/routes"
 import { removeCard } from "@/services/profile/new-card"
 
@@ -18,12 +18,12 @@ export function CardScreen({ navigation, route }: ScreenProps<"Card">): ReactEle
   const [isAsking, setIsAsking] = useState(false)
   if (!card) {
     return (
-      <Page title="Certification" onBack={navigation.goBack}>
+      <Page title={t("Certification")} onBack={navigation.goBack}>
         <PageScroll>
           <FullState
             glyph="credit-card"
-            title="Removed"
-            sentence="This card is no longer on your profile."
+            title={t("Removed")}
+            sentence={t("This card is no longer on your profile.")}
           />
         </PageScroll>
       </Page>
@@ -33,13 +33,13 @@ export function CardScreen({ navigation, route }: ScreenProps<"Card">): ReactEle
   const footer = (
     <View className="flex-row flex-wrap gap-2">
       <ActionButton
-        label="Remove"
+        label={t("Remove")}
         weight="secondary"
         className="grow"
         onPress={() => setIsAsking(true)}
       />
       <ActionButton
-        label="Correct details"
+        label={t("Correct details")}
         className="grow-[3]"
         onPress={() => navigation.navigate("AddCertification", { card })}
       />
@@ -48,21 +48,24 @@ export function CardScreen({ navigation, route }: ScreenProps<"Card">): ReactEle
   return (
     <Page
       title={card.type}
-      subtitle={`No. ${card.number} · Expiry ${formatDate(card.expiresOn)}`}
+      subtitle={t("No. {{number}} · Expiry {{date}}", {
+        number: card.number,
+        date: formatDate(card.expiresOn),
+      })}
       onBack={navigation.goBack}
       footer={footer}
     >
       {card.photo && <FileView file={card.photo} title={card.type} />}
       {isAsking && (
         <ConfirmDialog
-          title="Remove this card?"
-          message="It will stop counting towards your compliance."
+          title={t("Remove this card?")}
+          message={t("It will stop counting towards your compliance.")}
           favoursCancel
-          cancelLabel="Keep card"
+          cancelLabel={t("Keep card")}
           onCancel={() => setIsAsking(false)}
           answers={[
             {
-              label: "Remove card",
+              label: t("Remove card"),
               weight: "danger",
               run: () => removeCard(queue, card).then(navigation.goBack),
             },

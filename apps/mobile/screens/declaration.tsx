@@ -14,13 +14,12 @@ import { useAccount } from "@/hooks/use-account"
 import { useCheckInFix } from "@/hooks/use-check-in-fix"
 import { useCurrentSite } from "@/hooks/use-current-site"
 import { useTask } from "@/hooks/use-task"
-import { listOf } from "@/lib/words"
+import { appLanguage, listOf, t } from "@/lib/words"
 import type { ScreenProps } from "@/navigation/routes"
 import { type Answers, blankForm, withSite } from "@/services/attendance/declaration-form"
-import { OLD_POSTER_HINT } from "@/services/attendance/gate-code"
+import { oldPosterHint } from "@/services/attendance/gate-code"
 import { newId } from "@/services/device/crypto"
 import { haptics } from "@/services/device/haptics"
-import { appLanguage } from "@/services/language"
 
 export function DeclarationScreen({ navigation, route }: ScreenProps<"Declaration">): ReactElement {
   const { site: scanned, qrToken } = route.params
@@ -34,7 +33,7 @@ export function DeclarationScreen({ navigation, route }: ScreenProps<"Declaratio
   const [isDrawing, setIsDrawing] = useState(false)
   const scroller = useRef<ScrollView>(null)
   const { isRunning, ...submitting } = useTask()
-  const missing = [...unconfirmedItems(answers), ...(signaturePng ? [] : ["signature"])]
+  const missing = [...unconfirmedItems(answers), ...(signaturePng ? [] : [t("signature")])]
 
   const current = useCurrentSite(scanned)
   if (current && current !== site && !submitting.busy) setForm(withSite(form, current))
@@ -60,18 +59,20 @@ export function DeclarationScreen({ navigation, route }: ScreenProps<"Declaratio
     <>
       {submitting.error && <Notice tone="danger" title={submitting.error} />}
       {!current ? (
-        <Notice tone="danger" title={WORDING.wrongSite} detail={OLD_POSTER_HINT} />
+        <Notice tone="danger" title={t(WORDING.wrongSite)} detail={oldPosterHint()} />
       ) : answers.fitForWork === false ? (
-        <Notice tone="danger" title={WORDING.unfitForWork} />
+        <Notice tone="danger" title={t(WORDING.unfitForWork)} />
       ) : (
         <AppText role="status" look="secondary" tone="muted" className="text-center">
-          {missing.length > 0 ? `Still needed: ${listOf(missing)}` : "Ready to check in"}
+          {missing.length > 0
+            ? t("Still needed: {{items}}", { items: listOf(missing) })
+            : t("Ready to check in")}
         </AppText>
       )}
       <ActionButton
-        label="Submit"
+        label={t("Submit")}
         disabled={missing.length > 0 || !current}
-        busyLabel={submitting.busy && "Checking in…"}
+        busyLabel={submitting.busy && t("Checking in…")}
         onPress={() => submitting.run(submit)}
       />
     </>
@@ -79,7 +80,7 @@ export function DeclarationScreen({ navigation, route }: ScreenProps<"Declaratio
 
   return (
     <Page
-      title="Safety declaration"
+      title={t("Safety declaration")}
       subtitle={site.name}
       onBack={navigation.goBack}
       footer={footer}
@@ -108,8 +109,8 @@ export function DeclarationScreen({ navigation, route }: ScreenProps<"Declaratio
       </PageScroll>
       {/* On Android, a stroke begun at the screen's edge is the back gesture. */}
       <DiscardGuard
-        title="Discard this declaration?"
-        message="It won't check you in until you press Submit."
+        title={t("Discard this declaration?")}
+        message={t("It won't check you in until you press Submit.")}
         active={unconfirmedItems(answers).length === 0 && !submitting.busy && Boolean(current)}
       />
     </Page>

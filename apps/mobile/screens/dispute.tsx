@@ -7,6 +7,7 @@ import { Page, PageScroll } from "@/components/ui/page"
 import { TextField } from "@/components/ui/text-field"
 import { useAccount } from "@/hooks/use-account"
 import { useTask } from "@/hooks/use-task"
+import { t } from "@/lib/words"
 import type { ScreenProps } from "@/navigation/routes"
 import { haptics } from "@/services/device/haptics"
 import { LONGEST_PASTE } from "@/services/drafts/draft"
@@ -48,20 +49,29 @@ export function DisputeScreen({ navigation, route }: ScreenProps<"Dispute">): Re
   const footer = (
     <>
       {sending.error && <Notice tone="danger" title={sending.error} />}
-      <ActionButton label="Send dispute" disabled={isSent} onPress={() => sending.run(send)} />
+      <ActionButton label={t("Send dispute")} disabled={isSent} onPress={() => sending.run(send)} />
     </>
   )
   return (
-    <Page title="Dispute hours" subtitle={seen.dates} onBack={navigation.goBack} footer={footer}>
+    <Page
+      title={t("Dispute hours")}
+      subtitle={seen.dates}
+      onBack={navigation.goBack}
+      footer={footer}
+    >
       <PageScroll>
         <TextField
-          label="Reason"
-          placeholder="Which day is wrong, and what should it be?"
+          label={t("Reason")}
+          placeholder={t("Which day is wrong, and what should it be?")}
           multiline
           value={typed}
           maxLength={LONGEST_PASTE}
           onChangeText={change}
-          hint={`${min} to ${max} characters. ${typed.trim().length} so far.`}
+          hint={t("{{min}} to {{max}} characters. {{length}} so far.", {
+            min,
+            max,
+            length: typed.trim().length,
+          })}
           error={wasTried ? reading.error?.issues[0]?.message : null}
         />
       </PageScroll>

@@ -5,6 +5,7 @@ import { FullState } from "@/components/ui/full-state"
 import { Page, PageScroll } from "@/components/ui/page"
 import { useAssignments } from "@/hooks/use-assignments"
 import { useStampWatch } from "@/hooks/use-stamp-watch"
+import { t } from "@/lib/words"
 import type { ScreenProps } from "@/navigation/routes"
 import { awaitsStamp } from "@/services/documents/signing"
 
@@ -15,12 +16,12 @@ export function DocumentScreen({ navigation, route }: ScreenProps<"Document">): 
 
   if (!assignment) {
     return (
-      <Page title="Document" onBack={navigation.goBack}>
+      <Page title={t("Document")} onBack={navigation.goBack}>
         <PageScroll>
           <FullState
             glyph="file-minus"
-            title="No longer assigned"
-            sentence="Your employer has withdrawn this document, so there is nothing to sign."
+            title={t("No longer assigned")}
+            sentence={t("Your employer has withdrawn this document, so there is nothing to sign.")}
           />
         </PageScroll>
       </Page>

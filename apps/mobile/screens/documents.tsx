@@ -2,7 +2,6 @@ import {
   DOCUMENT_TYPE_LABELS,
   type DocumentType,
   documentTypeSchema,
-  formatDate,
   londonDate,
 } from "@cwc/domain"
 import { useNavigationState } from "@react-navigation/native"
@@ -13,6 +12,7 @@ import { RecordList } from "@/components/records/record-list"
 import { RefusedActions } from "@/components/records/refused-actions"
 import { ActionButton } from "@/components/ui/action-button"
 import { type Choice, ChoiceChips } from "@/components/ui/choice-chips"
+import type { FullStateProps } from "@/components/ui/full-state"
 import { Notice } from "@/components/ui/notice"
 import { Page } from "@/components/ui/page"
 import { Row } from "@/components/ui/row"
@@ -20,38 +20,44 @@ import { StatusTag, type StatusTagProps } from "@/components/ui/status-tag"
 import { type HeldAssignment, useAssignments } from "@/hooks/use-assignments"
 import { useRecords } from "@/hooks/use-records"
 import { useStampWatch } from "@/hooks/use-stamp-watch"
+import { formatDate, t } from "@/lib/words"
 import type { TabProps } from "@/navigation/routes"
 import { awaitsStamp } from "@/services/documents/signing"
 
 type Filter = DocumentType | "all"
 
-const FILTERS: Choice<Filter>[] = [
-  { value: "all", label: "All" },
-  ...documentTypeSchema.options.map((value) => ({ value, label: DOCUMENT_TYPE_LABELS[value] })),
+const filters = (): Choice<Filter>[] => [
+  { value: "all", label: t("All") },
+  ...documentTypeSchema.options.map((value) => ({ value, label: t(DOCUMENT_TYPE_LABELS[value]) })),
 ]
 
-const NONE_AT_ALL = {
+const noneAtAll = (): FullStateProps => ({
   glyph: "file-text",
-  title: "No documents yet",
-  sentence: "RAMS and other documents appear here when your employer sends them.",
-} as const
+  title: t("No documents yet"),
+  sentence: t("RAMS and other documents appear here when your employer sends them."),
+})
 
-const NONE_OF_TYPE = {
+const noneOfType = (): FullStateProps => ({
   glyph: "filter",
-  title: "None of this type",
-  sentence: "Choose All to see your other documents.",
-} as const
+  title: t("None of this type"),
+  sentence: t("Choose All to see your other documents."),
+})
 
 function tagFor(assignment: HeldAssignment): StatusTagProps {
   if (assignment.state === "signed") {
-    return stampProgress(assignment) ?? { label: "Stamped", tone: "success", glyph: "check" }
+    return stampProgress(assignment) ?? { label: t("Stamped"), tone: "success", glyph: "check" }
   }
-  return { label: assignment.signedCopies.length > 0 ? "New version" : "To sign", tone: "warning" }
+  return {
+    label: assignment.signedCopies.length > 0 ? t("New version") : t("To sign"),
+    tone: "warning",
+  }
 }
 
 function detailOf({ document, signedAt }: HeldAssignment): string {
-  const fact = signedAt ? formatDate(londonDate(signedAt)) : `Version ${document.version}`
-  return `${DOCUMENT_TYPE_LABELS[document.type]} · ${fact}`
+  const fact = signedAt
+    ? formatDate(londonDate(signedAt))
+    : t("Version {{version}}", { version: document.version })
+  return `${t(DOCUMENT_TYPE_LABELS[document.type])} · ${fact}`
 }
 
 export function DocumentsScreen({ navigation }: TabProps<"Documents">): ReactElement {
@@ -69,9 +75,15 @@ export function DocumentsScreen({ navigation }: TabProps<"Documents">): ReactEle
     .sort((a, b) => (b.signedAt ?? "").localeCompare(a.signedAt ?? ""))
 
   return (
-    <Page title="Documents">
+    <Page title={t("Documents")}>
       {assignments.length > 0 && (
-        <ChoiceChips scrolls label="Type" choices={FILTERS} chosen={filter} onChoose={setFilter} />
+        <ChoiceChips
+          scrolls
+          label={t("Type")}
+          choices={filters()}
+          chosen={filter}
+          onChoose={setFilter}
+        />
       )}
       <RecordList
         query={query}
@@ -79,9 +91,9 @@ export function DocumentsScreen({ navigation }: TabProps<"Documents">): ReactEle
           <View className="gap-2 px-4 pt-1">
             <RefusedActions kind="signDocument" />
             {hidesPending && (
-              <Notice tone="warning" title="This filter hides something that you need to sign">
+              <Notice tone="warning" title={t("This filter hides something that you need to sign")}>
                 <ActionButton
-                  label="Show all"
+                  label={t("Show all")}
                   weight="secondary"
                   onPress={() => setFilter("all")}
                 />
@@ -90,10 +102,10 @@ export function DocumentsScreen({ navigation }: TabProps<"Documents">): ReactEle
           </View>
         }
         sections={[
-          { title: "Pending", data: shown.filter(({ state }) => state === "pending") },
-          { title: "Signed", data: signed },
+          { title: t("Pending"), data: shown.filter(({ state }) => state === "pending") },
+          { title: t("Signed"), data: signed },
         ]}
-        empty={assignments.length > 0 ? NONE_OF_TYPE : NONE_AT_ALL}
+        empty={assignments.length > 0 ? noneOfType() : noneAtAll()}
         renderRow={(assignment) => (
           <Row
             title={assignment.document.title}

@@ -5,6 +5,7 @@ import { Notice } from "@/components/ui/notice"
 import { Page } from "@/components/ui/page"
 import { useAccount } from "@/hooks/use-account"
 import { useTask } from "@/hooks/use-task"
+import { t } from "@/lib/words"
 import type { ScreenProps } from "@/navigation/routes"
 import { shareCopy } from "@/services/documents/share-copy"
 
@@ -17,7 +18,7 @@ export function FileScreen({ navigation, route }: ScreenProps<"File">): ReactEle
     <>
       {sharing.error && <Notice tone="danger" title={sharing.error} />}
       <ActionButton
-        label="Save or share"
+        label={t("Save or share")}
         glyph="share"
         weight="secondary"
         onPress={() => sharing.run(() => shareCopy(account, route.params))}

@@ -19,6 +19,7 @@ import { useOfflineCopies } from "@/hooks/use-offline-copies"
 import { useActions } from "@/hooks/use-queue"
 import { useRecords } from "@/hooks/use-records"
 import { useVisit } from "@/hooks/use-visit"
+import { t } from "@/lib/words"
 import type { TabProps } from "@/navigation/routes"
 import { type Visit, whileOnSite } from "@/services/attendance/visit"
 import { signInProgress } from "@/services/session/sign-in"
@@ -43,47 +44,53 @@ export function HomeScreen({ navigation }: TabProps<"Home">): ReactElement {
   const canCheckIn = sites.some((site) => site.active) && !openVisit && !scan.disabled
   const footer = openVisit ? (
     <View className="flex-row flex-wrap gap-2">
-      <ActionButton label="Scan" weight="secondary" className="grow" {...scan} />
+      <ActionButton label={t("Scan")} weight="secondary" className="grow" {...scan} />
       <ActionButton
-        label="Check out"
+        label={t("Check out")}
         glyph="log-out"
         className="grow-[4]"
         onPress={() => setLeaving(openVisit)}
       />
     </View>
   ) : (
-    <ActionButton label="Scan to check in" className="min-h-16" {...scan} />
+    <ActionButton label={t("Scan to check in")} className="min-h-16" {...scan} />
   )
 
   return (
-    <Page title={me?.fullName ?? "Home"} subtitle={me?.employerName} footer={footer}>
+    <Page title={me?.fullName ?? t("Home")} subtitle={me?.employerName} footer={footer}>
       <PageScroll contentContainerClassName="gap-3 px-4 pb-2">
         <SyncPill heardAt={query.dataUpdatedAt} />
         <StatusCard visit={visit} heardAt={query.dataUpdatedAt} />
         {visit?.reported !== false && (
           <SavedCopyLine
             query={query}
-            reassurance={canCheckIn ? "You can still check in." : undefined}
+            reassurance={canCheckIn ? t("You can still check in.") : undefined}
           />
         )}
         {assemblyPoint ? (
-          <RowGroup caption="Fire assembly point">
+          <RowGroup caption={t("Fire assembly point")}>
             <Row glyph="users" title={assemblyPoint} />
           </RowGroup>
         ) : null}
         {openVisit && <CheckOutReminder />}
         {me?.deletionRequestedAt && (
-          <Notice tone="warning" title="Deletion requested" detail={WORDING.deletionStopsCheckIn} />
+          <Notice
+            tone="warning"
+            title={t("Deletion requested")}
+            detail={t(WORDING.deletionStopsCheckIn)}
+          />
         )}
         <DeletionCancelled />
         {inviteIgnored && (
           <Notice
             tone="info"
-            title="You're already signed in"
-            detail="If that invitation was for someone else, or from another employer, sign out in Profile and open it again."
+            title={t("You're already signed in")}
+            detail={t(
+              "If that invitation was for someone else, or from another employer, sign out in Profile and open it again.",
+            )}
           >
             <ActionButton
-              label="OK"
+              label={t("OK")}
               weight="quiet"
               onPress={() => signInProgress.setState({ inviteIgnored: false })}
             />

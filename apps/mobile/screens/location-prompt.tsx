@@ -6,34 +6,39 @@ import { Page, PageScroll } from "@/components/ui/page"
 import { useAccount } from "@/hooks/use-account"
 import { LOCATION_ACCESS_QUERY, useLocationAccess } from "@/hooks/use-location-access"
 import { useTask } from "@/hooks/use-task"
+import { t } from "@/lib/words"
 import type { ScreenProps } from "@/navigation/routes"
 import { markLocationOffered } from "@/services/attendance/location-offer"
 import { type LocationShortfall, locationShortfall } from "@/services/attendance/location-shortfall"
 import { requestBackgroundLocation, requestForegroundLocation } from "@/services/device/location"
 import { openAppSettings } from "@/services/device/settings"
 
-const PROMPTS: Record<LocationShortfall["lacks"], { title: string; sentence: string }> = {
+const prompts = (): Record<LocationShortfall["lacks"], { title: string; sentence: string }> => ({
   foreground: {
-    title: "Confirm you're at the site",
-    sentence:
+    title: t("Confirm you're at the site"),
+    sentence: t(
       "Location is read only when you check in and check out. You are never tracked, and nobody but your employer sees it.",
+    ),
   },
   background: {
-    title: "Sign out automatically",
-    sentence:
+    title: t("Sign out automatically"),
+    sentence: t(
       "Allow location all the time, and your phone tells the app when you leave the site, even when the app is closed. Without it, you check out yourself.",
+    ),
   },
   precision: {
-    title: "Turn on precise location",
-    sentence:
+    title: t("Turn on precise location"),
+    sentence: t(
       "Approximate location can't tell whether you are inside the site, so you would have to check out yourself.",
+    ),
   },
   services: {
-    title: "Switch location on",
-    sentence:
+    title: t("Switch location on"),
+    sentence: t(
       "Location is off on this phone. You can still check in, but you would have to check out yourself.",
+    ),
   },
-}
+})
 
 export function LocationPromptScreen({
   navigation,
@@ -65,16 +70,16 @@ export function LocationPromptScreen({
         <>
           {canAsk && (
             <ActionButton
-              label={lacks === "foreground" ? "Allow location" : "Allow all the time"}
+              label={lacks === "foreground" ? t("Allow location") : t("Allow all the time")}
               disabled={asking.busy}
               onPress={() => asking.run(ask)}
             />
           )}
           {!canAsk && lacks !== "services" && openAppSettings && (
-            <ActionButton label="Open settings" onPress={openAppSettings} />
+            <ActionButton label={t("Open settings")} onPress={openAppSettings} />
           )}
           <ActionButton
-            label="Not now"
+            label={t("Not now")}
             weight="secondary"
             onPress={() => navigation.popTo("Tabs")}
           />
@@ -85,10 +90,13 @@ export function LocationPromptScreen({
         <FullState
           glyph={lacks === "background" ? "log-out" : "map-pin"}
           tone="info"
-          {...PROMPTS[lacks]}
+          {...prompts()[lacks]}
         >
           {lacks === "background" && !canAsk && (
-            <Notice tone="neutral" title="In Settings, open Location and allow it all the time." />
+            <Notice
+              tone="neutral"
+              title={t("In Settings, open Location and allow it all the time.")}
+            />
           )}
         </FullState>
       </PageScroll>

@@ -1,4 +1,4 @@
-import { canAnswerPayPeriod, formatDate, type PayPeriod } from "@cwc/domain"
+import { canAnswerPayPeriod, type PayPeriod } from "@cwc/domain"
 import { type ReactElement, useEffect, useEffectEvent, useState } from "react"
 import { View } from "react-native"
 import { ChangedDays } from "@/components/pay/changed-days"
@@ -7,13 +7,14 @@ import { Remark, Summary } from "@/components/pay/summary"
 import { Timeline } from "@/components/pay/timeline"
 import { hoursWorked, tagOf } from "@/components/pay/wording"
 import { NotLoaded, SavedCopyLine } from "@/components/records/load-states"
-import { QUEUED_SENTENCE } from "@/components/sync/wording"
+import { queuedSentence } from "@/components/sync/wording"
 import { ActionButton } from "@/components/ui/action-button"
 import { AppText } from "@/components/ui/app-text"
 import { Notice } from "@/components/ui/notice"
 import { Page, PageScroll } from "@/components/ui/page"
 import { Row, RowGroup } from "@/components/ui/row"
 import { usePayPeriods } from "@/hooks/use-pay-periods"
+import { formatDate, retell, t } from "@/lib/words"
 import type { ScreenProps } from "@/navigation/routes"
 import { forgetReasonIfDone, keptReason } from "@/services/pay/dispute-reason"
 import { datesOf, seenHoursOf } from "@/services/pay/hours"
@@ -31,7 +32,7 @@ export function PeriodScreen({ navigation, route }: ScreenProps<"Period">): Reac
 
   if (!period) {
     return (
-      <Page title="Hours" onBack={navigation.goBack}>
+      <Page title={t("Hours")} onBack={navigation.goBack}>
         <NotLoaded query={query} />
       </Page>
     )
@@ -47,39 +48,45 @@ export function PeriodScreen({ navigation, route }: ScreenProps<"Period">): Reac
   const footer = canAnswerPayPeriod(period.state) && (
     <View className="flex-row flex-wrap gap-2">
       <ActionButton
-        label="Dispute"
+        label={t("Dispute")}
         weight="secondary"
         className="grow"
         onPress={() => void dispute()}
       />
-      <ActionButton label="Confirm" className="grow-[3]" onPress={() => setConfirming(period)} />
+      <ActionButton
+        label={t("Confirm")}
+        className="grow-[3]"
+        onPress={() => setConfirming(period)}
+      />
     </View>
   )
 
   return (
-    <Page title="Hours" subtitle={datesOf(period)} onBack={navigation.goBack} footer={footer}>
+    <Page title={t("Hours")} subtitle={datesOf(period)} onBack={navigation.goBack} footer={footer}>
       <PageScroll>
         {refusedAnswer && (
           <Notice
             tone="danger"
             title={
-              earlierReason ? "Your dispute was not accepted" : "Your confirmation was not accepted"
+              earlierReason
+                ? t("Your dispute was not accepted")
+                : t("Your confirmation was not accepted")
             }
-            detail={refusedAnswer.lastError}
+            detail={retell(refusedAnswer.lastError)}
           />
         )}
         <Summary
           figure={hoursWorked(period.totalHours)}
           tag={tagOf(period)}
-          sentence={period.queued ? QUEUED_SENTENCE : undefined}
+          sentence={period.queued ? queuedSentence() : undefined}
         />
         {!period.queued && <SavedCopyLine query={query} />}
         <ChangedDays period={period} />
-        <Remark caption="What you wrote" text={earlierReason} />
-        <Remark caption="Your dispute" text={period.disputeReason} />
-        <Remark caption="Employer's note" text={period.adminNote} />
-        <RowGroup caption="Days">
-          {period.entries.length === 0 && <Row title="No hours were logged" />}
+        <Remark caption={t("What you wrote")} text={earlierReason} />
+        <Remark caption={t("Your dispute")} text={period.disputeReason} />
+        <Remark caption={t("Employer's note")} text={period.adminNote} />
+        <RowGroup caption={t("Days")}>
+          {period.entries.length === 0 && <Row title={t("No hours were logged")} />}
           {period.entries.map(({ date, siteName, hours }, index) => (
             <Row
               key={index}

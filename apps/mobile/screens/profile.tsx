@@ -11,6 +11,7 @@ import { Page, PageScroll } from "@/components/ui/page"
 import { useMe } from "@/hooks/use-me"
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh"
 import { useRecords } from "@/hooks/use-records"
+import { t } from "@/lib/words"
 import type { StackRoutes, TabProps } from "@/navigation/routes"
 
 export function ProfileScreen({ navigation }: TabProps<"Profile">): ReactElement {
@@ -21,10 +22,10 @@ export function ProfileScreen({ navigation }: TabProps<"Profile">): ReactElement
 
   return (
     <Page
-      title="Profile"
+      title={t("Profile")}
       footer={
         <ActionButton
-          label="Add certification"
+          label={t("Add certification")}
           glyph="plus"
           onPress={() => navigation.navigate("AddCertification")}
         />

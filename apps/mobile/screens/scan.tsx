@@ -10,7 +10,7 @@ import { Notice } from "@/components/ui/notice"
 import { Page, PageScroll } from "@/components/ui/page"
 import { useCameraAccess } from "@/hooks/use-camera-access"
 import { useGateScanner } from "@/hooks/use-gate-scanner"
-import { messageOf } from "@/lib/words"
+import { messageOf, t } from "@/lib/words"
 import type { ScreenProps } from "@/navigation/routes"
 import type { GatePass } from "@/services/attendance/gate-code"
 import { readQrFromPicture } from "@/services/device/qr-picture"
@@ -43,13 +43,15 @@ function Scanner({ navigation, route }: ScreenProps<"Scan">): ReactElement {
   function scanPicture(): void {
     readQrFromPicture?.().then(
       (text) =>
-        text === null ? reject("No QR code was found in that picture.") : text && handleScan(text),
+        text === null
+          ? reject(t("No QR code was found in that picture."))
+          : text && handleScan(text),
       (error: unknown) => reject(messageOf(error)),
     )
   }
   const pictureButton = readQrFromPicture && (
     <ActionButton
-      label="Use a picture of the code"
+      label={t("Use a picture of the code")}
       glyph="image"
       weight="secondary"
       onPress={scanPicture}
@@ -67,7 +69,7 @@ function Scanner({ navigation, route }: ScreenProps<"Scan">): ReactElement {
   }
   if (state.is === "on-another-site") {
     return (
-      <Page title="Scan" subtitle={state.pass.site.name}>
+      <Page title={t("Scan")} subtitle={state.pass.site.name}>
         <CheckOutDialog
           visit={state.visit}
           nextSiteName={state.pass.site.name}
@@ -79,9 +81,9 @@ function Scanner({ navigation, route }: ScreenProps<"Scan">): ReactElement {
   }
   if (!needsCamera) {
     return (
-      <Page title="Scan" onBack={navigation.goBack}>
+      <Page title={t("Scan")} onBack={navigation.goBack}>
         <PageScroll>
-          <Notice tone="neutral" glyph="loader" title="Checking the code…" />
+          <Notice tone="neutral" glyph="loader" title={t("Checking the code…")} />
         </PageScroll>
       </Page>
     )

@@ -1,8 +1,9 @@
 import { APP_NAME, emailSchema, inviteTokenIn } from "@cwc/domain"
-import { type ReactElement, useState } from "react"
+import { type ReactElement } from "react"
 import { View } from "react-native"
 import { useStore } from "zustand"
 import { BrowserLimits } from "@/components/device/browser-parts"
+import { LanguageChoice } from "@/components/language-choice"
 import { GateLinkNotice } from "@/components/scan/gate-link-notice"
 import { EndedSessionNotices } from "@/components/sync/ended-session-notices"
 import { ActionButton } from "@/components/ui/action-button"
@@ -11,15 +12,20 @@ import { LogoMark } from "@/components/ui/logo-mark"
 import { Page, PageScroll } from "@/components/ui/page"
 import { TextField } from "@/components/ui/text-field"
 import { useColour } from "@/hooks/use-colour"
+import { t } from "@/lib/words"
 import type { EndedSession } from "@/services/session/ended-session"
 import { signIn, signInProgress } from "@/services/session/sign-in"
 
 export function SignInScreen({
   endedByServer,
+  typed,
+  onType,
 }: {
+  typed: string
+  onType: (typed: string) => void
+
   endedByServer: EndedSession | null
 }): ReactElement {
-  const [typed, setTyped] = useState("")
   const { stepsUnderWay, error } = useStore(signInProgress)
   const logoColour = useColour("primary-foreground")
 
@@ -36,13 +42,14 @@ export function SignInScreen({
     <Page
       footer={
         <ActionButton
-          label="Continue"
-          busyLabel={stepsUnderWay > 0 && "Signing in…"}
+          label={t("Continue")}
+          busyLabel={stepsUnderWay > 0 && t("Signing in…")}
           onPress={submit}
         />
       }
     >
       <PageScroll>
+        <LanguageChoice />
         {endedByServer && <EndedSessionNotices {...endedByServer} />}
         <View className="grow items-center justify-center gap-3 pt-6">
           <View className="mb-2 size-20 items-center justify-center rounded-sheet bg-primary">
@@ -52,18 +59,18 @@ export function SignInScreen({
             {APP_NAME}
           </AppText>
           <AppText tone="muted" className="text-center">
-            Check in at the gate, even with no signal.
+            {t("Check in at the gate, even with no signal.")}
           </AppText>
         </View>
         <GateLinkNotice />
         <TextField
-          label="E-mail or invite link"
-          hint="Use the address your employer invited. We'll send a code to it."
+          label={t("E-mail or invite link")}
+          hint={t("Use the address your employer invited. We'll send a code to it.")}
           error={error}
           value={typed}
-          onChangeText={setTyped}
+          onChangeText={onType}
           onSubmitEditing={submit}
-          placeholder="name@company.co.uk"
+          placeholder={t("name@company.co.uk")}
           inputMode="email"
           autoComplete="email"
           autoCapitalize="none"

@@ -1,5 +1,6 @@
 import { focusManager } from "@tanstack/react-query"
 import { AppState } from "react-native"
+import { languageInUse } from "@/lib/words"
 import { isGateLink, keepGateLink, restoreGateLink } from "@/services/attendance/gate-link"
 import { withBackgroundTime } from "@/services/device/background-time"
 import { onBackgroundWake, scheduleBackgroundWake } from "@/services/device/background-wake"
@@ -7,6 +8,7 @@ import { onGeofenceExit } from "@/services/device/geofence"
 import { onLink } from "@/services/device/links"
 import { onNetworkChange } from "@/services/device/network"
 import { onSecretChangedInAnotherTab } from "@/services/device/other-tabs"
+import { restoreLanguage } from "@/services/language"
 import type { Account } from "@/services/session/account"
 import { revokeRetiredTokens } from "@/services/session/credentials"
 import { currentAccount, followOtherTab } from "@/services/session/session"
@@ -29,6 +31,7 @@ async function catchUpInPocket(account: Account | null): Promise<void> {
 
 function whenWoken(by: string, work: (account: Account | null) => Promise<void>): Promise<void> {
   return withBackgroundTime(async () => {
+    if (!languageInUse.getState()) await restoreLanguage()
     const account = await currentAccount()
     account?.log.note("app.woken", { by, app: AppState.currentState })
     await work(account)
@@ -61,6 +64,7 @@ export function followPhoneEvents(): () => void {
     focusManager.setFocused(state === "active")
     if (state === "active") void catchUp()
   })
+  void restoreLanguage()
   restoreGateLink()
   const stops = [
     () => appState.remove(),

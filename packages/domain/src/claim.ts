@@ -3,6 +3,7 @@ import { daysBetween, londonDate } from "./dates"
 import { calendarDateSchema, idSchema, instantSchema, paragraphSchema } from "./fields"
 import { fileTypeSchema, fileUrlSchema } from "./files"
 import { formatPence } from "./money"
+import { phrase } from "./phrase"
 
 export const MAX_CLAIM_PENCE = 1_000_000
 export const MAX_RECEIPTS = 5
@@ -10,7 +11,7 @@ const OLDEST_CLAIM_YEARS = 6
 
 export const claimCategorySchema = z.enum(
   ["travel", "tools", "materials", "accommodation", "other"],
-  "Choose a category: travel, tools, materials, accommodation or other.",
+  phrase("Choose a category: travel, tools, materials, accommodation or other."),
 )
 export type ClaimCategory = z.infer<typeof claimCategorySchema>
 
@@ -57,25 +58,27 @@ export const claimSchema = z
   .meta({ id: "Claim" })
 export type Claim = z.infer<typeof claimSchema>
 
-const AMOUNT_HINT = `The amount must be from ${formatPence(1)} to ${formatPence(MAX_CLAIM_PENCE)}.`
+const AMOUNT_HINT = phrase(`The amount must be from £0.01 to ${formatPence(MAX_CLAIM_PENCE)}.`)
 
 /** The count rule, for receipts in any form: files on the phone, urls on the server. */
 export function receiptListSchema<Receipt extends z.ZodType>(
   receipt: Receipt,
 ): z.ZodArray<Receipt> {
   return z
-    .array(receipt, "Add at least one receipt.")
-    .min(1, "Add at least one receipt.")
-    .max(MAX_RECEIPTS, `A claim can have at most ${MAX_RECEIPTS} receipts.`)
+    .array(receipt, phrase("Add at least one receipt."))
+    .min(1, phrase("Add at least one receipt."))
+    .max(MAX_RECEIPTS, phrase("A claim can have at most {{max}} receipts.", { max: MAX_RECEIPTS }))
 }
 
 export const claimRequestSchema = z.object({
   clientId: idSchema,
   date: calendarDateSchema
-    .refine((date) => date <= londonDate(Date.now()), "The date can't be in the future.")
+    .refine((date) => date <= londonDate(Date.now()), phrase("The date can't be in the future."))
     .refine(
       (date) => daysBetween(date, londonDate(Date.now())) <= OLDEST_CLAIM_YEARS * 366,
-      `That date is more than ${OLDEST_CLAIM_YEARS} years ago. Check the year.`,
+      phrase("That date is more than {{years}} years ago. Check the year.", {
+        years: OLDEST_CLAIM_YEARS,
+      }),
     ),
   category: claimCategorySchema,
   amountPence: z.int(AMOUNT_HINT).min(1, AMOUNT_HINT).max(MAX_CLAIM_PENCE, AMOUNT_HINT),

@@ -1,7 +1,8 @@
 import * as z from "zod"
 import type { Certification } from "./certification"
-import { daysBetween, formatDate } from "./dates"
+import { daysBetween } from "./dates"
 import type { SafetyDocument } from "./documents"
+import { type Translator, translatorFor } from "./translator"
 
 const EXPIRING_WITHIN_DAYS = 30
 
@@ -60,22 +61,31 @@ export function unsignedRamsTitles(
   return [...new Set(unsigned.map((rams) => rams.title))].sort()
 }
 
-export function assessCompliance(facts: ComplianceFacts): Compliance {
+export function assessCompliance(
+  facts: ComplianceFacts,
+  { t, formatDate }: Translator = translatorFor("en"),
+): Compliance {
   const cards = currentCards(facts.certifications)
   const required =
     facts.requiredCertTypes.length > 0 ? facts.requiredCertTypes : cards.map((card) => card.type)
 
   const failings = required.flatMap((type) => {
     const card = cards.find((held) => isSameCardType(held.type, type))
-    if (!card) return [`${type} is required but has not been added.`]
+    if (!card) return [t("{{type}} is required but has not been added.", { type })]
     const expired = cardStanding(card.expiresOn, facts.today) === "expired"
-    return expired ? [`${card.type} expired on ${formatDate(card.expiresOn)}.`] : []
+    return expired
+      ? [t("{{type}} expired on {{date}}.", { type: card.type, date: formatDate(card.expiresOn) })]
+      : []
   })
-  failings.push(...facts.unsignedRamsTitles.map((title) => `${title} is not signed.`))
+  failings.push(
+    ...facts.unsignedRamsTitles.map((title) => t("{{title}} is not signed.", { title })),
+  )
 
   const warnings = cards
     .filter((card) => cardStanding(card.expiresOn, facts.today) === "expiring")
-    .map((card) => `${card.type} expires on ${formatDate(card.expiresOn)}.`)
+    .map((card) =>
+      t("{{type}} expires on {{date}}.", { type: card.type, date: formatDate(card.expiresOn) }),
+    )
 
   if (failings.length > 0) return { status: "noncompliant", reasons: [...failings, ...warnings] }
   return { status: warnings.length > 0 ? "expiring" : "compliant", reasons: warnings }

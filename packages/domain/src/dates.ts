@@ -1,7 +1,9 @@
+import type { Locale } from "date-fns"
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays"
 import { format } from "date-fns/format"
 import { isValid } from "date-fns/isValid"
 import { parseISO } from "date-fns/parseISO"
+import { phrase, type Translate } from "./phrase"
 
 export const SECOND_MS = 1000
 export const MINUTE_MS = 60 * SECOND_MS
@@ -48,28 +50,38 @@ export function isRealDate(date: string): boolean {
 }
 
 /** Formats a YYYY-MM-DD date with a date-fns pattern; "6 Jan 2027" by default. */
-export function formatDate(date: string, pattern = "d MMM yyyy"): string {
-  return format(parseISO(date), pattern)
+export function formatDate(date: string, pattern = "d MMM yyyy", locale?: Locale): string {
+  return format(parseISO(date), pattern, { locale })
 }
 
 /** "6 Jan 2027, 07:42", by UK clocks. */
-export function formatInstant(instant: Instant): string {
+export function formatInstant(instant: Instant, locale?: Locale): string {
   const { date, time } = readLondonClock(instant)
-  return `${formatDate(date)}, ${time}`
+  return `${formatDate(date, undefined, locale)}, ${time}`
 }
 
 /** "07:42" today, "yesterday 18:30", or "Mon 4 Jan 07:42". */
-export function formatRecent(instant: Instant, now: Instant): string {
+export function formatRecent(
+  instant: Instant,
+  now: Instant,
+  t: Translate = phrase,
+  locale?: Locale,
+): string {
   const { date, time } = readLondonClock(instant)
   const daysAgo = daysBetween(date, londonDate(now))
   if (daysAgo === 0) return time
-  return `${daysAgo === 1 ? "yesterday" : formatDate(date, "EEE d MMM")} ${time}`
+  if (daysAgo === 1) return t("yesterday {{time}}", { time })
+  return `${formatDate(date, "EEE d MMM", locale)} ${time}`
 }
 
 /** "8 h 5 min" of true elapsed time, whatever the clocks did in between. */
-export function formatElapsed(from: Instant, to: Instant): string {
+export function formatElapsed(from: Instant, to: Instant, t: Translate = phrase): string {
   const elapsedMs = new Date(to).getTime() - new Date(from).getTime()
   const minutes = Math.floor(elapsedMs / MINUTE_MS)
-  if (minutes < 1) return "under a minute"
-  return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`
+  if (minutes < 1) return t("under a minute")
+  if (minutes < 60) return t("{{minutes}} min", { minutes })
+  return t("{{hours}} h {{minutes}} min", {
+    hours: Math.floor(minutes / 60),
+    minutes: minutes % 60,
+  })
 }

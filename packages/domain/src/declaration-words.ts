@@ -1,6 +1,8 @@
 import * as z from "zod"
 import { lineSchema } from "./fields"
 import type { Language } from "./language"
+import { phrase, type Translate } from "./phrase"
+import { translatorFor } from "./translator"
 
 const statementSchema = lineSchema("the words shown", 300)
 
@@ -12,21 +14,22 @@ export const statementsSchema = z.object({
 })
 export type Statements = z.infer<typeof statementsSchema>
 
-/** What each of the four answers means, in English. */
-export const DECLARATION_STATEMENTS: Statements = {
-  ppe: "I am wearing the required PPE.",
-  ramsAck: "I have read and will follow the site RAMS.",
-  fitForWork: "I am well, rested and free of drink or drugs.",
-  masterAgreementAccepted: "I accept the site's master safety agreement.",
-}
+const statementsBy = (t: Translate): Statements => ({
+  ppe: t("I am wearing the required PPE."),
+  ramsAck: t("I have read and will follow the site RAMS."),
+  fitForWork: t("I am well, rested and free of drink or drugs."),
+  masterAgreementAccepted: t("I accept the site's master safety agreement."),
+})
 
-const STATEMENTS_BY_LANGUAGE: Partial<Record<Language, Statements>> = {
-  en: DECLARATION_STATEMENTS,
-}
+/** What each of the four answers means, in English. */
+export const DECLARATION_STATEMENTS = statementsBy(phrase)
+
+// Kept, so that a check-in translates nothing.
+const known: Partial<Record<Language, Statements>> = { en: DECLARATION_STATEMENTS }
 
 /** The current words of the four items. A check-in that was shown others is flagged. */
 export function statementsIn(language: Language): Statements {
-  return STATEMENTS_BY_LANGUAGE[language] ?? DECLARATION_STATEMENTS
+  return (known[language] ??= statementsBy(translatorFor(language).t))
 }
 
 export const DECLARATION_ITEMS = statementsSchema.keyof().options

@@ -3,7 +3,8 @@ import { statementsSchema } from "./declaration-words"
 import { idSchema, instantSchema, lineSchema, sha256Schema, versionSchema } from "./fields"
 import { fileUrlSchema } from "./files"
 import { languageSchema } from "./language"
-import { type PpeItem, ppeListSchema } from "./ppe"
+import { phrase } from "./phrase"
+import { PPE_ITEMS, type PpeItem, ppeListSchema } from "./ppe"
 import { WORDING } from "./wording"
 
 export const MAX_RAMS_PER_SITE = 50
@@ -17,16 +18,21 @@ const declarationShownSchema = z.object({
   language: languageSchema,
   statements: statementsSchema.describe("The exact words of the four items."),
   requiredPpe: ppeListSchema,
+  ppeNames: z
+    .array(lineSchema("the PPE's name", 60))
+    .max(PPE_ITEMS.length)
+    .optional()
+    .describe("The exact words beside the pictures."),
   siteName: siteNameSchema,
 })
 export type DeclarationShown = z.infer<typeof declarationShownSchema>
 
 /** The part of a check-in that the worker signs. */
 export const signedAnswersSchema = z.object({
-  ppe: z.literal(true, "Confirm that you are wearing the right PPE."),
-  ramsAck: z.literal(true, "Acknowledge the site's RAMS."),
+  ppe: z.literal(true, phrase("Confirm that you are wearing the right PPE.")),
+  ramsAck: z.literal(true, phrase("Acknowledge the site's RAMS.")),
   fitForWork: z.literal(true, WORDING.unfitForWork),
-  masterAgreementAccepted: z.literal(true, "Accept the site's master safety agreement."),
+  masterAgreementAccepted: z.literal(true, phrase("Accept the site's master safety agreement.")),
   agreementVersion: versionSchema,
   rams: ramsShownSchema.max(MAX_RAMS_PER_SITE),
   signatureSha256: sha256Schema,

@@ -1,6 +1,7 @@
 import * as z from "zod"
 import { idSchema, instantSchema, versionSchema } from "./fields"
 import { fileUrlSchema } from "./files"
+import { phrase } from "./phrase"
 
 export const documentTypeSchema = z.enum(
   ["rams", "method_statement", "toolbox_talk", "policy"],
@@ -9,10 +10,10 @@ export const documentTypeSchema = z.enum(
 export type DocumentType = z.infer<typeof documentTypeSchema>
 
 export const DOCUMENT_TYPE_LABELS: Record<DocumentType, string> = {
-  rams: "RAMS",
-  method_statement: "Method statement",
-  toolbox_talk: "Toolbox talk",
-  policy: "Policy",
+  rams: phrase("RAMS"),
+  method_statement: phrase("Method statement"),
+  toolbox_talk: phrase("Toolbox talk"),
+  policy: phrase("Policy"),
 }
 
 export const documentSchema = z

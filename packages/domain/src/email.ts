@@ -1,6 +1,7 @@
 import * as z from "zod"
+import { phrase } from "./phrase"
 
-const EMAIL_HINT = "Enter an e-mail address, like name@company.co.uk."
+const EMAIL_HINT = phrase("Enter an e-mail address, like name@company.co.uk.")
 
 const withoutName = (typed: string): string => /<([^<>]+)>[\s.,;]*$/.exec(typed)?.[1] ?? typed
 
@@ -25,7 +26,7 @@ const typedAddressSchema = z
   .string(EMAIL_HINT)
   .max(254, { error: EMAIL_HINT, abort: true })
   .refine(isOneAddress, {
-    error: "That is more than one e-mail address. Enter one address at a time.",
+    error: phrase("That is more than one e-mail address. Enter one address at a time."),
     abort: true,
   })
 

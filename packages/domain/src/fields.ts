@@ -1,4 +1,5 @@
 import * as z from "zod"
+import { phrase } from "./phrase"
 
 /** The outcome of reading what a person typed: a value, or a message to show beside the field. */
 export type Reading<T> = { ok: true; value: T } | { ok: false; message: string }
@@ -17,7 +18,7 @@ export const instantSchema = z.iso
   .datetime({ offset: true, error: INSTANT_HINT })
   .refine(isPlausibleInstant, INSTANT_HINT)
 
-const DATE_HINT = "Give a real date as YYYY-MM-DD."
+const DATE_HINT = phrase("Give a real date as YYYY-MM-DD.")
 
 export const calendarDateSchema = z.iso
   .date(DATE_HINT)
@@ -38,20 +39,26 @@ const INVISIBLE = /^[\s\u00ad\u200b-\u200f\u202a-\u202e\u2060]*$/
 function checkedText(base: z.ZodString, label: string, max: number): z.ZodString {
   return base
     .trim()
-    .refine((text) => !INVISIBLE.test(text), `Enter ${label}.`)
-    .max(max, `Keep ${label} to ${max.toLocaleString("en-GB")} characters or fewer.`)
-    .refine((text) => !UNSTORABLE.test(text), `Remove the unreadable character from ${label}.`)
+    .refine((text) => !INVISIBLE.test(text), phrase(`Enter ${label}.`))
+    .max(
+      max,
+      phrase(`Keep ${label} to {{max}} characters or fewer.`, { max: max.toLocaleString("en-GB") }),
+    )
+    .refine(
+      (text) => !UNSTORABLE.test(text),
+      phrase(`Remove the unreadable character from ${label}.`),
+    )
 }
 
 /** Required text that keeps its line breaks. `label` completes "Enter …". */
 export function paragraphSchema(label: string, max: number): z.ZodString {
-  return checkedText(z.string(`Enter ${label}.`), label, max)
+  return checkedText(z.string(phrase(`Enter ${label}.`)), label, max)
 }
 
 /** Required one-line text: runs of spaces and pasted line breaks become one space. */
 export function lineSchema(label: string, max: number): z.ZodString {
   const oneLine = z
-    .string(`Enter ${label}.`)
+    .string(phrase(`Enter ${label}.`))
     .overwrite((text) => text.normalize("NFC").replace(/\s+/g, " "))
   return checkedText(oneLine, label, max)
 }

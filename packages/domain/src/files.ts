@@ -1,4 +1,5 @@
 import * as z from "zod"
+import { phrase } from "./phrase"
 
 export const MEGABYTE = 1024 * 1024
 
@@ -69,13 +70,16 @@ export type FileVerdict =
 /** The size rule alone, for refusing a file before it is read into memory. */
 export function oversizeMessage(purpose: FilePurpose, size: number): string | null {
   const { noun, maxBytes } = FILE_RULES[purpose]
-  return size > maxBytes ? `That ${noun} is over the ${maxBytes / MEGABYTE} MB limit.` : null
+  return size > maxBytes
+    ? phrase(`That ${noun} is over the {{max}} MB limit.`, { max: maxBytes / MEGABYTE })
+    : null
 }
 
 /** Judges a file by its content, never its name. The server also decodes what passes. */
 export function inspectFile(purpose: FilePurpose, bytes: Uint8Array): FileVerdict {
   const { noun, types } = FILE_RULES[purpose]
-  if (bytes.length === 0) return { ok: false, cause: "empty", message: `That ${noun} is empty.` }
+  if (bytes.length === 0)
+    return { ok: false, cause: "empty", message: phrase(`That ${noun} is empty.`) }
   const oversize = oversizeMessage(purpose, bytes.length)
   if (oversize) return { ok: false, cause: "too_large", message: oversize }
 
@@ -85,10 +89,18 @@ export function inspectFile(purpose: FilePurpose, bytes: Uint8Array): FileVerdic
       .map((allowed) => FORMATS[allowed].name)
       .join(", ")
       .replace(/, (?=\w+$)/, " or ")
-    return { ok: false, cause: "wrong_type", message: `That ${noun} isn't a ${names} file.` }
+    return {
+      ok: false,
+      cause: "wrong_type",
+      message: phrase(`That ${noun} isn't a ${names} file.`),
+    }
   }
   if (type === "application/pdf" && !reachesItsEnd(bytes)) {
-    return { ok: false, cause: "truncated", message: "That PDF is cut short. Save it again." }
+    return {
+      ok: false,
+      cause: "truncated",
+      message: phrase("That PDF is cut short. Save it again."),
+    }
   }
   return { ok: true, type }
 }

@@ -1,6 +1,7 @@
 import type { Reading } from "./fields"
+import { phrase, type Translate } from "./phrase"
 
-const AMOUNT_HINT = "Enter the amount in pounds, like 12.50."
+const AMOUNT_HINT = phrase("Enter the amount in pounds, like 12.50.")
 
 /** Pounds, optionally in groups of three, then optional pence after the other separator. */
 const AMOUNT_SHAPES = [
@@ -10,9 +11,9 @@ const AMOUNT_SHAPES = [
 ]
 
 /** "£1,250.00" */
-export function formatPence(pence: number): string {
-  const pounds = Math.trunc(pence / 100).toLocaleString("en-GB")
-  return `£${pounds}.${String(pence % 100).padStart(2, "0")}`
+export function formatPence(pence: number, t: Translate = phrase, tag = "en-GB"): string {
+  const pounds = Math.trunc(pence / 100).toLocaleString(tag)
+  return t("£{{pounds}}.{{pence}}", { pounds, pence: String(pence % 100).padStart(2, "0") })
 }
 
 /** Reads a typed amount of pounds as whole pence, never passing through a fraction. */
@@ -32,7 +33,10 @@ export function readTypedAmount(typed: string): Reading<number> {
   if (lead && tail) {
     return {
       ok: false,
-      message: `Did you mean ${lead}${tail}.00 or ${lead}.${tail.slice(0, 2)}? Type the one you meant.`,
+      message: phrase("Did you mean {{more}} or {{less}}? Type the one you meant.", {
+        more: `${lead}${tail}.00`,
+        less: `${lead}.${tail.slice(0, 2)}`,
+      }),
     }
   }
 

@@ -6,6 +6,7 @@ import {
   paragraphSchema,
   versionSchema,
 } from "./fields"
+import { phrase, type Translate } from "./phrase"
 
 export const payPeriodStateSchema = z.enum([
   "awaiting",
@@ -48,11 +49,13 @@ export function totalHours(entries: readonly Pick<HoursEntry, "hours">[]): numbe
 }
 
 /** "7 h 20 min", "8 h" or "45 min" */
-export function formatHours(hours: number): string {
+export function formatHours(hours: number, t: Translate = phrase): string {
   const total = Math.round(hours * 60)
   const [whole, minutes] = [Math.floor(total / 60), total % 60]
-  if (minutes === 0) return `${whole} h`
-  return whole === 0 ? `${minutes} min` : `${whole} h ${minutes} min`
+  if (minutes === 0) return t("{{hours}} h", { hours: whole })
+  return whole === 0
+    ? t("{{minutes}} min", { minutes })
+    : t("{{hours}} h {{minutes}} min", { hours: whole, minutes })
 }
 
 const changedDaySchema = z.object({
@@ -113,7 +116,7 @@ export const DISPUTE_REASON_LENGTH = { min: 10, max: 500 } as const
 
 export const disputeReasonSchema = paragraphSchema("the reason", DISPUTE_REASON_LENGTH.max).min(
   DISPUTE_REASON_LENGTH.min,
-  `Say what is wrong in at least ${DISPUTE_REASON_LENGTH.min} characters.`,
+  phrase("Say what is wrong in at least {{min}} characters.", DISPUTE_REASON_LENGTH),
 )
 
 export const confirmHoursRequestSchema = z.object({

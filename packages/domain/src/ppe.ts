@@ -1,4 +1,5 @@
 import * as z from "zod"
+import { phrase } from "./phrase"
 
 export const PPE_ITEMS = [
   "hard_hat",
@@ -19,14 +20,14 @@ export const ppeListSchema = z
   .overwrite((items) => PPE_ITEMS.filter((item) => items.includes(item)))
 
 export const PPE_NAMES: Record<PpeItem, string> = {
-  hard_hat: "Hard hat",
-  hi_vis: "Hi-vis",
-  safety_boots: "Safety boots",
-  gloves: "Gloves",
-  eye_protection: "Eye protection",
-  hearing_protection: "Ear protection",
-  dust_mask: "Dust mask",
-  harness: "Harness",
+  hard_hat: phrase("Hard hat"),
+  hi_vis: phrase("Hi-vis"),
+  safety_boots: phrase("Safety boots"),
+  gloves: phrase("Gloves"),
+  eye_protection: phrase("Eye protection"),
+  hearing_protection: phrase("Ear protection"),
+  dust_mask: phrase("Dust mask"),
+  harness: phrase("Harness"),
 }
 
 /** SVG paths on a 64 by 64 grid. Fill them with the even-odd rule. */

@@ -121,6 +121,7 @@ const declaredTermsSchema = z.object({
   statements: statementsSchema.describe("The four items, in English."),
   statementsShown: statementsSchema.describe("The four items, in the exact words shown."),
   requiredPpe: ppeListSchema,
+  ppeNames: z.array(z.string()).optional().describe("The PPE, in the exact words shown."),
   agreementVersion: versionSchema,
   masterAgreementText: z.string().describe("The version agreed, in English."),
   agreementShown: z.object({ language: languageSchema, text: z.string() }),

@@ -2,11 +2,12 @@ import * as z from "zod"
 import { boundarySchema } from "./boundary"
 import { documentSchema } from "./documents"
 import { idSchema, sha256Schema, versionSchema } from "./fields"
-import { type Language, languageSchema } from "./language"
+import { type Language } from "./language"
 import { ppeListSchema } from "./ppe"
 
-const agreementTranslationsSchema = z.partialRecord(languageSchema.exclude(["en"]), z.string())
-export type AgreementTranslations = z.infer<typeof agreementTranslationsSchema>
+// Any key, or a language added to the server would make installed apps reject their site lists.
+const agreementTranslationsSchema = z.partialRecord(z.string(), z.string())
+export type AgreementTranslations = Partial<Record<Exclude<Language, "en">, string>>
 
 /** A site as a worker sees it: enough to check a scan offline, not enough to forge one. */
 export const siteSchema = z

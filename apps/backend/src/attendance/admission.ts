@@ -4,6 +4,7 @@ import {
   DAY_MS,
   isAwayFromGate,
   isCurrentWording,
+  phrase,
   type ReviewFlag,
 } from "@cwc/domain"
 import type { TrueTime } from "../clock"
@@ -36,12 +37,18 @@ export async function requireRealVersions(
   { declaration }: CheckInRequest,
 ): Promise<void> {
   if (declaration.agreementVersion > gate.agreementVersion) {
-    throw new Refusal("invalid", "That version of the site's agreement doesn't exist. Scan again.")
+    throw new Refusal(
+      "invalid",
+      phrase("That version of the site's agreement doesn't exist. Scan again."),
+    )
   }
   const others = declaration.rams.filter((shown) => !gate.rams.some(isSameVersion(shown)))
   const known = await readRamsVersions(db, others)
   if (!others.every((shown) => known.some(isSameVersion(shown)))) {
-    throw new Refusal("invalid", "That version of the site's RAMS doesn't exist. Scan again.")
+    throw new Refusal(
+      "invalid",
+      phrase("That version of the site's RAMS doesn't exist. Scan again."),
+    )
   }
 }
 

@@ -43,7 +43,9 @@ function declaredFields(
     shown: {
       language: shown?.language ?? "en",
       statements: shown?.statements ?? DECLARATION_STATEMENTS,
+      english: shown && shown.language !== "en" ? DECLARATION_STATEMENTS : undefined,
       requiredPpe: shown?.requiredPpe ?? [],
+      ppeNames: shown?.ppeNames,
       fullName: gate.fullName,
     },
     ...answers,

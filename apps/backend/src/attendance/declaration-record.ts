@@ -1,6 +1,5 @@
 import {
   agreementIn,
-  DECLARATION_STATEMENTS,
   type DeclarationRecord,
   type DeclaredTerms,
   type RamsShown,
@@ -33,7 +32,7 @@ export async function readTerms(db: Db, cited: CitedTerms): Promise<DeclaredTerm
   )
   return {
     ...cited,
-    statements: language === "en" ? statements : DECLARATION_STATEMENTS,
+    statements: cited.english ?? statements,
     statementsShown: statements,
     masterAgreementText,
     agreementShown: agreementIn({ masterAgreementText, agreementTranslations }, language),

@@ -35,7 +35,9 @@ export const exportedVisitSchema = attendanceSchema.extend({
     .object({
       language: languageSchema,
       statements: statementsSchema,
+      english: statementsSchema.optional(),
       requiredPpe: ppeListSchema,
+      ppeNames: z.array(z.string()).optional(),
       fullName: z.string(),
     })
     .nullable(),

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto"
-import type { Declaration, DeclarationRequest } from "@cwc/domain"
+import { type Declaration, type DeclarationRequest, phrase } from "@cwc/domain"
 import { and, eq, sql } from "drizzle-orm"
 import { isoTime } from "../clock"
 import type { Db, Transact } from "../db/database"
@@ -97,7 +97,10 @@ async function originalOrRefusal(
   if (!cited) throw new Refusal("not_found")
   if (!cited.signatureFileId) {
     await ownUpload(db, "signature", signatureUrl)
-    throw new Refusal("invalid", "That isn't the signature drawn at check-in. Check in again.")
+    throw new Refusal(
+      "invalid",
+      phrase("That isn't the signature drawn at check-in. Check in again."),
+    )
   }
   // The same signature is already on this attendance, under another clientId.
   return found(await readDeclarations(db, oneRow(eq(attendance.id, cited.id))))

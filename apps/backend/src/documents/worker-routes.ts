@@ -1,6 +1,7 @@
 import {
   assignmentSchema,
   pageSchema,
+  phrase,
   signingHistoryEntrySchema,
   signRequestSchema,
 } from "@cwc/domain"
@@ -54,7 +55,10 @@ const signDocument = defineRoute({
 
       const { id, document } = await readAssignment(db, params.id)
       if (body.documentVersion > document.version) {
-        throw new Refusal("invalid", `That document has no version ${body.documentVersion}.`)
+        throw new Refusal(
+          "invalid",
+          phrase("That document has no version {{version}}.", { version: body.documentVersion }),
+        )
       }
       const signature = await ownUpload(db, "signature", body.signatureUrl)
       // The first signature of a version stands, even against one from the worker's other phone.

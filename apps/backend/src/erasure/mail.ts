@@ -1,11 +1,13 @@
-import { APP_NAME, formatDate, type KeepableRecords } from "@cwc/domain"
+import { APP_NAME, type KeepableRecords, type Language, phrase, type Translator } from "@cwc/domain"
+import { inLanguages } from "../mail/in-languages"
 import type { OutgoingMail } from "../mail/outbox"
 import type { Kept, WorkerRecord } from "../workers/records"
 
 const KEPT_RECORDS: Record<KeepableRecords, string> = {
-  safety:
+  safety: phrase(
     "Safety records: your site visits without positions, declarations, roll calls, signed documents and certifications.",
-  pay: "Pay records: your hours, expense claims and receipts.",
+  ),
+  pay: phrase("Pay records: your hours, expense claims and receipts."),
 }
 
 /** It doesn't name the worker, because erasure can't reach an owner's mailbox. */
@@ -28,41 +30,67 @@ export function deletionRequestedMail(
   }
 }
 
-export function deletionCancelledMail(worker: WorkerRecord): OutgoingMail {
+export function deletionCancelledMail(
+  worker: WorkerRecord,
+  languages: readonly Language[],
+): OutgoingMail {
+  const { fullName: name, employerName: employer } = worker
   return {
     kind: "notice",
     companyId: worker.companyId,
     workerId: worker.id,
     to: worker.email,
-    subject: "Your deletion request was cancelled",
-    text: [
-      `Hello ${worker.fullName},`,
-      `${worker.employerName} has cancelled your request to delete your data from ${APP_NAME}. All your records have been kept.`,
-      "If you didn't agree to this, speak to them or ask again.",
-    ].join("\n\n"),
+    ...inLanguages(languages, ({ t }) => ({
+      subject: t("Your deletion request was cancelled"),
+      paragraphs: [
+        t("Hello {{name}},", { name }),
+        t(
+          "{{employer}} has cancelled your request to delete your data from {{app}}. All your records have been kept.",
+          { employer, app: APP_NAME },
+        ),
+        t("If you didn't agree to this, speak to them or ask again."),
+      ],
+    })),
   }
 }
 
-function whatWasKept(kept: Kept | undefined): string[] {
-  if (!kept) return ["Nothing was kept."]
+function whatWasKept({ t, formatDate }: Translator, kept: Kept | undefined): string[] {
+  if (!kept) return [t("Nothing was kept.")]
   return [
-    `These records are kept under your name until ${formatDate(kept.until)} at the latest, and then deleted:`,
-    ...kept.records.map((records) => KEPT_RECORDS[records]),
-    `Their reason: ${kept.reason}`,
+    t("These records are kept under your name until {{date}} at the latest, and then deleted:", {
+      date: formatDate(kept.until),
+    }),
+    ...kept.records.map((records) => t(KEPT_RECORDS[records])),
+    t("Their reason: {{reason}}", { reason: kept.reason }),
   ]
 }
 
-export function erasedMail(worker: WorkerRecord, kept: Kept | undefined): OutgoingMail {
+export function erasedMail(
+  worker: WorkerRecord,
+  kept: Kept | undefined,
+  languages: readonly Language[],
+): OutgoingMail {
+  const { fullName: name, employerName: employer } = worker
   return {
     kind: "erasure_notice",
     companyId: worker.companyId,
     to: worker.email,
-    subject: "Your data has been deleted",
-    text: [
-      `Hello ${worker.fullName},`,
-      `${worker.employerName} has deleted your data from ${APP_NAME}. You can no longer sign in as their worker.`,
-      ...whatWasKept(kept),
-      "This doesn't cover their backups, or copies that they made earlier. Ask them about those.",
-    ].join("\n\n"),
+    ...inLanguages(languages, (translator) => {
+      const { t } = translator
+      return {
+        subject: t("Your data has been deleted"),
+        paragraphs: [
+          t("Hello {{name}},", { name }),
+          t(
+            "{{employer}} has deleted your data from {{app}}. You can no longer sign in as their worker.",
+            { employer, app: APP_NAME },
+          ),
+          ...whatWasKept(translator, kept),
+          t(
+            "This doesn't cover their backups, or copies that they made earlier. Ask them about those.",
+          ),
+        ],
+      }
+    }),
   }
 }

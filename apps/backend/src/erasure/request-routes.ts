@@ -7,6 +7,7 @@ import { lockRecord } from "../db/locks"
 import { deletionRequests } from "../db/schema/workers"
 import { defineRoute, idParams } from "../http/route"
 import { ownerAddresses } from "../staff/owners"
+import { languagesReadBy } from "../workers/languages-read"
 import { lockWorker, readWorker, workerRecordSchema } from "../workers/records"
 import { deletionCancelledMail, deletionRequestedMail } from "./mail"
 
@@ -60,7 +61,10 @@ const cancelDeletion = defineRoute({
           .update(deletionRequests)
           .set({ cancelledAt: sql`now()` })
           .where(openRequestsOf(id))
-        await services.outbox.queue(db, deletionCancelledMail(worker))
+        await services.outbox.queue(
+          db,
+          deletionCancelledMail(worker, await languagesReadBy(db, id)),
+        )
       }
       await logAccess(db, caller, worker.deletionRequestedAt ? "erasure.change" : "profile.read", [
         id,

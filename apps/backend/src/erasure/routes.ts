@@ -7,6 +7,7 @@ import { workers } from "../db/schema/workers"
 import { forgetAnswers } from "../http/idempotency"
 import { Refusal } from "../http/refusals"
 import { defineRoute, idParams } from "../http/route"
+import { languagesReadBy } from "../workers/languages-read"
 import { keptSchema, readWorker } from "../workers/records"
 import { eraseAllBut } from "./keep"
 import { erasedMail } from "./mail"
@@ -59,13 +60,15 @@ const eraseWorker = defineRoute({
         throw new Refusal("wrong_state", obstacles.map(({ message }) => message).join(" "))
       }
 
+      const languages = await languagesReadBy(db, id)
       if (keep) await asSystem(db, caller, () => eraseAllBut(db, id, keep))
       // The entry outlasts the worker, and then says only who erased somebody, and when.
       await logAccess(db, caller, "erasure.change", [id])
       if (!keep) await db.delete(workers).where(eq(workers.id, id))
       await forgetAnswers(db, caller.companyId)
       // An address that nobody ever signed in with may be a stranger's.
-      if (worker.firstSignedInAt) await services.outbox.queue(db, erasedMail(worker, keep))
+      if (worker.firstSignedInAt)
+        await services.outbox.queue(db, erasedMail(worker, keep, languages))
       return { id, erased: true as const, kept: keep }
     }),
 })

@@ -1,5 +1,6 @@
 import * as z from "zod"
 import { logAccess } from "../access-log/log-access"
+import { translatorOf } from "../http/request-language"
 import { defineRoute, idParams } from "../http/route"
 import { exportWorker, workerExportSchema } from "./records"
 import { zipExport } from "./zip"
@@ -19,9 +20,9 @@ const exportOwnData = defineRoute({
   summary: "All that is held on the signed-in worker",
   query: formatQuerySchema,
   response: workerExportSchema,
-  async handle({ caller, query, transact }) {
+  async handle({ caller, query, request, transact }) {
     const data = await transact((db) => exportWorker(db, caller.workerId))
-    return query.format === "zip" ? zipExport(transact, data) : data
+    return query.format === "zip" ? zipExport(transact, data, translatorOf(request)) : data
   },
 })
 

@@ -1,5 +1,5 @@
 import { Readable } from "node:stream"
-import { extensionOf, londonDate } from "@cwc/domain"
+import { extensionOf, londonDate, type Translator, translatorFor } from "@cwc/domain"
 import { makeZip, predictLength } from "client-zip"
 import type { Transact } from "../db/database"
 import { openFile } from "../files/open"
@@ -19,7 +19,11 @@ function textEntry(name: string, text: string): Entry {
 }
 
 /** Files are read a slice at a time, as fast as the caller takes them. */
-export async function zipExport(transact: Transact, rows: WorkerExport): Promise<Download> {
+export async function zipExport(
+  transact: Transact,
+  rows: WorkerExport,
+  translator: Translator = translatorFor("en"),
+): Promise<Download> {
   // As for any answer, this drops the columns that the schema doesn't declare, such as hashes.
   const data = workerExportSchema.parse(rows)
   const files = data.files.map((file, index) => ({
@@ -27,7 +31,10 @@ export async function zipExport(transact: Transact, rows: WorkerExport): Promise
     path: `files/${file.purpose}-${londonDate(file.createdAt)}-${index + 1}.${extensionOf(file.type)}`,
   }))
   const entries = [
-    textEntry("index.html", exportPage(data, new Map(files.map(({ url, path }) => [url, path])))),
+    textEntry(
+      "index.html",
+      exportPage(data, new Map(files.map(({ url, path }) => [url, path])), translator),
+    ),
     textEntry("data.json", JSON.stringify({ ...data, files }, null, 2)),
   ]
   for (const { id, path } of files) {

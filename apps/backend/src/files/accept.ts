@@ -1,4 +1,4 @@
-import { FILE_RULES, type FilePurpose, type FileType, inspectFile } from "@cwc/domain"
+import { FILE_RULES, type FilePurpose, type FileType, inspectFile, phrase } from "@cwc/domain"
 import pLimit from "p-limit"
 import sharp, { type Metadata } from "sharp"
 import { Refusal } from "../http/refusals"
@@ -26,12 +26,18 @@ function requireSmallEnough(purpose: FilePurpose, header: Metadata): void {
   const pixels = header.width * header.height
   const limit = purpose === "signature" ? MAX_SIGNATURE_PIXELS : MAX_PHOTO_PIXELS
   if (pixels > limit) {
-    throw new Refusal("bad_file", `That ${noun} is over the ${limit / 1e6} megapixel limit.`)
+    throw new Refusal(
+      "bad_file",
+      phrase(`That ${noun} is over the {{max}} megapixel limit.`, { max: limit / 1e6 }),
+    )
   }
   if (header.isProgressive && pixels > MAX_PROGRESSIVE_PIXELS) {
     throw new Refusal(
       "bad_file",
-      `That ${noun} is progressive (interlaced), and over the ${MAX_PROGRESSIVE_PIXELS / 1e6} megapixel limit for those. Save it smaller, or as an ordinary JPEG.`,
+      phrase(
+        `That ${noun} is progressive (interlaced), and over the {{max}} megapixel limit for those. Save it smaller, or as an ordinary JPEG.`,
+        { max: MAX_PROGRESSIVE_PIXELS / 1e6 },
+      ),
     )
   }
 }
@@ -39,7 +45,8 @@ function requireSmallEnough(purpose: FilePurpose, header: Metadata): void {
 /** Decoding proves that the image is whole; encoding it afresh leaves its metadata behind. */
 async function reEncode(purpose: FilePurpose, type: FileType, sent: Buffer): Promise<Buffer> {
   function refuseAsDamaged(): never {
-    throw new Refusal("bad_file", `That ${FILE_RULES[purpose].noun} is damaged or cut short.`)
+    const { noun } = FILE_RULES[purpose]
+    throw new Refusal("bad_file", phrase(`That ${noun} is damaged or cut short.`))
   }
   const image = sharp(sent, { limitInputPixels: false, autoOrient: true, failOn: "error" })
   requireSmallEnough(purpose, await image.metadata().catch(refuseAsDamaged))

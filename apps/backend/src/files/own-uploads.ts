@@ -1,4 +1,4 @@
-import { FILE_RULES, type FileType, type UploadPurpose } from "@cwc/domain"
+import { FILE_RULES, type FileType, phrase, type UploadPurpose } from "@cwc/domain"
 import { and, eq, sql } from "drizzle-orm"
 import type { Db } from "../db/database"
 import { prepared } from "../db/prepared"
@@ -22,6 +22,7 @@ const uploadById = prepared((db) =>
 /** A write may cite only what its author uploaded, and only for the purpose given then. */
 export async function ownUpload(db: Db, purpose: UploadPurpose, url: string): Promise<OwnUpload> {
   const [upload] = await uploadById(db).execute({ id: fileIdIn(url), purpose })
-  if (!upload) throw new Refusal("invalid", `Upload the ${FILE_RULES[purpose].noun} first.`)
+  const { noun } = FILE_RULES[purpose]
+  if (!upload) throw new Refusal("invalid", phrase(`Upload the ${noun} first.`))
   return upload
 }

@@ -2,6 +2,7 @@ import type { ErrorBody } from "@cwc/domain"
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify"
 import { loggableError } from "../logging"
 import { Refusal } from "./refusals"
+import { isFromWorker, translatorOf } from "./request-language"
 
 // zod's own wording, used where a schema has none, does not say which field it means.
 const UNNAMED_FAULT = /^(Invalid|Too (small|big)|That isn't a valid id|Give )/
@@ -25,7 +26,8 @@ function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
 }
 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const { status, code, message } = asRefusal(error, request)
+  const { status, code, message: english } = asRefusal(error, request)
+  const message = isFromWorker(request) ? translatorOf(request).retell(english) : english
   if (status >= 500) request.log.error({ failure: loggableError(error) }, "request failed")
   if (status === 401) reply.header("www-authenticate", "Bearer")
   reply

@@ -1,4 +1,4 @@
-import { APP_NAME } from "@cwc/domain"
+import { APP_NAME, type Language, LANGUAGE_FILES } from "@cwc/domain"
 import escapeHtml from "escape-html"
 import { readAsset } from "../paths"
 import { Download } from "./download"
@@ -37,9 +37,14 @@ export function stylesheet(name: string): Markup {
 
 const baseStyle = stylesheet("http/page.css")
 
-export function page(title: string, body: Markup, head: Markup = html``): Download {
+export function page(
+  title: string,
+  body: Markup,
+  head: Markup = html``,
+  language: Language = "en",
+): Download {
   const { source } = html`<!doctype html>
-    <html lang="en-GB">
+    <html lang="${LANGUAGE_FILES[language].tag}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />

@@ -1,4 +1,4 @@
-import { errorBodySchema, MEGABYTE } from "@cwc/domain"
+import { errorBodySchema, MEGABYTE, phrase } from "@cwc/domain"
 import type { FastifyInstance, FastifyRequest, FastifySchema } from "fastify"
 import * as z from "zod"
 import { MissingRow } from "../db/database"
@@ -80,8 +80,8 @@ export function mountRoute(app: FastifyInstance, route: Route, mounting: Mountin
     config: {
       callers,
       sizeLimitMessage: maxFileBytes
-        ? `That file is over the ${maxFileBytes / MEGABYTE} MB limit.`
-        : `That request is over the ${bodyLimit / 1024} KB limit.`,
+        ? phrase("That file is over the {{max}} MB limit.", { max: maxFileBytes / MEGABYTE })
+        : phrase("That request is over the {{max}} KB limit.", { max: bodyLimit / 1024 }),
     },
     onRequest: callers.length > 0 ? [authenticate] : [],
     // OIDC requires that extra parameters be ignored, and mail programs add their own to links.

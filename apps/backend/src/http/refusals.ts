@@ -1,25 +1,25 @@
-import { WORDING } from "@cwc/domain"
+import { phrase, WORDING } from "@cwc/domain"
 
 /** Every way that a request can be turned down. Each message is fit to show a worker. */
 const CATALOGUE = {
-  malformed: [400, "That request couldn't be read."],
-  unauthorized: [401, "Please sign in again."],
-  forbidden: [403, "Your role doesn't allow that."],
+  malformed: [400, phrase("That request couldn't be read.")],
+  unauthorized: [401, phrase("Please sign in again.")],
+  forbidden: [403, phrase("Your role doesn't allow that.")],
   wrong_site: [403, WORDING.wrongSite],
   deletion_requested: [403, WORDING.deletionStopsCheckIn],
-  not_found: [404, "That record doesn't exist."],
+  not_found: [404, phrase("That record doesn't exist.")],
   no_invitation: [404, WORDING.noInvitation],
-  already_exists: [409, "That already exists."],
-  wrong_state: [409, "That can't be done now."],
-  too_large: [413, "That is too large to send."],
-  invalid: [422, "Something in that request isn't valid."],
-  bad_file: [422, "That file couldn't be read."],
-  wrong_code: [422, "That code isn't right. Check the newest e-mail and try again."],
-  code_expired: [422, "That code no longer works. Tap Send a new code."],
-  sign_in_expired: [422, "This sign-in has timed out. Go back to the app and start again."],
-  mail_failed: [503, "We couldn't send your code. Try again in a minute."],
-  rate_limited: [429, "Too many tries. Wait a few minutes and try again."],
-  server_error: [500, "Something went wrong at our end. It will be tried again."],
+  already_exists: [409, phrase("That already exists.")],
+  wrong_state: [409, phrase("That can't be done now.")],
+  too_large: [413, phrase("That is too large to send.")],
+  invalid: [422, phrase("Something in that request isn't valid.")],
+  bad_file: [422, phrase("That file couldn't be read.")],
+  wrong_code: [422, phrase("That code isn't right. Check the newest e-mail and try again.")],
+  code_expired: [422, phrase("That code no longer works. Tap Send a new code.")],
+  sign_in_expired: [422, phrase("This sign-in has timed out. Go back to the app and start again.")],
+  mail_failed: [503, phrase("We couldn't send your code. Try again in a minute.")],
+  rate_limited: [429, phrase("Too many tries. Wait a few minutes and try again.")],
+  server_error: [500, phrase("Something went wrong at our end. It will be tried again.")],
 } as const satisfies Record<string, readonly [status: number, message: string]>
 
 export type RefusalCode = keyof typeof CATALOGUE

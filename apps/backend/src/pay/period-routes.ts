@@ -5,6 +5,7 @@ import {
   pageSchema,
   type PayPeriod,
   payPeriodSchema,
+  phrase,
 } from "@cwc/domain"
 import { and, eq } from "drizzle-orm"
 import * as z from "zod"
@@ -47,16 +48,16 @@ async function answerPeriod(
     )
   const last = await holdLastStep(db, original?.periodId ?? periodId)
   if (last.state === "void") {
-    throw new Refusal("wrong_state", "The office has withdrawn those hours.")
+    throw new Refusal("wrong_state", phrase("The office has withdrawn those hours."))
   }
   if (original) return readPayPeriod(db, original.periodId)
   if (!canAnswerPayPeriod(last.state)) {
-    throw new Refusal("wrong_state", `Those hours are already ${last.state}.`)
+    throw new Refusal("wrong_state", phrase(`Those hours are already ${last.state}.`))
   }
   if (last.revision !== answer.revision) {
     throw new Refusal(
       "wrong_state",
-      "Those hours have changed since you saw them. Check them again.",
+      phrase("Those hours have changed since you saw them. Check them again."),
     )
   }
   await addStep(db, last, answer)

@@ -1,3 +1,4 @@
+import { phrase } from "@cwc/domain"
 import { and, eq, gt, lte, sql } from "drizzle-orm"
 import type { FastifyInstance } from "fastify"
 import { type Db, onlyRow } from "../db/database"
@@ -11,8 +12,12 @@ export class TooManyTries extends Refusal {
 
   constructor(retryAfterSeconds: number) {
     const minutes = Math.ceil(retryAfterSeconds / 60)
-    const wait = minutes === 1 ? "a minute" : `${minutes} minutes`
-    super("rate_limited", `Too many tries. Try again in ${wait}.`)
+    super(
+      "rate_limited",
+      minutes === 1
+        ? phrase("Too many tries. Try again in a minute.")
+        : phrase("Too many tries. Try again in {{count}} minutes.", { count: minutes }),
+    )
     this.retryAfterSeconds = retryAfterSeconds
   }
 }

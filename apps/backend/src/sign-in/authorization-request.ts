@@ -22,6 +22,7 @@ export const authorizationQuerySchema = z.object({
   code_challenge_method: parameter,
   login_hint: parameter,
   prompt: parameter,
+  ui_locales: parameter.describe("The sign-in page's language, in place of the browser's."),
 })
 
 /** A request that was accepted. The sign-in page carries it sealed, so nothing is stored for a stranger. */

@@ -1,6 +1,7 @@
-import { APP_NAME, type InviteLookup } from "@cwc/domain"
+import { APP_NAME, type InviteLookup, type Translator } from "@cwc/domain"
 import type { FastifyRequest } from "fastify"
 import * as z from "zod"
+import { translatorOf } from "../http/request-language"
 import { defineRoute, type Route } from "../http/route"
 import type { Mail } from "../mail/mailer"
 import { networkOf } from "../rate-limits/network"
@@ -19,14 +20,17 @@ import { findInvitee, type Invitee, maskAddress, readHint } from "./invitees"
 import { CODE_MINUTES, type CodeUser } from "./mailed-codes"
 import { SIGN_IN_PATHS } from "./paths"
 
-function codeMail(to: string, code: string): Mail {
+function codeMail({ t }: Translator, to: string, code: string): Mail {
   return {
     to,
-    subject: `${code} is your ${APP_NAME} code`,
+    subject: t("{{code}} is your {{app}} code", { code, app: APP_NAME }),
     text: [
-      `Your sign-in code is ${code}`,
-      `It works once, for ${CODE_MINUTES} minutes. Don't give it to anyone, even your employer: they could sign documents as you.`,
-      "If you didn't ask for it, you can ignore this e-mail.",
+      t("Your sign-in code is {{code}}", { code }),
+      t(
+        "It works once, for {{minutes}} minutes. Don't give it to anyone, even your employer: they could sign documents as you.",
+        { minutes: CODE_MINUTES },
+      ),
+      t("If you didn't ask for it, you can ignore this e-mail."),
     ].join("\n\n"),
   }
 }
@@ -70,7 +74,7 @@ export function codeRoutes(signIn: SignIn): Route[] {
         companyId,
         workerId,
         replace: body.replace,
-        mail: (code) => codeMail(email, code),
+        mail: (code) => codeMail(translatorOf(request), email, code),
       })
       return { sentTo: maskAddress(email), loginHint: await hints.seal(lookup) }
     },

@@ -29,3 +29,9 @@ export const chooseEmployerSchema = z.object({
   ticket: z.string(),
   companyId: idSchema,
 })
+
+/** What the sign-in page's script says, in the page's language. %s stands for the address. */
+export type ScriptWords = Record<
+  "noSignal" | "ourFault" | "sending" | "sent" | "sentAgain" | "notSent",
+  string
+>

@@ -1,3 +1,4 @@
+import { LANGUAGES } from "@cwc/domain"
 import * as z from "zod"
 import { defineRoute, type Route } from "../http/route"
 import { SCOPE } from "./client"
@@ -23,6 +24,7 @@ export function discoveryRoutes({ publicUrl, idTokens }: SignIn): Route[] {
       revocation_endpoint: publicUrl + SIGN_IN_PATHS.revoke,
       jwks_uri: publicUrl + SIGN_IN_PATHS.keys,
       scopes_supported: [SCOPE],
+      ui_locales_supported: [...LANGUAGES],
       claims_supported: ["iss", "sub", "aud", "iat", "exp", "auth_time", "nonce"],
       response_types_supported: ["code"],
       response_modes_supported: ["query"],

@@ -1,5 +1,5 @@
 import { randomInt } from "node:crypto"
-import { MINUTE_MS } from "@cwc/domain"
+import { MINUTE_MS, phrase } from "@cwc/domain"
 import { and, eq, exists, inArray, isNull, lt, not, or, type SQL, sql } from "drizzle-orm"
 import * as z from "zod"
 import type { Db, Transact } from "../db/database"
@@ -17,7 +17,7 @@ const CODE_DIGITS = 6
 const TRIES = 5
 const TRIES_ELSEWHERE = 3
 const STOP_SENDING_AFTER_MS = 10 * MINUTE_MS
-const CODE_HINT = "Enter the 6-digit code from the e-mail."
+const CODE_HINT = phrase("Enter the 6-digit code from the e-mail.")
 
 export const typedCodeSchema = z
   .string(CODE_HINT)

@@ -1,5 +1,6 @@
 import { inviteLookupSchema, signInStartSchema } from "@cwc/domain"
 import { Download } from "../http/download"
+import { translatorOf } from "../http/request-language"
 import { defineRoute, type Route } from "../http/route"
 import { networkOf } from "../rate-limits/network"
 import { authorizationQuerySchema, faultIn } from "./authorization-request"
@@ -10,9 +11,9 @@ import { refusedRequestPage } from "./pages"
 import { SIGN_IN_PATHS } from "./paths"
 
 /** The hint goes in the fragment, which browsers don't send, since it may be a plain address. */
-function pageUrl(request: string, hint: string | undefined): string {
+function pageUrl(request: string, hint: string | undefined, language: string): string {
   const fragment = hint ? `#${new URLSearchParams({ hint })}` : ""
-  return `${SIGN_IN_PATHS.page}?${new URLSearchParams({ request })}${fragment}`
+  return `${SIGN_IN_PATHS.page}?${new URLSearchParams({ request, ui_locales: language })}${fragment}`
 }
 
 /** From an address or an invite link as far as the sign-in page. */
@@ -51,16 +52,17 @@ export function startRoutes(signIn: SignIn): Route[] {
     summary: "Start an authorization-code sign-in with PKCE, in a browser",
     query: authorizationQuerySchema,
     async handle({ query, reply }) {
+      const translator = translatorOf(reply.request, query.ui_locales)
       const { redirect_uri: redirectUri, code_challenge: codeChallenge = "", state, nonce } = query
       if (query.client_id !== CLIENT_ID || !isRedirectUri(publicUrl, redirectUri)) {
         reply.code(400)
-        return refusedRequestPage()
+        return refusedRequestPage(translator)
       }
       const request = { redirectUri, codeChallenge, state, nonce, acceptedAt: Date.now() }
       const fault = faultIn(query)
       const next = fault
         ? backToClient(publicUrl, request, fault)
-        : pageUrl(await requests.seal(request), query.login_hint)
+        : pageUrl(await requests.seal(request), query.login_hint, translator.language)
       reply.code(302).header("location", next)
       return new Download("text/plain", "")
     },

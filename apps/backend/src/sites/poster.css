@@ -9,19 +9,32 @@ body {
   print-color-adjust: exact;
 }
 main {
-  gap: 3.5mm;
+  gap: 2.5mm;
   width: 210mm;
   max-width: none;
   height: 296mm;
-  padding: 12mm 14mm;
+  padding: 10mm 12mm;
 }
 header {
   text-align: center;
 }
+h1,
+h2 {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: center;
+  column-gap: 7mm;
+}
+
 h1 {
-  font-size: 46pt;
+  font-size: 20pt;
   font-weight: 800;
   line-height: 1.1;
+}
+
+h1 > :first-child {
+  width: 100%;
+  font-size: 38pt;
 }
 .site {
   font-size: 21pt;
@@ -37,13 +50,26 @@ h1 {
   width: 100%;
   height: 100%;
 }
+.instructions {
+  display: flex;
+  gap: 4mm;
+  padding: 3mm 4mm;
+  border: 0.7mm solid;
+  border-radius: 4mm;
+  font-size: 10.5pt;
+  line-height: 1.2;
+}
+
+.instructions > div {
+  flex: 1;
+}
+
 ol {
-  align-self: center;
-  padding-left: 8mm;
-  font-size: 14pt;
+  margin-bottom: 1.5mm;
+  padding-left: 5mm;
 }
 h2 {
-  font-size: 13pt;
+  font-size: 12pt;
 }
 section {
   text-align: center;
@@ -58,16 +84,20 @@ section {
 }
 .ppe li {
   flex: 0 1 30mm;
-  font-size: 10pt;
+  font-size: 9pt;
   line-height: 1.2;
   overflow-wrap: normal;
 }
+.ppe li span {
+  display: block;
+}
+
 .ppe svg {
   display: block;
-  width: 20mm;
-  height: 20mm;
+  width: 16mm;
+  height: 16mm;
   margin: 0 auto 1mm;
-  padding: 3mm;
+  padding: 2.5mm;
   overflow: visible;
   border-radius: 50%;
   background: #005387;
@@ -84,10 +114,4 @@ section {
   font-size: 18pt;
   font-weight: 700;
   line-height: 1.2;
-}
-footer {
-  padding: 3mm 5mm;
-  border: 0.7mm solid;
-  border-radius: 4mm;
-  font-size: 12pt;
 }

@@ -1,4 +1,4 @@
-import { assessCompliance, londonDate, type Worker } from "@cwc/domain"
+import { assessCompliance, londonDate, type Translator, type Worker } from "@cwc/domain"
 import { and } from "drizzle-orm"
 import { notRemoved } from "../certifications/records"
 import type { Db } from "../db/database"
@@ -12,6 +12,7 @@ type Standing = Pick<Worker, "complianceStatus" | "complianceReasons">
 export async function withCompliance<Row extends Pick<Worker, "id" | "requiredCertTypes">>(
   db: Db,
   rows: Row[],
+  translator?: Translator,
 ): Promise<(Row & Standing)[]> {
   const ids = rows.map((row) => row.id)
   const cards = await db
@@ -21,12 +22,15 @@ export async function withCompliance<Row extends Pick<Worker, "id" | "requiredCe
   const unsigned = await readUnsignedRams(db, ids)
   const today = londonDate(Date.now())
   return rows.map((row) => {
-    const { status, reasons } = assessCompliance({
-      certifications: cards.filter((card) => card.workerId === row.id),
-      requiredCertTypes: row.requiredCertTypes,
-      unsignedRamsTitles: unsigned.get(row.id) ?? [],
-      today,
-    })
+    const { status, reasons } = assessCompliance(
+      {
+        certifications: cards.filter((card) => card.workerId === row.id),
+        requiredCertTypes: row.requiredCertTypes,
+        unsignedRamsTitles: unsigned.get(row.id) ?? [],
+        today,
+      },
+      translator,
+    )
     return { ...row, complianceStatus: status, complianceReasons: reasons }
   })
 }

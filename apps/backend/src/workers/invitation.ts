@@ -1,10 +1,11 @@
-import { APP_NAME, INVITE_PATH, type Worker } from "@cwc/domain"
+import { APP_NAME, INVITE_PATH, LANGUAGES, type Worker } from "@cwc/domain"
 import { eq, sql } from "drizzle-orm"
 import * as z from "zod"
 import type { Db } from "../db/database"
 import { idArray, isAnyOf } from "../db/filters"
 import { lockRecord } from "../db/locks"
 import { workers } from "../db/schema/workers"
+import { inLanguages } from "../mail/in-languages"
 import type { OutgoingMail } from "../mail/outbox"
 import { newSecret, sha256Hex } from "../secrets"
 import type { Services } from "../services"
@@ -52,18 +53,24 @@ export interface Invitation {
 }
 
 function invitationMail(worker: Invitee, inviteUrl: string): OutgoingMail {
+  const { fullName: name, employerName: employer } = worker
   return {
     kind: "invitation",
     companyId: worker.companyId,
     workerId: worker.id,
     to: worker.email,
-    subject: `${worker.employerName} has invited you to ${APP_NAME}`,
-    text: [
-      `Hello ${worker.fullName},`,
-      `${worker.employerName} uses ${APP_NAME} for site check-in and the fire roll call. Open this link on your phone to sign in:`,
-      inviteUrl,
-      "Or open the app and enter this e-mail address.",
-    ].join("\n\n"),
+    ...inLanguages(LANGUAGES, ({ t }) => ({
+      subject: t("{{employer}} has invited you to {{app}}", { employer, app: APP_NAME }),
+      paragraphs: [
+        t("Hello {{name}},", { name }),
+        t(
+          "{{employer}} uses {{app}} for site check-in and the fire roll call. Open this link on your phone to sign in:",
+          { employer, app: APP_NAME },
+        ),
+        inviteUrl,
+        t("Or open the app and enter this e-mail address."),
+      ],
+    })),
   }
 }
 

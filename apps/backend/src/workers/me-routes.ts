@@ -1,4 +1,5 @@
 import { workerSchema } from "@cwc/domain"
+import { translatorOf } from "../http/request-language"
 import { defineRoute } from "../http/route"
 import { readWorker } from "./records"
 
@@ -9,7 +10,8 @@ const readMe = defineRoute({
   operationId: "getMe",
   summary: "The signed-in worker",
   response: workerSchema,
-  handle: ({ caller, transact }) => transact((db) => readWorker(db, caller.workerId)),
+  handle: ({ caller, request, transact }) =>
+    transact((db) => readWorker(db, caller.workerId, translatorOf(request))),
 })
 
 export const meRoutes = [readMe]

@@ -3,6 +3,7 @@ import {
   idSchema,
   instantSchema,
   KEEPABLE_RECORDS,
+  type Translator,
   workerSchema,
 } from "@cwc/domain"
 import { and, eq, getTableColumns, isNull, max, min, sql } from "drizzle-orm"
@@ -48,7 +49,11 @@ export const crewSiteIds = sql<string[]>`to_json(array(select crew.site_id from 
   where crew.worker_id = workers.id and crew.withdrawn_at is null order by crew.site_id))`
 
 /** Workers as they and an owner see them. */
-export async function readWorkers(db: Db, window: PageWindow): Promise<WorkerRecord[]> {
+export async function readWorkers(
+  db: Db,
+  window: PageWindow,
+  translator?: Translator,
+): Promise<WorkerRecord[]> {
   const firstOpenRequest = db
     .select({ at: min(deletionRequests.requestedAt) })
     .from(deletionRequests)
@@ -75,7 +80,7 @@ export async function readWorkers(db: Db, window: PageWindow): Promise<WorkerRec
     rows.flatMap((row) => (row.firstSignedInAt ? [] : row.id)),
   )
 
-  return (await withCompliance(db, rows)).map((row) => {
+  return (await withCompliance(db, rows, translator)).map((row) => {
     const { keptRecords: records, keptReason: reason, keptUntil: until } = row
     return {
       ...row,
@@ -87,8 +92,12 @@ export async function readWorkers(db: Db, window: PageWindow): Promise<WorkerRec
   })
 }
 
-export async function readWorker(db: Db, id: string): Promise<WorkerRecord> {
-  return found(await readWorkers(db, oneRow(eq(workers.id, id))))
+export async function readWorker(
+  db: Db,
+  id: string,
+  translator?: Translator,
+): Promise<WorkerRecord> {
+  return found(await readWorkers(db, oneRow(eq(workers.id, id)), translator))
 }
 
 /** Reads a worker in order to change them. Other changes wait, but their check-ins don't. */

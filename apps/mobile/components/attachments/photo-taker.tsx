@@ -6,6 +6,7 @@ import { DoubleTapGuard } from "@/components/ui/double-tap-guard"
 import { Notice } from "@/components/ui/notice"
 import { RoundButton } from "@/components/ui/round-button"
 import { useTask } from "@/hooks/use-task"
+import { t } from "@/lib/words"
 import { discardPickerCopy } from "@/services/device/picker-cache"
 
 interface PhotoTakerProps {
@@ -31,8 +32,8 @@ export function PhotoTaker({ isAdding, onUse }: PhotoTakerProps): ReactElement {
     return (
       <Notice
         tone="danger"
-        title="The camera won't start"
-        detail="Close any other app that is using it, or choose from your photos."
+        title={t("The camera won't start")}
+        detail={t("Close any other app that is using it, or choose from your photos.")}
       />
     )
   }
@@ -49,15 +50,15 @@ export function PhotoTaker({ isAdding, onUse }: PhotoTakerProps): ReactElement {
         {photo ? (
           <Image
             source={{ uri: photo }}
-            alt="Your photo"
-            accessibilityLabel="Your photo"
+            alt={t("Your photo")}
+            accessibilityLabel={t("Your photo")}
             resizeMode="contain"
             resizeMethod="resize"
             className="flex-1 bg-ink"
           />
         ) : (
           <RoundButton
-            label={torch ? "Turn torch off" : "Turn torch on"}
+            label={torch ? t("Turn torch off") : t("Turn torch on")}
             glyph={torch ? "zap-off" : "zap"}
             tone="onCamera"
             className="absolute top-2 right-2 bg-scrim"
@@ -69,14 +70,14 @@ export function PhotoTaker({ isAdding, onUse }: PhotoTakerProps): ReactElement {
         <DoubleTapGuard>
           <View className="flex-row flex-wrap gap-2">
             <ActionButton
-              label="Retake"
+              label={t("Retake")}
               weight="secondary"
               className="grow"
               disabled={isAdding}
               onPress={() => setPhoto(undefined)}
             />
             <ActionButton
-              label="Use photo"
+              label={t("Use photo")}
               className="grow-[3]"
               disabled={isAdding}
               onPress={() => onUse(photo)}
@@ -85,7 +86,7 @@ export function PhotoTaker({ isAdding, onUse }: PhotoTakerProps): ReactElement {
         </DoubleTapGuard>
       ) : (
         <ActionButton
-          label="Take photo"
+          label={t("Take photo")}
           glyph="camera"
           disabled={cameraIs !== "ready" || shooting.busy}
           onPress={() => shooting.run(async () => setPhoto(await camera.current?.shoot()))}

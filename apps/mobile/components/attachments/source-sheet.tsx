@@ -4,6 +4,7 @@ import { Notice } from "@/components/ui/notice"
 import { Row, RowGroup } from "@/components/ui/row"
 import { Sheet } from "@/components/ui/sheet"
 import { useTask } from "@/hooks/use-task"
+import { t } from "@/lib/words"
 import { requestCamera } from "@/services/device/camera-permission"
 import { pickPdfs, pickPhotos, readPhoto, type Selection } from "@/services/device/pickers"
 import { PhotoTaker } from "./photo-taker"
@@ -43,7 +44,7 @@ export function SourceSheet(props: SourceSheetProps): ReactElement {
 
   async function openCamera(): Promise<void> {
     if ((await requestCamera()) !== "granted") {
-      throw new Error("The camera isn't allowed. Turn it on for this app in Settings.")
+      throw new Error(t("The camera isn't allowed. Turn it on for this app in Settings."))
     }
     setIsCameraOpen(true)
   }
@@ -56,13 +57,13 @@ export function SourceSheet(props: SourceSheetProps): ReactElement {
   const progress = triedToClose ? (
     <Notice
       tone="warning"
-      title="Still adding"
-      detail="If you stop now, what you chose won't be added."
+      title={t("Still adding")}
+      detail={t("If you stop now, what you chose won't be added.")}
     >
-      <ActionButton label="Stop adding" weight="secondary" onPress={stop} />
+      <ActionButton label={t("Stop adding")} weight="secondary" onPress={stop} />
     </Notice>
   ) : (
-    <Notice tone="neutral" glyph="loader" title="Adding…" />
+    <Notice tone="neutral" glyph="loader" title={t("Adding…")} />
   )
   return (
     <Sheet title={title} onClose={() => (picking.busy ? setTriedToClose(true) : onClose())}>
@@ -77,14 +78,14 @@ export function SourceSheet(props: SourceSheetProps): ReactElement {
         />
       ) : (
         <RowGroup>
-          <Row glyph="camera" title="Take a photo" onPress={() => picking.run(openCamera)} />
+          <Row glyph="camera" title={t("Take a photo")} onPress={() => picking.run(openCamera)} />
           <Row
             glyph="image"
-            title="Choose from photos"
+            title={t("Choose from photos")}
             onPress={() => pickWith(() => pickPhotos(limit))}
           />
           {allowPdf && (
-            <Row glyph="file-text" title="Choose a PDF" onPress={() => pickWith(pickPdfs)} />
+            <Row glyph="file-text" title={t("Choose a PDF")} onPress={() => pickWith(pickPdfs)} />
           )}
         </RowGroup>
       )}

@@ -6,6 +6,7 @@ import { AppText } from "@/components/ui/app-text"
 import { Glyph } from "@/components/ui/glyph"
 import { RoundButton } from "@/components/ui/round-button"
 import { useFileUri } from "@/hooks/use-file-uri"
+import { t } from "@/lib/words"
 import type { AnyFile } from "@/services/records/downloads"
 
 interface ThumbnailProps {
@@ -37,7 +38,7 @@ export function Thumbnail({ label, onRemove, ...picture }: ThumbnailProps): Reac
       <AppText look="secondary" className="min-w-0 flex-1 font-medium">
         {label}
       </AppText>
-      <RoundButton label={`Remove ${label}`} glyph="x" onPress={onRemove} />
+      <RoundButton label={t("Remove {{label}}", { label })} glyph="x" onPress={onRemove} />
     </View>
   )
 }

@@ -1,7 +1,7 @@
-import { formatRecent } from "@cwc/domain"
 import { type ReactElement, useState } from "react"
 import { ConfirmDialog, type DialogAnswer } from "@/components/ui/confirm-dialog"
 import { useAccount } from "@/hooks/use-account"
+import { formatRecent, t } from "@/lib/words"
 import { checkOutByHand } from "@/services/attendance/attendance"
 import { mayBeForgotten, type Visit } from "@/services/attendance/visit"
 import { haptics } from "@/services/device/haptics"
@@ -33,14 +33,23 @@ export function CheckOutDialog(props: CheckOutDialogProps): ReactElement {
 
   if (leftEarlier) return <LeftEarlierDialog visit={visit} onDone={onDone} onCancel={onCancel} />
 
-  const leaving: DialogAnswer = { label: "Check out", busyLabel: "Checking out…", run: checkOut }
-  const earlier: DialogAnswer = { label: "I left earlier", run: async () => setLeftEarlier(true) }
+  const leaving: DialogAnswer = {
+    label: t("Check out"),
+    busyLabel: t("Checking out…"),
+    run: checkOut,
+  }
+  const earlier: DialogAnswer = {
+    label: t("I left earlier"),
+    run: async () => setLeftEarlier(true),
+  }
   if (mayBeForgotten(visit, now)) {
     return (
       <ConfirmDialog
-        title={`When did you leave ${siteName}?`}
-        message={`You have been checked in since ${formatRecent(checkInAt, now)}.`}
-        answers={[earlier, { ...leaving, label: "I'm leaving now", weight: "secondary" }]}
+        title={t("When did you leave {{siteName}}?", { siteName })}
+        message={t("You have been checked in since {{time}}.", {
+          time: formatRecent(checkInAt, now),
+        })}
+        answers={[earlier, { ...leaving, label: t("I'm leaving now"), weight: "secondary" }]}
         onCancel={onCancel}
       />
     )
@@ -48,13 +57,16 @@ export function CheckOutDialog(props: CheckOutDialogProps): ReactElement {
   const hasJustArrived = now - Date.parse(checkInAt) < TIME_STEP_MS
   return (
     <ConfirmDialog
-      title={`Leaving ${siteName}?`}
+      title={t("Leaving {{siteName}}?", { siteName })}
       message={
         nextSiteName
-          ? `To check in at ${nextSiteName}, first check out of ${siteName}. That takes you off its fire roll call.`
-          : "Checking out takes you off the fire roll call."
+          ? t(
+              "To check in at {{nextSiteName}}, first check out of {{siteName}}. That takes you off its fire roll call.",
+              { nextSiteName, siteName },
+            )
+          : t("Checking out takes you off the fire roll call.")
       }
-      cancelLabel="Stay on site"
+      cancelLabel={t("Stay on site")}
       answers={hasJustArrived ? [leaving] : [leaving, { ...earlier, weight: "secondary" }]}
       onCancel={onCancel}
     />

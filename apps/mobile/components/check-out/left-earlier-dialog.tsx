@@ -1,4 +1,4 @@
-import { formatElapsed, formatRecent, HOUR_MS, MINUTE_MS } from "@cwc/domain"
+import { HOUR_MS, MINUTE_MS } from "@cwc/domain"
 import { type ReactElement, useState } from "react"
 import { View } from "react-native"
 import { ActionButton } from "@/components/ui/action-button"
@@ -6,15 +6,16 @@ import { AppText } from "@/components/ui/app-text"
 import { ConfirmDialog } from "@/components/ui/confirm-dialog"
 import { useAccount } from "@/hooks/use-account"
 import { useAnnouncement } from "@/hooks/use-announcement"
+import { formatElapsed, formatRecent, t } from "@/lib/words"
 import type { Visit } from "@/services/attendance/visit"
 import { haptics } from "@/services/device/haptics"
 
 export const TIME_STEP_MS = 15 * MINUTE_MS
 const USUAL_SHIFT_MS = 8 * HOUR_MS
 
-const STEPS = [
-  { earlier: "− 1 hour", later: "+ 1 hour", ms: HOUR_MS },
-  { earlier: "− 15 min", later: "+ 15 min", ms: TIME_STEP_MS },
+const steps = (): { earlier: string; later: string; ms: number }[] => [
+  { earlier: t("− 1 hour"), later: t("+ 1 hour"), ms: HOUR_MS },
+  { earlier: t("− 15 min"), later: t("+ 15 min"), ms: TIME_STEP_MS },
 ]
 
 interface LeftEarlierDialogProps {
@@ -55,18 +56,22 @@ export function LeftEarlierDialog({
 
   return (
     <ConfirmDialog
-      title="What time did you leave?"
-      message={`Time on site: ${formatElapsed(start, leftAt)}`}
+      title={t("What time did you leave?")}
+      message={t("Time on site: {{duration}}", { duration: formatElapsed(start, leftAt) })}
       answers={[
-        { label: "I left at this time", busyLabel: "Checking out…", run: () => checkOut(leftAt) },
-        { label: "I don't remember", weight: "secondary", run: () => checkOut(null) },
+        {
+          label: t("I left at this time"),
+          busyLabel: t("Checking out…"),
+          run: () => checkOut(leftAt),
+        },
+        { label: t("I don't remember"), weight: "secondary", run: () => checkOut(null) },
       ]}
       onCancel={onCancel}
     >
       <AppText role="status" look="title" className="text-center">
         {formatRecent(leftAt, now)}
       </AppText>
-      {STEPS.map(({ earlier, later, ms }) => (
+      {steps().map(({ earlier, later, ms }) => (
         <View key={ms} className="flex-row gap-2">
           {stepButton(earlier, -ms)}
           {stepButton(later, ms)}

@@ -3,6 +3,7 @@ import { Pressable, View } from "react-native"
 import { AppText } from "@/components/ui/app-text"
 import { Glyph } from "@/components/ui/glyph"
 import { classes } from "@/lib/classes"
+import { t } from "@/lib/words"
 import { haptics } from "@/services/device/haptics"
 
 interface AnswerProps<Value> {
@@ -100,7 +101,7 @@ export function YesNoRow({
             >
               {chosen && <Glyph name={answer ? "check" : "x"} tone={tone} />}
               <AppText look="strong" tone={tone}>
-                {answer ? "Yes" : "No"}
+                {answer ? t("Yes") : t("No")}
               </AppText>
             </Pressable>
           )

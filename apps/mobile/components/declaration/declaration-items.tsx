@@ -7,20 +7,21 @@ import {
 } from "@cwc/domain"
 import type { ReactElement, ReactNode } from "react"
 import { Row, RowGroup } from "@/components/ui/row"
+import { t } from "@/lib/words"
 import type { Answers } from "@/services/attendance/declaration-form"
 import { AgreementText } from "./agreement-text"
 import { ToggleRow, YesNoRow } from "./answer-rows"
 import { PpePictures } from "./ppe-pictures"
 
-const SHORT_NAMES: Record<keyof Answers, string> = {
-  ppe: "PPE",
+const shortNames = (): Record<keyof Answers, string> => ({
+  ppe: t("PPE"),
   ramsAck: "RAMS",
-  fitForWork: "fitness",
-  masterAgreementAccepted: "agreement",
-}
+  fitForWork: t("fitness"),
+  masterAgreementAccepted: t("agreement"),
+})
 
 export function unconfirmedItems(answers: Answers): string[] {
-  return Object.entries(SHORT_NAMES).flatMap(([item, name]) =>
+  return Object.entries(shortNames()).flatMap(([item, name]) =>
     answers[item as keyof Answers] ? [] : [name],
   )
 }
@@ -57,18 +58,18 @@ export function DeclarationItems({
   )
   return (
     <RowGroup>
-      {toggle("ppe", "PPE", <PpePictures items={site.requiredPpe} />)}
-      {toggle("ramsAck", "RAMS acknowledged")}
+      {toggle("ppe", t("PPE"), <PpePictures items={site.requiredPpe} />)}
+      {toggle("ramsAck", t("RAMS acknowledged"))}
       {site.rams.map((rams) => (
         <Row key={rams.id} glyph="file-text" title={rams.title} onPress={() => onOpenRams(rams)} />
       ))}
       <YesNoRow
-        title="Fit for work"
+        title={t("Fit for work")}
         statement={statements.fitForWork}
         value={answers.fitForWork}
         onChange={(value) => onAnswer("fitForWork", value)}
       />
-      {toggle("masterAgreementAccepted", "Master safety agreement")}
+      {toggle("masterAgreementAccepted", t("Master safety agreement"))}
       <AgreementText text={agreementIn(site, language).text} />
     </RowGroup>
   )

@@ -1,10 +1,11 @@
-import { formatRecent, MINUTE_MS } from "@cwc/domain"
+import { MINUTE_MS } from "@cwc/domain"
 import { type ReactElement, useState } from "react"
 import { LeftEarlierDialog } from "@/components/check-out/left-earlier-dialog"
 import { ActionButton } from "@/components/ui/action-button"
 import { Notice } from "@/components/ui/notice"
 import { useNow } from "@/hooks/use-now"
 import { useVisit } from "@/hooks/use-visit"
+import { formatRecent, t } from "@/lib/words"
 import { mayBeForgotten, whileOnSite } from "@/services/attendance/visit"
 
 /** Offers to end a forgotten visit at its true time. It holds up nobody who ignores it. */
@@ -19,11 +20,11 @@ export function EarlierVisit(): ReactElement | null {
       <Notice
         tone="warning"
         glyph="clock"
-        title={`Still checked in since ${formatRecent(visit.checkInAt, now)}`}
-        detail="This starts a new shift. If you are still on that one, go back."
+        title={t("Still checked in since {{time}}", { time: formatRecent(visit.checkInAt, now) })}
+        detail={t("This starts a new shift. If you are still on that one, go back.")}
       >
         <ActionButton
-          label="Say when I left"
+          label={t("Say when I left")}
           weight="secondary"
           onPress={() => setIsAsking(true)}
         />

@@ -4,6 +4,7 @@ import { View } from "react-native"
 import { Path, Svg } from "react-native-svg"
 import { AppText } from "@/components/ui/app-text"
 import { useColour } from "@/hooks/use-colour"
+import { t } from "@/lib/words"
 
 export function PpePictures({ items }: { items: readonly PpeItem[] }): ReactElement | null {
   const colour = useColour("foreground")
@@ -19,7 +20,7 @@ export function PpePictures({ items }: { items: readonly PpeItem[] }): ReactElem
             <Path d={PPE_PICTURES[item]} fill={colour} fillRule="evenodd" />
           </Svg>
           <AppText look="secondary" className="shrink font-medium">
-            {PPE_NAMES[item]}
+            {t(PPE_NAMES[item])}
           </AppText>
         </View>
       ))}

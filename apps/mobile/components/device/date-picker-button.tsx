@@ -1,4 +1,4 @@
-import { londonDate } from "@cwc/domain"
+import { LANGUAGE_FILES, londonDate } from "@cwc/domain"
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker"
 import { endOfDay } from "date-fns/endOfDay"
 import { format } from "date-fns/format"
@@ -7,6 +7,7 @@ import { type ReactElement, useState } from "react"
 import { Keyboard, Platform, Pressable, View } from "react-native"
 import { ActionButton } from "@/components/ui/action-button"
 import { Sheet } from "@/components/ui/sheet"
+import { appLanguage, t } from "@/lib/words"
 import { DATE_BUTTON_CLASSES, type DatePickerButtonProps } from "./date-picker-types"
 
 // The picker gives an instant on the phone's own calendar. In UTC, 00:30 in summer is yesterday.
@@ -43,15 +44,15 @@ export function DatePickerButton(props: DatePickerButtonProps): ReactElement {
       </Pressable>
       {shown && (
         <Sheet
-          title="Choose a date"
+          title={t("Choose a date")}
           onClose={() => setShown(null)}
-          footer={<ActionButton label="Use this date" onPress={() => confirm(shown)} />}
+          footer={<ActionButton label={t("Use this date")} onPress={() => confirm(shown)} />}
         >
           <View className="items-center">
             <DateTimePicker
               mode="date"
               display="inline"
-              locale="en-GB"
+              locale={LANGUAGE_FILES[appLanguage()].tag}
               value={shown}
               maximumDate={maximumDate}
               onValueChange={(_event, date) => setShown(date)}

@@ -8,6 +8,7 @@ import {
   useRef,
   useState,
 } from "react"
+import { t } from "@/lib/words"
 import { openPdf } from "@/services/device/pdf-engine.web"
 import { PdfPage } from "./pdf-page.web"
 import type { PdfViewProps } from "./pdf-view-types"
@@ -130,7 +131,7 @@ function OneFile({
       <div
         ref={scrollerRef}
         role="region"
-        aria-label="Document pages"
+        aria-label={t("Document pages")}
         tabIndex={0}
         data-testid="pdf-view"
         className="absolute inset-0 flex flex-col gap-2 overflow-x-auto overflow-y-scroll"

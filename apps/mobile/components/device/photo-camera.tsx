@@ -1,6 +1,7 @@
 import { CameraView } from "expo-camera"
 import { type ReactElement, type Ref, useImperativeHandle, useRef } from "react"
 import { StyleSheet } from "react-native"
+import { t } from "@/lib/words"
 import { raiseCameraResolution } from "@/services/device/camera-resolution"
 
 export interface PhotoCameraHandle {
@@ -24,7 +25,7 @@ export function PhotoCamera({ ref, torch, onReady, onError }: PhotoCameraProps):
       const photo = await camera.current?.takePictureAsync({ imageType: "jpg" }).catch(() => null)
       if (!photo) {
         throw new Error(
-          "The camera couldn't take that photo. Try again, or choose one from your photos.",
+          t("The camera couldn't take that photo. Try again, or choose one from your photos."),
         )
       }
       return photo.uri

@@ -2,6 +2,7 @@ import { useEffect } from "react"
 import { ActivityIndicator } from "react-native"
 import { createStore, useStore } from "zustand"
 import { useColour } from "@/hooks/use-colour"
+import { t } from "@/lib/words"
 import { TroubleScreen } from "@/screens/trouble"
 import type * as Phone from "./signed-in-screens"
 
@@ -26,9 +27,11 @@ export const SignedInScreens: typeof Phone.SignedInScreens = ({ account }) => {
   if (failed)
     return (
       <TroubleScreen
-        title="The app needs signal to finish loading"
+        title={t("The app needs signal to finish loading")}
         onRetry={() => location.reload()}
       />
     )
-  return <ActivityIndicator aria-label="Loading" size="large" color={colour} className="flex-1" />
+  return (
+    <ActivityIndicator aria-label={t("Loading")} size="large" color={colour} className="flex-1" />
+  )
 }

@@ -1,4 +1,4 @@
-import { DOCUMENT_TYPE_LABELS, formatInstant } from "@cwc/domain"
+import { DOCUMENT_TYPE_LABELS } from "@cwc/domain"
 import { type ReactElement, useState } from "react"
 import { View } from "react-native"
 import { RefusedActions } from "@/components/records/refused-actions"
@@ -8,6 +8,7 @@ import { Page } from "@/components/ui/page"
 import { StatusTag } from "@/components/ui/status-tag"
 import { useAnnouncement } from "@/hooks/use-announcement"
 import type { HeldAssignment } from "@/hooks/use-assignments"
+import { formatInstant, t } from "@/lib/words"
 import { EarlierVersions } from "./earlier-versions"
 import { FileView } from "./file-view"
 import { SignSteps } from "./sign-steps"
@@ -22,9 +23,9 @@ interface DocumentReaderProps {
 }
 
 function statusOf({ signedAt }: HeldAssignment, isRead: boolean, isReplacement: boolean): string {
-  if (signedAt) return `Signed ${formatInstant(signedAt)}`
-  const next = isRead ? "Ready to sign" : "Read to the end to sign"
-  return isReplacement ? `A new version has just arrived. ${next}.` : next
+  if (signedAt) return t("Signed {{date}}", { date: formatInstant(signedAt) })
+  const next = isRead ? t("Ready to sign") : t("Read to the end to sign")
+  return isReplacement ? `${t("A new version has just arrived.")} ${next}.` : next
 }
 
 /** One version of a document. Key it by version, so that what was read can't carry over. */
@@ -37,7 +38,9 @@ export function DocumentReader(props: DocumentReaderProps): ReactElement {
   const status = statusOf(assignment, isRead, isReplacement)
   const progress = state === "signed" ? stampProgress(assignment) : null
   useAnnouncement(
-    stampedCopyUrl ? "Signed. Your stamped copy is ready." : `${status} ${progress?.label ?? ""}`,
+    stampedCopyUrl
+      ? t("Signed. Your stamped copy is ready.")
+      : `${status} ${progress?.label ?? ""}`,
   )
 
   const footer = (
@@ -59,11 +62,15 @@ export function DocumentReader(props: DocumentReaderProps): ReactElement {
         {progress && <StatusTag {...progress} />}
       </View>
       {state === "pending" && (
-        <ActionButton label="Read and sign" disabled={!isRead} onPress={() => setIsSigning(true)} />
+        <ActionButton
+          label={t("Read and sign")}
+          disabled={!isRead}
+          onPress={() => setIsSigning(true)}
+        />
       )}
       {stampedCopyUrl && (
         <ActionButton
-          label="Stamped copy"
+          label={t("Stamped copy")}
           glyph="award"
           onPress={() => onOpenCopy(version, stampedCopyUrl)}
         />
@@ -74,7 +81,7 @@ export function DocumentReader(props: DocumentReaderProps): ReactElement {
   return (
     <Page
       title={title}
-      subtitle={`${DOCUMENT_TYPE_LABELS[type]} · Version ${version}`}
+      subtitle={`${t(DOCUMENT_TYPE_LABELS[type])} · ${t("Version {{version}}", { version })}`}
       onBack={onBack}
       footer={footer}
     >

@@ -1,9 +1,10 @@
-import { type Assignment, formatInstant } from "@cwc/domain"
+import { type Assignment } from "@cwc/domain"
 import { type ReactElement, useState } from "react"
 import { ActionButton } from "@/components/ui/action-button"
 import { Row, RowGroup } from "@/components/ui/row"
 import { Sheet } from "@/components/ui/sheet"
 import { StatusTag } from "@/components/ui/status-tag"
+import { formatInstant, t } from "@/lib/words"
 import { stampProgress } from "./stamp"
 
 interface EarlierVersionsProps {
@@ -29,21 +30,21 @@ export function EarlierVersions({
   return (
     <>
       <ActionButton
-        label="Earlier versions"
+        label={t("Earlier versions")}
         glyph="archive"
         weight="quiet"
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title="Versions you signed" onClose={() => setIsOpen(false)}>
+        <Sheet title={t("Versions you signed")} onClose={() => setIsOpen(false)}>
           <RowGroup>
             {copies.map(({ documentVersion, signedAt, stampedCopyUrl }) => {
               const progress = stampProgress({ stampedCopyUrl })
               return (
                 <Row
                   key={documentVersion}
-                  title={`Version ${documentVersion}`}
-                  detail={`Signed ${formatInstant(signedAt)}`}
+                  title={t("Version {{version}}", { version: documentVersion })}
+                  detail={t("Signed {{date}}", { date: formatInstant(signedAt) })}
                   trailing={progress && <StatusTag {...progress} />}
                   onPress={stampedCopyUrl ? () => open(documentVersion, stampedCopyUrl) : undefined}
                 />

@@ -4,6 +4,7 @@ import { FullState } from "@/components/ui/full-state"
 import { LoadingRows } from "@/components/ui/loading-rows"
 import { PageScroll } from "@/components/ui/page"
 import { useFileUri } from "@/hooks/use-file-uri"
+import { messageOf, t } from "@/lib/words"
 import type { AnyFile } from "@/services/records/downloads"
 import { PdfReader } from "./pdf-reader"
 import { PhotoViewer } from "./photo-viewer"
@@ -26,10 +27,10 @@ export function FileView({ file, title, onReadChange }: FileViewProps): ReactEle
       <FullState
         glyph="cloud-off"
         tone="warning"
-        title="Not on this phone yet"
-        sentence={error.message}
+        title={t("Not on this phone yet")}
+        sentence={messageOf(error)}
       >
-        <ActionButton label="Try again" onPress={() => void refetch()} />
+        <ActionButton label={t("Try again")} onPress={() => void refetch()} />
       </FullState>
     </PageScroll>
   )

@@ -6,6 +6,7 @@ import { AppText } from "@/components/ui/app-text"
 import { FullState } from "@/components/ui/full-state"
 import { PageScroll } from "@/components/ui/page"
 import { RoundButton } from "@/components/ui/round-button"
+import { t } from "@/lib/words"
 import { ViewerBar } from "./viewer-bar"
 
 interface PdfReaderProps {
@@ -37,8 +38,8 @@ export function PdfReader({ uri, onReadChange }: PdfReaderProps): ReactElement {
         <FullState
           glyph="alert-octagon"
           tone="danger"
-          title="This PDF won't open"
-          sentence="Ask your site manager for a copy that does."
+          title={t("This PDF won't open")}
+          sentence={t("Ask your site manager for a copy that does.")}
         />
       </PageScroll>
     )
@@ -58,17 +59,16 @@ export function PdfReader({ uri, onReadChange }: PdfReaderProps): ReactElement {
         {pageCount > 1 && (
           <>
             <RoundButton
-              label="Previous page"
+              label={t("Previous page")}
               glyph="chevron-up"
               disabled={page <= 1}
               onPress={() => turnTo(page - 1)}
             />
-            <AppText
-              look="secondary"
-              className="shrink text-center font-semibold"
-            >{`Page ${page} of ${pageCount}`}</AppText>
+            <AppText look="secondary" className="shrink text-center font-semibold">
+              {t("Page {{page}} of {{pageCount}}", { page, pageCount })}
+            </AppText>
             <RoundButton
-              label="Next page"
+              label={t("Next page")}
               glyph="chevron-down"
               disabled={page >= pageCount}
               onPress={() => turnTo(page + 1)}

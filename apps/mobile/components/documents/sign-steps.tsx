@@ -7,6 +7,7 @@ import { ActionButton } from "@/components/ui/action-button"
 import { ConfirmDialog } from "@/components/ui/confirm-dialog"
 import { Sheet } from "@/components/ui/sheet"
 import { useAccount } from "@/hooks/use-account"
+import { t } from "@/lib/words"
 import { haptics } from "@/services/device/haptics"
 import { signDocument } from "@/services/documents/signing"
 
@@ -37,32 +38,40 @@ export function SignSteps({ assignment, onClose }: SignStepsProps): ReactElement
   if (png && step === "confirming") {
     return (
       <ConfirmDialog
-        title="Sign this document?"
-        message={`You confirm that you have read and understood version ${version} of “${title}”. A signature can't be taken back.`}
-        answers={[{ label: "Confirm and sign", busyLabel: "Signing…", run: () => sign(png) }]}
+        title={t("Sign this document?")}
+        message={t(
+          "You confirm that you have read and understood version {{version}} of “{{title}}”. A signature can't be taken back.",
+          { version, title },
+        )}
+        answers={[{ label: t("Confirm and sign"), busyLabel: t("Signing…"), run: () => sign(png) }]}
         onCancel={() => setStep("drawn")}
       />
     )
   }
   return (
     <Sheet
-      title="Sign this document"
+      title={t("Sign this document")}
       scrollEnabled={!isDrawing}
       onClose={onClose}
       footer={
-        <ActionButton label="Continue" disabled={!png} onPress={() => setStep("confirming")} />
+        <ActionButton label={t("Continue")} disabled={!png} onPress={() => setStep("confirming")} />
       }
     >
       {png && step === "drawn" ? (
         <>
           <Image
             source={{ uri: `data:image/png;base64,${btoa(strFromU8(png, true))}` }}
-            alt="Your signature"
-            accessibilityLabel="Your signature"
+            alt={t("Your signature")}
+            accessibilityLabel={t("Your signature")}
             resizeMode="contain"
             className="h-44 w-full rounded-card border border-outline bg-paper"
           />
-          <ActionButton label="Sign again" glyph="rotate-ccw" weight="quiet" onPress={signAgain} />
+          <ActionButton
+            label={t("Sign again")}
+            glyph="rotate-ccw"
+            weight="quiet"
+            onPress={signAgain}
+          />
         </>
       ) : (
         <SignatureBox onChange={setPng} onDrawingChange={setIsDrawing} />

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react"
 import { View } from "react-native"
 import { RoundButton } from "@/components/ui/round-button"
+import { t } from "@/lib/words"
 
 const MAX_ZOOM = 3
 
@@ -16,14 +17,14 @@ export function ViewerBar({ zoom, onZoom, children }: ViewerBarProps): ReactElem
   return (
     <View className="flex-row items-center justify-between border-t border-divider bg-background px-1">
       <RoundButton
-        label="Zoom out"
+        label={t("Zoom out")}
         glyph="zoom-out"
         disabled={zoom <= 1}
         onPress={() => onZoom(zoom - 1)}
       />
       <View className="shrink flex-row items-center">{children}</View>
       <RoundButton
-        label="Zoom in"
+        label={t("Zoom in")}
         glyph="zoom-in"
         disabled={zoom >= MAX_ZOOM}
         onPress={() => onZoom(zoom + 1)}

@@ -3,6 +3,7 @@ import { useStore } from "zustand"
 import { Notice } from "@/components/ui/notice"
 import { useAccount } from "@/hooks/use-account"
 import { useLocationAccess } from "@/hooks/use-location-access"
+import { t } from "@/lib/words"
 import { locationShortfall } from "@/services/attendance/location-shortfall"
 
 /** Shown whenever the worker is on site and nothing will sign them out when they leave. */
@@ -12,9 +13,14 @@ export function CheckOutReminder(): ReactElement | null {
   if (watch !== "manual") return null
   const cause =
     access?.background === "unsupported"
-      ? "Auto sign-out works only in the phone app."
-      : `Auto sign-out is off. ${(access && locationShortfall(access)?.cause) ?? "This phone can't tell when you leave."}`
+      ? t("Auto sign-out works only in the phone app.")
+      : `${t("Auto sign-out is off.")} ${(access && locationShortfall(access)?.cause) ?? t("This phone can't tell when you leave.")}`
   return (
-    <Notice tone="info" glyph="bell" title="Remember to check out when you leave" detail={cause} />
+    <Notice
+      tone="info"
+      glyph="bell"
+      title={t("Remember to check out when you leave")}
+      detail={cause}
+    />
   )
 }

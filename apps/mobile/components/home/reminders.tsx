@@ -1,11 +1,11 @@
-import { canAnswerPayPeriod, formatDate } from "@cwc/domain"
+import { canAnswerPayPeriod } from "@cwc/domain"
 import type { ReactElement } from "react"
 import { Row, RowGroup } from "@/components/ui/row"
 import { useAssignments } from "@/hooks/use-assignments"
 import { useCertifications } from "@/hooks/use-certifications"
 import { useLocationAccess } from "@/hooks/use-location-access"
 import { usePayPeriods } from "@/hooks/use-pay-periods"
-import { countOf } from "@/lib/words"
+import { formatDate, t } from "@/lib/words"
 import type { TabProps } from "@/navigation/routes"
 import { locationShortfall } from "@/services/attendance/location-shortfall"
 
@@ -22,15 +22,19 @@ export function Reminders({ navigation }: Pick<TabProps<"Home">, "navigation">):
     <RowGroup>
       <Row
         glyph="file-text"
-        title={pending === undefined ? "Documents" : countOf(pending, "pending document")}
-        detail={pending ? "Waiting for your signature" : null}
+        title={
+          pending === undefined
+            ? t("Documents")
+            : t("{{count}} pending documents", { count: pending })
+        }
+        detail={pending ? t("Waiting for your signature") : null}
         onPress={() => navigation.navigate("Documents")}
       />
       {unanswered.length > 0 && (
         <Row
           glyph="clock"
-          title="Hours to confirm"
-          detail={countOf(unanswered.length, "pay period")}
+          title={t("Hours to confirm")}
+          detail={t("{{count}} pay periods", { count: unanswered.length })}
           onPress={() => navigation.navigate("Pay")}
         />
       )}
@@ -38,15 +42,19 @@ export function Reminders({ navigation }: Pick<TabProps<"Home">, "navigation">):
         <Row
           key={clientId}
           glyph="award"
-          title={standing === "expired" ? `Your ${type} has run out` : `Your ${type} expires soon`}
-          detail={`Last valid day: ${formatDate(expiresOn)}`}
+          title={
+            standing === "expired"
+              ? t("Your {{type}} has run out", { type })
+              : t("Your {{type}} expires soon", { type })
+          }
+          detail={t("Last valid day: {{date}}", { date: formatDate(expiresOn) })}
           onPress={() => navigation.navigate("Profile")}
         />
       ))}
       {shortfall && (
         <Row
           glyph="map-pin"
-          title="Set up location"
+          title={t("Set up location")}
           detail={shortfall.cause}
           onPress={() => navigation.navigate("LocationPrompt")}
         />

@@ -1,4 +1,4 @@
-import { formatElapsed, formatRecent } from "@cwc/domain"
+import { type CheckOutMethod } from "@cwc/domain"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 import { rollCallWords, type StatusWords } from "@/components/roll-call/status-words"
@@ -8,6 +8,7 @@ import { TINT } from "@/components/ui/tone"
 import { useAnnouncement } from "@/hooks/use-announcement"
 import { useNow } from "@/hooks/use-now"
 import { classes } from "@/lib/classes"
+import { formatElapsed, formatRecent, t } from "@/lib/words"
 import type { Visit } from "@/services/attendance/visit"
 
 interface Status extends StatusWords {
@@ -21,47 +22,55 @@ interface StatusCardProps {
   heardAt: number
 }
 
-const ENDINGS = {
-  manual: "Checked out of",
-  auto_geofence: "Signed out automatically from",
-  admin: "Your employer checked you out of",
+const ENDINGS: Record<CheckOutMethod, (siteName: string, time: string) => string> = {
+  manual: (siteName, time) => t("Checked out of {{siteName}}, {{time}}", { siteName, time }),
+  auto_geofence: (siteName, time) =>
+    t("Signed out automatically from {{siteName}}, {{time}}", { siteName, time }),
+  admin: (siteName, time) =>
+    t("Your employer checked you out of {{siteName}}, {{time}}", { siteName, time }),
 }
 
 function statusOf({ visit, heardAt }: StatusCardProps, now: number): Status {
   if (visit === undefined) {
     return {
       tone: "neutral",
-      headline: "Checking…",
+      headline: t("Checking…"),
       glyph: "loader",
-      note: "This phone hasn't heard from the server yet.",
+      note: t("This phone hasn't heard from the server yet."),
     }
   }
   if (visit === null) {
     return {
       tone: "neutral",
-      headline: "Not on site",
+      headline: t("Not on site"),
       glyph: "maximize",
-      note: "Scan the gate code to check in.",
+      note: t("Scan the gate code to check in."),
     }
   }
   const { siteName, checkInAt, checkOutAt, checkOutMethod, reported } = visit
   if (checkOutAt === null) {
-    const place = `at ${siteName} since ${formatRecent(checkInAt, now)}`
-    return { headline: "On site", place, ...rollCallWords(visit, heardAt, now) }
+    const place = t("at {{siteName}} since {{time}}", {
+      siteName,
+      time: formatRecent(checkInAt, now),
+    })
+    return { headline: t("On site"), place, ...rollCallWords(visit, heardAt, now) }
   }
-  const ending = `${ENDINGS[checkOutMethod ?? "manual"]} ${siteName}, ${formatRecent(checkOutAt, now)}`
+  const ending = ENDINGS[checkOutMethod ?? "manual"](siteName, formatRecent(checkOutAt, now))
   return reported
     ? {
         tone: "neutral",
-        headline: "Not on site",
+        headline: t("Not on site"),
         glyph: "log-out",
-        note: `${ending}, after ${formatElapsed(checkInAt, checkOutAt)}.`,
+        note: t("{{ending}}, after {{duration}}.", {
+          ending,
+          duration: formatElapsed(checkInAt, checkOutAt),
+        }),
       }
     : {
         tone: "warning",
-        headline: "Not on site",
+        headline: t("Not on site"),
         glyph: "cloud-off",
-        note: `${ending}. The site hasn't been told yet.`,
+        note: t("{{ending}}. The site hasn't been told yet.", { ending }),
       }
 }
 

@@ -1,7 +1,8 @@
-import { formatDate, type PayPeriod } from "@cwc/domain"
+import { type PayPeriod } from "@cwc/domain"
 import type { ReactElement } from "react"
 import { AppText } from "@/components/ui/app-text"
 import { Row, RowGroup } from "@/components/ui/row"
+import { formatDate, t } from "@/lib/words"
 import { changesSinceAnswer } from "@/services/pay/hours"
 import { beforeAndAfter } from "./wording"
 
@@ -10,7 +11,7 @@ export function ChangedDays({ period }: { period: PayPeriod }): ReactElement | n
   const days = changesSinceAnswer(period)
   if (days.length === 0) return null
   return (
-    <RowGroup caption="Changed by your employer">
+    <RowGroup caption={t("Changed by your employer")}>
       {days.map((day) => (
         <Row
           key={day.date}

@@ -1,20 +1,20 @@
-import { formatDate, formatPence } from "@cwc/domain"
 import type { ReactElement } from "react"
 import { type Loading, SavedCopyLine } from "@/components/records/load-states"
-import { QUEUED_SENTENCE } from "@/components/sync/wording"
+import { queuedSentence } from "@/components/sync/wording"
 import { ActionButton } from "@/components/ui/action-button"
 import { Notice } from "@/components/ui/notice"
 import { Page, PageScroll } from "@/components/ui/page"
 import { Row, RowGroup } from "@/components/ui/row"
 import { useAccount } from "@/hooks/use-account"
 import { useTask } from "@/hooks/use-task"
+import { formatDate, formatPence, t } from "@/lib/words"
 import type { StackRoutes } from "@/navigation/routes"
 import { copyToDraft } from "@/services/drafts/hand-over"
 import type { HeldClaim } from "@/services/pay/claims"
 import type { AnyFile } from "@/services/records/downloads"
 import { Remark, Summary } from "./summary"
 import { Timeline } from "./timeline"
-import { CATEGORY_LABELS, tagOf } from "./wording"
+import { categoryLabels, tagOf } from "./wording"
 
 interface ClaimDetailProps {
   claim: HeldClaim
@@ -37,21 +37,21 @@ export function ClaimDetail({
     <>
       {copying.error && <Notice tone="danger" title={copying.error} />}
       <ActionButton
-        label="Copy to a new claim"
+        label={t("Copy to a new claim")}
         glyph="copy"
-        busyLabel={copying.busy && "Copying…"}
+        busyLabel={copying.busy && t("Copying…")}
         onPress={() => copying.run(() => copyToDraft(account, claim).then(onCopied))}
       />
     </>
   )
   const receipts = claim.receipts.map((receipt, index) => {
-    const title = `Receipt ${index + 1}`
+    const title = t("Receipt {{number}}", { number: index + 1 })
     const isPdf = receipt.type === "application/pdf"
     return (
       <Row
         key={title}
         title={title}
-        detail={isPdf ? "PDF" : "Photo"}
+        detail={isPdf ? "PDF" : t("Photo")}
         glyph={isPdf ? "file-text" : "image"}
         onPress={() => onOpenReceipt(title, receipt)}
       />
@@ -59,7 +59,7 @@ export function ClaimDetail({
   })
   return (
     <Page
-      title={CATEGORY_LABELS[claim.category]}
+      title={categoryLabels()[claim.category]}
       subtitle={formatDate(claim.date)}
       onBack={onBack}
       footer={footer}
@@ -68,13 +68,13 @@ export function ClaimDetail({
         <Summary
           figure={formatPence(claim.amountPence)}
           tag={tagOf(claim)}
-          sentence={claim.queued ? QUEUED_SENTENCE : undefined}
+          sentence={claim.queued ? queuedSentence() : undefined}
         />
         {!claim.queued && <SavedCopyLine query={query} />}
-        <Remark caption="Employer's note" text={claim.adminNote} />
+        <Remark caption={t("Employer's note")} text={claim.adminNote} />
         <Timeline history={claim.history} />
-        <Remark caption="Description" text={claim.description} />
-        <RowGroup caption="Receipts">{receipts}</RowGroup>
+        <Remark caption={t("Description")} text={claim.description} />
+        <RowGroup caption={t("Receipts")}>{receipts}</RowGroup>
       </PageScroll>
     </Page>
   )

@@ -1,9 +1,14 @@
-import { claimCategorySchema, claimRequestSchema, londonDate } from "@cwc/domain"
+import {
+  type ClaimCategory,
+  claimCategorySchema,
+  claimRequestSchema,
+  londonDate,
+} from "@cwc/domain"
 import { type ReactElement, useRef, useState } from "react"
 import { Keyboard, type ScrollView } from "react-native"
 import { ActionButton } from "@/components/ui/action-button"
 import { AppText } from "@/components/ui/app-text"
-import { ChoiceChips } from "@/components/ui/choice-chips"
+import { type Choice, ChoiceChips } from "@/components/ui/choice-chips"
 import { DateField } from "@/components/ui/date-field"
 import { Notice } from "@/components/ui/notice"
 import { Page, PageScroll } from "@/components/ui/page"
@@ -12,18 +17,28 @@ import { useAccount } from "@/hooks/use-account"
 import { useDraft } from "@/hooks/use-drafts"
 import { useNow } from "@/hooks/use-now"
 import { useTask } from "@/hooks/use-task"
-import { listOf } from "@/lib/words"
+import { listOf, retell, t } from "@/lib/words"
 import { haptics } from "@/services/device/haptics"
-import { type Draft, LONGEST_PASTE, readDraft } from "@/services/drafts/draft"
+import { type Draft, type DraftErrors, LONGEST_PASTE, readDraft } from "@/services/drafts/draft"
 import { submitDraft } from "@/services/drafts/hand-over"
 import { DeleteDraftButton } from "./delete-draft-button"
 import { ReceiptsField } from "./receipts-field"
-import { amountHint, CATEGORY_LABELS, SAVING_WORDS } from "./wording"
+import { amountHint, categoryLabels, savingWords } from "./wording"
 
-const CATEGORIES = claimCategorySchema.options.map((value) => ({
-  value,
-  label: CATEGORY_LABELS[value],
-}))
+const categories = (): Choice<ClaimCategory>[] =>
+  claimCategorySchema.options.map((value) => ({
+    value,
+    label: categoryLabels()[value],
+  }))
+
+/** As they complete "Check the …". */
+const fieldNames = (): Record<keyof DraftErrors, string> => ({
+  date: t("date"),
+  category: t("category"),
+  amount: t("amount"),
+  description: t("description"),
+  receipts: t("receipts"),
+})
 
 interface ClaimFormProps {
   id: string
@@ -40,7 +55,9 @@ export function ClaimForm({ id, pickError, onBack }: ClaimFormProps): ReactEleme
   const scroller = useRef<ScrollView>(null)
   const submitting = useTask()
   const errors = wasTried ? readDraft(draft).errors : {}
-  const faultyFields = Object.keys(errors)
+  const faultyFields = Object.entries(fieldNames()).flatMap(([field, name]) =>
+    field in errors ? name : [],
+  )
 
   function change(changes: Partial<Draft>): void {
     // A failed write comes back as `saving`.
@@ -62,13 +79,13 @@ export function ClaimForm({ id, pickError, onBack }: ClaimFormProps): ReactEleme
     <>
       {faultyFields.length > 0 && (
         <AppText look="secondary" tone="danger" className="text-center">
-          Check the {listOf(faultyFields)}.
+          {t("Check the {{fields}}.", { fields: listOf(faultyFields) })}
         </AppText>
       )}
       {failure && <Notice tone="danger" title={failure} />}
       <ActionButton
-        label="Submit claim"
-        busyLabel={submitting.busy && "Submitting…"}
+        label={t("Submit claim")}
+        busyLabel={submitting.busy && t("Submitting…")}
         onPress={() => submitting.run(submit)}
       />
     </>
@@ -76,33 +93,38 @@ export function ClaimForm({ id, pickError, onBack }: ClaimFormProps): ReactEleme
 
   return (
     <Page
-      title="New claim"
-      subtitle={SAVING_WORDS[saving?.is ?? "untouched"]}
+      title={t("New claim")}
+      subtitle={savingWords()[saving?.is ?? "untouched"]}
       onBack={onBack}
       footer={footer}
     >
       <PageScroll ref={scroller} contentContainerClassName="gap-5 px-4 pt-2 pb-4">
         {pickError && <Notice tone="warning" title={pickError} />}
         {draft.refusal && (
-          <Notice tone="danger" title="This claim was not accepted" detail={draft.refusal} />
+          <Notice
+            tone="danger"
+            title={t("This claim was not accepted")}
+            detail={retell(draft.refusal)}
+          />
         )}
         <DateField
-          label="Date"
+          label={t("Date")}
+          calendarLabel={t("Choose date from a calendar")}
           value={draft.date}
           max={today}
           error={errors.date?.[0]}
           onChangeText={(date) => change({ date })}
         />
-        <Labelled label="Category" error={errors.category?.[0]}>
+        <Labelled label={t("Category")} error={errors.category?.[0]}>
           <ChoiceChips
-            label="Category"
-            choices={CATEGORIES}
+            label={t("Category")}
+            choices={categories()}
             chosen={draft.category}
             onChoose={(category) => change({ category })}
           />
         </Labelled>
         <TextField
-          label="Amount (£)"
+          label={t("Amount (£)")}
           keyboardType="decimal-pad"
           maxLength={LONGEST_PASTE}
           value={draft.amount}
@@ -111,12 +133,14 @@ export function ClaimForm({ id, pickError, onBack }: ClaimFormProps): ReactEleme
           onChangeText={(amount) => change({ amount })}
         />
         <TextField
-          label="Description"
-          placeholder="What was it for?"
+          label={t("Description")}
+          placeholder={t("What was it for?")}
           multiline
           maxLength={LONGEST_PASTE}
           value={draft.description}
-          hint={`Up to ${claimRequestSchema.shape.description.maxLength} characters`}
+          hint={t("Up to {{max}} characters", {
+            max: String(claimRequestSchema.shape.description.maxLength),
+          })}
           error={errors.description?.[0]}
           onChangeText={(description) => change({ description })}
         />

@@ -1,4 +1,3 @@
-import { formatDate, formatPence } from "@cwc/domain"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 import { RecordList } from "@/components/records/record-list"
@@ -7,10 +6,10 @@ import { Row } from "@/components/ui/row"
 import { StatusTag, type StatusTagProps } from "@/components/ui/status-tag"
 import { useClaims } from "@/hooks/use-claims"
 import { useDrafts } from "@/hooks/use-drafts"
-import { countOf } from "@/lib/words"
+import { formatDate, formatPence, retell, t } from "@/lib/words"
 import type { HeldDraft } from "@/services/drafts/drafts"
 import type { HeldClaim } from "@/services/pay/claims"
-import { amountOf, CATEGORY_LABELS, STATE_TAGS, tagOf } from "./wording"
+import { amountOf, categoryLabels, stateTags, tagOf } from "./wording"
 
 interface ClaimRow {
   id: string
@@ -20,17 +19,20 @@ interface ClaimRow {
 }
 
 function draftTag({ draft, saving }: HeldDraft): StatusTagProps {
-  if (saving.is === "failed") return { label: "Not saved", tone: "danger" }
-  return draft.refusal ? { label: "Not accepted", tone: "danger" } : STATE_TAGS.draft
+  if (saving.is === "failed") return { label: t("Not saved"), tone: "danger" }
+  return draft.refusal ? { label: t("Not accepted"), tone: "danger" } : stateTags().draft
 }
 
 function draftRow(held: HeldDraft): ClaimRow {
   const { id, amount, category, receipts, refusal } = held.draft
-  const facts = [category && CATEGORY_LABELS[category], countOf(receipts.length, "receipt")]
+  const facts = [
+    category && categoryLabels()[category],
+    t("{{count}} receipts", { count: receipts.length }),
+  ]
   return {
     id,
-    title: amountOf(amount) ?? "No amount yet",
-    detail: refusal ?? facts.filter(Boolean).join(", "),
+    title: amountOf(amount) ?? t("No amount yet"),
+    detail: retell(refusal) || facts.filter(Boolean).join(", "),
     tag: draftTag(held),
   }
 }
@@ -39,7 +41,7 @@ function claimRow(claim: HeldClaim): ClaimRow {
   return {
     id: claim.clientId,
     title: formatPence(claim.amountPence),
-    detail: `${CATEGORY_LABELS[claim.category]}, ${formatDate(claim.date)}`,
+    detail: `${categoryLabels()[claim.category]}, ${formatDate(claim.date)}`,
     tag: tagOf(claim),
   }
 }
@@ -56,24 +58,24 @@ export function ClaimsList({ onOpen }: { onOpen: (id: string) => void }): ReactE
       query={query}
       older={older}
       sections={[
-        { title: "Drafts", data: unsubmitted.map(draftRow) },
-        { title: "Claims", data: claims.map(claimRow) },
+        { title: t("Drafts"), data: unsubmitted.map(draftRow) },
+        { title: t("Claims"), data: claims.map(claimRow) },
       ]}
       header={
         unreadableCount > 0 ? (
           <View className="px-4 pt-2">
             <Notice
               tone="danger"
-              title={`${countOf(unreadableCount, "draft")} can't be read`}
-              detail="Nothing has been deleted. Update the app, or make the claim again."
+              title={t("{{count}} drafts can't be read", { count: unreadableCount })}
+              detail={t("Nothing has been deleted. Update the app, or make the claim again.")}
             />
           </View>
         ) : null
       }
       empty={{
         glyph: "credit-card",
-        title: "No claims yet",
-        sentence: "Paid for something at work? Start a new claim and add the receipt.",
+        title: t("No claims yet"),
+        sentence: t("Paid for something at work? Start a new claim and add the receipt."),
       }}
       renderRow={({ id, title, detail, tag }) => (
         <Row

@@ -2,6 +2,7 @@ import type { PayPeriod } from "@cwc/domain"
 import type { ReactElement } from "react"
 import { ConfirmDialog } from "@/components/ui/confirm-dialog"
 import { useAccount } from "@/hooks/use-account"
+import { t } from "@/lib/words"
 import { haptics } from "@/services/device/haptics"
 import { answerHours, datesOf, seenHoursOf } from "@/services/pay/hours"
 import { hoursWorked } from "./wording"
@@ -23,9 +24,11 @@ export function ConfirmHoursDialog({ period, onClose }: ConfirmHoursDialogProps)
 
   return (
     <ConfirmDialog
-      title={`Confirm ${hoursWorked(period.totalHours)}?`}
-      message={`This locks your hours for ${datesOf(period)}. You can't dispute them afterwards.`}
-      answers={[{ label: "Confirm and lock", run: confirm }]}
+      title={t("Confirm {{hours}}?", { hours: hoursWorked(period.totalHours) })}
+      message={t("This locks your hours for {{dates}}. You can't dispute them afterwards.", {
+        dates: datesOf(period),
+      })}
+      answers={[{ label: t("Confirm and lock"), run: confirm }]}
       onCancel={onClose}
     />
   )

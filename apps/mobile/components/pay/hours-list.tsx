@@ -3,6 +3,7 @@ import { RecordList } from "@/components/records/record-list"
 import { Row } from "@/components/ui/row"
 import { StatusTag } from "@/components/ui/status-tag"
 import { usePayPeriods } from "@/hooks/use-pay-periods"
+import { t } from "@/lib/words"
 import { datesOf } from "@/services/pay/hours"
 import { hoursWorked, tagOf } from "./wording"
 
@@ -15,13 +16,13 @@ export function HoursList({ onOpen }: { onOpen: (id: string) => void }): ReactEl
       sections={[{ data: periods }]}
       empty={{
         glyph: "clock",
-        title: "No hours yet",
-        sentence: "When your employer logs your hours, you can check them here.",
+        title: t("No hours yet"),
+        sentence: t("When your employer logs your hours, you can check them here."),
       }}
       renderRow={(period) => (
         <Row
           title={datesOf(period)}
-          detail={`${hoursWorked(period.totalHours)}${period.refusedAnswer ? ". Your answer was not accepted." : ""}`}
+          detail={`${hoursWorked(period.totalHours)}${period.refusedAnswer ? `. ${t("Your answer was not accepted.")}` : ""}`}
           trailing={<StatusTag {...tagOf(period)} />}
           onPress={() => onOpen(period.id)}
         />

@@ -8,17 +8,27 @@ import { Notice } from "@/components/ui/notice"
 import { Labelled } from "@/components/ui/text-field"
 import { useAccount } from "@/hooks/use-account"
 import { useTask } from "@/hooks/use-task"
+import { t } from "@/lib/words"
 import type { Selection } from "@/services/device/pickers"
 import type { Draft, DraftReceipt } from "@/services/drafts/draft"
 import { addReceipts, beginPick, endPick } from "@/services/drafts/receipt-picking"
 
-const LIMITS = `Up to ${MAX_RECEIPTS} photos or PDFs, each up to ${FILE_RULES.receipt.maxBytes / MEGABYTE} MB`
+const limits = (): string =>
+  t("Up to {{max}} photos or PDFs, each up to {{size}} MB", {
+    max: MAX_RECEIPTS,
+    size: FILE_RULES.receipt.maxBytes / MEGABYTE,
+  })
 
 const PDF_FAULTS: Record<PdfFault, (name: string) => string> = {
   locked: (name) =>
-    `“${name}” was not added. It is locked with a password. Add a copy without one, or a photo.`,
+    t(
+      "“{{name}}” was not added. It is locked with a password. Add a copy without one, or a photo.",
+      { name },
+    ),
   damaged: (name) =>
-    `“${name}” was not added. It is damaged and won't open. Save it again, or add a photo.`,
+    t("“{{name}}” was not added. It is damaged and won't open. Save it again, or add a photo.", {
+      name,
+    }),
 }
 
 export function ReceiptsField({ draft, error }: { draft: Draft; error?: string }): ReactElement {
@@ -40,7 +50,7 @@ export function ReceiptsField({ draft, error }: { draft: Draft; error?: string }
   }
 
   return (
-    <Labelled label="Receipts" error={error ?? tidying.error} hint={LIMITS}>
+    <Labelled label={t("Receipts")} error={error ?? tidying.error} hint={limits()}>
       {leftOut && <Notice tone="warning" title={leftOut} />}
       {draft.receipts.map((receipt) => (
         <Thumbnail
@@ -53,7 +63,7 @@ export function ReceiptsField({ draft, error }: { draft: Draft; error?: string }
       ))}
       {room > 0 && (
         <ActionButton
-          label="Add receipt"
+          label={t("Add receipt")}
           glyph="paperclip"
           weight="secondary"
           onPress={() => setIsChoosing(true)}
@@ -61,7 +71,7 @@ export function ReceiptsField({ draft, error }: { draft: Draft; error?: string }
       )}
       {isChoosing && (
         <SourceSheet
-          title="Add receipt"
+          title={t("Add receipt")}
           limit={room}
           allowPdf
           beforePick={() => beginPick(workerId, draft.id)}

@@ -1,4 +1,4 @@
-import { formatDate, formatInstant, type PayPeriod } from "@cwc/domain"
+import { type PayPeriod } from "@cwc/domain"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 import { AppText } from "@/components/ui/app-text"
@@ -6,7 +6,8 @@ import { Glyph, type GlyphName } from "@/components/ui/glyph"
 import { RowGroup } from "@/components/ui/row"
 import { type StatusTone, TINT } from "@/components/ui/tone"
 import { classes } from "@/lib/classes"
-import { beforeAndAfter, type PayState, STATE_TAGS } from "./wording"
+import { formatDate, formatInstant, t } from "@/lib/words"
+import { beforeAndAfter, type PayState, stateTags } from "./wording"
 
 interface Step {
   label: string
@@ -18,14 +19,14 @@ interface Step {
   tone?: StatusTone
 }
 
-const STILL_TO_COME: Partial<Record<PayState, string[]>> = {
-  draft: ["Submitted", "Approved or rejected", "Paid"],
-  submitted: ["Approved or rejected", "Paid"],
-  approved: ["Paid"],
-  awaiting: ["Confirmed", "Paid"],
-  disputed: ["Resolved", "Confirmed", "Paid"],
-  confirmed: ["Paid"],
-}
+const stillToCome = (): Partial<Record<PayState, string[]>> => ({
+  draft: [t("Submitted"), t("Approved or rejected"), t("Paid")],
+  submitted: [t("Approved or rejected"), t("Paid")],
+  approved: [t("Paid")],
+  awaiting: [t("Confirmed"), t("Paid")],
+  disputed: [t("Resolved"), t("Confirmed"), t("Paid")],
+  confirmed: [t("Paid")],
+})
 
 const GLYPHS: Partial<Record<PayState, GlyphName>> = {
   awaiting: "clock",
@@ -45,13 +46,13 @@ const quoted = (words: string | undefined): string | undefined => words && `“$
 function stepsOf({ state, disputeReason, corrections = [], ...entry }: HistoryEntry): Step[] {
   return [
     {
-      ...STATE_TAGS[state],
+      ...stateTags()[state],
       detail: whenAndWho(entry),
       glyph: GLYPHS[state] ?? "check",
       lines: [quoted(disputeReason ?? entry.adminNote)],
     },
     ...corrections.map(({ days, ...correction }): Step => ({
-      label: "Hours corrected",
+      label: t("Hours corrected"),
       detail: whenAndWho(correction),
       glyph: "edit-3",
       tone: "info",
@@ -66,14 +67,14 @@ function stepsOf({ state, disputeReason, corrections = [], ...entry }: HistoryEn
 export function Timeline({ history }: { history: HistoryEntry[] }): ReactElement {
   const steps: Step[] = [
     ...history.flatMap(stepsOf),
-    ...(STILL_TO_COME[history.at(-1)?.state ?? "draft"] ?? []).map((label): Step => ({
+    ...(stillToCome()[history.at(-1)?.state ?? "draft"] ?? []).map((label): Step => ({
       label,
-      detail: "Still to come",
+      detail: t("Still to come"),
       glyph: "more-horizontal",
     })),
   ]
   return (
-    <RowGroup caption="Timeline">
+    <RowGroup caption={t("Timeline")}>
       <View role="list" className="px-4 pt-4">
         {steps.map(({ label, detail, lines, glyph, tone }, index) => (
           <View key={index} role="listitem" accessible className="flex-row gap-3">

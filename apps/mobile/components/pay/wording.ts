@@ -2,58 +2,60 @@ import {
   type ChangedDay,
   type ClaimCategory,
   type ClaimState,
-  formatHours,
-  formatPence,
   MAX_CLAIM_PENCE,
   type PayPeriodState,
   readTypedAmount,
 } from "@cwc/domain"
-import { WAITING_TO_SEND } from "@/components/sync/wording"
+import { waitingToSend } from "@/components/sync/wording"
 import type { StatusTagProps } from "@/components/ui/status-tag"
-import { countOf } from "@/lib/words"
+import { formatHours, formatPence, t } from "@/lib/words"
+import type { Saving } from "@/services/drafts/drafts"
 
 export type PayState = ClaimState | PayPeriodState
 
-export const STATE_TAGS: Record<PayState, StatusTagProps> = {
-  draft: { label: "Draft", tone: "neutral" },
-  submitted: { label: "Submitted", tone: "info" },
-  approved: { label: "Approved", tone: "success" },
-  rejected: { label: "Rejected", tone: "danger" },
-  awaiting: { label: "Awaiting", tone: "warning" },
-  confirmed: { label: "Confirmed", tone: "success" },
-  disputed: { label: "Disputed", tone: "danger" },
-  resolved: { label: "Resolved", tone: "info" },
-  paid: { label: "Paid", tone: "success" },
-  void: { label: "Withdrawn", tone: "neutral" },
-}
+export const stateTags = (): Record<PayState, StatusTagProps> => ({
+  draft: { label: t("Draft"), tone: "neutral" },
+  submitted: { label: t("Submitted"), tone: "info" },
+  approved: { label: t("Approved"), tone: "success" },
+  rejected: { label: t("Rejected"), tone: "danger" },
+  awaiting: { label: t("Awaiting"), tone: "warning" },
+  confirmed: { label: t("Confirmed"), tone: "success" },
+  disputed: { label: t("Disputed"), tone: "danger" },
+  resolved: { label: t("Resolved"), tone: "info" },
+  paid: { label: t("Paid"), tone: "success" },
+  void: { label: t("Withdrawn"), tone: "neutral" },
+})
 
 export function tagOf({ state, queued }: { state: PayState; queued: boolean }): StatusTagProps {
-  return queued ? WAITING_TO_SEND : STATE_TAGS[state]
+  return queued ? waitingToSend() : stateTags()[state]
 }
 
 /** "8 hours" or "7 h 20 min" */
 export function hoursWorked(hours: number): string {
-  return Number.isInteger(hours) ? countOf(hours, "hour") : formatHours(hours)
+  return Number.isInteger(hours) ? t("{{count}} hours", { count: hours }) : formatHours(hours)
 }
 
 export function beforeAndAfter({ before, after }: ChangedDay): string {
-  return `Was ${formatHours(before)}, now ${formatHours(after)}`
+  return t("Was {{before}}, now {{after}}", {
+    before: formatHours(before),
+    after: formatHours(after),
+  })
 }
 
-export const CATEGORY_LABELS: Record<ClaimCategory, string> = {
-  travel: "Travel",
-  tools: "Tools",
-  materials: "Materials",
-  accommodation: "Accommodation",
-  other: "Other",
-}
+export const categoryLabels = (): Record<ClaimCategory, string> => ({
+  travel: t("Travel"),
+  tools: t("Tools"),
+  materials: t("Materials"),
+  accommodation: t("Accommodation"),
+  other: t("Other"),
+})
 
-export const SAVING_WORDS = {
-  untouched: "Saves as you type",
-  saving: "Saving…",
-  saved: "Draft saved on this phone",
-  failed: "Draft not saved",
-}
+export const savingWords = (): Record<Saving["is"] | "untouched", string> => ({
+  untouched: t("Saves as you type"),
+  saving: t("Saving…"),
+  saved: t("Draft saved on this phone"),
+  failed: t("Draft not saved"),
+})
 
 /** Null until what was typed reads as an amount. */
 export function amountOf(typed: string): string | null {
@@ -62,5 +64,5 @@ export function amountOf(typed: string): string | null {
 }
 
 export function amountHint(typed: string): string {
-  return amountOf(typed) ?? `Up to ${formatPence(MAX_CLAIM_PENCE)}`
+  return amountOf(typed) ?? t("Up to {{amount}}", { amount: formatPence(MAX_CLAIM_PENCE) })
 }

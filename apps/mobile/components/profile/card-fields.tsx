@@ -10,6 +10,7 @@ import { Labelled, TextField } from "@/components/ui/text-field"
 import { useAccount } from "@/hooks/use-account"
 import type { CardFormState } from "@/hooks/use-card-form"
 import { useMe } from "@/hooks/use-me"
+import { t } from "@/lib/words"
 import type { CardForm } from "@/services/profile/card-form"
 import type { CardErrors } from "@/services/profile/new-card"
 
@@ -32,17 +33,17 @@ export function CardFields(props: CardFieldsProps): ReactElement {
     <>
       <View className="gap-2">
         <TextField
-          label="Type"
-          placeholder="Such as CSCS"
+          label={t("Type")}
+          placeholder={t("Such as CSCS")}
           autoCorrect={false}
           value={form.type}
           error={errors.type}
-          hint={required.length > 0 ? "Your employer requires:" : null}
+          hint={required.length > 0 ? t("Your employer requires:") : null}
           onChangeText={(type) => change({ type })}
         />
         {required.length > 0 && (
           <ChoiceChips
-            label="Types that your employer requires"
+            label={t("Types that your employer requires")}
             choices={required.map((type) => ({ value: type, label: type }))}
             chosen={form.type}
             onChoose={(type) => change({ type })}
@@ -50,7 +51,7 @@ export function CardFields(props: CardFieldsProps): ReactElement {
         )}
       </View>
       <TextField
-        label="Card number"
+        label={t("Card number")}
         autoCapitalize="characters"
         autoCorrect={false}
         value={form.number}
@@ -58,22 +59,23 @@ export function CardFields(props: CardFieldsProps): ReactElement {
         onChangeText={(number) => change({ number })}
       />
       <DateField
-        label="Expiry date"
+        label={t("Expiry date")}
+        calendarLabel={t("Choose expiry date from a calendar")}
         read={readTypedExpiry}
         value={form.expiry}
         error={errors.expiry}
         onChangeText={(expiry) => change({ expiry })}
       />
-      <Labelled label="Photo" error={photo ? null : (recoveryError ?? errors.photo)}>
+      <Labelled label={t("Photo")} error={photo ? null : (recoveryError ?? errors.photo)}>
         {photo ? (
           <Thumbnail
-            label="Card photo"
+            label={t("Card photo")}
             file={photo}
             onRemove={() => change({ photo: null, photoUrl: undefined })}
           />
         ) : (
           <ActionButton
-            label="Add photo"
+            label={t("Add photo")}
             glyph="camera"
             weight="secondary"
             onPress={() => setIsChoosing(true)}
@@ -82,7 +84,7 @@ export function CardFields(props: CardFieldsProps): ReactElement {
       </Labelled>
       {isChoosing && (
         <SourceSheet
-          title="Photo of the card"
+          title={t("Photo of the card")}
           limit={1}
           beforePick={beginPick}
           onPicked={takePicked}

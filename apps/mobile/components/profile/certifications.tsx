@@ -1,29 +1,29 @@
-import { formatDate } from "@cwc/domain"
 import type { ReactElement } from "react"
 import { NotLoadedRow } from "@/components/records/load-states"
-import { WAITING_TO_SEND } from "@/components/sync/wording"
+import { waitingToSend } from "@/components/sync/wording"
 import { Row, RowGroup } from "@/components/ui/row"
 import { StatusTag, type StatusTagProps } from "@/components/ui/status-tag"
 import { useCertifications } from "@/hooks/use-certifications"
+import { formatDate, t } from "@/lib/words"
 import type { HeldCard } from "@/services/profile/cards"
 
-const TAGS: Record<HeldCard["standing"], StatusTagProps> = {
-  valid: { label: "Valid", tone: "success" },
-  expiring: { label: "Renew soon", tone: "warning" },
-  expired: { label: "Expired", tone: "danger" },
-  replaced: { label: "Replaced", tone: "neutral" },
-}
+const tags = (): Record<HeldCard["standing"], StatusTagProps> => ({
+  valid: { label: t("Valid"), tone: "success" },
+  expiring: { label: t("Renew soon"), tone: "warning" },
+  expired: { label: t("Expired"), tone: "danger" },
+  replaced: { label: t("Replaced"), tone: "neutral" },
+})
 
 export function Certifications({ onOpen }: { onOpen: (clientId: string) => void }): ReactElement {
   const { cards, query } = useCertifications()
   return (
-    <RowGroup caption="Certifications">
+    <RowGroup caption={t("Certifications")}>
       {cards.map(({ clientId, type, number, expiresOn, verified, standing, queued }) => (
         <Row
           key={clientId}
           title={type}
-          detail={`No. ${number}${verified ? " · Verified" : ""}\nExpiry ${formatDate(expiresOn)}`}
-          trailing={<StatusTag {...(queued ? WAITING_TO_SEND : TAGS[standing])} />}
+          detail={`${t("No. {{number}}", { number })}${verified ? ` · ${t("Verified")}` : ""}\n${t("Expiry {{date}}", { date: formatDate(expiresOn) })}`}
+          trailing={<StatusTag {...(queued ? waitingToSend() : tags()[standing])} />}
           onPress={() => onOpen(clientId)}
         />
       ))}
@@ -31,8 +31,8 @@ export function Certifications({ onOpen }: { onOpen: (clientId: string) => void 
       {query.data !== undefined && cards.length === 0 && (
         <Row
           glyph="credit-card"
-          title="No certifications yet"
-          detail="Add your CSCS card and any other tickets."
+          title={t("No certifications yet")}
+          detail={t("Add your CSCS card and any other tickets.")}
         />
       )}
     </RowGroup>

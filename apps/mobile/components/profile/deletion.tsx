@@ -1,4 +1,3 @@
-import { formatInstant } from "@cwc/domain"
 import type { ReactElement } from "react"
 import { ActionButton } from "@/components/ui/action-button"
 import { ConfirmDialog } from "@/components/ui/confirm-dialog"
@@ -6,23 +5,26 @@ import { Notice } from "@/components/ui/notice"
 import { useAccount } from "@/hooks/use-account"
 import { useCancelledDeletion } from "@/hooks/use-cancelled-deletion"
 import { useActions } from "@/hooks/use-queue"
+import { formatInstant, t } from "@/lib/words"
 import { requestDeletion } from "@/services/profile/own-data"
 import { ofKind } from "@/services/queue/action"
 
-const CONSEQUENCES =
-  "This stops you checking in to any site. Your employer carries out the deletion, and may have to keep some records by law."
+const consequences = (): string =>
+  t(
+    "This stops you checking in to any site. Your employer carries out the deletion, and may have to keep some records by law.",
+  )
 
 export function DeletionDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { queue } = useAccount()
   return (
     <ConfirmDialog
-      title="Ask for your data to be deleted?"
-      message={CONSEQUENCES}
+      title={t("Ask for your data to be deleted?")}
+      message={consequences()}
       answers={[
         {
-          label: "Request deletion",
+          label: t("Request deletion"),
           weight: "danger",
-          busyLabel: "Requesting…",
+          busyLabel: t("Requesting…"),
           run: () => requestDeletion(queue).then(onClose),
         },
       ]}
@@ -33,12 +35,14 @@ export function DeletionDialog({ onClose }: { onClose: () => void }): ReactEleme
 
 export function DeletionPending({ requestedAt }: { requestedAt: string }): ReactElement {
   const isQueued = ofKind(useActions(), "requestDeletion").some((action) => !action.refused)
-  const progress = isQueued ? "Waiting to send." : `Requested ${formatInstant(requestedAt)}.`
+  const progress = isQueued
+    ? t("Waiting to send.")
+    : t("Requested {{date}}.", { date: formatInstant(requestedAt) })
   return (
     <Notice
       tone="warning"
-      title="Deletion request pending"
-      detail={`${progress} ${CONSEQUENCES} Speak to them if you change your mind.`}
+      title={t("Deletion request pending")}
+      detail={`${progress} ${consequences()} ${t("Speak to them if you change your mind.")}`}
     />
   )
 }
@@ -49,10 +53,13 @@ export function DeletionCancelled(): ReactElement | null {
   return (
     <Notice
       tone="info"
-      title="Your deletion request was cancelled"
-      detail={`Your employer cancelled it on ${formatInstant(cancellation.cancelledAt)}, and has kept your records. If you didn't agree to this, speak to them or ask again in Profile.`}
+      title={t("Your deletion request was cancelled")}
+      detail={t(
+        "Your employer cancelled it on {{date}}, and has kept your records. If you didn't agree to this, speak to them or ask again in Profile.",
+        { date: formatInstant(cancellation.cancelledAt) },
+      )}
     >
-      <ActionButton label="OK" weight="quiet" onPress={cancellation.acknowledge} />
+      <ActionButton label={t("OK")} weight="quiet" onPress={cancellation.acknowledge} />
     </Notice>
   )
 }

@@ -8,14 +8,15 @@ import { TINT } from "@/components/ui/tone"
 import { useAnnouncement } from "@/hooks/use-announcement"
 import { useCompliance } from "@/hooks/use-certifications"
 import { classes } from "@/lib/classes"
+import { t } from "@/lib/words"
 
-const BADGES: Record<ComplianceStatus, Required<StatusTagProps>> = {
-  compliant: { label: "Compliant", tone: "success", glyph: "check-circle" },
-  expiring: { label: "Expiring", tone: "warning", glyph: "clock" },
-  noncompliant: { label: "Non-compliant", tone: "danger", glyph: "alert-octagon" },
-}
+const badges = (): Record<ComplianceStatus, Required<StatusTagProps>> => ({
+  compliant: { label: t("Compliant"), tone: "success", glyph: "check-circle" },
+  expiring: { label: t("Expiring"), tone: "warning", glyph: "clock" },
+  noncompliant: { label: t("Non-compliant"), tone: "danger", glyph: "alert-octagon" },
+})
 
-const ALL_IN_ORDER = "No card is missing or expiring, and no site RAMS is unsigned."
+const allInOrder = (): string => t("No card is missing or expiring, and no site RAMS is unsigned.")
 
 function initialsOf(fullName: string): string {
   const letters = fullName.split(" ").flatMap((word) => [...word].slice(0, 1))
@@ -24,7 +25,7 @@ function initialsOf(fullName: string): string {
 
 export function Identity({ me }: { me: Worker }): ReactElement {
   const { status, reasons } = useCompliance(me)
-  const { label, tone, glyph } = BADGES[status]
+  const { label, tone, glyph } = badges()[status]
   useAnnouncement(label)
   return (
     <View className="gap-4">
@@ -57,7 +58,7 @@ export function Identity({ me }: { me: Worker }): ReactElement {
             {label}
           </AppText>
         </View>
-        {(reasons.length > 0 ? reasons : [ALL_IN_ORDER]).map((reason) => (
+        {(reasons.length > 0 ? reasons : [allInOrder()]).map((reason) => (
           <AppText key={reason} look="secondary">
             {reason}
           </AppText>

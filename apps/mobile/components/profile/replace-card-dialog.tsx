@@ -1,7 +1,7 @@
-import { formatDate } from "@cwc/domain"
 import type { ReactElement } from "react"
 import { ConfirmDialog } from "@/components/ui/confirm-dialog"
 import { Row, RowGroup } from "@/components/ui/row"
+import { formatDate, t } from "@/lib/words"
 import type { HeldCard } from "@/services/profile/cards"
 
 interface ReplaceCardDialogProps {
@@ -18,12 +18,12 @@ export function ReplaceCardDialog({
 }: ReplaceCardDialogProps): ReactElement {
   return (
     <ConfirmDialog
-      title="Does this replace your other card?"
-      message="If you keep both, the one that expires last is the one that counts."
+      title={t("Does this replace your other card?")}
+      message={t("If you keep both, the one that expires last is the one that counts.")}
       onCancel={onCancel}
       answers={[
-        { label: "Replace it", run: () => onAnswer(sameType.map((card) => card.clientId)) },
-        { label: "Keep both", weight: "secondary", run: () => onAnswer([]) },
+        { label: t("Replace it"), run: () => onAnswer(sameType.map((card) => card.clientId)) },
+        { label: t("Keep both"), weight: "secondary", run: () => onAnswer([]) },
       ]}
     >
       <RowGroup>
@@ -31,7 +31,7 @@ export function ReplaceCardDialog({
           <Row
             key={clientId}
             title={type}
-            detail={`No. ${number} · Expiry ${formatDate(expiresOn)}`}
+            detail={t("No. {{number}} · Expiry {{date}}", { number, date: formatDate(expiresOn) })}
           />
         ))}
       </RowGroup>

@@ -1,8 +1,10 @@
 import { type ReactElement, useState } from "react"
 import { View } from "react-native"
+import { LanguageChoice } from "@/components/language-choice"
 import { RefusedActions } from "@/components/records/refused-actions"
-import { Row, RowGroup } from "@/components/ui/row"
+import { GroupCaption, Row, RowGroup } from "@/components/ui/row"
 import { useMe } from "@/hooks/use-me"
+import { t } from "@/lib/words"
 import { ActivityLogSheet } from "./activity-log-sheet"
 import { DeletionDialog, DeletionPending } from "./deletion"
 import { SignOutDialog } from "./sign-out-dialog"
@@ -15,22 +17,26 @@ export function Settings({ onOpenYourData }: { onOpenYourData: () => void }): Re
     <View className="gap-6">
       <RefusedActions kind="requestDeletion" />
       {me?.deletionRequestedAt && <DeletionPending requestedAt={me.deletionRequestedAt} />}
-      <RowGroup caption="Settings">
+      <View className="gap-2">
+        <GroupCaption>{t("Language")}</GroupCaption>
+        <LanguageChoice />
+      </View>
+      <RowGroup caption={t("Settings")}>
         <Row
           glyph="lock"
-          title="Your data"
-          detail="Who looked at it, and your signed-in phones"
+          title={t("Your data")}
+          detail={t("Who looked at it, and your signed-in phones")}
           onPress={onOpenYourData}
         />
         <Row
           glyph="activity"
-          title="Activity log"
-          detail="To share if something went wrong"
+          title={t("Activity log")}
+          detail={t("To share if something went wrong")}
           onPress={() => setAsking("log")}
         />
         <Row
           glyph="log-out"
-          title="Sign out"
+          title={t("Sign out")}
           detail={me?.email}
           onPress={() => setAsking("sign-out")}
         />
@@ -38,7 +44,7 @@ export function Settings({ onOpenYourData }: { onOpenYourData: () => void }): Re
           <Row
             danger
             glyph="trash-2"
-            title="Request data deletion"
+            title={t("Request data deletion")}
             onPress={() => setAsking("deletion")}
           />
         )}

@@ -4,17 +4,19 @@ import { Notice } from "@/components/ui/notice"
 import { useAccount } from "@/hooks/use-account"
 import { useDrafts } from "@/hooks/use-drafts"
 import { useVisit } from "@/hooks/use-visit"
-import { countOf } from "@/lib/words"
+import { t } from "@/lib/words"
 import { checkOutByHand } from "@/services/attendance/attendance"
 import { type Visit, whileOnSite } from "@/services/attendance/visit"
 import { syncBeforeLeaving } from "@/services/profile/leaving"
 import { signOut } from "@/services/session/session"
 
-const CHECK_IN_UNSENT =
-  "Your check-in hasn't been sent, so you are not on the fire roll call. If you are staying on site, stay signed in until it has gone."
+const checkInUnsent = (): string =>
+  t(
+    "Your check-in hasn't been sent, so you are not on the fire roll call. If you are staying on site, stay signed in until it has gone.",
+  )
 
 function signingOut(label: string, run: DialogAnswer["run"]): DialogAnswer {
-  return { label, run, weight: "danger", busyLabel: "Signing out…" }
+  return { label, run, weight: "danger", busyLabel: t("Signing out…") }
 }
 
 /** Offers check-out, tries to sync, and warns of whatever is still unsent. */
@@ -28,27 +30,29 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElemen
   async function leave(visitToEnd: Visit | null): Promise<void> {
     if (visitToEnd) await checkOutByHand(attendance, visitToEnd)
     const left = await syncBeforeLeaving(queue)
-    if (drafts.length > 0) left.push(countOf(drafts.length, "draft claim"))
+    if (drafts.length > 0) left.push(t("{{count}} draft claims", { count: drafts.length }))
     if (left.length > 0) setUnsent(left)
     else await signOut()
   }
 
-  const dialog = { cancelLabel: "Stay signed in", onCancel: onClose }
+  const dialog = { cancelLabel: t("Stay signed in"), onCancel: onClose }
 
   if (unsent.length > 0) {
     return (
       <ConfirmDialog
         {...dialog}
         favoursCancel
-        title="Not everything has been sent"
-        message="This stays on the phone, hidden from anyone else. Your employer won't get it until you sign in here again."
-        answers={[signingOut("Sign out anyway", signOut)]}
+        title={t("Not everything has been sent")}
+        message={t(
+          "This stays on the phone, hidden from anyone else. Your employer won't get it until you sign in here again.",
+        )}
+        answers={[signingOut(t("Sign out anyway"), signOut)]}
       >
-        {isCheckInUnsent && <Notice tone="danger" title={CHECK_IN_UNSENT} />}
+        {isCheckInUnsent && <Notice tone="danger" title={checkInUnsent()} />}
         <Notice
           tone="warning"
           glyph="upload-cloud"
-          title="Still on this phone"
+          title={t("Still on this phone")}
           detail={unsent.join("\n")}
         />
       </ConfirmDialog>
@@ -58,15 +62,17 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElemen
     return (
       <ConfirmDialog
         {...dialog}
-        title={`You are on site at ${visit.siteName}`}
+        title={t("You are on site at {{siteName}}", { siteName: visit.siteName })}
         message={
           isCheckInUnsent
-            ? CHECK_IN_UNSENT
-            : "Signing out of the app doesn't take you off the fire roll call. If you are leaving, check out first."
+            ? checkInUnsent()
+            : t(
+                "Signing out of the app doesn't take you off the fire roll call. If you are leaving, check out first.",
+              )
         }
         answers={[
-          { ...signingOut("Check out and sign out", () => leave(visit)), weight: "main" },
-          signingOut("Sign out only", () => leave(null)),
+          { ...signingOut(t("Check out and sign out"), () => leave(visit)), weight: "main" },
+          signingOut(t("Sign out only"), () => leave(null)),
         ]}
       />
     )
@@ -74,9 +80,11 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElemen
   return (
     <ConfirmDialog
       {...dialog}
-      title="Sign out?"
-      message="Your records are removed from this phone. To sign in again you need signal and a code sent to your e-mail."
-      answers={[signingOut("Sign out", () => leave(null))]}
+      title={t("Sign out?")}
+      message={t(
+        "Your records are removed from this phone. To sign in again you need signal and a code sent to your e-mail.",
+      )}
+      answers={[signingOut(t("Sign out"), () => leave(null))]}
     />
   )
 }

@@ -1,20 +1,21 @@
-import { formatInstant } from "@cwc/domain"
 import type { ReactElement } from "react"
 import { stampedCopyRoute, stampProgress } from "@/components/documents/stamp"
 import { NotLoadedRow } from "@/components/records/load-states"
+import type { FullStateProps } from "@/components/ui/full-state"
 import { Row, RowGroup } from "@/components/ui/row"
 import { StatusTag } from "@/components/ui/status-tag"
 import { useSigningHistory } from "@/hooks/use-signing-history"
+import { formatInstant, t } from "@/lib/words"
 import type { StackRoutes } from "@/navigation/routes"
 import type { Signing } from "@/services/documents/signing"
 
 const RECENT_COUNT = 3
 
-export const NOTHING_SIGNED = {
+export const nothingSigned = (): FullStateProps => ({
   glyph: "edit-3",
-  title: "Nothing signed yet",
-  sentence: "Check-in declarations and documents appear here once you sign them.",
-} as const
+  title: t("Nothing signed yet"),
+  sentence: t("Check-in declarations and documents appear here once you sign them."),
+})
 
 interface Opens {
   onOpen: (file: StackRoutes["File"]) => void
@@ -28,7 +29,7 @@ export function SigningRow({ signing, onOpen }: Opens & { signing: Signing }): R
     <Row
       glyph={isDocument ? "file-text" : "shield"}
       title={title}
-      detail={`${isDocument ? `Version ${signing.version}` : "Declaration"} · ${formatInstant(signedAt)}`}
+      detail={`${isDocument ? t("Version {{version}}", { version: signing.version }) : t("Declaration")} · ${formatInstant(signedAt)}`}
       trailing={progress && <StatusTag {...progress} />}
       onPress={
         isDocument && stampedCopyUrl
@@ -44,16 +45,16 @@ export function RecentSignings({
   onSeeAll,
 }: Opens & { onSeeAll: () => void }): ReactElement {
   const { signings, query } = useSigningHistory()
-  const { glyph, title, sentence } = NOTHING_SIGNED
+  const { glyph, title, sentence } = nothingSigned()
   return (
-    <RowGroup caption="Signing history">
+    <RowGroup caption={t("Signing history")}>
       {signings.slice(0, RECENT_COUNT).map((signing) => (
         <SigningRow key={signing.id} signing={signing} onOpen={onOpen} />
       ))}
       {!query.data && <NotLoadedRow query={query} />}
       {query.data && signings.length === 0 && <Row glyph={glyph} title={title} detail={sentence} />}
       {signings.length > RECENT_COUNT && (
-        <Row glyph="list" title="All signing history" onPress={onSeeAll} />
+        <Row glyph="list" title={t("All signing history")} onPress={onSeeAll} />
       )}
     </RowGroup>
   )

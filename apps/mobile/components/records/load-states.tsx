@@ -9,7 +9,7 @@ import { Glyph } from "@/components/ui/glyph"
 import { LoadingRows } from "@/components/ui/loading-rows"
 import { Row } from "@/components/ui/row"
 import { useNow } from "@/hooks/use-now"
-import { lastUpdated } from "@/lib/words"
+import { messageOf, t, whenItWas } from "@/lib/words"
 import { ApiFailure } from "@/services/api/failure"
 
 export type Loading = Pick<UseQueryResult, "data" | "error" | "dataUpdatedAt" | "refetch">
@@ -25,22 +25,32 @@ export function NotLoaded({ query }: { query: Loading }): ReactElement {
     ? ({
         glyph: "cloud-off",
         tone: "warning",
-        title: "No connection",
-        sentence: "This isn't on your phone yet. It will load when you have signal.",
+        title: t("No connection"),
+        sentence: t("This isn't on your phone yet. It will load when you have signal."),
       } as const)
     : ({
         glyph: "alert-octagon",
         tone: "danger",
-        title: "This didn't load",
-        sentence: error.message,
+        title: t("This didn't load"),
+        sentence: messageOf(error),
       } as const)
   return (
     <View className="grow px-4">
       <FullState {...state}>
-        <ActionButton label="Try again" weight="secondary" onPress={() => void refetch()} />
+        <ActionButton label={t("Try again")} weight="secondary" onPress={() => void refetch()} />
       </FullState>
     </View>
   )
+}
+
+function savedCopyWords(error: Error, when: string | null): string {
+  if (isOffline(error))
+    return when
+      ? t("No connection, last updated {{when}}.", { when })
+      : t("No connection, showing only what is on this phone.")
+  return when
+    ? t("Couldn't refresh, last updated {{when}}.", { when })
+    : t("Couldn't refresh, showing only what is on this phone.")
 }
 
 interface SavedCopyLineProps {
@@ -54,13 +64,14 @@ export function SavedCopyLine({ query, reassurance }: SavedCopyLineProps): React
   const { data, error, dataUpdatedAt } = query
   const now = useNow(MINUTE_MS)
   if (!error) return null
-  const cause = isOffline(error) ? "No connection" : "Couldn't refresh"
-  const shown = data ? lastUpdated(dataUpdatedAt, now) : "showing only what is on this phone"
+
   return (
     <View role="status" className="flex-row items-center gap-2 px-4 py-1">
       <Glyph name="cloud-off" size={16} tone="muted" />
       <View className="flex-1">
-        <AppText look="secondary" tone="muted">{`${cause}, ${shown}.`}</AppText>
+        <AppText look="secondary" tone="muted">
+          {savedCopyWords(error, data ? whenItWas(dataUpdatedAt, now) : null)}
+        </AppText>
         {reassurance ? (
           <AppText look="secondary" className="font-medium">
             {reassurance}
@@ -77,8 +88,8 @@ export function NotLoadedRow({ query: { error, refetch } }: { query: Loading }):
   return (
     <Row
       glyph={isOffline(error) ? "cloud-off" : "alert-octagon"}
-      title="Not loaded. Try again"
-      detail={error.message}
+      title={t("Not loaded. Try again")}
+      detail={messageOf(error)}
       onPress={() => void refetch()}
     />
   )

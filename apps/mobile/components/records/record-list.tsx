@@ -7,6 +7,7 @@ import { Notice } from "@/components/ui/notice"
 import { GroupCaption, RowRule } from "@/components/ui/row"
 import type { OlderPages } from "@/hooks/use-history"
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh"
+import { t } from "@/lib/words"
 import { type Loading, NotLoaded, SavedCopyLine } from "./load-states"
 
 export interface RecordSection<Item> {
@@ -31,9 +32,9 @@ function ShowOlder({ older }: { older: OlderPages }): ReactElement {
     <View className="gap-2 px-4 pt-2">
       {older.error && <Notice tone="warning" title={older.error} />}
       <ActionButton
-        label="Show older"
+        label={t("Show older")}
         weight="secondary"
-        busyLabel={older.busy && "Loading…"}
+        busyLabel={older.busy && t("Loading…")}
         onPress={older.show}
       />
     </View>

@@ -4,6 +4,7 @@ import { Notice } from "@/components/ui/notice"
 import { useAccount } from "@/hooks/use-account"
 import { useActions } from "@/hooks/use-queue"
 import { useTask } from "@/hooks/use-task"
+import { retell, t } from "@/lib/words"
 import { type Action, type ActionKind, ofKind } from "@/services/queue/action"
 import { labelOf } from "@/services/queue/action-kinds"
 
@@ -27,14 +28,17 @@ export function RefusedActions<Kind extends ActionKind>({
       <Notice
         key={action.clientId}
         tone="danger"
-        title={`Not accepted: ${labelOf(action)}`}
-        detail={action.lastError}
+        title={t("Not accepted: {{action}}", { action: labelOf(action) })}
+        detail={retell(action.lastError)}
       >
         {onCorrect && (
-          <ActionButton label="Correct and resend" onPress={() => onCorrect(action.clientId)} />
+          <ActionButton
+            label={t("Correct and resend")}
+            onPress={() => onCorrect(action.clientId)}
+          />
         )}
         <ActionButton
-          label="Dismiss"
+          label={t("Dismiss")}
           weight="quiet"
           onPress={() => dismissing.run(() => queue.dismiss(action.clientId))}
         />

@@ -9,6 +9,7 @@ import { useAccount } from "@/hooks/use-account"
 import { useActions } from "@/hooks/use-queue"
 import { useTask } from "@/hooks/use-task"
 import { usePolledVisit } from "@/hooks/use-visit"
+import { t } from "@/lib/words"
 import { whileOnSite } from "@/services/attendance/visit"
 import { ofKind } from "@/services/queue/action"
 import { type AlertWords, refusalWords, removalWords } from "./alert-words"
@@ -47,7 +48,7 @@ export function WithRollCallAlerts({ children }: { children: ReactNode }): React
           </ScrollView>
           <DoubleTapGuard key={alert.id}>
             <ActionButton
-              label="I understand"
+              label={t("I understand")}
               className="min-h-12"
               onPress={() => acknowledging.run(alert.acknowledge)}
             />

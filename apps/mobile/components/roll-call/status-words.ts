@@ -1,6 +1,6 @@
-import { formatRecent } from "@cwc/domain"
 import type { GlyphName } from "@/components/ui/glyph"
 import type { StatusTone } from "@/components/ui/tone"
+import { formatRecent, t } from "@/lib/words"
 import { rollCallStanding, type Visit } from "@/services/attendance/visit"
 
 export interface StatusWords {
@@ -17,24 +17,24 @@ export function rollCallWords(visit: Visit, heardAt: number, now: number): Statu
       return {
         tone: "warning",
         glyph: "cloud-off",
-        note: "Saved on this phone, not on the fire roll call yet",
-        advice: "Keep the app open until this turns green.",
+        note: t("Saved on this phone, not on the fire roll call yet"),
+        advice: t("Keep the app open until this turns green."),
       }
     case "unconfirmed":
       return {
         tone: "warning",
         glyph: "clock",
-        note: `Fire roll call last confirmed ${formatRecent(heardAt, now)}`,
-        advice: "That may have changed since. This phone checks again when it has signal.",
+        note: t("Fire roll call last confirmed {{time}}", { time: formatRecent(heardAt, now) }),
+        advice: t("That may have changed since. This phone checks again when it has signal."),
       }
     case "confirmed":
       return {
         tone: "success",
         glyph: "check-circle",
-        note: "On the fire roll call",
+        note: t("On the fire roll call"),
         advice:
           visit.checkInSource === "entered"
-            ? "Someone else signed you in. Scan the gate code to sign your declaration."
+            ? t("Someone else signed you in. Scan the gate code to sign your declaration.")
             : undefined,
       }
   }

@@ -1,4 +1,3 @@
-import { formatRecent } from "@cwc/domain"
 import { type ReactElement, useEffect, useEffectEvent } from "react"
 import { rollCallWords } from "@/components/roll-call/status-words"
 import { ActionButton } from "@/components/ui/action-button"
@@ -7,6 +6,7 @@ import { Notice } from "@/components/ui/notice"
 import { Page, PageScroll } from "@/components/ui/page"
 import { useNow } from "@/hooks/use-now"
 import { useVisit } from "@/hooks/use-visit"
+import { formatRecent, t } from "@/lib/words"
 import { type Visit, whileOnSite } from "@/services/attendance/visit"
 
 interface AlreadyOnSiteProps {
@@ -36,18 +36,21 @@ export function AlreadyOnSite({
   const { tone, glyph, note, advice } = rollCallWords(open, latest.query.dataUpdatedAt, now)
   const footer = (
     <>
-      <ActionButton label="Check in again" weight="secondary" onPress={onCheckInAgain} />
-      <ActionButton label="Done" onPress={onDone} />
+      <ActionButton label={t("Check in again")} weight="secondary" onPress={onCheckInAgain} />
+      <ActionButton label={t("Done")} onPress={onDone} />
     </>
   )
   return (
-    <Page title="Scan" onBack={onDone} footer={footer}>
+    <Page title={t("Scan")} onBack={onDone} footer={footer}>
       <PageScroll>
         <FullState
           glyph={glyph}
           tone={tone}
-          title="Already on site"
-          sentence={`You have been checked in at ${siteName} since ${formatRecent(checkInAt, now)}.`}
+          title={t("Already on site")}
+          sentence={t("You have been checked in at {{siteName}} since {{time}}.", {
+            siteName,
+            time: formatRecent(checkInAt, now),
+          })}
         >
           <Notice tone={tone} title={note} detail={advice} />
         </FullState>

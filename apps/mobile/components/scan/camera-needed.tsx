@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react"
 import { ActionButton } from "@/components/ui/action-button"
 import { FullState } from "@/components/ui/full-state"
 import { Page, PageScroll } from "@/components/ui/page"
+import { t } from "@/lib/words"
 import { openAppSettings } from "@/services/device/settings"
 
 interface CameraNeededProps {
@@ -12,7 +13,8 @@ interface CameraNeededProps {
   children: ReactNode
 }
 
-const WHY = "The camera reads the QR code at the site gate. Scanning keeps no pictures."
+const why = (): string =>
+  t("The camera reads the QR code at the site gate. Scanning keeps no pictures.")
 
 export function CameraNeeded({
   cause,
@@ -21,19 +23,19 @@ export function CameraNeeded({
   children,
 }: CameraNeededProps): ReactElement {
   const failed = cause === "failed"
-  const where = openAppSettings ? "" : " Allow it in your browser's site settings."
+  const where = openAppSettings ? "" : ` ${t("Allow it in your browser's site settings.")}`
   return (
     <Page
-      title="Scan"
+      title={t("Scan")}
       onBack={onBack}
       footer={
         <>
           {cause !== "blocked" && (
-            <ActionButton label={failed ? "Try again" : "Allow camera"} onPress={onRetry} />
+            <ActionButton label={failed ? t("Try again") : t("Allow camera")} onPress={onRetry} />
           )}
           {openAppSettings && !failed && (
             <ActionButton
-              label="Open settings"
+              label={t("Open settings")}
               weight={cause === "blocked" ? "main" : "secondary"}
               onPress={openAppSettings}
             />
@@ -46,8 +48,10 @@ export function CameraNeeded({
         <FullState
           glyph="camera-off"
           tone="warning"
-          title={failed ? "The camera didn't start" : "Camera access is needed"}
-          sentence={failed ? "Close any other app that is using it, then try again." : WHY + where}
+          title={failed ? t("The camera didn't start") : t("Camera access is needed")}
+          sentence={
+            failed ? t("Close any other app that is using it, then try again.") : why() + where
+          }
         />
       </PageScroll>
     </Page>

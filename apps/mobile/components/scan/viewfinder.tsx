@@ -10,6 +10,7 @@ import { RoundButton } from "@/components/ui/round-button"
 import { useAnnouncement } from "@/hooks/use-announcement"
 import type { ScanState } from "@/hooks/use-gate-scanner"
 import { classes } from "@/lib/classes"
+import { t } from "@/lib/words"
 
 const CORNERS =
   "M2 22V10a8 8 0 0 1 8-8h12M78 2h12a8 8 0 0 1 8 8v12M98 78v12a8 8 0 0 1-8 8H78M22 98H10a8 8 0 0 1-8-8V78"
@@ -27,7 +28,7 @@ function HintPill({ state }: { state: ScanState }): ReactElement {
   const rejection = state.is === "rejected" ? state : null
   const hint =
     rejection?.message ??
-    (state.is === "checking" ? "Checking the code…" : "Point at the code on the site gate")
+    (state.is === "checking" ? t("Checking the code…") : t("Point at the code on the site gate"))
   useAnnouncement(hint)
   return (
     <View
@@ -79,14 +80,14 @@ export function Viewfinder({
       >
         <View className="flex-row justify-between">
           <RoundButton
-            label="Close"
+            label={t("Close")}
             glyph="x"
             tone="onCamera"
             className="size-14 bg-scrim"
             onPress={onClose}
           />
           <RoundButton
-            label={torch ? "Turn torch off" : "Turn torch on"}
+            label={torch ? t("Turn torch off") : t("Turn torch on")}
             glyph={torch ? "zap" : "zap-off"}
             tone={torch ? "onPaper" : "onCamera"}
             className={classes("size-14", torch ? "bg-paper" : "bg-scrim")}

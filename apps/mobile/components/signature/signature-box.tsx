@@ -5,6 +5,7 @@ import type { Drawing } from "@/components/device/signature-types"
 import { ActionButton } from "@/components/ui/action-button"
 import { AppText } from "@/components/ui/app-text"
 import { judgeMark, type Mark } from "@/lib/signature"
+import { t } from "@/lib/words"
 
 interface SignatureBoxProps {
   /** The picture once the mark counts as a signature; null until then, and after Clear. */
@@ -13,10 +14,10 @@ interface SignatureBoxProps {
   onDrawingChange: (drawing: boolean) => void
 }
 
-const OBJECTIONS = {
-  "too-small": "That's too small. Sign your name.",
-  swipe: "A line isn't a signature. Sign your name.",
-}
+const objections = (): Record<Exclude<Mark, "signature">, string> => ({
+  "too-small": t("That's too small. Sign your name."),
+  swipe: t("A line isn't a signature. Sign your name."),
+})
 
 export function SignatureBox({ onChange, onDrawingChange }: SignatureBoxProps): ReactElement {
   const [sheetNumber, setSheetNumber] = useState(0)
@@ -40,15 +41,15 @@ export function SignatureBox({ onChange, onDrawingChange }: SignatureBoxProps): 
       <View className="flex-row flex-wrap items-center justify-between pl-4">
         {mark && mark !== "signature" ? (
           <AppText role="alert" look="secondary" tone="danger" className="shrink grow basis-32">
-            {OBJECTIONS[mark]}
+            {objections()[mark]}
           </AppText>
         ) : (
           <AppText look="caption" tone="muted">
-            Sign here
+            {t("Sign here")}
           </AppText>
         )}
         <ActionButton
-          label="Clear"
+          label={t("Clear")}
           glyph="rotate-ccw"
           weight="quiet"
           disabled={!mark}

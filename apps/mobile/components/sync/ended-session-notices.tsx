@@ -1,8 +1,9 @@
-import { formatRecent, MINUTE_MS } from "@cwc/domain"
+import { MINUTE_MS } from "@cwc/domain"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 import { Notice } from "@/components/ui/notice"
 import { useNow } from "@/hooks/use-now"
+import { formatRecent, t } from "@/lib/words"
 import type { EndedSession } from "@/services/session/ended-session"
 
 /** The server doesn't say why it ended a sign-in, so this promises nothing about the next one. */
@@ -12,34 +13,45 @@ export function EndedSessionNotices({
   unsent,
 }: EndedSession): ReactElement {
   const now = useNow(MINUTE_MS)
-  const employer = employerName ?? "your employer"
+  const employer = employerName ?? t("your employer")
   const list = unsent.map(({ label, createdAt }) => `${label}, ${formatRecent(createdAt, now)}`)
   return (
     <View className="gap-2">
       {rollCall === "not-on-it" && (
         <Notice
           tone="danger"
-          title="You are not on the fire roll call"
-          detail="If you are on site, tell the site manager now."
+          title={t("You are not on the fire roll call")}
+          detail={t("If you are on site, tell the site manager now.")}
         />
       )}
       {rollCall === "was-on-it" && (
         <Notice
           tone="warning"
-          title="This phone can't confirm that you are on the fire roll call"
-          detail="Ask the site manager to check, and tell them when you leave."
+          title={t("This phone can't confirm that you are on the fire roll call")}
+          detail={t("Ask the site manager to check, and tell them when you leave.")}
         />
       )}
       {list.length > 0 && (
-        <Notice tone="warning" glyph="upload-cloud" title="Not sent" detail={list.join("\n")} />
+        <Notice
+          tone="warning"
+          glyph="upload-cloud"
+          title={t("Not sent")}
+          detail={list.join("\n")}
+        />
       )}
       <Notice
         tone="warning"
-        title="Please sign in again"
+        title={t("Please sign in again")}
         detail={
           list.length > 0
-            ? `If you can't, your access may have ended, and then what is listed above can never be sent. Tell your site manager or ${employer}.`
-            : `If you can't, your access may have ended. Ask your site manager or ${employer}.`
+            ? t(
+                "If you can't, your access may have ended, and then what is listed above can never be sent. Tell your site manager or {{employer}}.",
+                { employer },
+              )
+            : t(
+                "If you can't, your access may have ended. Ask your site manager or {{employer}}.",
+                { employer },
+              )
         }
       />
     </View>

@@ -5,7 +5,7 @@ import { StatusTag, type StatusTagProps } from "@/components/ui/status-tag"
 import { useAccount } from "@/hooks/use-account"
 import { useNow } from "@/hooks/use-now"
 import { useActions } from "@/hooks/use-queue"
-import { countOf } from "@/lib/words"
+import { t } from "@/lib/words"
 import { isRecent } from "@/services/attendance/visit"
 import { SyncSheet } from "./sync-sheet"
 
@@ -19,14 +19,26 @@ export function SyncPill({ heardAt }: { heardAt: number }): ReactElement {
 
   const tags: StatusTagProps[] = []
   if (queued > 0)
-    tags.push({ label: countOf(queued, "queued action"), tone: "warning", glyph: "upload-cloud" })
+    tags.push({
+      label: t("{{count}} queued actions", { count: queued }),
+      tone: "warning",
+      glyph: "upload-cloud",
+    })
   if (refused > 0)
-    tags.push({ label: `${refused} not accepted`, tone: "danger", glyph: "alert-octagon" })
+    tags.push({
+      label: t("{{count}} not accepted", { count: refused }),
+      tone: "danger",
+      glyph: "alert-octagon",
+    })
   if (unreadable > 0)
-    tags.push({ label: `${unreadable} unreadable`, tone: "danger", glyph: "help-circle" })
+    tags.push({
+      label: t("{{count}} unreadable", { count: unreadable }),
+      tone: "danger",
+      glyph: "help-circle",
+    })
   if (tags.length === 0)
     tags.push({
-      label: "All synced",
+      label: t("All synced"),
       tone: isRecent(heardAt, now) ? "success" : "neutral",
       glyph: "check",
     })
@@ -36,7 +48,7 @@ export function SyncPill({ heardAt }: { heardAt: number }): ReactElement {
       <Pressable
         role="button"
         aria-live="polite"
-        accessibilityHint="Shows what is waiting to be sent"
+        accessibilityHint={t("Shows what is waiting to be sent")}
         onPress={() => setIsOpen(true)}
         className="min-h-12 max-w-full flex-row flex-wrap content-center justify-center gap-2 self-center active:opacity-60"
       >

@@ -1,9 +1,11 @@
 import type { StatusTagProps } from "@/components/ui/status-tag"
+import { t } from "@/lib/words"
 
-export const WAITING_TO_SEND: StatusTagProps = {
-  label: "Waiting to send",
+export const waitingToSend = (): StatusTagProps => ({
+  label: t("Waiting to send"),
   tone: "warning",
   glyph: "upload-cloud",
-}
+})
 
-export const QUEUED_SENTENCE = "Saved on this phone. It sends by itself when there is signal."
+export const queuedSentence = (): string =>
+  t("Saved on this phone. It sends by itself when there is signal.")

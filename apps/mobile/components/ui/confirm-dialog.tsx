@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "
 import { Keyboard, Platform, ScrollView, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { useTask } from "@/hooks/use-task"
+import { t } from "@/lib/words"
 import { ActionButton, type ActionButtonProps } from "./action-button"
 import { DoubleTapGuard } from "./double-tap-guard"
 import { Notice } from "./notice"
@@ -35,7 +36,7 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
     title,
     message,
     answers,
-    cancelLabel = "Cancel",
+    cancelLabel = t("Cancel"),
     favoursCancel,
     onCancel,
     children,

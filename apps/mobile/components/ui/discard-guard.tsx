@@ -1,5 +1,6 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native"
 import { type ReactElement, useState } from "react"
+import { t } from "@/lib/words"
 import { ConfirmDialog } from "./confirm-dialog"
 
 interface DiscardGuardProps {
@@ -11,8 +12,8 @@ interface DiscardGuardProps {
 /** While `active`, asks before its screen is left, by whichever button or gesture. */
 export function DiscardGuard({
   active,
-  title = "Discard what you entered?",
-  message = "It hasn't been sent.",
+  title = t("Discard what you entered?"),
+  message = t("It hasn't been sent."),
 }: DiscardGuardProps): ReactElement | null {
   const navigation = useNavigation()
   const [leaving, setLeaving] = useState<NavigationAction | null>(null)
@@ -23,10 +24,10 @@ export function DiscardGuard({
       title={title}
       message={message}
       favoursCancel
-      cancelLabel="Keep editing"
+      cancelLabel={t("Keep editing")}
       onCancel={() => setLeaving(null)}
       answers={[
-        { label: "Discard", weight: "danger", run: async () => navigation.dispatch(leaving) },
+        { label: t("Discard"), weight: "danger", run: async () => navigation.dispatch(leaving) },
       ]}
     />
   )

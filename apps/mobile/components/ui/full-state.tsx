@@ -5,7 +5,7 @@ import { AppText } from "./app-text"
 import { Glyph, type GlyphName } from "./glyph"
 import { type StatusTone, TINT } from "./tone"
 
-interface FullStateProps {
+export interface FullStateProps {
   glyph: GlyphName
   tone?: StatusTone
   title: string

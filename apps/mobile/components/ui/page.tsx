@@ -2,6 +2,7 @@ import { createContext, type ReactElement, type ReactNode, type Ref, use } from 
 import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { classes } from "@/lib/classes"
+import { t } from "@/lib/words"
 import { AppText } from "./app-text"
 import { RoundButton } from "./round-button"
 
@@ -31,7 +32,7 @@ function PageHeader({
   return (
     <View className="min-h-14 flex-row items-center px-1 pt-2 pb-1">
       <View className="w-12">
-        {onBack && <RoundButton label="Back" glyph="arrow-left" onPress={onBack} />}
+        {onBack && <RoundButton label={t("Back")} glyph="arrow-left" onPress={onBack} />}
       </View>
       <View className="flex-1">
         <AppText

@@ -2,21 +2,22 @@ import { type ReactElement, useEffect, useState } from "react"
 import { Animated, Platform, Pressable, View } from "react-native"
 import { haptics } from "@/services/device/haptics"
 import { AppText } from "./app-text"
+import type { Choice } from "./choice-chips"
 
-interface PillTabsProps<Label extends string> {
-  labels: readonly Label[]
-  chosen: Label
-  onChoose: (label: Label) => void
+interface PillTabsProps<Value extends string> {
+  tabs: readonly Choice<Value>[]
+  chosen: Value
+  onChoose: (value: Value) => void
 }
 
 const SLIDE_MS = 180
 
-export function PillTabs<Label extends string>(props: PillTabsProps<Label>): ReactElement {
-  const { labels, chosen, onChoose } = props
-  const index = labels.indexOf(chosen)
+export function PillTabs<Value extends string>(props: PillTabsProps<Value>): ReactElement {
+  const { tabs, chosen, onChoose } = props
+  const index = tabs.findIndex(({ value }) => value === chosen)
   const [position] = useState(() => new Animated.Value(index))
   const [trackWidth, setTrackWidth] = useState(0)
-  const width = trackWidth / labels.length
+  const width = trackWidth / tabs.length
 
   useEffect(() => {
     const useNativeDriver = Platform.OS !== "web"
@@ -40,20 +41,20 @@ export function PillTabs<Label extends string>(props: PillTabsProps<Label>): Rea
       >
         <View className="m-1 flex-1 rounded-full border border-outline bg-background" />
       </Animated.View>
-      {labels.map((label) => (
+      {tabs.map(({ value, label }) => (
         <Pressable
-          key={label}
+          key={value}
           role="tab"
-          aria-selected={label === chosen}
+          aria-selected={value === chosen}
           className="min-h-12 flex-1 items-center justify-center py-2 active:opacity-60"
           onPress={() => {
             haptics.tick()
-            onChoose(label)
+            onChoose(value)
           }}
         >
           <AppText
             look="secondary"
-            tone={label === chosen ? "neutral" : "muted"}
+            tone={value === chosen ? "neutral" : "muted"}
             className="max-w-full text-center font-semibold"
           >
             {label}

@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useEffect } from "react"
 import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { t } from "@/lib/words"
 import { AppText } from "./app-text"
 import { DoubleTapGuard, GuardedPressable } from "./double-tap-guard"
 import { RoundButton } from "./round-button"
@@ -46,7 +47,7 @@ export function Sheet({
               <AppText role="heading" aria-level={2} look="heading" className="flex-1">
                 {title}
               </AppText>
-              <RoundButton label="Close" glyph="x" onPress={onClose} />
+              <RoundButton label={t("Close")} glyph="x" onPress={onClose} />
             </View>
             <ScrollView
               tabIndex={0}

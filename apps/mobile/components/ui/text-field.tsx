@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react"
 import { TextInput, type TextInputProps, View } from "react-native"
 import { useAnnouncement } from "@/hooks/use-announcement"
 import { classes } from "@/lib/classes"
+import { retell } from "@/lib/words"
 import { AppText } from "./app-text"
 
 interface LabelledProps {
@@ -12,7 +13,8 @@ interface LabelledProps {
 }
 
 /** A form control under its label, with its error, or else its hint, beside it. */
-export function Labelled({ label, error, hint, children }: LabelledProps): ReactElement {
+export function Labelled({ label, error: message, hint, children }: LabelledProps): ReactElement {
+  const error = retell(message)
   useAnnouncement(error)
   return (
     <View className="gap-2">

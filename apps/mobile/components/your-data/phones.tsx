@@ -1,4 +1,4 @@
-import { formatDate, formatInstant, londonDate, type Phone, type PhoneKind } from "@cwc/domain"
+import { londonDate, type Phone, type PhoneKind } from "@cwc/domain"
 import { type ReactElement, useState } from "react"
 import { NotLoadedRow } from "@/components/records/load-states"
 import { ActionButton } from "@/components/ui/action-button"
@@ -7,20 +7,21 @@ import { ConfirmDialog } from "@/components/ui/confirm-dialog"
 import { Row, RowGroup } from "@/components/ui/row"
 import { StatusTag } from "@/components/ui/status-tag"
 import { usePhones } from "@/hooks/use-own-data"
+import { formatDate, formatInstant, t } from "@/lib/words"
 
-const NAMES: Record<PhoneKind, string> = {
-  android_app: "Android phone",
+const names = (): Record<PhoneKind, string> => ({
+  android_app: t("Android phone"),
   iphone_app: "iPhone",
-  android_browser: "Browser on Android",
-  iphone_browser: "Browser on iPhone",
-  other_browser: "Browser on a computer or tablet",
-  unknown: "Phone",
-}
+  android_browser: t("Browser on Android"),
+  iphone_browser: t("Browser on iPhone"),
+  other_browser: t("Browser on a computer or tablet"),
+  unknown: t("Phone"),
+})
 
 function datesOf({ signedInAt, lastUsedAt, current }: Phone): string {
   return [
-    signedInAt && `Signed in ${formatInstant(signedInAt)}`,
-    !current && `Last used ${formatDate(londonDate(lastUsedAt))}`,
+    signedInAt && t("Signed in {{date}}", { date: formatInstant(signedInAt) }),
+    !current && t("Last used {{date}}", { date: formatDate(londonDate(lastUsedAt)) }),
   ]
     .filter(Boolean)
     .join("\n")
@@ -32,19 +33,19 @@ export function SignedInPhones(): ReactElement {
   const close = (): void => setLost(null)
   return (
     <>
-      <RowGroup caption="Signed-in phones">
+      <RowGroup caption={t("Signed-in phones")}>
         {query.data?.items.map((phone) => (
           <Row
             key={phone.id}
             glyph="smartphone"
-            title={NAMES[phone.kind]}
+            title={names()[phone.kind]}
             detail={datesOf(phone)}
             trailing={
               phone.current ? (
-                <StatusTag tone="neutral" label="This phone" />
+                <StatusTag tone="neutral" label={t("This phone")} />
               ) : (
                 <ActionButton
-                  label="Sign it out"
+                  label={t("Sign it out")}
                   weight="secondary"
                   onPress={() => setLost(phone)}
                 />
@@ -55,19 +56,21 @@ export function SignedInPhones(): ReactElement {
       </RowGroup>
       {lost && (
         <ConfirmDialog
-          title="Sign that phone out?"
-          message="It can no longer check in or sign as you. Anything that it hasn't sent stays on it until you sign in there again."
+          title={t("Sign that phone out?")}
+          message={t(
+            "It can no longer check in or sign as you. Anything that it hasn't sent stays on it until you sign in there again.",
+          )}
           answers={[
             {
-              label: "Sign it out",
+              label: t("Sign it out"),
               weight: "danger",
-              busyLabel: "Signing out…",
+              busyLabel: t("Signing out…"),
               run: () => signOut(lost.id).then(close),
             },
           ]}
           onCancel={close}
         >
-          <AppText look="strong">{NAMES[lost.kind]}</AppText>
+          <AppText look="strong">{names()[lost.kind]}</AppText>
           <AppText look="secondary">{datesOf(lost)}</AppText>
         </ConfirmDialog>
       )}

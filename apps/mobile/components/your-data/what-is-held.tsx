@@ -5,22 +5,25 @@ import { NotLoadedRow } from "@/components/records/load-states"
 import { AppText } from "@/components/ui/app-text"
 import { Row, RowGroup } from "@/components/ui/row"
 import { useRetention } from "@/hooks/use-own-data"
+import { t } from "@/lib/words"
 
 const DAYS_PER_YEAR = 365
 
-const KINDS: Record<RetentionKind, string> = {
-  positions: "Your location at check-in and check-out",
-  attendance: "Check-ins, declarations and roll calls",
-  visitors: "Visitors' names",
-  pay: "Settled hours and expense claims",
-  accessLog: "Who looked at your data",
-}
+const kinds = (): Record<RetentionKind, string> => ({
+  positions: t("Your location at check-in and check-out"),
+  attendance: t("Check-ins, declarations and roll calls"),
+  visitors: t("Visitors' names"),
+  pay: t("Settled hours and expense claims"),
+  accessLog: t("Who looked at your data"),
+})
 
 function periodInWords(days: number | null): string {
-  if (days === null) return "No limit has been set."
+  if (days === null) return t("No limit has been set.")
   const years = days / DAYS_PER_YEAR
-  if (years === 1) return "Deleted after 1 year."
-  return Number.isInteger(years) ? `Deleted after ${years} years.` : `Deleted after ${days} days.`
+
+  return Number.isInteger(years)
+    ? t("Deleted after {{count}} years.", { count: years })
+    : t("Deleted after {{count}} days.", { count: days })
 }
 
 function Topic({ title, children }: { title: string; children: string }): ReactElement {
@@ -39,33 +42,38 @@ export function WhatIsHeld(): ReactElement {
   const { data: days } = retention
   return (
     <>
-      <Topic title="What is held">
-        Your name, e-mail address and trade. Your check-ins, signatures, certifications, hours,
-        expense claims and receipts.
+      <Topic title={t("What is held")}>
+        {t(
+          "Your name, e-mail address and trade. Your check-ins, signatures, certifications, hours, expense claims and receipts.",
+        )}
       </Topic>
-      <Topic title="Who sees it">
-        Only you and your employer. Its owners see everything. Site managers see your certifications
-        and your records for their sites, but no pay. Payroll sees your times, hours and claims.
-        Fire wardens see your name and trade, and when you came and went. There are no ads and no
-        trackers.
+      <Topic title={t("Who sees it")}>
+        {t(
+          "Only you and your employer. Its owners see everything. Site managers see your certifications and your records for their sites, but no pay. Payroll sees your times, hours and claims. Fire wardens see your name and trade, and when you came and went. There are no ads and no trackers.",
+        )}
       </Topic>
-      <Topic title="Your location">
-        It is read only at check-in and check-out, which includes when your phone notices that you
-        have left the site. You are not tracked in between.
+      <Topic title={t("Your location")}>
+        {t(
+          "It is read only at check-in and check-out, which includes when your phone notices that you have left the site. You are not tracked in between.",
+        )}
       </Topic>
-      <RowGroup caption="How long it is kept">
+      <RowGroup caption={t("How long it is kept")}>
         {days ? (
           RETENTION_KINDS.map((kind) => (
-            <Row key={kind} title={KINDS[kind]} detail={periodInWords(days[kind])} />
+            <Row key={kind} title={kinds()[kind]} detail={periodInWords(days[kind])} />
           ))
         ) : (
           <NotLoadedRow query={retention} />
         )}
-        <Row title="Everything else" detail="Kept until your employer deletes your data." />
+        <Row
+          title={t("Everything else")}
+          detail={t("Kept until your employer deletes your data.")}
+        />
       </RowGroup>
-      <Topic title="Your copy">
-        The download is one ZIP file of all your records, photos and PDFs, with a page that you can
-        read. It can be large, so use Wi-Fi if you can.
+      <Topic title={t("Your copy")}>
+        {t(
+          "The download is one ZIP file of all your records, photos and PDFs, with a page that you can read. It can be large, so use Wi-Fi if you can.",
+        )}
       </Topic>
     </>
   )

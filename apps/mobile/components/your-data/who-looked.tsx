@@ -1,4 +1,4 @@
-import { type AccessAction, formatInstant, londonTime } from "@cwc/domain"
+import { type AccessAction, londonTime } from "@cwc/domain"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 import { NotLoadedRow, SavedCopyLine } from "@/components/records/load-states"
@@ -7,39 +7,40 @@ import { AppText } from "@/components/ui/app-text"
 import { Row, RowGroup } from "@/components/ui/row"
 import { StatusTag } from "@/components/ui/status-tag"
 import { useAccessLog } from "@/hooks/use-own-data"
+import { formatInstant, t } from "@/lib/words"
 import { type DayOfAccess, groupByPersonAndDay } from "@/services/profile/access-log"
 
-const ROLES: Record<DayOfAccess["role"], string> = {
-  owner: "Owner",
-  site_manager: "Site manager",
-  payroll: "Payroll",
-  warden: "Fire warden",
-}
+const roles = (): Record<DayOfAccess["role"], string> => ({
+  owner: t("Owner"),
+  site_manager: t("Site manager"),
+  payroll: t("Payroll"),
+  warden: t("Fire warden"),
+})
 
-const SENTENCES: Record<AccessAction, string> = {
-  "profile.read": "Saw your name or details.",
-  "profile.change": "Entered or changed your details.",
-  "attendance.read": "Saw your check-ins.",
-  "attendance.change": "Entered or changed a check-in or check-out.",
-  "declarations.read": "Saw your signed declarations.",
-  "declarations.change": "Changed the record of a declaration.",
-  "documents.read": "Saw which documents you have signed.",
-  "documents.change": "Changed the documents for you to sign.",
-  "certifications.read": "Saw your certifications.",
-  "certifications.change": "Verified or removed a certification.",
-  "hours.read": "Saw your hours.",
-  "hours.change": "Entered or updated your hours.",
-  "claims.read": "Saw your expense claims.",
-  "claims.change": "Updated an expense claim.",
-  "roll_call.read": "Saw you on a fire roll call.",
-  "roll_call.change": "Marked you in a fire roll call.",
-  "phones.read": "Saw your signed-in phones.",
-  "phones.change": "Signed one of your phones out.",
-  "export.read": "Took a copy of all your data.",
-  "export.change": "Changed a copy of your data.",
-  "erasure.read": "Saw what deleting your data would remove.",
-  "erasure.change": "Dealt with your deletion request.",
-}
+const sentences = (): Record<AccessAction, string> => ({
+  "profile.read": t("Saw your name or details."),
+  "profile.change": t("Entered or changed your details."),
+  "attendance.read": t("Saw your check-ins."),
+  "attendance.change": t("Entered or changed a check-in or check-out."),
+  "declarations.read": t("Saw your signed declarations."),
+  "declarations.change": t("Changed the record of a declaration."),
+  "documents.read": t("Saw which documents you have signed."),
+  "documents.change": t("Changed the documents for you to sign."),
+  "certifications.read": t("Saw your certifications."),
+  "certifications.change": t("Verified or removed a certification."),
+  "hours.read": t("Saw your hours."),
+  "hours.change": t("Entered or updated your hours."),
+  "claims.read": t("Saw your expense claims."),
+  "claims.change": t("Updated an expense claim."),
+  "roll_call.read": t("Saw you on a fire roll call."),
+  "roll_call.change": t("Marked you in a fire roll call."),
+  "phones.read": t("Saw your signed-in phones."),
+  "phones.change": t("Signed one of your phones out."),
+  "export.read": t("Took a copy of all your data."),
+  "export.change": t("Changed a copy of your data."),
+  "erasure.read": t("Saw what deleting your data would remove."),
+  "erasure.change": t("Dealt with your deletion request."),
+})
 
 function timesOf({ firstAt, at }: DayOfAccess): string {
   const from = formatInstant(firstAt)
@@ -56,11 +57,11 @@ function AccessRow({ day }: { day: DayOfAccess }): ReactElement {
             {timesOf(day)}
           </AppText>
         </View>
-        <StatusTag tone="neutral" label={ROLES[day.role]} />
+        <StatusTag tone="neutral" label={roles()[day.role]} />
       </View>
       {day.actions.map((action) => (
         <AppText key={action} look="secondary">
-          {SENTENCES[action]}
+          {sentences()[action]}
         </AppText>
       ))}
     </View>
@@ -74,7 +75,7 @@ export function WhoLooked(): ReactElement {
     <View className="gap-2">
       <RowGroup>
         {!log.data && <NotLoadedRow query={log} />}
-        {log.data && days.length === 0 && <Row title="Nothing has been recorded." />}
+        {log.data && days.length === 0 && <Row title={t("Nothing has been recorded.")} />}
         {days.map((day) => (
           <AccessRow key={day.id} day={day} />
         ))}
@@ -82,9 +83,9 @@ export function WhoLooked(): ReactElement {
       {log.data && <SavedCopyLine query={log} />}
       {log.hasNextPage && (
         <ActionButton
-          label="Show older"
+          label={t("Show older")}
           weight="quiet"
-          busyLabel={log.isFetchingNextPage && "Loading…"}
+          busyLabel={log.isFetchingNextPage && t("Loading…")}
           onPress={() => void log.fetchNextPage()}
         />
       )}

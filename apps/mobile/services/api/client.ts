@@ -2,6 +2,7 @@ import { DEVICE_TIME_HEADER, SECOND_MS } from "@cwc/domain"
 import type * as z from "zod"
 import type { Clock } from "@/lib/clock"
 import { parseJson } from "@/lib/parse-json"
+import { appLanguage } from "@/lib/words"
 import { ApiFailure, failureFrom, noConnection } from "./failure"
 
 const PATIENCE_MS = 15 * SECOND_MS
@@ -81,6 +82,7 @@ export function createApi({ origin, token, clock, fetch, onSignedOut }: ApiOptio
       const response = await fetch(origin + path, {
         method: body === undefined ? "GET" : "POST",
         headers: {
+          "accept-language": appLanguage(),
           [DEVICE_TIME_HEADER]: new Date(clock.now()).toISOString(),
           ...(token ? { authorization: `Bearer ${token}` } : {}),
           ...(typeof body === "string" ? { "content-type": "application/json" } : {}),

@@ -1,5 +1,6 @@
 import { errorBodySchema } from "@cwc/domain"
 import { parseJson } from "@/lib/parse-json"
+import { t } from "@/lib/words"
 
 /** Only `refused` is final. The request may have been stored whichever of the others it was. */
 export type FailureKind = "refused" | "signed-out" | "no-connection" | "server-trouble"
@@ -14,7 +15,7 @@ export class ApiFailure extends Error {
 }
 
 export const noConnection = (): ApiFailure =>
-  new ApiFailure("no-connection", "No connection to the server.")
+  new ApiFailure("no-connection", t("No connection to the server."))
 
 export const isTemporary = (status: number): boolean =>
   status >= 500 || status === 408 || status === 429
@@ -22,10 +23,10 @@ export const isTemporary = (status: number): boolean =>
 /** Believes a status only with our own error body: a Wi-Fi login page can send any status. */
 export function failureFrom(status: number, text: string): ApiFailure {
   const message = parseJson(errorBodySchema, text)?.error.message
-  if (status === 413) return new ApiFailure("refused", message ?? "That is too large to send.")
+  if (status === 413) return new ApiFailure("refused", message ?? t("That is too large to send."))
   if (message === undefined) {
     return status >= 500
-      ? new ApiFailure("server-trouble", "The server isn't answering.")
+      ? new ApiFailure("server-trouble", t("The server isn't answering."))
       : noConnection()
   }
   if (status === 401) return new ApiFailure("signed-out", message)

@@ -1,11 +1,13 @@
 import {
   type Fix,
   type Language,
+  PPE_NAMES,
   reportableCheckOutFix,
   type Site,
   statementsIn,
 } from "@cwc/domain"
 import pLimit from "p-limit"
+import { t } from "@/lib/words"
 import { withBackgroundTime } from "@/services/device/background-time"
 import { newId, sha256Hex } from "@/services/device/crypto"
 import type { PayloadOf } from "@/services/queue/action"
@@ -72,6 +74,7 @@ export function createAttendanceService(queue: Queue, records: Records): Attenda
           language,
           statements: statementsIn(language),
           requiredPpe: site.requiredPpe,
+          ppeNames: site.requiredPpe.map((item) => t(PPE_NAMES[item])),
           siteName: site.name,
         },
       },

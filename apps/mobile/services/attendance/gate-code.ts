@@ -1,5 +1,6 @@
 import { readGateCode, SECOND_MS, type Site } from "@cwc/domain"
 import { withinTime } from "@/lib/time-limit"
+import { t } from "@/lib/words"
 import { sha256Hex } from "@/services/device/crypto"
 import { SERVER_URL } from "@/services/device/server-address"
 import type { Records } from "@/services/records/records"
@@ -7,7 +8,7 @@ import type { Records } from "@/services/records/records"
 /** There is a queue behind the worker, so a refresh gets only this long. */
 const REFRESH_WAIT_MS = 4 * SECOND_MS
 
-export const OLD_POSTER_HINT = "The poster may be an old one. Ask the site manager."
+export const oldPosterHint = (): string => t("The poster may be an old one. Ask the site manager.")
 
 export interface GatePass {
   site: Site

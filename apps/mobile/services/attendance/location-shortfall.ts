@@ -1,3 +1,4 @@
+import { t } from "@/lib/words"
 import type { LocationAccess } from "@/services/device/location"
 
 export interface LocationShortfall {
@@ -18,19 +19,19 @@ export function locationShortfall({
     return {
       lacks: "foreground",
       canAsk: foreground !== "blocked",
-      cause: "Location isn't allowed for this app.",
+      cause: t("Location isn't allowed for this app."),
     }
   }
   if (!precise)
-    return { lacks: "precision", canAsk: false, cause: "Only approximate location is allowed." }
+    return { lacks: "precision", canAsk: false, cause: t("Only approximate location is allowed.") }
   if (background !== "granted" && background !== "unsupported") {
     return {
       lacks: "background",
       canAsk: background !== "blocked",
-      cause: "Location isn't allowed all the time.",
+      cause: t("Location isn't allowed all the time."),
     }
   }
   return servicesOn
     ? null
-    : { lacks: "services", canAsk: false, cause: "Location is switched off on this phone." }
+    : { lacks: "services", canAsk: false, cause: t("Location is switched off on this phone.") }
 }

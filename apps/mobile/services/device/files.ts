@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from "expo-file-system"
+import { t } from "@/lib/words"
 import { newId } from "./crypto"
 import type { Files } from "./files-types"
 
@@ -44,7 +45,7 @@ export const files: Files = {
   async formPart(name) {
     // Left to fetch, a missing file would look like a network failure and be retried for ever.
     const file = fileAt(name)
-    if (!file.exists) throw new Error(`There is no file named ${name}.`)
+    if (!file.exists) throw new Error(t("There is no file named {{name}}.", { name }))
     return file
   },
   uri: async (name) => fileAt(name).uri,

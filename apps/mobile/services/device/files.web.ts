@@ -1,4 +1,5 @@
 import { createStore, del, get, keys, set } from "idb-keyval"
+import { t } from "@/lib/words"
 import type { Files } from "./files-types"
 
 const store = createStore("construction-worker-check", "files")
@@ -14,7 +15,7 @@ function revokeUrl(name: string): void {
 
 async function read(name: string): Promise<Uint8Array<ArrayBuffer>> {
   const bytes = await get<Uint8Array<ArrayBuffer>>(name, store)
-  if (!bytes) throw new Error(`There is no file named ${name}.`)
+  if (!bytes) throw new Error(t("There is no file named {{name}}.", { name }))
   return bytes
 }
 

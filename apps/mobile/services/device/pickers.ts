@@ -5,7 +5,7 @@ import { Platform } from "react-native"
 import { isImageCutShort } from "@/lib/image-ending"
 import { withoutPadding } from "@/lib/pdf-padding"
 import { mayBeTransparent } from "@/lib/transparency"
-import { messageOf } from "@/lib/words"
+import { messageOf, t } from "@/lib/words"
 import { redrawPhoto } from "./photo-encoding"
 import { discardPickerCopy, readPickerCopy } from "./picker-cache"
 
@@ -26,8 +26,9 @@ const NOTHING: Selection = { picked: [], leftOut: null }
 /** Before compression. Decoding more than this could run a cheap phone out of memory. */
 const MAX_ORIGINAL_PHOTO_MB = 50
 
-const NOT_A_PHOTO = "That file isn't a photo that can be opened. Choose another."
-const UNREADABLE = "That file couldn't be read. Check that the phone has free space and try again."
+const notAPhoto = (): string => t("That file isn't a photo that can be opened. Choose another.")
+const unreadable = (): string =>
+  t("That file couldn't be read. Check that the phone has free space and try again.")
 
 const PHOTOS_ONLY: ImagePicker.ImagePickerOptions = { mediaTypes: ["images"], quality: 1 }
 
@@ -41,28 +42,31 @@ export async function readPhoto(
   asset: Pick<ImagePicker.ImagePickerAsset, "uri" | "fileName" | "fileSize">,
 ): Promise<Picked> {
   if ((asset.fileSize ?? 0) > MAX_ORIGINAL_PHOTO_MB * MEGABYTE) {
-    throw new Error(`That photo is over ${MAX_ORIGINAL_PHOTO_MB} MB. Choose a smaller one.`)
+    throw new Error(
+      t("That photo is over {{max}} MB. Choose a smaller one.", { max: MAX_ORIGINAL_PHOTO_MB }),
+    )
   }
-  const original = await readPickerCopy(asset.uri).catch(failWith(UNREADABLE))
-  if (original.length === 0) throw new Error("That photo is empty. Choose another.")
-  if (isImageCutShort(original)) throw new Error("That photo is cut short. Take or save it again.")
+  const original = await readPickerCopy(asset.uri).catch(failWith(unreadable()))
+  if (original.length === 0) throw new Error(t("That photo is empty. Choose another."))
+  if (isImageCutShort(original))
+    throw new Error(t("That photo is cut short. Take or save it again."))
 
   // A phone can't put white behind a picture, so that is left to whatever shows it.
   const type = mayBeTransparent(original) ? "image/png" : "image/jpeg"
-  const bytes = await redrawPhoto(asset.uri, type).catch(failWith(NOT_A_PHOTO))
-  const stem = asset.fileName?.replace(/\.\w+$/, "") || "Photo"
+  const bytes = await redrawPhoto(asset.uri, type).catch(failWith(notAPhoto()))
+  const stem = asset.fileName?.replace(/\.\w+$/, "") || t("Photo")
   return { bytes, type, name: `${stem}.${type === "image/png" ? "png" : "jpg"}` }
 }
 
 async function readPdf({ uri, size, name }: DocumentPickerAsset): Promise<Picked> {
   const oversize = oversizeMessage("receipt", size ?? 0)
   if (oversize) throw new Error(oversize)
-  const bytes = await readPickerCopy(uri).catch(failWith(UNREADABLE))
+  const bytes = await readPickerCopy(uri).catch(failWith(unreadable()))
   const verdict = inspectFile("receipt", bytes)
   if (!verdict.ok) throw new Error(verdict.message)
   // A photo named ".pdf" would otherwise get past with its GPS tags.
   if (verdict.type !== "application/pdf") {
-    throw new Error("That file is a picture, not a PDF. Add it from your photos.")
+    throw new Error(t("That file is a picture, not a PDF. Add it from your photos."))
   }
   return { bytes: withoutPadding(bytes), type: verdict.type, name }
 }
@@ -76,7 +80,8 @@ async function readEach<Asset extends { uri: string; name?: string; fileName?: s
   if (!assets) return NOTHING
   try {
     // Browsers and older Android pickers ignore the limit that they are given.
-    if (assets.length > limit) throw new Error(`Too many photos. Choose ${limit} at most.`)
+    if (assets.length > limit)
+      throw new Error(t("Too many photos. Choose {{limit}} at most.", { limit }))
     const picked: Picked[] = []
     const faults: string[] = []
     for (const [index, asset] of assets.entries()) {
@@ -84,8 +89,8 @@ async function readEach<Asset extends { uri: string; name?: string; fileName?: s
         picked.push(await read(asset))
       } catch (error) {
         if (assets.length === 1) throw error
-        const name = asset.name ?? asset.fileName ?? `Photo ${index + 1}`
-        faults.push(`“${name}” was not added. ${messageOf(error)}`)
+        const name = asset.name ?? asset.fileName ?? t("Photo {{number}}", { number: index + 1 })
+        faults.push(`${t("“{{name}}” was not added.", { name })} ${messageOf(error)}`)
       }
     }
     const leftOut = faults.join("\n") || null
@@ -102,7 +107,7 @@ export async function pickPhotos(limit: number): Promise<Selection> {
     ...PHOTOS_ONLY,
     allowsMultipleSelection: limit > 1,
     selectionLimit: limit,
-  }).catch(failWith(NOT_A_PHOTO))
+  }).catch(failWith(notAPhoto()))
   return readEach(assets, readPhoto, limit)
 }
 
@@ -111,7 +116,7 @@ export async function pickPdfs(): Promise<Selection> {
     type: "application/pdf",
     multiple: true,
     base64: false,
-  }).catch(failWith(UNREADABLE))
+  }).catch(failWith(unreadable()))
   return readEach(assets, readPdf)
 }
 
@@ -119,6 +124,6 @@ export async function pickPdfs(): Promise<Selection> {
 export async function recoverPickedPhotos(): Promise<Selection> {
   if (Platform.OS !== "android") return NOTHING
   const result = await ImagePicker.getPendingResultAsync()
-  if (result && "code" in result) throw new Error("That photo was lost. Please add it again.")
+  if (result && "code" in result) throw new Error(t("That photo was lost. Please add it again."))
   return readEach(result?.assets ?? null, readPhoto)
 }

@@ -4,6 +4,7 @@ import pLimit from "p-limit"
 import * as z from "zod"
 import { parseJson } from "@/lib/parse-json"
 import { withinTime } from "@/lib/time-limit"
+import { appLanguage, t } from "@/lib/words"
 import { isTemporary } from "@/services/api/failure"
 import { openAuthWindow, REDIRECT_URI } from "./auth-window"
 import { newId } from "./crypto"
@@ -21,8 +22,9 @@ const EXCHANGE_TIMEOUT_MS = 30 * SECOND_MS
 const REVOKE_TIMEOUT_MS = 5 * SECOND_MS
 
 const CANCELLED = "access_denied"
-const NOT_FINISHED = "Sign-in didn't finish. Please try again."
-const NO_SIGNAL = "Sign-in couldn't reach the server. Check your signal and try again."
+const notFinished = (): string => t("Sign-in didn't finish. Please try again.")
+const noSignal = (): string =>
+  t("Sign-in couldn't reach the server. Check your signal and try again.")
 
 const pendingSchema = z.object({
   state: z.string(),
@@ -35,7 +37,11 @@ type Pending = z.infer<typeof pendingSchema>
 
 function requireOurServer(...endpoints: string[]): void {
   if (endpoints.every((endpoint) => endpoint.startsWith(`${SERVER_URL}/`))) return
-  throw new Error(`Sign-in was stopped because it led away from ${SERVER_URL}. Tell your employer.`)
+  throw new Error(
+    t("Sign-in was stopped because it led away from {{address}}. Tell your employer.", {
+      address: SERVER_URL,
+    }),
+  )
 }
 
 /**
@@ -49,7 +55,7 @@ export async function beginSignIn(start: SignInStart): Promise<string | null> {
   const request = new AuthRequest({
     clientId,
     scopes: start.scopes,
-    extraParams: start.authorizationParams,
+    extraParams: { ...start.authorizationParams, ui_locales: appLanguage() },
     redirectUri: REDIRECT_URI,
     state: newId(),
   })
@@ -59,7 +65,7 @@ export async function beginSignIn(start: SignInStart): Promise<string | null> {
   await writeSecret(PENDING_KEY, JSON.stringify(pending))
 
   return openAuthWindow(url).catch((cause: unknown) => {
-    throw new Error("The sign-in page couldn't open. Check that this phone has a browser.", {
+    throw new Error(t("The sign-in page couldn't open. Check that this phone has a browser."), {
       cause,
     })
   })
@@ -75,11 +81,11 @@ async function claimPending(state: string | null): Promise<Pending | null> {
 async function exchange(redirectUrl: string): Promise<SignedIn | null> {
   const answer = new URL(redirectUrl).searchParams
   const pending = await claimPending(answer.get("state")).catch((cause: unknown) => {
-    throw new Error(NOT_FINISHED, { cause })
+    throw new Error(notFinished(), { cause })
   })
   if (!pending || answer.get("error") === CANCELLED) return null
   const code = answer.get("code")
-  if (!code) throw new Error(NOT_FINISHED)
+  if (!code) throw new Error(notFinished())
 
   const { clientId, codeVerifier, tokenEndpoint, revocationEndpoint } = pending
   const exchanging = exchangeCodeAsync(
@@ -87,10 +93,10 @@ async function exchange(redirectUrl: string): Promise<SignedIn | null> {
     { tokenEndpoint },
   )
   const tokens = await withinTime(EXCHANGE_TIMEOUT_MS, exchanging).catch((cause: unknown) => {
-    throw new Error(cause instanceof TokenError ? NOT_FINISHED : NO_SIGNAL, { cause })
+    throw new Error(cause instanceof TokenError ? notFinished() : noSignal(), { cause })
   })
-  if (!tokens) throw new Error(NO_SIGNAL)
-  if (!tokens.accessToken) throw new Error(NOT_FINISHED)
+  if (!tokens) throw new Error(noSignal())
+  if (!tokens.accessToken) throw new Error(notFinished())
   return { token: tokens.accessToken, revocationEndpoint, clientId }
 }
 
@@ -121,6 +127,6 @@ export async function revokeToken({
   // Our server never answers this with a page. A Wi-Fi login does.
   const isPage = headers.get("content-type")?.includes("text/html")
   if (isPage || isTemporary(status)) {
-    throw new Error("The server couldn't sign this phone out just now.")
+    throw new Error(t("The server couldn't sign this phone out just now."))
   }
 }

@@ -2,7 +2,7 @@ import { extensionOf } from "@cwc/domain"
 import pLimit from "p-limit"
 import { createStore, type StoreApi } from "zustand/vanilla"
 import { parseJson } from "@/lib/parse-json"
-import { messageOf } from "@/lib/words"
+import { messageOf, t } from "@/lib/words"
 import { diskFull } from "@/services/disk-full"
 import type { Storage } from "@/services/queue/action-store"
 import { blankDraft, type Draft, type DraftReceipt, draftSchema } from "./draft"
@@ -100,7 +100,10 @@ export async function openDrafts({ keyValue, files }: Storage, workerId: string)
       Promise.all(
         receipts.map(async (receipt) => {
           const bytes = await files.read(fileName(id, receipt)).catch((cause: unknown) => {
-            throw new Error(`${receipt.name} can't be read. Remove it and add it again.`, { cause })
+            throw new Error(
+              t("{{name}} can't be read. Remove it and add it again.", { name: receipt.name }),
+              { cause },
+            )
           })
           return { ...receipt, bytes }
         }),

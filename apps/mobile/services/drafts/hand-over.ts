@@ -1,5 +1,5 @@
-import { formatPence } from "@cwc/domain"
 import { asTypedDate } from "@/lib/typed-date"
+import { t } from "@/lib/words"
 import { newId } from "@/services/device/crypto"
 import { files } from "@/services/device/files"
 import type { HeldClaim } from "@/services/pay/claims"
@@ -44,7 +44,7 @@ function asTyped({
   amountPence,
   description,
 }: PayloadOf<"submitClaim">): Partial<Draft> {
-  const amount = formatPence(amountPence).replace(/[£,]/g, "")
+  const amount = (amountPence / 100).toFixed(2)
   return { date: asTypedDate(date), category, amount, description }
 }
 
@@ -60,7 +60,12 @@ export async function copyToDraft(
       .then(files.read)
       .catch(() => null)
     if (bytes)
-      receipts.push({ id: newId(), type: receipt.type, name: `Receipt ${index + 1}`, bytes })
+      receipts.push({
+        id: newId(),
+        type: receipt.type,
+        name: t("Receipt {{number}}", { number: index + 1 }),
+        bytes,
+      })
   }
   const clientId = newId()
   await drafts.change(clientId, {
@@ -72,7 +77,7 @@ export async function copyToDraft(
     clientId,
     pickError: isWhole
       ? null
-      : "Not every receipt could be fetched. Add any that is missing below.",
+      : t("Not every receipt could be fetched. Add any that is missing below."),
   }
 }
 
@@ -87,7 +92,7 @@ export async function returnToDraft(
     if (!(await files.exists(fileName))) continue
     receipts.push({
       ...attachment,
-      name: attachment.name ?? `Receipt ${index + 1}`,
+      name: attachment.name ?? t("Receipt {{number}}", { number: index + 1 }),
       bytes: await files.read(fileName),
     })
   }

@@ -1,4 +1,4 @@
-import { messageOf } from "@/lib/words"
+import { messageOf, t } from "@/lib/words"
 import { newId } from "@/services/device/crypto"
 import { keyValue } from "@/services/device/key-value"
 import { type Picked, recoverPickedPhotos } from "@/services/device/pickers"
@@ -6,7 +6,8 @@ import { diskFull } from "@/services/disk-full"
 import { type DraftReceipt, draftReceiptsSchema } from "./draft"
 import type { Drafts } from "./drafts"
 
-const CUT_SHORT = "The app closed while you were adding a receipt. Add any that is missing below."
+const cutShort = (): string =>
+  t("The app closed while you were adding a receipt. Add any that is missing below.")
 
 const pickKeyOf = (workerId: string): string => `receipt-pick/${workerId}`
 
@@ -42,7 +43,7 @@ export async function resumePick(
     const { picked, leftOut } = await recoverPickedPhotos()
     if (picked.length > 0) await addReceipts(drafts, clientId, picked)
     return drafts.find(clientId)
-      ? { clientId, pickError: picked.length > 0 ? leftOut : CUT_SHORT }
+      ? { clientId, pickError: picked.length > 0 ? leftOut : cutShort() }
       : null
   } catch (error) {
     return { clientId, pickError: messageOf(error) }

@@ -1,4 +1,5 @@
-import { canAnswerPayPeriod, type ChangedDay, formatDate, type PayPeriod } from "@cwc/domain"
+import { canAnswerPayPeriod, type ChangedDay, type PayPeriod } from "@cwc/domain"
+import { formatDate, t } from "@/lib/words"
 import { newId } from "@/services/device/crypto"
 import { type Action, ofKind, type PayloadOf } from "@/services/queue/action"
 import type { Queue } from "@/services/queue/queue"
@@ -17,7 +18,10 @@ export interface HeldPeriod extends PayPeriod {
 /** "23 Mar to 29 Mar 2026" */
 export function datesOf({ start, end }: Pick<PayPeriod, "start" | "end">): string {
   const isOneYear = start.slice(0, 4) === end.slice(0, 4)
-  return `${formatDate(start, isOneYear ? "d MMM" : undefined)} to ${formatDate(end)}`
+  return t("{{start}} to {{end}}", {
+    start: formatDate(start, isOneYear ? "d MMM" : undefined),
+    end: formatDate(end),
+  })
 }
 
 export function seenHoursOf(period: PayPeriod): SeenHours {

@@ -7,9 +7,11 @@ import {
   type Compliance,
   currentCards,
   type Site,
+  translatorFor,
   unsignedRamsTitles,
   type Worker,
 } from "@cwc/domain"
+import { appLanguage } from "@/lib/words"
 import { type Action, ofKind } from "@/services/queue/action"
 import type { Queue } from "@/services/queue/queue"
 import type { AnyFile } from "@/services/records/downloads"
@@ -83,10 +85,13 @@ export function complianceOf(
   }
   const siteRams = sites.flatMap((site) => (site.active ? site.rams : []))
   const signed = assignments.flatMap(({ state, document }) => (state === "signed" ? document : []))
-  return assessCompliance({
-    certifications: cards,
-    requiredCertTypes: me.requiredCertTypes,
-    unsignedRamsTitles: unsignedRamsTitles(siteRams, signed),
-    today,
-  })
+  return assessCompliance(
+    {
+      certifications: cards,
+      requiredCertTypes: me.requiredCertTypes,
+      unsignedRamsTitles: unsignedRamsTitles(siteRams, signed),
+      today,
+    },
+    translatorFor(appLanguage()),
+  )
 }

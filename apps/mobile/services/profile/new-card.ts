@@ -1,5 +1,6 @@
 import { certificationRequestSchema, readTypedExpiry } from "@cwc/domain"
 import { asTypedDate } from "@/lib/typed-date"
+import { t } from "@/lib/words"
 import { newId } from "@/services/device/crypto"
 import { files } from "@/services/device/files"
 import { type Action, type Attachment, ofKind, type PayloadOf } from "@/services/queue/action"
@@ -36,12 +37,12 @@ export function readCardForm(form: CardForm): { card: NewCard | null; errors: Ca
     }
     return { card: { payload, photo, corrects }, errors: {} }
   }
-  const dateFault = typedDate.ok ? "Check the year." : typedDate.message
+  const dateFault = typedDate.ok ? t("Check the year.") : typedDate.message
   const errors = {
     type: type.error?.issues[0]?.message,
     number: number.error?.issues[0]?.message,
     expiry: expiry.success ? undefined : dateFault,
-    photo: (photo ?? photoUrl) ? undefined : "Add a photo of the card.",
+    photo: (photo ?? photoUrl) ? undefined : t("Add a photo of the card."),
   }
   return { card: null, errors }
 }
@@ -51,7 +52,7 @@ async function readPhoto(
   { file, type }: CardPhoto,
 ): Promise<Attachment & { bytes: Uint8Array }> {
   const bytes = await files.read(cache.pathTo(file)).catch((cause: unknown) => {
-    throw new Error("That photo is no longer on this phone. Please add it again.", { cause })
+    throw new Error(t("That photo is no longer on this phone. Please add it again."), { cause })
   })
   return { id: newId(), type, bytes }
 }

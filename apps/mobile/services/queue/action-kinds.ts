@@ -7,10 +7,10 @@ import {
   type DeclarationRequest,
   type DeletionRequest,
   type DisputeHoursRequest,
-  formatPence,
   type SignRequest,
   type UploadPurpose,
 } from "@cwc/domain"
+import { formatPence, t } from "@/lib/words"
 import type { ResourceName } from "@/services/records/resources"
 import type { Action, ActionKind, Attachment, PayloadOf } from "./action"
 
@@ -43,7 +43,7 @@ function post<Body extends object>(
 
 const KINDS: { [Kind in ActionKind]: KindDefinition<Kind> } = {
   checkIn: {
-    label: ({ siteName }) => `Check in at ${siteName}`,
+    label: ({ siteName }) => t("Check in at {{siteName}}", { siteName }),
     steps(action) {
       const {
         clientId,
@@ -75,7 +75,7 @@ const KINDS: { [Kind in ActionKind]: KindDefinition<Kind> } = {
     },
   },
   checkOut: {
-    label: ({ siteName }) => `Check out of ${siteName}`,
+    label: ({ siteName }) => t("Check out of {{siteName}}", { siteName }),
     steps({ clientId, createdAt, payload }) {
       const { checkInClientId, method, fix, source, leftAt = createdAt } = payload
       const body: CheckOutRequest = { clientId, checkOutAt: leftAt, method, fix, source }
@@ -83,7 +83,7 @@ const KINDS: { [Kind in ActionKind]: KindDefinition<Kind> } = {
     },
   },
   signDocument: {
-    label: ({ title }) => `Sign ${title}`,
+    label: ({ title }) => t("Sign {{title}}", { title }),
     steps(action) {
       const {
         clientId,
@@ -104,21 +104,21 @@ const KINDS: { [Kind in ActionKind]: KindDefinition<Kind> } = {
     },
   },
   confirmHours: {
-    label: ({ dates }) => `Confirm hours for ${dates}`,
+    label: ({ dates }) => t("Confirm hours for {{dates}}", { dates }),
     steps({ clientId, createdAt, payload: { periodId, revision } }) {
       const body: ConfirmHoursRequest = { clientId, revision, answeredAt: createdAt }
       return [post(`/pay-periods/${periodId}/confirm`, "payPeriods", body)]
     },
   },
   disputeHours: {
-    label: ({ dates }) => `Dispute hours for ${dates}`,
+    label: ({ dates }) => t("Dispute hours for {{dates}}", { dates }),
     steps({ clientId, createdAt, payload: { periodId, revision, reason } }) {
       const body: DisputeHoursRequest = { clientId, revision, reason, answeredAt: createdAt }
       return [post(`/pay-periods/${periodId}/dispute`, "payPeriods", body)]
     },
   },
   submitClaim: {
-    label: ({ amountPence }) => `Claim ${formatPence(amountPence)}`,
+    label: ({ amountPence }) => t("Claim {{amount}}", { amount: formatPence(amountPence) }),
     steps(action) {
       const { clientId, createdAt, payload, uploadedUrls } = action
       const body: ClaimRequest = {
@@ -131,7 +131,7 @@ const KINDS: { [Kind in ActionKind]: KindDefinition<Kind> } = {
     },
   },
   addCertification: {
-    label: ({ type }) => `Add ${type}`,
+    label: ({ type }) => t("Add {{type}}", { type }),
     steps(action) {
       const {
         clientId,
@@ -143,13 +143,13 @@ const KINDS: { [Kind in ActionKind]: KindDefinition<Kind> } = {
     },
   },
   removeCertification: {
-    label: ({ type }) => `Remove ${type}`,
+    label: ({ type }) => t("Remove {{type}}", { type }),
     steps: ({ clientId, payload }) => [
       post(`/certifications/${payload.cardClientId}/remove`, "certifications", { clientId }),
     ],
   },
   requestDeletion: {
-    label: () => "Request data deletion",
+    label: () => t("Request data deletion"),
     steps({ clientId, createdAt }) {
       const body: DeletionRequest = { clientId, requestedAt: createdAt }
       return [post("/me/deletion", "me", body)]

@@ -48,6 +48,7 @@ const PAYLOAD_SCHEMAS = {
         language: languageSchema,
         statements: z.record(declarationItemSchema, z.string()),
         requiredPpe: ppeListSchema,
+        ppeNames: z.array(z.string()).optional(),
         siteName: z.string(),
       })
       .optional(),

@@ -1,6 +1,6 @@
 import pLimit from "p-limit"
 import { createStore, type StoreApi } from "zustand/vanilla"
-import { messageOf } from "@/lib/words"
+import { messageOf, t } from "@/lib/words"
 import { ApiFailure } from "@/services/api/failure"
 import type { NoteDecision } from "@/services/decision-log"
 import type { TabNews, Tabs } from "@/services/device/other-tabs"
@@ -150,7 +150,7 @@ export async function openQueue(options: QueueOptions): Promise<Queue> {
   )
 
   async function save({ files = [], ...given }: NewAction): Promise<void> {
-    if (closed) throw new Error("Not saved: you have been signed out.")
+    if (closed) throw new Error(t("Not saved: you have been signed out."))
     if (actions().some(({ clientId, refused }) => clientId === given.clientId && !refused)) return
     const action: Action = {
       ...given,

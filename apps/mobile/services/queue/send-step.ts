@@ -1,4 +1,10 @@
-import { declarationSchema, oversizeMessage, uploadResultSchema } from "@cwc/domain"
+import {
+  declarationSchema,
+  oversizeMessage,
+  type UploadPurpose,
+  uploadResultSchema,
+} from "@cwc/domain"
+import { t } from "@/lib/words"
 import type { Api } from "@/services/api/client"
 import { ApiFailure } from "@/services/api/failure"
 import type { Files } from "@/services/device/files-types"
@@ -13,6 +19,12 @@ export interface Sender {
   store: ActionStore
   onRecord<Name extends ResourceName>(name: Name, record: RecordOf<Name>): Promise<void>
 }
+
+const lostFileWords = (): Record<UploadPurpose, string> => ({
+  signature: t("Its signature is no longer on this phone."),
+  receipt: t("Its receipt is no longer on this phone."),
+  certification: t("Its certification is no longer on this phone."),
+})
 
 async function postRecord<Name extends ResourceName>(
   { api, onRecord }: Sender,
@@ -39,7 +51,7 @@ export async function sendStep(
   const { api, files, store } = sender
   const name = store.fileName(action.clientId, step.upload)
   if (!(await files.exists(name))) {
-    throw new ApiFailure("refused", `Its ${step.purpose} is no longer on this phone.`)
+    throw new ApiFailure("refused", lostFileWords()[step.purpose])
   }
   const file = await files.formPart(name)
   // A refusal that comes while a body is still going up can look like a dropped connection.

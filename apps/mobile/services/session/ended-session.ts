@@ -1,5 +1,6 @@
 import * as z from "zod"
 import { parseJson } from "@/lib/parse-json"
+import { t } from "@/lib/words"
 import { isRefusedCheckIn } from "@/services/attendance/sent-copies"
 import { keyValue } from "@/services/device/key-value"
 import type { Action, ActionKind } from "@/services/queue/action"
@@ -20,17 +21,17 @@ const endedSessionSchema = z.object({
 export type EndedSession = z.infer<typeof endedSessionSchema>
 
 /** Whoever holds the phone can read the sign-in screen, so these give no amounts or titles. */
-const PLAIN_LABELS: Partial<Record<ActionKind, string>> = {
-  signDocument: "A signed document",
-  confirmHours: "An answer about your hours",
-  disputeHours: "An answer about your hours",
-  submitClaim: "An expense claim",
-  addCertification: "A certification",
-}
+const plainLabels = (): Partial<Record<ActionKind, string>> => ({
+  signDocument: t("A signed document"),
+  confirmHours: t("An answer about your hours"),
+  disputeHours: t("An answer about your hours"),
+  submitClaim: t("An expense claim"),
+  addCertification: t("A certification"),
+})
 
 function plainLabelOf(action: Action): string {
   if (action.kind === "checkIn" || action.kind === "checkOut") return labelOf(action)
-  return PLAIN_LABELS[action.kind] ?? "A change to your profile"
+  return plainLabels()[action.kind] ?? t("A change to your profile")
 }
 
 export async function keepEndedSession({

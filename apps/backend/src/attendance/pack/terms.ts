@@ -32,6 +32,8 @@ const agreement = (text: string): Markup => html`<p class="agreement">${text}</p
 export function termsSection(number: number, terms: DeclaredTerms): Markup {
   const { language, agreementShown } = terms
   const ppe = terms.requiredPpe.map((item) => PPE_NAMES[item]).join(", ")
+  const ppeListed = html`<p>${ppe || "No list was shown."}</p>`
+  const ppeShown = terms.ppeNames?.join(", ")
   const rams = terms.rams.map(({ title, version }) => `${title} (version ${version})`).join("; ")
   return html`<section>
     <h2>Declaration ${number}</h2>
@@ -39,7 +41,7 @@ export function termsSection(number: number, terms: DeclaredTerms): Markup {
     <h3>Confirmed</h3>
     ${besideEnglish(language, listOf(terms.statementsShown), listOf(terms.statements))}
     <h3>PPE listed</h3>
-    <p>${ppe || "No list was shown."}</p>
+    ${ppeShown ? besideEnglish(language, html`<p>${ppeShown}</p>`, ppeListed) : ppeListed}
     <h3>RAMS</h3>
     <p>${rams || "None was shown."}</p>
     <h3>Master safety agreement, version ${terms.agreementVersion}</h3>

@@ -43,7 +43,10 @@ export type EndGuess = "superseded" | "arrived_late"
 export interface WordsShown {
   language: Language
   statements: Statements
+  /** Kept beside a translation, since the English may be reworded too. */
+  english?: Statements
   requiredPpe: PpeItem[]
+  ppeNames?: string[]
   fullName: string
 }
 

@@ -1,10 +1,10 @@
 import type { ErrorBody } from "@cwc/domain"
 import { element } from "../../http/browser/dom"
-import type { CodeAccepted, CodeSent } from "../code-schemas"
+import type { CodeAccepted, CodeSent, ScriptWords } from "../code-schemas"
 import { SIGN_IN_PATHS } from "../paths"
 
 const REQUEST_TIMEOUT_MS = 40_000
-const NO_SIGNAL = "Couldn't reach the server. Check your signal and try again."
+const words: ScriptWords = JSON.parse(element("sign-in").dataset.words ?? "")
 
 const addressStep = element<HTMLFormElement>("address-step")
 const codeStep = element<HTMLFormElement>("code-step")
@@ -24,7 +24,10 @@ async function post<Answer>(path: string, body: object): Promise<Answer> {
   setTimeout(() => timeout.abort(), REQUEST_TIMEOUT_MS)
   const response = await fetch(path, {
     method: "POST",
-    headers: { "content-type": "application/json" },
+    headers: {
+      "content-type": "application/json",
+      "accept-language": document.documentElement.lang,
+    },
     body: JSON.stringify(body),
     credentials: "omit",
     signal: timeout.signal,
@@ -33,7 +36,7 @@ async function post<Answer>(path: string, body: object): Promise<Answer> {
   const { error }: ErrorBody = await response.json()
   // The server's own wording promises a retry, which only the app's queue makes.
   const isOurFault = error.code === "server_error"
-  throw new Refused(isOurFault ? "Something went wrong at our end. Try again." : error.message)
+  throw new Refused(isOurFault ? words.ourFault : error.message)
 }
 
 function show(shown: HTMLElement): void {
@@ -54,14 +57,14 @@ async function run(step: HTMLElement, work: () => Promise<void>): Promise<void> 
   try {
     await work()
   } catch (error) {
-    report(step, error instanceof Refused ? error.message : NO_SIGNAL)
+    report(step, error instanceof Refused ? error.message : words.noSignal)
     step.querySelector("input")?.focus()
   }
   for (const button of buttons) button.disabled = false
 }
 
 async function sendCode(to: string | null, replace: boolean): Promise<void> {
-  progress.textContent = "Sending your code…"
+  progress.textContent = words.sending
   try {
     const sent = await post<CodeSent>(SIGN_IN_PATHS.sendCode, {
       oauthQuery,
@@ -71,11 +74,11 @@ async function sendCode(to: string | null, replace: boolean): Promise<void> {
     loginHint = sent.loginHint
     // Kept in the address, so that a reload comes back to this step.
     history.replaceState(null, "", `#${new URLSearchParams({ hint: loginHint })}`)
-    progress.textContent = `We sent ${replace ? "a new" : "a 6-digit"} code to ${sent.sentTo}`
+    progress.textContent = (replace ? words.sentAgain : words.sent).replace("%s", () => sent.sentTo)
     if (replace) codeField.value = ""
     show(codeStep)
   } catch (error) {
-    progress.textContent = "If you already have a code, enter it."
+    progress.textContent = words.notSent
     throw error
   }
 }

@@ -30,6 +30,7 @@ const DOUBLES: Record<string, () => unknown> = {
   "expo-image-manipulator": () => require("./pickers").imageManipulator,
   "expo-image-picker": () => require("./pickers").imagePicker,
   "expo-linking": () => require("./system").linking,
+  "expo-localization": () => require("./system").localization,
   "expo-location": () => require("./location"),
   "expo-network": () => require("./system").network,
   "expo-secure-store": () => require("./storage").secureStore,

@@ -66,6 +66,7 @@ export function newPhone() {
     appState: "active" as "active" | "background",
     launchUrl: null as string | null,
     splashVisible: true,
+    languages: ["en-GB"],
 
     permissions: {
       camera: "undetermined",

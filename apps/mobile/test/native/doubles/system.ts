@@ -15,6 +15,10 @@ export const network = {
   addNetworkStateListener: (listener: (event: NetworkState) => void) => listen("network", listener),
 }
 
+export const localization = {
+  getLocales: () => state.languages.map((languageTag) => ({ languageTag })),
+}
+
 export const linking = {
   getLinkingURL: () => state.launchUrl,
   clearInitialURL: () => void (state.launchUrl = null),

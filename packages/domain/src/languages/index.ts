@@ -1,0 +1,3 @@
+export { en } from "./en"
+export { pl } from "./pl"
+export { ro } from "./ro"
