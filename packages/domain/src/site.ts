@@ -5,9 +5,11 @@ import { idSchema, sha256Schema, versionSchema } from "./fields"
 import { type Language } from "./language"
 import { ppeListSchema } from "./ppe"
 
-// Any key, or a language added to the server would make installed apps reject their site lists.
-const agreementTranslationsSchema = z.partialRecord(z.string(), z.string())
 export type AgreementTranslations = Partial<Record<Exclude<Language, "en">, string>>
+
+// Any key, or a language added to the server would make installed apps reject their site lists.
+const agreementTranslationsSchema: z.ZodType<AgreementTranslations, AgreementTranslations> =
+  z.record(z.string(), z.string())
 
 /** A site as a worker sees it: enough to check a scan offline, not enough to forge one. */
 export const siteSchema = z

@@ -10,9 +10,7 @@ interface MailReader {
 }
 
 export async function latestCode(server: MailReader, address: string): Promise<string> {
-  const codes = (await server.mailTo(address)).map(
-    ({ text }) => /code is (\d{6})\b/.exec(text)?.[1],
-  )
+  const codes = (await server.mailTo(address)).map(({ text }) => /^.* (\d{6})\r?\n/.exec(text)?.[1])
   const code = codes.find(Boolean)
   if (!code) throw new Error("No code was mailed to that address")
   return code
