@@ -1,20 +1,20 @@
-import { idSchema, lineSchema, type StaffRole } from "@cwc/domain"
-import { and, eq, isNotNull, isNull, not, type SQL, sql, type SQLWrapper } from "drizzle-orm"
+import { idSchema, type StaffRole } from "@cwc/domain"
+import { and, eq, isNotNull, isNull, not, type SQL, sql } from "drizzle-orm"
 import * as z from "zod"
 import { eqIfGiven, idArray } from "../db/filters"
 import { deletionRequests, workers } from "../db/schema/workers"
 import { Refusal } from "../http/refusals"
 import { invitationState, invitationStateSchema } from "./invitation"
 import { openDeletionRequest } from "./records"
+import { hasEveryWord, searchSchema } from "./search"
 import type { StaffCaller } from "./views"
 
 const flagSchema = z.stringbool("Give true or false.").optional()
 
 export const workerFiltersSchema = z.object({
-  search: z
-    .union([z.string().regex(/^\s*$/), lineSchema("the search", 120)])
-    .optional()
-    .describe("Words to find in the name, the trade or, for an owner, the address."),
+  search: searchSchema.describe(
+    "Words to find in the name, the trade or, for an owner, the address.",
+  ),
   active: flagSchema,
   siteId: idSchema.optional().describe("Lists that site's crew."),
   invitationState: invitationStateSchema.optional(),
@@ -33,18 +33,10 @@ const CLOSED_FILTERS: Record<StaffRole, (keyof WorkerFilters)[]> = {
 
 const hasAskedForDeletion = sql`exists (select from ${deletionRequests} where ${openDeletionRequest})`
 
-/** Drops case, accents and apostrophes, so that "lukasz obrien" finds Łukasz O’Brien. */
-function folded(text: SQLWrapper): SQL {
-  const unaccented = sql`regexp_replace(normalize(${text}, nfkd), '[\\u0300-\\u036f]', '', 'g')`
-  return sql`lower(translate(${unaccented}, 'ŁłØøĐđ,''’', 'LlOoDd '))`
-}
-
 function matches(search: string, role: StaffRole): SQL {
   const { fullName, trade, email } = workers
   const fields = role === "owner" ? [fullName, trade, email] : [fullName, trade]
-  const text = folded(sql.join(fields, sql` || ' ' || `))
-  const words = sql`unnest(string_to_array(${folded(sql`${search.trim()}::text`)}, ' '))`
-  return sql`not exists (select from ${words} as word where strpos(${text}, word) = 0)`
+  return hasEveryWord(fields, search)
 }
 
 function inCrewOf(siteIds: readonly string[]): SQL {

@@ -1,4 +1,4 @@
-import { type AccessAction, idSchema, lineSchema, type Page } from "@cwc/domain"
+import { type AccessAction, idSchema, type Page } from "@cwc/domain"
 import { and, isNotNull, isNull, type SQL, sql, type SQLWrapper } from "drizzle-orm"
 import * as z from "zod"
 import { logAccess } from "../access-log/log-access"
@@ -8,6 +8,7 @@ import { pageQuerySchema } from "../db/paging"
 import { workers } from "../db/schema/workers"
 import type { NamedCaller } from "../http/callers"
 import { found } from "../http/refusals"
+import { hasEveryWord, searchSchema } from "./search"
 
 // How staff read workers' assignments, cards, hours and claims: with names, and on the access log.
 
@@ -16,7 +17,7 @@ export type Named<Row> = Row & Record<keyof typeof workerNameFields, string>
 
 export const namedListQuerySchema = pageQuerySchema.extend({
   workerId: idSchema.optional(),
-  search: lineSchema("the name to look for", 120).optional().describe("Part of the worker's name."),
+  search: searchSchema.describe("Part of the worker's name."),
   workerActive: z.stringbool().optional().describe("True leaves out deactivated workers."),
 })
 export type NamedListQuery = z.infer<typeof namedListQuerySchema>
@@ -24,7 +25,7 @@ export type NamedListQuery = z.infer<typeof namedListQuerySchema>
 export function ofMatchingWorker(workerId: SQLWrapper, query: NamedListQuery): SQL | undefined {
   const { search, workerActive } = query
   const matches = and(
-    search ? sql`strpos(lower(${workers.fullName}), lower(${search})) > 0` : undefined,
+    search ? hasEveryWord([workers.fullName], search) : undefined,
     workerActive === undefined
       ? undefined
       : (workerActive ? isNull : isNotNull)(workers.deactivatedAt),
