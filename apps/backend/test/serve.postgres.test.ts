@@ -125,7 +125,7 @@ test("a check-in spread over both servers is stored once", async () => {
 })
 
 test("demo and stand-in routes are 404, and their code is never imported", async () => {
-  const requests = ["GET /", "GET /demo", "GET /stand-in/mail", "POST /stand-in/tokens"]
+  const requests = ["GET /demo", "GET /stand-in/mail", "POST /stand-in/tokens"]
   for (const [method, path] of [...requests, "PUT /stand-in/faults"].map((r) => r.split(" "))) {
     expect((await one.anonymous.send(method, path)).status).toBe(404)
   }

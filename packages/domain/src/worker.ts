@@ -4,25 +4,27 @@ import { complianceStatusSchema } from "./compliance"
 import { inviteeEmailSchema } from "./email"
 import { idSchema, instantSchema, lineSchema } from "./fields"
 
-export const workerSchema = z.object({
-  id: idSchema,
-  companyId: idSchema,
-  employerName: z.string(),
-  authSubject: z.string(),
-  fullName: z.string(),
-  email: z.string(),
-  trade: z.string(),
-  phoneVerified: z.boolean(),
-  requiredCertTypes: z.array(z.string()),
-  complianceStatus: complianceStatusSchema,
-  complianceReasons: z.array(z.string()),
-  deletionRequestedAt: instantSchema.nullable(),
-  // The default lets a phone open a record that it saved before this field existed.
-  deletionCancelledAt: instantSchema
-    .nullable()
-    .default(null)
-    .describe("When their last deletion request was cancelled, unless they have asked again."),
-})
+export const workerSchema = z
+  .object({
+    id: idSchema,
+    companyId: idSchema,
+    employerName: z.string(),
+    authSubject: z.string(),
+    fullName: z.string(),
+    email: z.string(),
+    trade: z.string(),
+    phoneVerified: z.boolean(),
+    requiredCertTypes: z.array(z.string()),
+    complianceStatus: complianceStatusSchema,
+    complianceReasons: z.array(z.string()),
+    deletionRequestedAt: instantSchema.nullable(),
+    // The default lets a phone open a record that it saved before this field existed.
+    deletionCancelledAt: instantSchema
+      .nullable()
+      .default(null)
+      .describe("When their last deletion request was cancelled, unless they have asked again."),
+  })
+  .meta({ id: "Worker" })
 export type Worker = z.infer<typeof workerSchema>
 
 export const newWorkerSchema = z.object({
