@@ -9,6 +9,7 @@ const runs = (program) => !spawnSync(program, ["--help"]).error
 /** Programs that the tests need and npm can't install, by the names of their Debian packages. */
 const IS_PRESENT = {
   chromium: () => findChromium() !== undefined,
+  openssl: () => runs("openssl"),
   postgresql: () => runs(postgresProgram("initdb")),
   pgbouncer: () => runs(pgBouncerProgram()),
   "poppler-utils": () => runs("pdftotext"),

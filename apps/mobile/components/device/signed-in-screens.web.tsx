@@ -1,3 +1,5 @@
+// Installs the loader of further scripts.
+import "expo"
 import { useEffect } from "react"
 import { ActivityIndicator } from "react-native"
 import { createStore, useStore } from "zustand"

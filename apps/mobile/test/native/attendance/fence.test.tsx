@@ -137,7 +137,7 @@ test("an admin's check-out reaches Home and removes the fence", async () => {
   expect(phone.locationReads).toBe(1)
 })
 
-test("a second site ends the first visit at the scan, and the fence moves", async () => {
+test("a second site ends the first visit once the worker agrees, and the fence moves", async () => {
   const { company, worker } = await onSite()
   const centre = { lat: 53.9, lng: -1.55 }
   const second = await company.addSite([worker], {
@@ -146,6 +146,8 @@ test("a second site ends the first visit at the scan, and the fence moves", asyn
   })
   phone.position = { ...centre, accuracyM: 8 }
   await scan(second.qrToken)
+  await see(/^Leaving /)
+  await press("Check out")
   await fillDeclaration()
   await fenceIsDown()
   await press("Submit")
