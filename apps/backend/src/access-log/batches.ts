@@ -7,6 +7,8 @@ import { workers } from "../db/schema/workers"
 import type { Scope } from "../db/scope"
 import type { Sweep } from "../jobs/sweeps"
 
+export type LogReader = Extract<Scope, { role: "worker" | "owner" }>
+
 async function unpack(system: Db, companyId: string): Promise<void> {
   // The lock skips a worker who is being erased, whom the foreign key would otherwise refuse.
   await system.execute(sql`
@@ -20,7 +22,7 @@ async function unpack(system: Db, companyId: string): Promise<void> {
 }
 
 /** Brings the company's log up to date. Call it before reading the log, or erasing from it. */
-export function unpackBatches(db: Db, caller: Scope & { companyId: string }): Promise<void> {
+export function unpackBatches(db: Db, caller: LogReader): Promise<void> {
   return asSystem(db, caller, () => unpack(db, caller.companyId))
 }
 

@@ -4,6 +4,7 @@ import type { Db } from "../db/database"
 import { newestFirst, type PageQuery, toPage } from "../db/paging"
 import { accessLog, accessLogWorkers } from "../db/schema/access-log"
 import { workers } from "../db/schema/workers"
+import { type LogReader, unpackBatches } from "./batches"
 
 export const NAMES_PER_LINE = 3
 
@@ -26,7 +27,13 @@ const at = sql`max(${accessLog.at})`.mapWith(accessLog.at)
 const firstAt = sql`min(${accessLog.at})`.mapWith(accessLog.at)
 const entryIds = sql<string[]>`json_agg(${accessLog.id})`
 
-export async function readLines(db: Db, query: PageQuery, workerId?: string): Promise<Page<Line>> {
+export async function readLines(
+  db: Db,
+  reader: LogReader,
+  query: PageQuery,
+  workerId?: string,
+): Promise<Page<Line>> {
+  await unpackBatches(db, reader)
   const page = newestFirst(query, [at, id])
   const isAboutWorker = workerId
     ? inArray(

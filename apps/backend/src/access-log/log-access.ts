@@ -3,30 +3,40 @@ import type { AccessAction } from "@cwc/domain"
 import { sql } from "drizzle-orm"
 import type { Db } from "../db/database"
 import { prepared } from "../db/prepared"
-import { accessLog, accessLogWorkers } from "../db/schema/access-log"
+import { accessLog, accessLogBatches, accessLogWorkers } from "../db/schema/access-log"
 import { afterCommit } from "../db/transactions"
 import type { NamedCaller } from "../http/callers"
 import { readsLoggedThisHour } from "./repeated-reads"
 
-const insertEntry = prepared((db) => {
-  const id = sql.placeholder("id")
-  const companyId = sql.placeholder("companyId")
+const MOST_WITHOUT_A_BATCH = 10
+
+const given = sql.placeholder
+const [entryId, company, workers] = [given("id"), given("companyId"), given("workerIds")]
+
+function withEntry(db: Db): ReturnType<Db["with"]> {
   const entry = db.insert(accessLog).values({
-    id,
-    companyId,
-    actorId: sql.placeholder("actorId"),
-    actorName: sql.placeholder("actorName"),
-    issuedBy: sql.placeholder("issuedBy"),
-    role: sql.placeholder("role"),
-    action: sql.placeholder("action"),
+    id: entryId,
+    companyId: company,
+    actorId: given("actorId"),
+    actorName: given("actorName"),
+    issuedBy: given("issuedBy"),
+    role: given("role"),
+    action: given("action"),
   })
-  return db
-    .with(db.$with("entry").as(entry))
+  return db.with(db.$with("entry").as(entry))
+}
+
+const insertWithRows = prepared((db) =>
+  withEntry(db)
     .insert(accessLogWorkers)
-    .select(
-      sql`select ${companyId}::uuid, unnest(${sql.placeholder("workerIds")}::uuid[]), ${id}::uuid`,
-    )
-})
+    .select(sql`select ${company}::uuid, unnest(${workers}::uuid[]), ${entryId}::uuid`),
+)
+
+const insertWithBatch = prepared((db) =>
+  withEntry(db)
+    .insert(accessLogBatches)
+    .select(sql`select ${company}::uuid, ${entryId}::uuid, ${workers}::uuid[]`),
+)
 
 /** Records that a caller read or changed these workers' data. Call it in the same transaction. */
 export async function logAccess(
@@ -36,11 +46,12 @@ export async function logAccess(
   workerIds: readonly string[],
 ): Promise<void> {
   const logged = action.endsWith(".read") ? readsLoggedThisHour(caller, action) : new Set<string>()
-  const unlogged = workerIds.filter((id) => !logged.has(id))
+  const unlogged = [...new Set(workerIds.filter((id) => !logged.has(id)))]
   if (unlogged.length === 0) return
 
   const { companyId, role, actor } = caller
-  await insertEntry(db).execute({
+  const insert = unlogged.length > MOST_WITHOUT_A_BATCH ? insertWithBatch : insertWithRows
+  await insert(db).execute({
     id: randomUUID(),
     companyId,
     actorId: actor.id,
@@ -48,7 +59,7 @@ export async function logAccess(
     issuedBy: actor.issuedBy,
     role,
     action,
-    workerIds: [...new Set(unlogged)],
+    workerIds: unlogged,
   })
   afterCommit(db, () => {
     for (const id of unlogged) logged.add(id)

@@ -2,7 +2,6 @@ import { accessLogLineSchema, idSchema, pageSchema } from "@cwc/domain"
 import * as z from "zod"
 import { pageQuerySchema } from "../db/paging"
 import { defineRoute } from "../http/route"
-import { unpackBatches } from "./batches"
 import { NAMES_PER_LINE, nameWorkers, readLines } from "./lines"
 
 const companyLineSchema = accessLogLineSchema
@@ -24,10 +23,7 @@ const listOwnAccessLog = defineRoute({
   query: pageQuerySchema,
   response: pageSchema(accessLogLineSchema),
   handle: ({ caller, query, transact }) =>
-    transact(async (db) => {
-      await unpackBatches(db, caller)
-      return readLines(db, query, caller.workerId)
-    }),
+    transact((db) => readLines(db, caller, query, caller.workerId)),
 })
 
 const listAccessLog = defineRoute({
@@ -40,8 +36,7 @@ const listAccessLog = defineRoute({
   response: pageSchema(companyLineSchema),
   handle: ({ caller, query, transact }) =>
     transact(async (db) => {
-      await unpackBatches(db, caller)
-      const page = await readLines(db, query, query.workerId)
+      const page = await readLines(db, caller, query, query.workerId)
       return { ...page, items: await nameWorkers(db, page.items) }
     }),
 })

@@ -1,6 +1,7 @@
 import { idSchema, KEEPABLE_RECORDS, londonDate, paragraphSchema } from "@cwc/domain"
 import { eq } from "drizzle-orm"
 import * as z from "zod"
+import { unpackBatches } from "../access-log/batches"
 import { logAccess } from "../access-log/log-access"
 import { asSystem } from "../db/as-system"
 import { workers } from "../db/schema/workers"
@@ -52,6 +53,7 @@ const eraseWorker = defineRoute({
   response: z.object({ id: idSchema, erased: z.literal(true), kept: keptSchema.optional() }),
   handle: ({ caller, params: { id }, body: { keep }, transact, services }) =>
     transact(async (db) => {
+      await unpackBatches(db, caller)
       // The lock waits for a check-in or a claim that is being written, so the next queries see it.
       await db.select({ id: workers.id }).from(workers).where(eq(workers.id, id)).for("update")
       const worker = await readWorker(db, id)

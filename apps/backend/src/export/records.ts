@@ -15,6 +15,7 @@ import {
 } from "@cwc/domain"
 import { asc, eq, type SQLWrapper } from "drizzle-orm"
 import * as z from "zod"
+import type { LogReader } from "../access-log/batches"
 import { readLines } from "../access-log/lines"
 import { exportedVisitSchema, exportVisits } from "../attendance/export"
 import { readDeclarations } from "../attendance/records"
@@ -25,11 +26,13 @@ import { declarations } from "../db/schema/attendance"
 import { certifications } from "../db/schema/certifications"
 import { assignments } from "../db/schema/documents"
 import { files } from "../db/schema/files"
+import { mailOutbox } from "../db/schema/jobs"
 import { claimDecisions, claims, payPeriods, periodSteps } from "../db/schema/pay"
 import { sites, siteWorkers } from "../db/schema/sites"
 import { deletionRequests, workerTokens } from "../db/schema/workers"
 import { readAssignments } from "../documents/records"
 import { fileUrl } from "../files/urls"
+import { mailRecordSchema, readMail } from "../mail/records"
 import { readClaims, readPayPeriods } from "../pay/records"
 import { readWorker, workerRecordSchema } from "../workers/records"
 import { exportedRollCallsSchema, exportRollCalls } from "./roll-calls"
@@ -39,7 +42,7 @@ const optionalText = z.string().nullable()
 export const workerExportSchema = z
   .object({
     exportedAt: instantSchema,
-    worker: workerRecordSchema,
+    worker: workerRecordSchema.extend({ mail: z.array(mailRecordSchema.omit({ to: true })) }),
     devices: z.array(phoneSchema.omit({ current: true })),
     deletionRequests: z.array(
       z.object({ requestedAt: instantSchema, cancelledAt: instantSchema.nullable() }),
@@ -93,7 +96,11 @@ export const workerExportSchema = z
 export type WorkerExport = z.infer<typeof workerExportSchema>
 
 /** All that is held on one worker, oldest first. Files are only listed. */
-export async function exportWorker(db: Db, workerId: string): Promise<WorkerExport> {
+export async function exportWorker(
+  db: Db,
+  reader: LogReader,
+  workerId: string,
+): Promise<WorkerExport> {
   const worker = await readWorker(db, workerId)
   const theirs = (table: { workerId: SQLWrapper }): PageWindow["where"] =>
     eq(table.workerId, workerId)
@@ -112,7 +119,7 @@ export async function exportWorker(db: Db, workerId: string): Promise<WorkerExpo
 
   return {
     exportedAt: new Date().toISOString(),
-    worker,
+    worker: { ...worker, mail: await readMail(db, all(mailOutbox, mailOutbox.queuedAt), "worker") },
     devices: await db.select().from(workerTokens).where(theirs(workerTokens)),
     deletionRequests: await db
       .select()
@@ -146,7 +153,7 @@ export async function exportWorker(db: Db, workerId: string): Promise<WorkerExpo
       .where(theirs(claimDecisions))
       .orderBy(claimDecisions.at, claimDecisions.position),
     accessLog: (
-      await readLines(db, { limit: Number.MAX_SAFE_INTEGER - 1 }, workerId)
+      await readLines(db, reader, { limit: Number.MAX_SAFE_INTEGER - 1 }, workerId)
     ).items.reverse(),
     files: ownFiles.map((file) => ({ ...file, url: fileUrl(file.id) })),
   }

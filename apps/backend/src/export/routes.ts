@@ -21,7 +21,7 @@ const exportOwnData = defineRoute({
   query: formatQuerySchema,
   response: workerExportSchema,
   async handle({ caller, query, request, transact }) {
-    const data = await transact((db) => exportWorker(db, caller.workerId))
+    const data = await transact((db) => exportWorker(db, caller, caller.workerId))
     return query.format === "zip" ? zipExport(transact, data, translatorOf(request)) : data
   },
 })
@@ -37,7 +37,7 @@ const exportWorkerData = defineRoute({
   response: workerExportSchema,
   async handle({ caller, params, query, transact }) {
     const data = await transact(async (db) => {
-      const exported = await exportWorker(db, params.id)
+      const exported = await exportWorker(db, caller, params.id)
       await logAccess(db, caller, "export.read", [params.id])
       return exported
     })

@@ -44,7 +44,11 @@ function inWords(row: MailRecord & { cause: MailCause | null }): MailRecord {
   return { ...row, cause: row.cause && MAIL_CAUSES[row.cause] }
 }
 
-export async function readMail(db: Db, window: PageWindow, role: StaffRole): Promise<MailRecord[]> {
+export async function readMail(
+  db: Db,
+  window: PageWindow,
+  role: StaffRole | "worker",
+): Promise<MailRecord[]> {
   const rows = await db
     .select(role === "owner" ? { ...columns, to: sql<string | null>`${recipient}` } : columns)
     .from(mailOutbox)

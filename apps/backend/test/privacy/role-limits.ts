@@ -65,5 +65,5 @@ export const COLUMNS = [
   ],
   ["warden", "workers", `${NAME} email_hint`],
   ["warden", "sites", "company_id id name assembly_point"],
-  ["warden", "attendance", `${TIMES} clock_correction_ms`],
+  ["warden", "attendance", `${TIMES} clock_correction_ms entry_client_id`],
 ] as const

@@ -93,9 +93,10 @@ describe.each(callers.filter(({ role }) => role).map((caller) => [caller.name, c
     const scope = scopeOf(caller)
     const isOthers = (row: string) => tracesIn(row, caller.notTheirs).length > 0
     // Whoever acts for a company must be able to log, or mail about, a worker they have just lost sight of.
-    const isOwnCompanysNote = ({ name }: Table, row: string) =>
+    // A document's file belongs to no site until a version cites it.
+    const mayAddInCompany = ({ name }: Table, row: string) =>
       scope.role !== "worker" &&
-      /^(access_log|mail_outbox)/.test(name) &&
+      (/^(access_log|mail_outbox)/.test(name) || row.includes(",,,document,")) &&
       row.includes(caller.actsFor?.company.id)
 
     test("reads only their own rows", async () => {
@@ -140,7 +141,7 @@ describe.each(callers.filter(({ role }) => role).map((caller) => [caller.name, c
         const tried = namesIn(WRITES[caller.role!]).includes(table.name)
           ? others
           : others.slice(0, 1)
-        for (const row of tried.filter((one) => !isOwnCompanysNote(table, one))) {
+        for (const row of tried.filter((one) => !mayAddInCompany(table, one))) {
           const copy = insertRows(table, [row])
           expect(await attempt(scope, (db) => db.execute(copy)), table.name).toBe(DENIED)
         }

@@ -29,7 +29,7 @@ const IN_EXPORT: Record<string, ((data: any) => unknown[]) | string> = {
   attendance_corrections: (data) => data.attendance.flatMap((visit: any) => visit.corrections),
   authorization_codes: "Lasts only while a sign-in is under way, and holds only hashes.",
   file_slices: "The bytes of a large file, which is fetched below.",
-  mail_outbox: (data) => data.mail,
+  mail_outbox: (data) => data.worker.mail,
   roll_call_marks: (data) => data.rollCallTicks,
   roll_call_people: (data) => data.rollCallListings,
   assignments: (data) => data.assignments,
