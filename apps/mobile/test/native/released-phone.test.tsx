@@ -2,7 +2,7 @@ import { posix } from "node:path"
 import { expect, test } from "@jest/globals"
 import { screen } from "@testing-library/react-native"
 import released from "./released-phone-1.json"
-import { openTab, phone, press, see, seeStatus } from "./support/app"
+import { openTab, phone, press, sampleFiles, see, seeStatus } from "./support/app"
 import { seePayStatus } from "./support/pay"
 
 // The fixture is what phones hold. Never edit it: a new format gets a new file beside it.
@@ -10,7 +10,9 @@ test("the first release's credentials, caches, draft and card form all open with
   phone.storage = new Map(Object.entries(released.storage))
   phone.keychain.set("credentials", { value: released.keychain.credentials, readableLocked: true })
   for (const [path, content] of Object.entries(released.files)) {
-    phone.files.set(path, new TextEncoder().encode(JSON.stringify(content)))
+    // The fixture only marks where its PDF goes, and the claim form opens each one.
+    const text = new TextEncoder().encode(JSON.stringify(content))
+    phone.files.set(path, path.endsWith(".pdf") ? await sampleFiles().samplePdf(1) : text)
     for (let folder = posix.dirname(path); folder !== "."; folder = posix.dirname(folder))
       phone.folders.add(folder)
   }
