@@ -52,15 +52,19 @@ export function SignInScreen({
         <LanguageChoice />
         {endedByServer && <EndedSessionNotices {...endedByServer} />}
         <View className="grow items-center justify-center gap-3 pt-6">
-          <View className="mb-2 size-20 items-center justify-center rounded-sheet bg-primary">
-            <LogoMark size={52} color={logoColour} />
-          </View>
+          {!endedByServer && (
+            <View className="mb-2 size-20 items-center justify-center rounded-sheet bg-primary">
+              <LogoMark size={52} color={logoColour} />
+            </View>
+          )}
           <AppText role="heading" aria-level={1} look="title" className="max-w-full text-center">
             {APP_NAME}
           </AppText>
-          <AppText tone="muted" className="text-center">
-            {t("Check in at the gate, even with no signal.")}
-          </AppText>
+          {!endedByServer && (
+            <AppText tone="muted" className="text-center">
+              {t("Check in at the gate, even with no signal.")}
+            </AppText>
+          )}
         </View>
         <GateLinkNotice />
         <TextField
