@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto"
 import { apiClient, boundaryAround } from "../apps/backend/test/support/api"
 import { claimRequest } from "../apps/backend/test/support/records"
+import { holdDrill, linkTo } from "../apps/backend/test/support/roll-call"
 import { samplePdf, signaturePng } from "../apps/backend/test/support/sample-files"
 import { addStaff } from "../apps/backend/test/support/staff"
 import { addHours } from "../apps/backend/test/support/work-history"
@@ -110,6 +111,18 @@ test("a visit is corrected in UK time, printed and saved", async ({ page, server
   )
 })
 
+test("a roll-call report prints without the office round it", async ({ page, server }) => {
+  const { company, wharf, ada } = await arrangeFirm(server)
+  await holdDrill((await linkTo(company.admin, wharf)).api, [ada.id])
+  await openOffice(page, server, company)
+  await page.goto("/office/records/roll-calls")
+  await rows(page, "Roll calls").getByRole("link").click()
+  await page.emulateMedia({ media: "print" })
+  await expect(page.locator("body")).toHaveText(/^Roll call report.*Safe \(1\).*Ada Sample/s, {
+    useInnerText: true,
+  })
+})
+
 test("a site manager sets a boundary, issues and revises a RAMS, and looks after the gate", async ({
   page,
   server,
@@ -130,6 +143,13 @@ test("a site manager sets a boundary, issues and revises a RAMS, and looks after
   await expect(page.getByRole("figure")).toContainText("Centred on 51.50000, -0.10000")
   await press(page, "Edit the agreement")
   await submit(page, "Save", { "Polish (optional)": "Przestrzegaj zasad." })
+  await expect(page.getByText("Przestrzegaj zasad.")).toBeVisible()
+  await press(page, "Edit the agreement")
+  await fill(page, { English: "Follow the rules." })
+  await press(page, "Save")
+  await expect(page.getByRole("alert")).toContainText("The English has changed")
+  await page.getByRole("checkbox", { name: "still say the same" }).check()
+  await submit(page, "Save")
   await press(page, "Replace the poster")
   await submit(page, "Replace the poster")
   const changed = await company.admin.get(`/admin/sites/${wharf.id}`)

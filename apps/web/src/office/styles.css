@@ -20,6 +20,12 @@ a:not([class]):hover {
 a:active {
   opacity: 0.6;
 }
+select {
+  text-overflow: ellipsis;
+}
+:is(input:not([type="checkbox"]), select, textarea):focus-visible {
+  outline-offset: -1px;
+}
 input {
   accent-color: var(--color-primary);
 }
@@ -49,14 +55,17 @@ td {
   }
   td[data-title]:not(:empty) {
     display: grid;
-    grid-template-columns: 6.5rem minmax(0, 1fr);
+    grid-template-columns: 5.75rem minmax(0, 1fr);
     align-items: baseline;
     gap: 8px;
   }
   td[data-title]::before {
     content: attr(data-title);
     color: var(--color-muted-foreground);
-    font-size: 0.875rem;
+  }
+  td:first-child {
+    font-size: 1rem;
+    font-weight: 600;
   }
   td:first-child a {
     display: inline-block;

@@ -1,5 +1,6 @@
 import { type Page, SECOND_MS } from "@cwc/domain"
 import {
+  keepPreviousData,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQuery,
@@ -96,6 +97,8 @@ export type PagedList<Item> = UseInfiniteQueryResult<Item[]>
 const joinPages = <Item>({ pages }: { pages: Page<Item>[] }): Item[] =>
   pages.flatMap(({ items }) => items)
 
+const isSearch = (params?: AnyParams): boolean => Boolean(params?.query?.search)
+
 export function useList<P extends ReadPath>(
   path: P,
   params?: ParamsOf<P>,
@@ -106,6 +109,8 @@ export function useList<P extends ReadPath>(
     queryFn: ({ pageParam }) => read<Page<ItemOf<P>>>(path, params, { cursor: pageParam || null }),
     initialPageParam: "",
     getNextPageParam: (page) => page.nextCursor,
+    // The list would otherwise blink at each letter of a search.
+    placeholderData: isSearch(params) ? keepPreviousData : undefined,
     select: joinPages<ItemOf<P>>,
     ...options,
   })

@@ -1,4 +1,11 @@
-import { formatDate, type Instant, londonDate, londonTime, TIME_ZONE } from "@cwc/domain"
+import {
+  calendarDateSchema,
+  formatDate,
+  type Instant,
+  londonDate,
+  londonTime,
+  TIME_ZONE,
+} from "@cwc/domain"
 import { TZDate } from "@date-fns/tz"
 import { addDays, endOfMonth, format, parseISO, startOfISOWeek, startOfMonth } from "date-fns"
 import * as z from "zod"
@@ -33,3 +40,11 @@ export const ukClockSchema = z
       context.addIssue("The clocks went forward, so there was no such time.")
     return new Date(instant).toISOString()
   })
+
+/** A browser set to US English puts the month first in a date field, so its date is also spelt out. */
+export function dateInWords(fieldType: string | undefined, value: string): string | undefined {
+  const date = fieldType?.startsWith("date")
+    ? calendarDateSchema.safeParse(value.split("T")[0]).data
+    : undefined
+  return date && formatDate(date)
+}

@@ -1,6 +1,7 @@
 import clsx from "clsx"
 import { type ComponentProps, type ReactElement, type ReactNode, useId } from "react"
 import { type ControllerRenderProps, useController } from "react-hook-form"
+import { dateInWords } from "../lib/uk-calendar"
 import { Muted } from "./layout"
 import { Tick, Ticks } from "./ticks"
 
@@ -67,7 +68,10 @@ export function Field({
   return (
     <Bound name={name} label={label} hint={hint}>
       {({ field, described }) => (
-        <input className={CONTROL} autoComplete="off" {...field} {...described} {...rest} />
+        <>
+          <input className={CONTROL} autoComplete="off" {...field} {...described} {...rest} />
+          <Muted>{dateInWords(rest.type, field.value)}</Muted>
+        </>
       )}
     </Bound>
   )

@@ -8,8 +8,9 @@ import {
   useState,
 } from "react"
 import { useSearchFilter, useSetFilters } from "../lib/address"
+import { dateInWords } from "../lib/uk-calendar"
 import { CONTROL, Options } from "./fields"
-import { Row } from "./layout"
+import { Muted, Row } from "./layout"
 
 const TYPING_PAUSE_MS = 60
 
@@ -21,20 +22,21 @@ export function Filters({ children }: { children: ReactNode }): ReactElement {
   )
 }
 
-function Captioned({
-  label,
-  children,
-}: {
+function Captioned(props: {
   label: string
+  aside?: string
   children: (id: string) => ReactNode
 }): ReactElement {
   const id = useId()
   return (
     <div className="min-w-0 flex-[1_1_9rem] md:max-w-52">
-      <label htmlFor={id} className="mb-1 block text-sm font-semibold">
-        {label}
-      </label>
-      {children(id)}
+      <div className="mb-1 flex flex-wrap justify-between gap-x-2">
+        <label htmlFor={id} className="text-sm font-semibold">
+          {props.label}
+        </label>
+        <Muted>{props.aside}</Muted>
+      </div>
+      {props.children(id)}
     </div>
   )
 }
@@ -64,7 +66,7 @@ export function TypedControl({
     return () => clearTimeout(timer)
   }, [typed])
   return (
-    <Captioned label={label}>
+    <Captioned label={label} aside={dateInWords(type, value)}>
       {(id) => (
         <input
           id={id}

@@ -88,6 +88,8 @@ export function Form<Input extends FieldValues, Output extends FieldValues, Resu
             type="submit"
             weight={props.destructive ? "danger" : "main"}
             aria-busy={isSubmitting}
+            // The second half of a double tap on a dialog's opener can land here.
+            onClick={(event) => event.detail > 1 && event.preventDefault()}
           >
             {props.submitLabel}
           </PushButton>

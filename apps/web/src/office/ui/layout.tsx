@@ -37,8 +37,8 @@ interface ScreenProps extends HeadedProps {
 
 const tabLook = ({ isActive }: { isActive: boolean }): string =>
   clsx(
-    "flex min-h-12 items-center rounded-full px-4 text-sm font-semibold md:pointer-fine:min-h-10",
-    isActive ? "bg-primary text-primary-foreground" : "bg-muted",
+    "flex min-h-12 grow items-center justify-center rounded-full px-2 sm:px-4 text-sm font-semibold md:pointer-fine:min-h-10",
+    isActive && "bg-primary text-primary-foreground",
   )
 
 export function Screen({
@@ -78,7 +78,10 @@ export function Screen({
         <Row>{actions}</Row>
       </header>
       {links.length > 1 && (
-        <nav aria-label={title} className="flex flex-wrap gap-2 print:hidden">
+        <nav
+          aria-label={title}
+          className="flex flex-wrap rounded-[28px] bg-muted p-1 sm:self-start print:hidden"
+        >
           {links}
         </nav>
       )}

@@ -33,7 +33,7 @@ function Rows<Item>({
   const shown = Object.entries(columns).flatMap(([title, cell]) => (cell ? [{ title, cell }] : []))
   return (
     <div className={clsx(PANEL, "relative overflow-x-auto")}>
-      <table aria-label={label} className="w-full text-left md:text-sm">
+      <table aria-label={label} className="w-full text-left text-sm">
         <thead className="border-b border-divider text-xs tracking-wide text-muted-foreground uppercase">
           <tr>
             {shown.map(({ title }) => (

@@ -14,7 +14,7 @@ import { Pill } from "../../ui/status"
 import { PagedTable } from "../../ui/table"
 import { CLAIM_STANDINGS } from "../../wording"
 import { workerCell } from "../people/worker-name"
-import { MarkPaid } from "./mark-paid"
+import { PayrollButtons } from "./mark-paid"
 import { noteSchema, PayFilters, PayScreen, StepHistory, usePayFilters } from "./pay-screen"
 
 type NamedClaim = Schemas["NamedClaim"]
@@ -47,13 +47,8 @@ export function ClaimsPage(): ReactElement {
       actions={
         <>
           <TaskButton run={() => saveCsv(query.state)}>Save this list</TaskButton>
-          <TaskButton
-            run={() => saveCsv("approved")}
-            done="The file holds only claims that are approved and not yet paid."
-          >
-            Save CSV for payroll
-          </TaskButton>
-          <MarkPaid
+          <PayrollButtons
+            savePayable={() => saveCsv("approved")}
             route="/admin/claims/mark-paid"
             readPayable={readPayable}
             whenNone="Nothing here is ready to pay. Approve a claim first."

@@ -4,8 +4,9 @@ import clsx from "clsx"
 import type { ReactElement } from "react"
 import * as z from "zod"
 import { answerOf, api } from "../../api/client"
+import { counted } from "../../lib/counted"
 import { orBlank } from "../../lib/optional"
-import { PushButton } from "../../ui/buttons"
+import { PushButton, TaskButton } from "../../ui/buttons"
 import { DialogButton, DialogForm } from "../../ui/dialogs"
 import { Field, FieldGroup } from "../../ui/fields"
 import { PANEL } from "../../ui/layout"
@@ -24,6 +25,8 @@ interface MarkPaidProps {
   whenNone: string
 }
 
+const savedIdsKey = (route: string): string => `cwc.office.last-payroll-file:${route}`
+
 function Payable({
   route,
   readPayable,
@@ -37,6 +40,8 @@ function Payable({
     staleTime: "static",
     gcTime: 0,
   })
+  // Whoever became payable after the file was saved has not been paid, so starts unticked.
+  const inFile = new Set(localStorage.getItem(savedIdsKey(route))?.split(","))
   return (
     <Loaded query={payable}>
       {(options) =>
@@ -49,13 +54,20 @@ function Payable({
           <DialogForm
             close={close}
             schema={paidSchema}
-            values={{ ids: options.map(([id]) => id), adminNote: "" }}
+            values={{
+              ids: options.map(([id]) => id).filter((id) => inFile.has(id)),
+              adminNote: "",
+            }}
             submitLabel="Mark as paid"
             onSubmit={(body) => answerOf(api.POST(route, { body }))}
             done={({ paid }) => `${paid} marked as paid.`}
           >
             <p>Check these against what payroll has paid. It can't be undone.</p>
-            <FieldGroup name="ids" label="Paid">
+            <FieldGroup
+              name="ids"
+              label="Paid"
+              hint="Those in the last payroll file saved from this browser start ticked."
+            >
               {({ value, onChange }) => (
                 <>
                   <Tick
@@ -78,10 +90,25 @@ function Payable({
   )
 }
 
-export function MarkPaid(props: MarkPaidProps): ReactElement {
+export function PayrollButtons({
+  savePayable,
+  ...props
+}: MarkPaidProps & { savePayable: () => Promise<void> }): ReactElement {
+  async function save(): Promise<number> {
+    const ids = (await props.readPayable()).map(([id]) => id)
+    if (ids.length === 0) throw new Error(props.whenNone)
+    await savePayable()
+    localStorage.setItem(savedIdsKey(props.route), ids.join())
+    return ids.length
+  }
   return (
-    <DialogButton label="Mark many paid" weight="main">
-      {(close) => <Payable close={close} {...props} />}
-    </DialogButton>
+    <>
+      <TaskButton run={save} done={(count) => `Saved ${counted(count, "row")} ready to pay.`}>
+        Save CSV for payroll
+      </TaskButton>
+      <DialogButton label="Mark many paid" weight="main">
+        {(close) => <Payable close={close} {...props} />}
+      </DialogButton>
+    </>
   )
 }

@@ -10,7 +10,7 @@ import { Pill } from "../../ui/status"
 import { PagedTable } from "../../ui/table"
 import { PERIOD_STANDINGS } from "../../wording"
 import { workerCell } from "../people/worker-name"
-import { MarkPaid } from "./mark-paid"
+import { PayrollButtons } from "./mark-paid"
 import { PayFilters, PayScreen, usePayFilters } from "./pay-screen"
 
 const STATES = {
@@ -40,13 +40,8 @@ export function PeriodsPage(): ReactElement {
       actions={
         <>
           <TaskButton run={() => saveCsv(query.state)}>Save this list</TaskButton>
-          <TaskButton
-            run={() => saveCsv("confirmed")}
-            done="The file holds only hours that are confirmed and not yet paid."
-          >
-            Save CSV for payroll
-          </TaskButton>
-          <MarkPaid
+          <PayrollButtons
+            savePayable={() => saveCsv("confirmed")}
             route="/admin/pay-periods/mark-paid"
             readPayable={readPayable}
             whenNone="Nothing here is ready to pay. Workers confirm their hours first."

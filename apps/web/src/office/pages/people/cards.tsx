@@ -18,7 +18,7 @@ import { workerCell } from "./worker-name"
 const VIEWS = {
   all: "All cards",
   month: "Run out this month",
-  due: "Expired, or within 30 days",
+  due: "Expired or expiring",
   unverified: "Not verified",
 }
 

@@ -35,8 +35,8 @@ export function WorkerPicker(): ReactElement {
       <Filters>
         <TypedControl type="search" label="Name or trade" value={search} onChange={setSearch} />
         <MenuControl
-          label="In the crew of"
-          options={{ "": "Any site, or none", ...sites }}
+          label="From"
+          options={{ "": "Everyone", ...sites }}
           value={siteId}
           onChange={setSiteId}
         />

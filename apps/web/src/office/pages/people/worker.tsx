@@ -180,7 +180,7 @@ export function WorkerPage(): ReactElement {
           )}
           <Summary worker={worker} />
           <Section title="Latest visits">
-            <VisitTable list={visits} />
+            <VisitTable list={visits} ofOneWorker />
           </Section>
           {shares.sites && (
             <Section title="Cards">

@@ -5,12 +5,12 @@ import { RollCallReport } from "../../../shared/roll-call-report"
 import { ALARM_KINDS } from "../../../shared/roll-call-wording"
 import { useList, useRecord } from "../../api/queries"
 import { PushButton } from "../../ui/buttons"
-import { Filters, MenuFilter } from "../../ui/filters"
-import { Muted, Screen } from "../../ui/layout"
+import { Filters } from "../../ui/filters"
+import { Muted, Screen, Section } from "../../ui/layout"
 import { Loaded } from "../../ui/loaded"
 import { Nothing, Pill } from "../../ui/status"
 import { PagedTable } from "../../ui/table"
-import { useSiteFilter, useSiteNames } from "../sites/site-names"
+import { SiteFilter, useSiteFilter } from "../sites/site-names"
 import { RecordsScreen } from "./records-screen"
 
 const NONE = [
@@ -22,7 +22,7 @@ function RollCallTable({ siteId }: { siteId: string }): ReactElement {
   return (
     <PagedTable
       label="Roll calls"
-      list={useList("/admin/sites/{id}/roll-calls", { path: { id: siteId }, query: { limit: 10 } })}
+      list={useList("/admin/sites/{id}/roll-calls", { path: { id: siteId }, query: { limit: 5 } })}
       empty={NONE}
       columns={{
         Started: ({ id, startedAt, startedBy }) => (
@@ -48,20 +48,27 @@ function RollCallTable({ siteId }: { siteId: string }): ReactElement {
 }
 
 export function RollCallsPage(): ReactElement {
-  const names = useSiteNames()
-  const siteId = useSiteFilter() ?? Object.keys(names)[0]
+  const siteId = useSiteFilter()
   const sites = useRecord("/admin/site-summaries")
   return (
     <RecordsScreen>
-      {siteId && (
-        <Filters>
-          <MenuFilter name="siteId" label="Site" value={siteId} options={names} />
-        </Filters>
-      )}
+      <Filters>
+        <SiteFilter />
+      </Filters>
       <Loaded query={sites}>
-        {() =>
-          siteId ? <RollCallTable siteId={siteId} /> : <Nothing title={NONE[0]}>{NONE[1]}</Nothing>
-        }
+        {({ items }) => {
+          const shown = items.filter(({ id }) => !siteId || id === siteId)
+          if (shown.length === 0) return <Nothing title={NONE[0]}>{NONE[1]}</Nothing>
+          return shown.map(({ id, name, active }) => (
+            <Section key={id} title={name}>
+              {active || siteId ? (
+                <RollCallTable siteId={id} />
+              ) : (
+                <Link to={`?siteId=${id}`}>Show this closed site's roll calls</Link>
+              )}
+            </Section>
+          ))
+        }}
       </Loaded>
     </RecordsScreen>
   )

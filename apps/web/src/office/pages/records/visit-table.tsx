@@ -3,11 +3,14 @@ import {
   formatElapsed,
   formatInstant,
   formatRecent,
+  londonDate,
   REVIEW_FLAG_NAMES,
 } from "@cwc/domain"
 import type { ReactElement, ReactNode } from "react"
+import { Link } from "react-router"
 import type { Schemas } from "../../api/client"
 import type { PagedList } from "../../api/queries"
+import { formatDay } from "../../lib/uk-calendar"
 import { Muted, Row } from "../../ui/layout"
 import { Pill, type Standing } from "../../ui/status"
 import { PagedTable } from "../../ui/table"
@@ -43,7 +46,13 @@ function timeCell(time: string, source: Visit["checkOutSource"], by: string | nu
   )
 }
 
-export function VisitTable({ list }: { list: PagedList<Visit> }): ReactElement {
+export function VisitTable({
+  list,
+  ofOneWorker,
+}: {
+  list: PagedList<Visit>
+  ofOneWorker?: boolean
+}): ReactElement {
   return (
     <PagedTable
       label="Visits"
@@ -53,7 +62,12 @@ export function VisitTable({ list }: { list: PagedList<Visit> }): ReactElement {
         "A visit is recorded each time a worker checks in. Try another site or date.",
       ]}
       columns={{
-        Name: (visit) => workerCell(visit, `/records/visits/${visit.id}`),
+        Day:
+          Boolean(ofOneWorker) &&
+          (({ id, startedAt }) => (
+            <Link to={`/records/visits/${id}`}>{formatDay(londonDate(startedAt))}</Link>
+          )),
+        Name: !ofOneWorker && ((visit) => workerCell(visit, `/records/visits/${visit.id}`)),
         Site: ({ siteName }) => siteName,
         In: (visit) =>
           timeCell(formatInstant(visit.startedAt), visit.checkInSource, visit.checkInBy),

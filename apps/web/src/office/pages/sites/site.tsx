@@ -1,11 +1,12 @@
 import { LANGUAGE_NAMES, LANGUAGES, newSiteSchema, PPE_NAMES, type SiteChanges } from "@cwc/domain"
 import type { ReactElement } from "react"
+import type { FieldValues } from "react-hook-form"
 import * as z from "zod"
 import { api, byId } from "../../api/client"
 import { useWholeList } from "../../api/queries"
 import { TaskButton } from "../../ui/buttons"
 import { ConfirmButton, FormButton } from "../../ui/dialogs"
-import { LongField, TicksField } from "../../ui/fields"
+import { LongField, TickField, TicksField } from "../../ui/fields"
 import { Facts, Prose, Section } from "../../ui/layout"
 import { Loaded } from "../../ui/loaded"
 import { Table } from "../../ui/table"
@@ -24,10 +25,6 @@ const changeSite = ({ id }: OfficeSite, body: SiteChanges): Promise<unknown> =>
   api.PATCH("/admin/sites/{id}", { ...byId(id), body })
 
 const boundaryFormSchema = z.object({ boundary: boundaryInputSchema })
-const agreementSchema = newSiteSchema.pick({
-  masterAgreementText: true,
-  agreementTranslations: true,
-})
 const ramsSchema = newSiteSchema.pick({ ramsDocIds: true })
 const TRANSLATED = LANGUAGES.filter((language) => language !== "en")
 
@@ -112,6 +109,26 @@ function Rams({ site }: PartProps): ReactElement {
   )
 }
 
+/** Nobody should sign a translation of older words without someone having chosen that. */
+function agreementSchemaFor(site: OfficeSite): z.ZodType<SiteChanges, FieldValues> {
+  return newSiteSchema
+    .pick({ masterAgreementText: true, agreementTranslations: true })
+    .extend({ translationsHold: z.boolean() })
+    .transform(({ translationsHold, ...texts }, context) => {
+      if (translationsHold || texts.masterAgreementText === site.masterAgreementText) return texts
+      for (const language of TRANSLATED) {
+        const text = texts.agreementTranslations?.[language]
+        if (!text || text !== site.agreementTranslations[language]) continue
+        context.addIssue({
+          code: "custom",
+          path: ["agreementTranslations", language],
+          message: "The English has changed. Change this too, empty it, or tick below.",
+        })
+      }
+      return texts
+    })
+}
+
 function Agreement({ site }: PartProps): ReactElement {
   const { masterAgreementText } = site
   const agreementTranslations = Object.fromEntries(
@@ -125,8 +142,8 @@ function Agreement({ site }: PartProps): ReactElement {
       actions={
         <FormButton
           label="Edit the agreement"
-          schema={agreementSchema}
-          values={{ masterAgreementText, agreementTranslations }}
+          schema={agreementSchemaFor(site)}
+          values={{ masterAgreementText, agreementTranslations, translationsHold: false }}
           submitLabel="Save"
           onSubmit={(body) => changeSite(site, body)}
           done="Saved."
@@ -137,9 +154,14 @@ function Agreement({ site }: PartProps): ReactElement {
               key={language}
               name={`agreementTranslations.${language}`}
               label={`${LANGUAGE_NAMES[language]} (optional)`}
-              hint="If you change the English, change or empty this too."
             />
           ))}
+          {Object.keys(site.agreementTranslations).length > 0 && (
+            <TickField
+              name="translationsHold"
+              label="The translations still say the same as the English"
+            />
+          )}
         </FormButton>
       }
     >

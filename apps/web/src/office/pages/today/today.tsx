@@ -16,8 +16,8 @@ const NAMES_SHOWN = 6
 function SiteNow({ site }: { site: SiteSummary }): ReactElement {
   const shares = useShares()
   const query = { siteId: site.id, state: "on_site", limit: NAMES_SHOWN } as const
-  const latest = useRecord("/admin/attendance", { query }, LIVE)
-  const names = latest.data?.items.map(({ fullName }) => fullName) ?? []
+  const latest = useRecord("/admin/attendance", { query }, { ...LIVE, enabled: site.onSite > 0 })
+  const names = latest.data?.items.slice(0, site.onSite).map(({ fullName }) => fullName) ?? []
   const others = site.onSite - names.length
   return (
     <>
@@ -53,7 +53,7 @@ export function TodayPage(): ReactElement {
                 Site: (site) => (
                   <Link to={`/records?siteId=${site.id}&date=${today}`}>{site.name}</Link>
                 ),
-                "On site": (site) => (site.onSite > 0 ? <SiteNow site={site} /> : "No workers"),
+                "On site": (site) => <SiteNow site={site} />,
               }}
             />
           )}
