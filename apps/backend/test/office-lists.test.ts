@@ -39,11 +39,11 @@ test("warden links near their end are listed across the caller's open sites", as
   await expect(labelsFor(await staffKey(server, company, "payroll"))).rejects.toThrow("403")
 })
 
-test("mail can be listed from a UK date", async () => {
+test("mail can be listed from a UK date, with names", async () => {
   const { admin, inviteWorker } = await server.addCompany()
   await inviteWorker()
   const [{ queuedAt }] = (await admin.get("/admin/mail")).items
   const mailFrom = async (at) => (await admin.get(`/admin/mail?from=${londonDate(at)}`)).items
-  expect(await mailFrom(queuedAt)).toHaveLength(1)
+  expect(await mailFrom(queuedAt)).toMatchObject([{ fullName: "Sam Sample" }])
   expect(await mailFrom(Date.parse(queuedAt) + 2 * DAY_MS)).toEqual([])
 })

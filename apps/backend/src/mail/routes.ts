@@ -3,12 +3,17 @@ import { eq, gte } from "drizzle-orm"
 import * as z from "zod"
 import { logAccess } from "../access-log/log-access"
 import { startOfUkDay } from "../attendance/uk-days"
-import { eqIfGiven } from "../db/filters"
+import { eqIfGiven, isAnyOf } from "../db/filters"
 import { MAIL_KINDS, MAIL_STATUSES } from "../db/mail-states"
 import { newestFirst, pageQuerySchema, toPage } from "../db/paging"
 import { mailOutbox } from "../db/schema/jobs"
+import { workers } from "../db/schema/workers"
 import { defineRoute } from "../http/route"
 import { mailRecordSchema, readMail } from "./records"
+
+const namedMailSchema = mailRecordSchema
+  .extend({ fullName: z.string().optional().describe("The worker's, if it was sent to one.") })
+  .meta({ id: "NamedMail" })
 
 const listMail = defineRoute({
   method: "GET",
@@ -22,7 +27,7 @@ const listMail = defineRoute({
     workerId: idSchema.optional(),
     from: calendarDateSchema.optional().describe("Queued on this UK date or since."),
   }),
-  response: pageSchema(mailRecordSchema),
+  response: pageSchema(namedMailSchema),
   handle: ({ caller, query, transact }) =>
     transact(async (db) => {
       const window = newestFirst(
@@ -37,7 +42,15 @@ const listMail = defineRoute({
       const page = toPage(await readMail(db, window, caller.role), query, (mail) => mail.queuedAt)
       const workerIds = page.items.flatMap((mail) => mail.workerId ?? [])
       await logAccess(db, caller, "profile.read", workerIds)
-      return page
+      const named = await db
+        .select({ id: workers.id, fullName: workers.fullName })
+        .from(workers)
+        .where(isAnyOf(workers.id, workerIds))
+      const items = page.items.map((mail) => ({
+        ...mail,
+        fullName: named.find(({ id }) => id === mail.workerId)?.fullName,
+      }))
+      return { ...page, items }
     }),
 })
 

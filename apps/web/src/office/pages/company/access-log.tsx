@@ -35,10 +35,11 @@ export function AccessLogPage(): ReactElement {
         list={list}
         empty={["Nothing logged yet", "A line is added whenever someone opens a worker's records."]}
         columns={{
-          Who: ({ actorName, role }) => (
+          Who: ({ actorName, role, issuedBy }) => (
             <b className="font-semibold">
               {actorName}
               <Muted>{role === "warden" ? "Warden's link" : ROLE_NAMES[role]}</Muted>
+              {issuedBy && <Muted>Made by {issuedBy}</Muted>}
             </b>
           ),
           When: ({ at }) => formatInstant(at),

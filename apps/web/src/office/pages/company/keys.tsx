@@ -49,7 +49,12 @@ export function KeysPage(): ReactElement {
         columns={{
           Name: ({ name }) => <b className="font-semibold">{name}</b>,
           Role: (key) => <AccessSummary {...key} />,
-          Made: ({ createdAt }) => formatInstant(createdAt),
+          Made: ({ createdAt, issuedBy }) => (
+            <>
+              {formatInstant(createdAt)}
+              {issuedBy && <Muted>by {issuedBy}</Muted>}
+            </>
+          ),
         }}
         actions={({ id, name }) => (
           <ConfirmButton

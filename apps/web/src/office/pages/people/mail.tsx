@@ -11,7 +11,7 @@ import { PagedTable } from "../../ui/table"
 import { PeopleScreen } from "./people-screen"
 import { OneWorkerNotice, useWorkerFilter } from "./worker-name"
 
-type Mail = Schemas["Mail"]
+type Mail = Schemas["NamedMail"]
 
 const KINDS: Record<Mail["kind"], string> = {
   sign_in_code: "Sign-in code",
@@ -56,9 +56,12 @@ export function MailPage(): ReactElement {
         list={list}
         empty={["No mail here", "Invitations and codes are listed as they are sent."]}
         columns={{
-          To: ({ to, workerId }) =>
-            workerId ? (
-              <Link to={`/people/${workerId}`}>{to ?? "Open the worker"}</Link>
+          To: ({ to, workerId, fullName }) =>
+            fullName ? (
+              <>
+                <Link to={`/people/${workerId}`}>{fullName}</Link>
+                <Muted>{to}</Muted>
+              </>
             ) : (
               (to ?? "Address not kept")
             ),

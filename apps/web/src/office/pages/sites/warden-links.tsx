@@ -109,10 +109,11 @@ export function WardenLinkTable({ list }: { list: PagedList<WardenLink> }): Reac
         "Make one for each fire warden, and have them open it before it is needed.",
       ]}
       columns={{
-        Link: ({ label, siteId }) => (
+        Link: ({ label, siteId, issuedBy }) => (
           <b className="font-semibold">
             {label ?? "No label"}
             <Muted>{siteNames[siteId]}</Muted>
+            {issuedBy && <Muted>Made by {issuedBy}</Muted>}
           </b>
         ),
         Can: ({ canSignIn }) => (canSignIn ? "Call the roll, and sign people in" : "Call the roll"),
