@@ -1,8 +1,9 @@
-/// <reference types="node" />
 import type * as Domain from "@cwc/domain"
 import type { ExpoConfig } from "expo/config"
 import { withDangerousMod } from "expo/config-plugins"
 import { require as requireTypeScript } from "tsx/cjs/api"
+/// <reference types="node" />
+import manifest from "./package.json"
 import type * as ServerOrigin from "./services/device/server-origin"
 
 // Expo compiles this file alone, not the TypeScript that it imports.
@@ -58,7 +59,7 @@ function purposesIn(language: Domain.Language): Record<string, string> {
 const config: ExpoConfig = {
   name: "Construction Worker Check",
   slug: "construction-worker-check",
-  version: "0.2.0",
+  version: manifest.version,
   scheme: APP_SCHEME,
   orientation: "portrait",
   userInterfaceStyle: "automatic",
