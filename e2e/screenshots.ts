@@ -3,20 +3,16 @@
 import { mkdir, writeFile } from "node:fs/promises"
 import sharp from "sharp"
 import { settle } from "./support/audit"
+import { pictureWardenAndOffice } from "./support/staff-pictures"
 import { tourTheApp } from "./support/tour"
 
 const SIZES = [
   { width: 360, height: 640 },
   { width: 412, height: 915 },
 ]
-const PICTURED = [
-  "light-360-scan",
-  "light-360-declaration-signed",
-  "light-360-home-on-site",
-  "dark-360-home-saved",
-  "dark-360-documents",
-]
+const PICTURED = ["light-360-declaration-signed", "dark-360-home-on-site"]
 const GAP = 24
+const HEIGHT = 800
 
 const [folder] = process.argv.slice(2)
 const shots = new Map<string, Buffer>()
@@ -35,14 +31,20 @@ if (folder) {
   await mkdir(folder, { recursive: true })
   for (const [name, png] of shots) await writeFile(`${folder}/${name}.png`, png)
 }
-const framed = PICTURED.map((name) =>
-  sharp(shots.get(name))
-    .resize(480)
+const pictures = [...PICTURED.map((name) => shots.get(name)), ...(await pictureWardenAndOffice())]
+const framed = pictures.map((picture) =>
+  sharp(picture)
+    .resize({ height: HEIGHT })
     .extend({ top: 1, bottom: 1, left: 1, right: 1, background: "#737373" })
-    .toBuffer(),
+    .toBuffer({ resolveWithObject: true }),
 )
-await sharp(await Promise.all(framed), {
-  join: { across: PICTURED.length, shim: GAP, background: "#0000" },
+let width = -GAP
+const placed = (await Promise.all(framed)).map(({ data, info }) => {
+  const left = width + GAP
+  width = left + info.width
+  return { input: data, left, top: 0 }
 })
+await sharp({ create: { width, height: HEIGHT + 2, channels: 4, background: "#0000" } })
+  .composite(placed)
   .png({ palette: true })
   .toFile("docs/screens.png")
