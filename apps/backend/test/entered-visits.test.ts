@@ -131,3 +131,44 @@ test("an entry and their own check-in at the same moment make one visit", async 
     expect(await records()).toMatchObject([{ state: "on_site", reviewFlags: [] }])
   }
 })
+
+test.each([
+  ["in own out", null],
+  ["own in out", null],
+  ["own left in out", when("Mon 16:00")],
+])(
+  "a late sign-out doesn't end a stay that their own check-in began after it (%s)",
+  async (order, endedAt) => {
+    const { wharf, enter, leave, signIn, signOut, records } = await arrange()
+    const [own, entryId] = [{ clientId: randomUUID() }, randomUUID()]
+    const steps = {
+      in: () => signIn(wharf, "Mon 07:00", entryId),
+      out: () => signOut(wharf, "Mon 09:00"),
+      own: () => enter(wharf, "Mon 13:00", own),
+      left: () => leave(own, "Mon 16:00"),
+    }
+    for (const step of `${order} in out`.split(" ")) await steps[step]()
+    expect(await records()).toMatchObject([
+      {
+        startedAt: when("Mon 07:00"),
+        endedAt: when("Mon 09:00"),
+        checkInBy: "North gate",
+        reviewFlags: ["no_declaration"],
+      },
+      { startedAt: when("Mon 13:00"), endedAt, checkInBy: null, reviewFlags: [] },
+    ])
+  },
+)
+
+test("a late check-in joins the first of two entered visits", async () => {
+  const { wharf, enter, signIn, signOut, records } = await arrange()
+  await signIn(wharf, "Mon 07:00")
+  await signOut(wharf, "Mon 12:00")
+  await signIn(wharf, "Mon 13:00")
+  await admin.post("/admin/attendance/review", { ids: [(await records())[0].id] })
+  await enter(wharf, "Mon 06:55")
+  expect(await records()).toMatchObject([
+    { startedAt: when("Mon 06:55"), endedAt: when("Mon 12:00") },
+    { startedAt: when("Mon 13:00"), state: "on_site" },
+  ])
+})

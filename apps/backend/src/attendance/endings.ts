@@ -66,10 +66,20 @@ export function awaitsDeparture(
   return endGuess === "superseded" && at <= Date.parse(endedAt)
 }
 
+type Arrivals = Pick<
+  Visit,
+  "startedAt" | "enteredAt" | "checkInAt" | "clockCorrectionMs" | "syncedAt"
+>
+
+/** The check-in in true time. A visit starts before it only where the gate saw the worker first. */
+export function checkedInAt(visit: Arrivals): number {
+  if (!visit.enteredAt) return Date.parse(visit.startedAt)
+  const corrected = Date.parse(visit.checkInAt) + (visit.clockCorrectionMs ?? Infinity)
+  return Math.min(corrected, Date.parse(visit.syncedAt))
+}
+
 /** The last moment at which the worker is known to have been at the gate, going in. */
-export function lastSeenArriving({
-  startedAt,
-  enteredAt,
-}: Pick<Visit, "startedAt" | "enteredAt">): number {
-  return Math.max(Date.parse(startedAt), enteredAt ? Date.parse(enteredAt) : 0)
+export function lastSeenArriving(visit: Arrivals): number {
+  const { startedAt, enteredAt } = visit
+  return Math.max(Date.parse(startedAt), Date.parse(enteredAt ?? startedAt), checkedInAt(visit))
 }

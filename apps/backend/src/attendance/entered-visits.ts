@@ -5,7 +5,14 @@ import { type Database, type Db, onlyRow } from "../db/database"
 import { attendance } from "../db/schema/attendance"
 import { sites, siteWorkers } from "../db/schema/sites"
 import { found } from "../http/refusals"
-import { awaitsDeparture, ending, guessedEnding, lastSeenArriving } from "./endings"
+import {
+  awaitsDeparture,
+  checkedInAt,
+  type Departure,
+  ending,
+  guessedEnding,
+  lastSeenArriving,
+} from "./endings"
 import { untilStored } from "./until-stored"
 import {
   addVisit,
@@ -49,7 +56,7 @@ async function readVisitsSince(db: Db, { workerId, at }: GateEntry): Promise<Vis
       .select({ visits: outlinesWhere(and(eq(attendance.workerId, workerId), notEnded)) })
       .from(sql`(select) as one_row`),
   )
-  return visits.sort((a, b) => Date.parse(a.startedAt) - Date.parse(b.startedAt))
+  return visits
 }
 
 /** An arrival belongs to a visit here that it falls within, or that is the very next and of the same shift. */
@@ -107,22 +114,57 @@ async function arrive(db: Db, entry: GateEntry): Promise<boolean> {
   return addVisit(db, visit, open && { visit: open, end: guessedEnding(open, at, "superseded") })
 }
 
+/** They were signed out, came back and checked in. The first stay becomes its own visit. */
+async function splitBeforeCheckIn(
+  db: Db,
+  visit: VisitOutline,
+  blank: Visit,
+  departure: Departure,
+): Promise<boolean> {
+  const { entryClientId, enteredAt, checkInBy, endedAt } = visit
+  const wasSeenAgain = enteredAt !== null && Date.parse(enteredAt) > departure.at
+  const returnedAt = Math.min(
+    checkedInAt(visit),
+    wasSeenAgain ? Date.parse(enteredAt) : Infinity,
+    endedAt ? Date.parse(endedAt) : Infinity,
+  )
+  const first: Visit = {
+    ...blank,
+    entryClientId: wasSeenAgain ? blank.id : entryClientId,
+    enteredAt: wasSeenAgain ? blank.startedAt : enteredAt,
+    checkInBy,
+    checkInSource: "entered",
+    reviewFlags: ["no_declaration"],
+  }
+  const isShortened = await changeVisit(db, visit, {
+    startedAt: isoTime(returnedAt),
+    ...(!wasSeenAgain && { entryClientId: null, enteredAt: null, checkInBy: null }),
+  })
+  return isShortened && addVisit(db, { ...first, ...ending(first, departure) })
+}
+
 async function depart(db: Db, entry: GateEntry): Promise<boolean> {
   const { at, doubtful } = entry.at
-  await readCrewSite(db, entry)
-  const visit = (await readVisitsSince(db, entry)).findLast(
-    (each) =>
-      each.siteId === entry.siteId && lastSeenArriving(each) <= at && awaitsDeparture(each, at),
-  )
-  if (!visit) return true
-  const end = ending(visit, {
+  const site = await readCrewSite(db, entry)
+  const departure: Departure = {
     at,
     method: "admin",
     source: "entered",
     by: entry.enteredBy,
     flags: doubtful ? ["clock_skew"] : [],
-  })
-  return changeVisit(db, visit, end)
+  }
+  const begun = (await readVisitsSince(db, entry)).filter(
+    (visit) => visit.siteId === entry.siteId && Date.parse(visit.startedAt) <= at,
+  )
+  const ended = begun.findLast(
+    (visit) => lastSeenArriving(visit) <= at && awaitsDeparture(visit, at),
+  )
+  if (ended) return changeVisit(db, ended, ending(ended, departure))
+
+  const resumed = begun.findLast((visit) => checkedInAt(visit) > at)
+  if (!resumed) return true
+  const blank = newVisit(entry, site, { at: Date.parse(resumed.startedAt), correctionMs: 0 })
+  return splitBeforeCheckIn(db, resumed, blank, departure)
 }
 
 /**

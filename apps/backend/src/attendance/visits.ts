@@ -76,14 +76,18 @@ const outlineColumns = {
   checkInAt: attendance.checkInAt,
   clockCorrectionMs: attendance.clockCorrectionMs,
   reviewFlags: attendance.reviewFlags,
+  syncedAt: attendance.syncedAt,
+  entryClientId: attendance.entryClientId,
+  checkInBy: attendance.checkInBy,
 }
 
 /** What is needed of a stored visit to place a new arrival among the worker's others. */
 export type VisitOutline = Pick<Visit, keyof typeof outlineColumns> & { version: string }
 
+/** Earliest first. */
 export function outlinesWhere(where: SQL | undefined): SQL<VisitOutline[]> {
   const outline = jsonRow({ ...outlineColumns, version: rowVersion })
-  return sql`(select coalesce(json_agg(${outline}), '[]') from ${attendance} where ${where})`
+  return sql`(select coalesce(json_agg(${outline} order by started_at), '[]') from ${attendance} where ${where})`
 }
 
 /** Stores the changes, unless the visit has been written since it was read. */
