@@ -1,19 +1,24 @@
 -- Visits so far were all signed in English, under these words. Their names are fixed as they stand now.
-update attendance a set
-  site_name = s.name,
-  shown = jsonb_build_object(
-    'language', 'en',
-    'fullName', w.full_name,
-    'requiredPpe', '[]'::jsonb,
-    'statements', jsonb_build_object(
-      'ppe', 'I am wearing the required PPE.',
-      'ramsAck', 'I have read and will follow the site RAMS.',
-      'fitForWork', 'I am well, rested and free of drink or drugs.',
-      'masterAgreementAccepted', 'I accept the site''s master safety agreement.')),
-  check_out_source = case
-    when a.ended_at is null then null
-    when a.end_guess is not null then 'guessed'
-    when a.check_out_method = 'admin' then 'entered'
-    else 'phone' end
-from sites s, workers w
-where s.id = a.site_id and w.id = a.worker_id;
+-- ALTER writes the table afresh and builds each index whole. UPDATE is far slower, and doubles their size.
+do $$ begin
+if not exists (select from attendance) then return; end if;
+execute format($alter$
+  alter table attendance
+    alter site_name type text using %L::jsonb ->> site_id::text,
+    alter shown type jsonb using jsonb_build_object('fullName', %L::jsonb -> worker_id::text) || '{
+      "language": "en",
+      "requiredPpe": [],
+      "statements": {
+        "ppe": "I am wearing the required PPE.",
+        "ramsAck": "I have read and will follow the site RAMS.",
+        "fitForWork": "I am well, rested and free of drink or drugs.",
+        "masterAgreementAccepted": "I accept the site''s master safety agreement."}}',
+    alter check_out_source type text using case
+      when ended_at is null then null
+      when end_guess is not null then 'guessed'
+      when check_out_method = 'admin' then 'entered'
+      else 'phone' end $alter$,
+  (select jsonb_object_agg(id, name) from sites),
+  (select jsonb_object_agg(id, full_name) from workers));
+analyze attendance;
+end $$;

@@ -14,6 +14,8 @@ import { createDatabase, postgresProgram, runSql } from "./support/temp-postgres
 const RELEASES = join(import.meta.dirname, "releases")
 const versions = readdirSync(RELEASES).flatMap((name) => /(.+)\.dump$/.exec(name)?.[1] ?? [])
 
+const LINK_SECRET = "w".repeat(43)
+
 async function restore(version) {
   const cluster = inject("superuserUrl")
   // A backup names the roles and does not hold them.
@@ -22,6 +24,11 @@ async function restore(version) {
   const dump = join(RELEASES, `${version}.dump`)
   execFileSync(postgresProgram("pg_restore"), ["--no-owner", "--dbname", url, dump])
   await runSql(url, "update worker_tokens set last_used_at = now()")
+  // The backup holds only the hash of its link's secret, which both releases made in this way.
+  await runSql(
+    url,
+    `update roll_call_links set expires_at = now() + '1 day', secret_hash = encode(sha256('${LINK_SECRET}'), 'hex')`,
+  )
   return url
 }
 
@@ -61,4 +68,19 @@ test.each(versions)("the database of release %s opens whole, and carries on", as
   const { id } = await checkIn({ api, upload }, before.site)
   const { onSite } = await admin.get(`/admin/sites/${before.site.id}/roll-call`)
   expect(onSite).toMatchObject([{ attendanceId: id }])
+  const wardensList = await apiClient(server.url, LINK_SECRET).get("/roll-call/list")
+  expect(wardensList.onSite).toMatchObject([{ fullName: before.exported.worker.fullName }])
+})
+
+test("an upgrade outlasts the time limit that a hosted database puts on statements", async () => {
+  const url = await restore("0.2.0")
+  await runSql(
+    url,
+    `create function be_slow() returns trigger language plpgsql
+       as 'begin perform pg_sleep(1.2); return null; end';
+     create trigger slow before update on workers execute function be_slow();
+     alter database ${new URL(url).pathname.slice(1)} set statement_timeout = '1s'`,
+  )
+  await (await openPostgres(url)).close()
+  expect(await runSql(url, "select from workers where invited_at is null")).toEqual([])
 })

@@ -4,8 +4,9 @@ import { ALL_ROLES, CHECK_PRIVILEGES, CREATE_ROLES, GRANT_SCHEMA } from "./roles
 import { DATABASE_ROLES } from "./scope"
 
 // Servers that start together wait for each other. The lock lasts only as long as its transaction,
-// since a pooler would hand a session's lock on to someone else.
-const BEGIN_ALONE = `begin; select pg_advisory_xact_lock(${0x637763});`
+// since a pooler would hand a session's lock on to someone else. A large database takes longer to
+// migrate than many hosts allow a statement.
+const BEGIN_ALONE = `begin; set local statement_timeout = 0; select pg_advisory_xact_lock(${0x637763});`
 
 const NARROW_READS = READABLE_COLUMNS.map(
   ([role, table, columns]) => `
