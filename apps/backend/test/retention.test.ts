@@ -121,14 +121,13 @@ test("pay goes with its receipts, counting from when it was settled", async () =
 test("a visitor who has left goes from roll calls too, and roll calls go with attendance", async () => {
   const { admin, worker, site } = await addFirm()
   const { api: warden } = await linkTo(admin, site, { canSignIn: true })
-  const names = ["Vic Departed", "Val Staying"]
-  const [left, staying] = names.map((fullName) => gateEntry({ visitor: { fullName } }))
-  for (const arrival of [left, staying]) await warden.post("/roll-call/arrivals", arrival)
-  const drill = await holdDrill(warden, [left!.clientId, worker.id])
-  await warden.post("/roll-call/departures", gateEntry({ visitorId: left!.clientId }))
+  const arrival = gateEntry({ visitor: { fullName: "Vic Departed" } })
+  await warden.post("/roll-call/arrivals", arrival)
+  const drill = await holdDrill(warden, [arrival.clientId, worker.id])
+  await warden.post("/roll-call/departures", gateEntry({ visitorId: arrival.clientId }))
 
   await apply30Days(admin, "visitors", daysOn(31), [1])
-  expect(await inDump([...names, left!.clientId, drill])).toEqual(["Val Staying", drill])
+  expect(await inDump(["Vic Departed", arrival.clientId, drill])).toEqual([drill])
   await apply30Days(admin, "attendance", daysOn(31), [0, 3])
   expect(await inDump([drill])).toEqual([])
 })
@@ -142,4 +141,15 @@ test("old entries leave the access log", async () => {
 
   expect(besides(await apply30Days(company.admin, "accessLog", time, [1]), [old.id])).toEqual([])
   expect((await worker.api.get("/me/access-log")).items).toMatchObject([{ action: "phones.read" }])
+})
+
+test("a visitor and a position go in time even if nobody ever signed them out", async () => {
+  const { admin, worker, site } = await addFirm()
+  const { api: warden } = await linkTo(admin, site, { canSignIn: true })
+  await warden.post("/roll-call/arrivals", gateEntry({ visitor: { fullName: "Viv Forgotten" } }))
+  const { id, position } = await addVisit(worker, site, { open: true })
+  await apply30Days(admin, "visitors", daysOn(29), [0])
+  await apply30Days(admin, "visitors", daysOn(31), [1])
+  await apply30Days(admin, "positions", daysOn(31), [1])
+  expect(await inDump(["Viv Forgotten", position, id])).toEqual([id])
 })

@@ -60,6 +60,10 @@ function removeFiles(
 const endedBefore = (cutOff: string): SQL =>
   sql`${lt(attendance.startedAt, cutOff)} and ${lt(attendance.endedAt, cutOff)}`
 
+/** Counts from the arrival if nobody ever signed them out, or the record would stay for ever. */
+const lastSeenBefore = (arrived: AnyPgColumn, left: AnyPgColumn, cutOff: string): SQL =>
+  sql`${lt(arrived, cutOff)} and (${left} is null or ${lt(left, cutOff)})`
+
 const isEvidenceForUnsettledPay = sql`exists (select from pay_periods
   where pay_periods.worker_id = attendance.worker_id and ${unsettledPeriod}
     and pay_periods.start <= (attendance.ended_at at time zone ${TIME_ZONE})::date
@@ -84,7 +88,8 @@ export const RETENTION_RULES: Record<RetentionKind, RetentionRule[]> = {
       records: "positions",
       table: attendance,
       batchedBy: attendance.workerId,
-      isExpired: (cutOff) => sql`${endedBefore(cutOff)} and ${hasPosition}`,
+      isExpired: (cutOff) =>
+        sql`${lastSeenBefore(attendance.startedAt, attendance.endedAt, cutOff)} and ${hasPosition}`,
       remove: (db, { which }) => removePositions(db, which),
     },
   ],
@@ -103,7 +108,15 @@ export const RETENTION_RULES: Record<RetentionKind, RetentionRule[]> = {
     },
     rowsOlderThan(rollCallPhones, rollCallPhones.lastHeardAt, rollCallPhones.siteId),
   ],
-  visitors: [{ records: "visitors", ...rowsOlderThan(visitors, visitors.leftAt, visitors.siteId) }],
+  visitors: [
+    {
+      records: "visitors",
+      table: visitors,
+      batchedBy: visitors.siteId,
+      isExpired: (cutOff) => lastSeenBefore(visitors.arrivedAt, visitors.leftAt, cutOff),
+      remove: (db, { which }) => db.delete(visitors).where(which),
+    },
+  ],
   pay: [
     {
       records: "payPeriods",
