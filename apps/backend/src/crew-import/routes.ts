@@ -9,9 +9,6 @@ import { NO_INVITE_LINK } from "../workers/invitation"
 import { IMPORT_LIMITS, type ListedWorker } from "./crew-list"
 import { readApart } from "./read-apart"
 
-// Building a statement holds the main thread, so each is kept to a few milliseconds.
-const ROWS_PER_INSERT = 100
-
 const outcomeSchema = z.enum(["added", "exists", "deactivated", "duplicate", "invalid"])
 
 const importedRowSchema = z
@@ -33,19 +30,14 @@ type ImportedRow = z.infer<typeof importedRowSchema>
 /** Gives the ids of those added. The first row with an address wins, unless a worker has it. */
 async function addWorkers(db: Db, companyId: string, listed: ListedWorker[]): Promise<string[]> {
   const sound = listed.flatMap(({ values, fault }) => (fault ? [] : values))
-  const ids: string[] = []
-  for (let start = 0; start < sound.length; start += ROWS_PER_INSERT) {
-    const batch = sound
-      .slice(start, start + ROWS_PER_INSERT)
-      .map((values) => ({ ...values, companyId, inviteTokenHash: NO_INVITE_LINK }))
-    const added = await db
-      .insert(workers)
-      .values(batch)
-      .onConflictDoNothing()
-      .returning({ id: workers.id })
-    ids.push(...added.map(({ id }) => id))
-  }
-  return ids
+  // One JSON value, because building a statement of thousands of rows would stall other requests.
+  const added = db.$with("added", { id: sql<string>`id`.as("id") }).as(sql`
+    insert into ${workers} (company_id, invite_token_hash, full_name, email, trade, required_cert_types)
+    select ${companyId}::uuid, ${NO_INVITE_LINK}, *
+    from json_to_recordset(${JSON.stringify(sound)}::text::json)
+      as listed ("fullName" text, email text, trade text, "requiredCertTypes" text[])
+    on conflict do nothing returning id`)
+  return (await db.with(added).select().from(added)).map(({ id }) => id)
 }
 
 async function decideOutcomes(

@@ -1,13 +1,12 @@
 import { randomUUID } from "node:crypto"
 import { EventEmitter, once } from "node:events"
 import { DAY_MS, SECOND_MS } from "@cwc/domain"
-import { eq, ne, type SQL } from "drizzle-orm"
+import { eq, ne, type SQL, sql } from "drizzle-orm"
 import type { FastifyBaseLogger } from "fastify"
-import type { Db } from "../db/database"
+import { type Db, onlyRow } from "../db/database"
 import type { MailKind } from "../db/mail-states"
 import { mailOutbox } from "../db/schema/jobs"
 import { afterCommit } from "../db/transactions"
-import { fromNow } from "../jobs/from-now"
 import type { JobRunner, Queue } from "../jobs/runner"
 import { loggableError } from "../logging"
 import { createSealer } from "../sealing"
@@ -38,6 +37,8 @@ export interface OutgoingMail extends Mail {
 export interface Outbox {
   /** Stores mail in the caller's transaction, to be sent once that commits. Gives its id. */
   queue(db: Db, mail: OutgoingMail): Promise<string>
+  /** The same for several, in one statement. */
+  queueAll(db: Db, mails: readonly OutgoingMail[]): Promise<string[]>
   /** Waits up to three seconds to learn how the first try went. Call it after the commit. */
   firstTry(mailId: string): Promise<MailProgress>
   /** Waits until every mail that is due has been tried. */
@@ -83,24 +84,38 @@ export function startOutbox({ jobs, system, mailer, secret, log }: OutboxOptions
   const codes = addQueue(eq(mailOutbox.kind, "sign_in_code"), MAIL_CONNECTIONS)
   const others = addQueue(ne(mailOutbox.kind, "sign_in_code"), MAIL_CONNECTIONS - 1)
 
-  return {
-    async queue(db, mail) {
-      const { kind, companyId, workerId, giveUpAfterMs = GIVE_UP_AFTER_MS } = mail
+  async function toRow(mail: OutgoingMail): Promise<{ id: string } & Record<string, unknown>> {
+    const { to, subject, text, kind, companyId, workerId, giveUpAfterMs = GIVE_UP_AFTER_MS } = mail
+    return {
       // Made here because most roles may not read the row back.
-      const id = randomUUID()
-      await db.insert(mailOutbox).values({
-        id,
-        kind,
-        companyId,
-        workerId,
-        recipient: kind === "erasure_notice" ? null : mail.to,
-        sealedMail: await sealer.seal({ to: mail.to, subject: mail.subject, text: mail.text }),
-        expiresAt: fromNow(giveUpAfterMs),
-      })
-      const queue = kind === "sign_in_code" ? codes : others
+      id: randomUUID(),
+      kind,
+      companyId,
+      workerId,
+      recipient: kind === "erasure_notice" ? null : to,
+      sealed: await sealer.seal({ to, subject, text }),
+      giveUpAfterMs,
+    }
+  }
+
+  async function queueAll(db: Db, mails: readonly OutgoingMail[]): Promise<string[]> {
+    const rows = await Promise.all(mails.map(toRow))
+    await db.execute(sql`
+      insert into ${mailOutbox} (id, kind, company_id, worker_id, recipient, sealed_mail, expires_at)
+      select id, kind, "companyId", "workerId", recipient, sealed, now() + "giveUpAfterMs" * interval '1 ms'
+      from json_to_recordset(${JSON.stringify(rows)}::text::json) as mail (id uuid, kind text,
+        "companyId" uuid, "workerId" uuid, recipient text, sealed text, "giveUpAfterMs" float8)`)
+    for (const queue of new Set(
+      mails.map(({ kind }) => (kind === "sign_in_code" ? codes : others)),
+    )) {
       afterCommit(db, () => queue.wake())
-      return id
-    },
+    }
+    return rows.map(({ id }) => id)
+  }
+
+  return {
+    queueAll,
+    queue: async (db, mail) => onlyRow(await queueAll(db, [mail])),
 
     async firstTry(mailId) {
       const signal = AbortSignal.timeout(FIRST_TRY_WAIT_MS)

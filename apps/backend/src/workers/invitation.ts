@@ -10,6 +10,9 @@ import type { OutgoingMail } from "../mail/outbox"
 import { newSecret, sha256Hex } from "../secrets"
 import type { Services } from "../services"
 
+/** Few enough that writing them keeps no other request waiting. */
+const MAILS_AT_ONCE = 20
+
 /** Stands where an invite link's hash would. It is unique, and no link hashes to it. */
 export const NO_INVITE_LINK = sql`gen_random_uuid()`
 
@@ -82,14 +85,17 @@ export async function invite(
 ): Promise<Invitation[]> {
   const invitations: Invitation[] = []
   const hashes: string[] = []
-  for (const worker of invitees) {
-    const token = newSecret()
-    const inviteUrl = `${publicUrl}/${INVITE_PATH}/${token}`
-    invitations.push({
-      inviteUrl,
-      mailId: await outbox.queue(db, invitationMail(worker, inviteUrl)),
+  for (let from = 0; from < invitees.length; from += MAILS_AT_ONCE) {
+    const links = invitees.slice(from, from + MAILS_AT_ONCE).map((worker) => {
+      const token = newSecret()
+      return { worker, hash: sha256Hex(token), inviteUrl: `${publicUrl}/${INVITE_PATH}/${token}` }
     })
-    hashes.push(sha256Hex(token))
+    const mails = links.map(({ worker, inviteUrl }) => invitationMail(worker, inviteUrl))
+    const mailIds = await outbox.queueAll(db, mails)
+    invitations.push(
+      ...links.map(({ inviteUrl }, at) => ({ inviteUrl, mailId: String(mailIds[at]) })),
+    )
+    hashes.push(...links.map(({ hash }) => hash))
   }
   // Last, because a roll call that lists these workers has to wait for this lock.
   const ids = idArray(invitees.map(({ id }) => id))
