@@ -107,3 +107,14 @@ test("the list and the register say who has signed which version, and who hasn't
     /Not signed version 2 \(2\).*Bob Earlier.*Version 1:.*Cy &lt;b&gt;.*Signed version 2 \(1\).*Ann Current/s,
   )
 })
+
+test("a signature on a revision is kept when it arrives after the worker has left the crew", async () => {
+  const { crew, rams, site } = await crewWithRams("Ann Sample")
+  const assignment = await sign(crew[0], (await documentsOf(crew[0]))[0])
+  await revise(rams.id)
+  await admin.patch(`/admin/sites/${site.id}`, { assignedWorkerIds: [] })
+  await expect(sign(crew[0], assignment, { documentVersion: 3 })).rejects.toThrow(/no version 3/)
+  expect(await sign(crew[0], assignment, { documentVersion: 2 })).toMatchObject({
+    signedCopies: [{ documentVersion: 2 }, { documentVersion: 1 }],
+  })
+})

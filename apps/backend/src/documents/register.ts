@@ -3,9 +3,8 @@ import { and, eq, sql } from "drizzle-orm"
 import * as z from "zod"
 import type { Db } from "../db/database"
 import { assignments } from "../db/schema/documents"
-import { sites } from "../db/schema/sites"
 import type { NamedCaller } from "../http/callers"
-import { found } from "../http/refusals"
+import { siteNameOf } from "../sites/records"
 import { nameAndLog, workerNameFields } from "../workers/named-records"
 import { readAssignments, readDocument, stands } from "./records"
 
@@ -31,21 +30,23 @@ export async function readRegister(
   siteId: string | undefined,
 ): Promise<Register> {
   const document = await readDocument(db, documentId)
-  const site = siteId
-    ? found(await db.select({ name: sites.name }).from(sites).where(eq(sites.id, siteId)))
-    : undefined
+  const siteName = siteId ? await siteNameOf(db, siteId) : null
   const everInCrew = sql`assignments.worker_id in (select s.worker_id from site_workers s where s.site_id = ${siteId})`
   const signedOrAsked = sql`(exists (select from document_signatures s where s.assignment_id = assignments.id)
     or ${stands} and assignments.worker_id in (select w.id from workers w where w.deactivated_at is null))`
   const rows = await readAssignments(db, {
-    where: and(eq(assignments.documentId, documentId), signedOrAsked, site && everInCrew),
+    where: and(
+      eq(assignments.documentId, documentId),
+      signedOrAsked,
+      siteId ? everInCrew : undefined,
+    ),
     orderBy: [],
     limit: Number.MAX_SAFE_INTEGER,
   })
   const people = await nameAndLog(db, caller, "documents.read", rows)
   return {
     document,
-    siteName: site?.name ?? null,
+    siteName,
     madeAt: new Date().toISOString(),
     people: people.sort((a, b) => a.fullName.localeCompare(b.fullName)),
   }

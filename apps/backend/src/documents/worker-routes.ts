@@ -12,7 +12,7 @@ import { assignments, documentSignatures } from "../db/schema/documents"
 import { ownUpload } from "../files/own-uploads"
 import { Refusal } from "../http/refusals"
 import { defineRoute, idParams } from "../http/route"
-import { isListed, readAssignment, readAssignments } from "./records"
+import { isListed, readAssignment, readAssignments, readDocument } from "./records"
 import { readSigningHistory } from "./signing-history"
 
 const listAssignments = defineRoute({
@@ -53,8 +53,8 @@ const signDocument = defineRoute({
         )
       if (original) return readAssignment(db, original.assignmentId)
 
-      const { id, document } = await readAssignment(db, params.id)
-      if (body.documentVersion > document.version) {
+      const { id, documentId } = await readAssignment(db, params.id)
+      if (body.documentVersion > (await readDocument(db, documentId)).version) {
         throw new Refusal(
           "invalid",
           phrase("That document has no version {{version}}.", { version: body.documentVersion }),
