@@ -42,6 +42,7 @@ test("inviting a leaver again gives their id and says to reactivate them", async
     409,
     expect.stringContaining(`${leaver.id}. Reactivate`),
   ])
+  expect(body.error.existingId).toBe(leaver.id)
 })
 
 test("correcting an address ends the old link and code, and invites the new address", async () => {

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto"
 import { afterAll, expect, test } from "vitest"
 import { apiClient } from "./support/api"
 import { checkInBody, checkOut } from "./support/check-in"
-import { claimRequest } from "./support/records"
+import { claimRequest, giveDocument, periodRequest } from "./support/records"
 import { startTestServer } from "./support/test-server"
 import { atTime } from "./support/time-travel"
 
@@ -19,6 +19,9 @@ async function firm(...names) {
   const { key } = await company.admin.post("/admin/keys", { name: "Wages", role: "payroll" })
   const payroll = apiClient(server.url, key)
   return {
+    company,
+    admin: company.admin,
+    site,
     crew,
     payroll,
     async visit(worker, checkInAt, checkOutAt?, details = {}) {
@@ -185,4 +188,52 @@ test("claims are marked paid together, keep every note, and go in a CSV", async 
   ])
   const csv = String(await payroll.get("/admin/claims?state=paid&format=csv"))
   expect(csv.match(/Ann Sample,2026-03-02,travel,12\.50/g)).toHaveLength(2)
+})
+
+test("time that two visits both cover is held, also across the start of the week", async () => {
+  const { crew, visit, drafts } = await firm("Ann Twophones")
+  await visit(crew[0], "2026-03-23T01:00:00Z", "2026-03-23T06:00:00Z")
+  await visit(crew[0], "2026-03-22T22:00:00Z", "2026-03-23T06:00:00Z")
+  await visit(crew[0], "2026-03-24T08:00:00Z", "2026-03-24T16:00:00Z")
+  await visit(crew[0], "2026-03-24T07:00:00Z", "2026-03-24T16:00:00Z")
+  await visit(crew[0], "2026-03-24T16:00:00Z", "2026-03-24T18:00:00Z")
+  expect(await drafts()).toMatchObject([
+    { totalHours: 2, held: [5, 9, 8].map((hours) => ({ hours, doubts: ["overlaps"] })) },
+  ])
+})
+
+test("marking a visit reviewed doesn't make a guessed or overlong time payable", async () => {
+  const { crew, admin, visit, drafts } = await firm("Ann Forgetful")
+  const visits = [
+    await visit(crew[0], "2026-03-23T19:00:00Z"),
+    await visit(crew[0], "2026-03-24T07:00:00Z", "2026-03-25T06:55:00Z"),
+    await visit(crew[0], "2026-03-25T07:00:00Z", "2026-03-25T15:00:00Z", { fix: null }),
+  ]
+  await admin.post("/admin/attendance/review", { ids: visits.map(({ id }) => id) })
+  expect(await drafts()).toMatchObject([
+    { totalHours: 8, held: [{ doubts: ["missed_check_out"] }, { doubts: ["too_long"] }] },
+  ])
+  for (const [index, endedAt] of ["2026-03-23T21:00:00Z", "2026-03-24T15:00:00Z"].entries()) {
+    await admin.patch(`/admin/attendance/${visits[index].id}`, { endedAt, reason: "Asked her." })
+  }
+  expect(await drafts()).toMatchObject([{ totalHours: 18, status: "ready" }])
+})
+
+test("a worker erased with records kept gets no new hours, crew or document", async () => {
+  const { company, site, crew, admin, visit, drafts } = await firm("Ann Leaver")
+  const [ann] = crew
+  await visit(ann, "2026-03-23T07:00:00Z", "2026-03-23T15:00:00Z")
+  await admin.post(`/admin/workers/${ann.id}/deactivate`)
+  const keep = { records: ["safety"], reason: "An open enquiry.", until: "2099-01-01" }
+  await admin.post(`/admin/workers/${ann.id}/erase`, { keep })
+
+  expect.soft(await drafts()).toEqual([])
+  for (const attempt of [
+    () => admin.post("/admin/pay-periods", periodRequest(ann, site)),
+    () => admin.post(`/admin/sites/${site.id}/crew`, { add: [ann.id] }),
+    () => company.addSite([ann]),
+    () => giveDocument(company, ann),
+  ]) {
+    await expect.soft(attempt()).rejects.toThrow(/409.*erased/)
+  }
 })

@@ -78,7 +78,13 @@ export function pageSchema<Item extends z.ZodType>(
 
 export const errorBodySchema = z
   .object({
-    error: z.object({ code: z.string(), message: z.string() }),
+    error: z.object({
+      code: z.string(),
+      message: z.string(),
+      existingId: idSchema
+        .optional()
+        .describe("The worker or pay period that a new one would repeat."),
+    }),
   })
   .meta({ id: "ErrorBody" })
 export type ErrorBody = z.infer<typeof errorBodySchema>

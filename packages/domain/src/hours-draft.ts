@@ -5,7 +5,7 @@ import { calendarDateSchema, idSchema, instantSchema } from "./fields"
 import { HOURS_IN_A_DAY, type PayPeriod } from "./pay-period"
 import { isOverdue } from "./shifts"
 
-const doubtSchema = z.enum([...reviewFlagSchema.options, "still_on_site", "too_long"])
+const doubtSchema = z.enum([...reviewFlagSchema.options, "still_on_site", "too_long", "overlaps"])
 export type Doubt = z.infer<typeof doubtSchema>
 
 export const heldVisitSchema = z.object({
@@ -23,7 +23,7 @@ export type HeldVisit = z.infer<typeof heldVisitSchema>
 export interface VisitToPay extends Omit<HeldVisit, "hours" | "doubts"> {
   flags: ReviewFlag[]
   endGuessed: boolean
-  /** The office has looked at it, and accepted its times. */
+  /** The office has looked at it, and accepted its flags. */
   reviewed: boolean
 }
 
@@ -34,15 +34,26 @@ function minutesOf({ startedAt, endedAt }: VisitToPay): number {
   return Math.round((Date.parse(endedAt ?? startedAt) - Date.parse(startedAt)) / MINUTE_MS)
 }
 
-function doubtsAbout(visit: VisitToPay, sameDay: readonly VisitToPay[]): Doubt[] {
+/** Clocks differ a little, so a check-out may seem to come just after the next check-in. */
+function overlap(one: VisitToPay, other: VisitToPay): boolean {
+  if (one === other || !one.endedAt || !other.endedAt || one.endGuessed || other.endGuessed)
+    return false
+  const from = Math.max(Date.parse(one.startedAt), Date.parse(other.startedAt))
+  return Math.min(Date.parse(one.endedAt), Date.parse(other.endedAt)) - from > MINUTE_MS
+}
+
+function doubtsAbout(visit: VisitToPay, all: readonly VisitToPay[]): Doubt[] {
   const doubts = new Set<Doubt>()
   if (!visit.endedAt) doubts.add("still_on_site")
   if (!visit.reviewed) {
     // Which version of the RAMS was signed says nothing about the hours.
     for (const flag of visit.flags) if (flag !== "earlier_version") doubts.add(flag)
-    if (visit.endGuessed) doubts.add("missed_check_out")
-    if (visit.endedAt && isOverdue(visit.startedAt, visit.endedAt)) doubts.add("too_long")
   }
+  // A review gives no time, so it can't settle these.
+  if (visit.endGuessed) doubts.add("missed_check_out")
+  if (visit.endedAt && isOverdue(visit.startedAt, visit.endedAt)) doubts.add("too_long")
+  if (all.some((other) => overlap(visit, other))) doubts.add("overlaps")
+  const sameDay = all.filter((other) => other.date === visit.date)
   const minutesThatDay = sameDay.reduce((sum, other) => sum + minutesOf(other), 0)
   if (asHours(minutesThatDay) > HOURS_IN_A_DAY) doubts.add("too_long")
   return [...doubts]
@@ -50,20 +61,18 @@ function doubtsAbout(visit: VisitToPay, sameDay: readonly VisitToPay[]): Doubt[]
 
 /**
  * One worker's hours, to the minute, as an entry for each day and site. A doubtful visit counts
- * for nothing until `decidedHours` has its id.
+ * for nothing until `decidedHours` has its id. `earlier` visits are only checked for overlaps.
  */
 export function draftHours(
   visits: readonly VisitToPay[],
   decidedHours: ReadonlyMap<string, number>,
+  earlier: readonly VisitToPay[],
 ): { entries: PayPeriod["entries"]; held: HeldVisit[] } {
   const worked = new Map<string, { visit: VisitToPay; minutes: number }>()
   const held: HeldVisit[] = []
   for (const visit of visits) {
     const decided = decidedHours.get(visit.attendanceId)
-    const doubts = doubtsAbout(
-      visit,
-      visits.filter((other) => other.date === visit.date),
-    )
+    const doubts = doubtsAbout(visit, [...earlier, ...visits])
     if (decided === undefined && doubts.length > 0) {
       held.push({ ...visit, hours: visit.endedAt ? asHours(minutesOf(visit)) : null, doubts })
       continue

@@ -17,6 +17,7 @@ import {
   ofMatchingWorker,
   workerNameFields,
 } from "../workers/named-records"
+import { requireNotErased } from "../workers/not-erased"
 import { assignByHand, withdrawByHand } from "./assign"
 import { isListed, isPending, isSiteRams, readAssignments } from "./records"
 
@@ -59,6 +60,7 @@ const assignDocument = defineRoute({
       await requireIds(db, "document", documents.id, [documentId])
       await requireIds(db, "worker", workers.id, workerIds)
       if (caller.role === "site_manager") await requireInCrew(db, workerIds)
+      await requireNotErased(db, workerIds)
       await assignByHand(db, caller.companyId, documentId, workerIds)
       await logAccess(db, caller, "documents.change", workerIds)
       return { documentId, workerIds }

@@ -26,12 +26,12 @@ function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
 }
 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const { status, code, message: english } = asRefusal(error, request)
+  const { status, code, message: english, existingId } = asRefusal(error, request)
   const message = isFromWorker(request) ? translatorOf(request).retell(english) : english
   if (status >= 500) request.log.error({ failure: loggableError(error) }, "request failed")
   if (status === 401) reply.header("www-authenticate", "Bearer")
   reply
     .code(status)
     .type("application/json")
-    .send({ error: { code, message } } satisfies ErrorBody)
+    .send({ error: { code, message, existingId } } satisfies ErrorBody)
 }

@@ -27,10 +27,12 @@ export type RefusalCode = keyof typeof CATALOGUE
 export class Refusal extends Error {
   readonly code: RefusalCode
   readonly status: number
+  readonly existingId: string | undefined
 
-  constructor(code: RefusalCode, message: string = CATALOGUE[code][1]) {
+  constructor(code: RefusalCode, message: string = CATALOGUE[code][1], existingId?: string) {
     super(message)
     this.code = code
+    this.existingId = existingId
     this.status = CATALOGUE[code][0]
   }
 }

@@ -7,7 +7,7 @@ import {
   totalHours,
   type VisitToPay,
 } from "@cwc/domain"
-import { and, gte, lt, sql } from "drizzle-orm"
+import { and, gte, isNull, lt, sql } from "drizzle-orm"
 import * as z from "zod"
 import { startOfUkDay } from "../attendance/uk-days"
 import type { Db } from "../db/database"
@@ -38,11 +38,31 @@ export const hoursDraftSchema = payPeriodSchema
   .meta({ id: "HoursDraft" })
 export type HoursDraft = z.infer<typeof hoursDraftSchema> & { visits: VisitToPay[] }
 
-async function readVisits(
+/**
+ * Each worker's visits on these dates and the day before. Found once, by date: a search by worker
+ * reads all their years of visits.
+ */
+async function findVisitIds(
   db: Db,
-  workerIds: string[],
+  workerIds: string[] | undefined,
   { start, end }: Dates,
-): Promise<(VisitToPay & { workerId: string })[]> {
+): Promise<Map<string, string[]>> {
+  const { id, workerId, startedAt } = attendance
+  const rows = await db
+    .select({ workerId, ids: sql<string[]>`json_agg(${id})` })
+    .from(attendance)
+    .where(
+      and(
+        workerIds && isAnyOf(workerId, workerIds),
+        gte(startedAt, startOfUkDay(start, -1)),
+        lt(startedAt, startOfUkDay(end, 1)),
+      ),
+    )
+    .groupBy(workerId)
+  return new Map(rows.map((row) => [row.workerId, row.ids]))
+}
+
+async function readVisits(db: Db, ids: string[]): Promise<(VisitToPay & { workerId: string })[]> {
   const { workerId, siteId, siteName, startedAt, endedAt } = attendance
   const visits = jsonRows({
     attendanceId: attendance.id,
@@ -53,19 +73,10 @@ async function readVisits(
     endedAt,
     date: sql<string>`(${startedAt} at time zone ${TIME_ZONE}::text)::date`,
     flags: attendance.reviewFlags,
-    endGuessed: sql<boolean>`${attendance.endGuess} is not null`,
+    endGuessed: sql<boolean>`${attendance.checkOutSource} is not distinct from 'guessed'`,
     reviewed: sql<boolean>`${attendance.reviewedAt} is not null`,
   })
-  const rows = await db
-    .select({ visits })
-    .from(attendance)
-    .where(
-      and(
-        isAnyOf(workerId, workerIds),
-        gte(startedAt, startOfUkDay(start)),
-        lt(startedAt, startOfUkDay(end, 1)),
-      ),
-    )
+  const rows = await db.select({ visits }).from(attendance).where(isAnyOf(attendance.id, ids))
   return rows.flatMap((row) => row.visits).sort((a, b) => a.startedAt.localeCompare(b.startedAt))
 }
 
@@ -88,17 +99,23 @@ export async function* readDrafts(
   const people = await db
     .select({ workerId: workers.id, fullName: workers.fullName, trade: workers.trade })
     .from(workers)
-    .where(workerIds && isAnyOf(workers.id, workerIds))
+    .where(and(isNull(workers.erasedAt), workerIds && isAnyOf(workers.id, workerIds)))
     .orderBy(sql`lower(${workers.fullName})`, workers.id)
+  const visitIds = await findVisitIds(db, workerIds, dates)
   for (let from = 0; from < people.length; from += WORKERS_AT_ONCE) {
     const batch = people.slice(from, from + WORKERS_AT_ONCE)
     const ids = batch.map((person) => person.workerId)
-    const visitsOf = groupBy(await readVisits(db, ids, dates), (visit) => visit.workerId)
+    const theirs = ids.flatMap((id) => visitIds.get(id) ?? [])
+    const visitsOf = groupBy(await readVisits(db, theirs), (visit) => visit.workerId)
     const periodsOf = groupBy(await readOverlapping(db, ids, dates), (period) => period.workerId)
     yield batch.flatMap((person) => {
-      const visits = visitsOf(person.workerId)
+      const visits = visitsOf(person.workerId).filter(({ date }) => date >= dates.start)
+      const earlier = visitsOf(person.workerId).filter(({ date }) => date < dates.start)
       if (visits.length === 0 && !workerIds) return []
-      const draft = { ...draftHours(visits, decidedHours), periods: periodsOf(person.workerId) }
+      const draft = {
+        ...draftHours(visits, decidedHours, earlier),
+        periods: periodsOf(person.workerId),
+      }
       return {
         ...person,
         ...draft,

@@ -15,6 +15,7 @@ import { workers } from "../db/schema/workers"
 import { Refusal } from "../http/refusals"
 import { requireIds } from "../http/require-ids"
 import { defineRoute, idParams } from "../http/route"
+import { requireNotErased } from "../workers/not-erased"
 import { entryListSchema, replaceHours, requirePossibleHours } from "./hours"
 import { markPaidAnswerSchema, markPaidSchema } from "./mark-paid"
 import { addPeriods, readOverlapping } from "./new-periods"
@@ -39,6 +40,7 @@ const addPeriod = defineRoute({
   handle: ({ caller, body: { workerId, entries, ...dates }, transact }) =>
     transact(async (db) => {
       await requireIds(db, "worker", workers.id, [workerId])
+      await requireNotErased(db, [workerId])
       await requirePossibleHours(db, dates, entries)
       await lockPayRecords(db, caller.companyId)
       const [other] = await readOverlapping(db, [workerId], dates)
@@ -46,6 +48,7 @@ const addPeriod = defineRoute({
         throw new Refusal(
           "already_exists",
           `That worker already has hours for ${formatDate(other.start)} to ${formatDate(other.end)} (period ${other.id}). Correct that period, or void it first.`,
+          other.id,
         )
       }
       const { id } = onlyRow(await addPeriods(db, caller, dates, [{ workerId, entries }]))

@@ -91,11 +91,14 @@ export async function readClaims(db: Db, window: PageWindow): Promise<ClaimRecor
     .where(inArray(claimReceipts.claimId, ids))
     .orderBy(claimReceipts.position)
 
+  const decisionsOf = groupBy(allDecisions, (decision) => decision.claimId)
+  const receiptsOf = groupBy(allReceipts, (receipt) => receipt.claimId)
   return rows.map(({ submittedAt, ...claim }) => {
-    const decisions = allDecisions.filter((decision) => decision.claimId === claim.id)
-    const receipts = allReceipts
-      .filter((receipt) => receipt.claimId === claim.id)
-      .map(({ fileId, type }) => ({ url: fileUrl(fileId), type }))
+    const decisions = decisionsOf(claim.id)
+    const receipts = receiptsOf(claim.id).map(({ fileId, type }) => ({
+      url: fileUrl(fileId),
+      type,
+    }))
     return {
       ...claim,
       currency: "GBP",

@@ -18,6 +18,7 @@ import { assignDocuments } from "../documents/assign"
 import { found, Refusal } from "../http/refusals"
 import { requireIds } from "../http/require-ids"
 import { newSecret, sha256Hex } from "../secrets"
+import { requireNotErased } from "../workers/not-erased"
 import { readAdminSite } from "./records"
 
 const FORMER_NAMES_KEPT = 10
@@ -45,6 +46,7 @@ async function setCrew(
   { companyId, siteId }: SiteKey,
   { add, remove }: CrewChanges,
 ): Promise<void> {
+  await requireNotErased(db, add)
   await db
     .update(siteWorkers)
     .set({ withdrawnAt: new Date().toISOString() })

@@ -18,6 +18,7 @@ export async function refuseTakenAddress(db: Db, email: string): Promise<void> {
     holder.deactivatedAt
       ? `That address belongs to a deactivated worker, ${holder.id}. Reactivate them instead.`
       : "You have already invited that address.",
+    holder.id,
   )
 }
 

@@ -50,4 +50,5 @@ export const DOUBT_NAMES: Record<Doubt, string> = {
   ...REVIEW_FLAG_NAMES,
   still_on_site: "Still on site",
   too_long: "Too long for one shift",
+  overlaps: "Overlaps another visit",
 }
