@@ -291,7 +291,7 @@ export const MATRIX: Entry[] = [
   anyone("GET /roll-call-offline.js"),
   anyone("GET /openapi.json"),
   anyone("GET /docs"),
-  anyone("GET /docs/*", undefined, 404),
+  anyone("GET /docs/*"),
   anyone("GET /docs/json"),
   anyone("GET /docs/yaml"),
   anyone("GET /docs/static/swagger-initializer.js"),
