@@ -49,7 +49,7 @@ export function WhatIsHeld(): ReactElement {
       </Topic>
       <Topic title={t("Who sees it")}>
         {t(
-          "Only you and your employer. Its owners see everything. Site managers see your certifications and your records for their sites, but no pay. Payroll sees your times, hours and claims. Fire wardens see your name and trade, and when you came and went. There are no ads and no trackers.",
+          "Only you and your employer. Its owners see everything. Site managers see your certifications and your records for their sites, but no pay. Payroll sees your times, hours and claims. Fire wardens see your name and trade, and when you came and went. If a colleague has the same name and trade, wardens also see up to four characters of your e-mail address. There are no ads and no trackers.",
         )}
       </Topic>
       <Topic title={t("Your location")}>

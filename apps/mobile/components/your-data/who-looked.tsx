@@ -59,6 +59,11 @@ function AccessRow({ day }: { day: DayOfAccess }): ReactElement {
         </View>
         <StatusTag tone="neutral" label={roles()[day.role]} />
       </View>
+      {day.issuedBy ? (
+        <AppText look="secondary" tone="muted">
+          {t("Used a key or link made by {{name}}.", { name: day.issuedBy })}
+        </AppText>
+      ) : null}
       {day.actions.map((action) => (
         <AppText key={action} look="secondary">
           {sentences()[action]}

@@ -410,8 +410,8 @@ export const pl: LanguageFile = {
     "On site": "Na budowie",
     "On the fire roll call": "Jesteś na liście ewakuacyjnej",
     "Only approximate location is allowed.": "Dozwolona jest tylko przybliżona lokalizacja.",
-    "Only you and your employer. Its owners see everything. Site managers see your certifications and your records for their sites, but no pay. Payroll sees your times, hours and claims. Fire wardens see your name and trade, and when you came and went. There are no ads and no trackers.":
-      "Tylko Ty i Twój pracodawca. Właściciele firmy widzą wszystko. Kierownicy widzą Twoje uprawnienia i dane ze swoich budów, ale nie płace. Dział płac widzi czasy wejść i wyjść, godziny i wnioski. Koordynatorzy ewakuacji widzą Twoje imię, nazwisko i zawód oraz czas wejścia i wyjścia. Nie ma reklam ani narzędzi śledzących.",
+    "Only you and your employer. Its owners see everything. Site managers see your certifications and your records for their sites, but no pay. Payroll sees your times, hours and claims. Fire wardens see your name and trade, and when you came and went. If a colleague has the same name and trade, wardens also see up to four characters of your e-mail address. There are no ads and no trackers.":
+      "Tylko Ty i Twój pracodawca. Właściciele firmy widzą wszystko. Kierownicy widzą Twoje uprawnienia i dane ze swoich budów, ale nie płace. Dział płac widzi czasy wejść i wyjść, godziny i wnioski. Koordynatorzy ewakuacji widzą Twoje imię, nazwisko i zawód oraz czas wejścia i wyjścia. Jeśli ktoś inny ma to samo imię, nazwisko i zawód, widzą też do czterech znaków Twojego adresu e-mail. Nie ma reklam ani narzędzi śledzących.",
     "Only your signature is left.": "Został tylko Twój podpis.",
     "Open settings": "Otwórz ustawienia",
     "Open the app": "Otwórz aplikację",
@@ -809,6 +809,7 @@ export const pl: LanguageFile = {
     "Use the address your employer invited. We'll send a code to it.":
       "Użyj adresu, na który pracodawca wysłał zaproszenie. Wyślemy tam kod.",
     "Use this date": "Użyj tej daty",
+    "Used a key or link made by {{name}}.": "Użyto klucza lub linku od: {{name}}.",
     Valid: "Ważna",
     Verified: "Sprawdzona",
     "Verified or removed a certification.": "Sprawdzono lub usunięto uprawnienie.",

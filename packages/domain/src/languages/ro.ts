@@ -413,8 +413,8 @@ export const ro: LanguageFile = {
     "On site": "Pe șantier",
     "On the fire roll call": "Ești pe lista de evacuare",
     "Only approximate location is allowed.": "Este permisă doar locația aproximativă.",
-    "Only you and your employer. Its owners see everything. Site managers see your certifications and your records for their sites, but no pay. Payroll sees your times, hours and claims. Fire wardens see your name and trade, and when you came and went. There are no ads and no trackers.":
-      "Doar tu și angajatorul tău. Patronii văd tot. Șefii de șantier îți văd calificările și evidențele de pe șantierele lor, dar nu și plata. Cei de la salarizare îți văd intrările și ieșirile, orele și deconturile. Responsabilii cu evacuarea îți văd numele, meseria și când ai venit și ai plecat. Nu există reclame sau programe de urmărire.",
+    "Only you and your employer. Its owners see everything. Site managers see your certifications and your records for their sites, but no pay. Payroll sees your times, hours and claims. Fire wardens see your name and trade, and when you came and went. If a colleague has the same name and trade, wardens also see up to four characters of your e-mail address. There are no ads and no trackers.":
+      "Doar tu și angajatorul tău. Patronii văd tot. Șefii de șantier îți văd calificările și evidențele de pe șantierele lor, dar nu și plata. Cei de la salarizare îți văd intrările și ieșirile, orele și deconturile. Responsabilii cu evacuarea îți văd numele, meseria și când ai venit și ai plecat. Dacă un coleg are același nume și aceeași meserie, ei văd și cel mult patru caractere din adresa ta de e-mail. Nu există reclame sau programe de urmărire.",
     "Only your signature is left.": "A rămas doar semnătura ta.",
     "Open settings": "Deschide setările",
     "Open the app": "Deschide aplicația",
@@ -813,6 +813,7 @@ export const ro: LanguageFile = {
     "Use the address your employer invited. We'll send a code to it.":
       "Folosește adresa la care te-a invitat angajatorul. Îți trimitem un cod acolo.",
     "Use this date": "Folosește această dată",
+    "Used a key or link made by {{name}}.": "A folosit o cheie sau un link creat de {{name}}.",
     Valid: "Valabil",
     Verified: "Verificat",
     "Verified or removed a certification.": "A verificat sau a șters o calificare.",
