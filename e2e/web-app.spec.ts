@@ -17,6 +17,7 @@ import {
 } from "./support/app"
 import { auditScreen } from "./support/audit"
 import { deploy } from "./support/deployment"
+import { say } from "./support/words"
 
 const ASK_FOR_INVITATION = /If you have no invitation, ask your employer to invite you/
 const REJECTION = "This code isn't for a site you're assigned to."
@@ -48,6 +49,8 @@ async function seed() {
     worker,
     site,
     posterLink: `${firm.url}/gate#${site.qrToken}`,
+    declarationOf: (visit: { id: string }) =>
+      company.admin.get(`/admin/attendance/${visit.id}/declaration`),
     visits: async () => (await company.admin.get("/admin/attendance")).items,
     rollCall: async () => (await company.admin.get(`/admin/sites/${site.id}/roll-call`)).onSite,
   }
@@ -55,12 +58,12 @@ async function seed() {
 
 async function enterCode(page: Page, email: string) {
   await expect(() => latestCode(firm, email)).toPass()
-  await page.getByLabel("Code", { exact: true }).fill(await latestCode(firm, email))
+  await page.getByLabel(say(page, "Code"), { exact: true }).fill(await latestCode(firm, email))
   await button(page, "Sign in").tap()
 }
 
 async function signIn(page: Page, email: string) {
-  await page.getByLabel("E-mail or invite link").fill(email)
+  await page.getByLabel(say(page, "E-mail or invite link")).fill(email)
   await button(page, "Continue").tap()
   await enterCode(page, email)
 }
@@ -69,19 +72,28 @@ async function declare(page: Page) {
   await confirmEveryItem(page)
   await drawSignature(page)
   await button(page, "Submit").tap()
-  await expect(siteStatus(page)).toContainText("On site at Example Wharf")
+  const place = say(page, "at {{siteName}} since {{time}}", { siteName: "Example Wharf", time: "" })
+  await expect(siteStatus(page)).toContainText(`${say(page, "On site")} ${place}`)
 }
 
 const comeBackTo = (page: Page) =>
   page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")))
 
-test("from the poster's link to the roll call, then a check-in from a cold start with no signal", async () => {
-  const { worker, site, posterLink, visits, rollCall } = await seed()
-  const first = await openBrowser()
+test("in Romanian, from the poster's link to the roll call, then a check-in from a cold start with no signal", async () => {
+  const { worker, site, posterLink, visits, rollCall, declarationOf } = await seed()
+  const first = await openBrowser({ locale: "ro-RO" })
   await first.page.goto(posterLink)
+  await expect(shown(first.page, /^Dacă nu ai invitație/)).toBeVisible()
   await signIn(first.page, worker.email)
   await declare(first.page)
   await expect.poll(rollCall).toMatchObject([{ fullName: "Sam Sample" }])
+  await expect(siteStatus(first.page)).toContainText("Ești pe lista de evacuare")
+  expect((await firm.mailTo(worker.email))[0]?.subject).toContain("este codul tău")
+  expect(await declarationOf((await visits())[0])).toMatchObject({
+    language: "ro",
+    statementsShown: { ppe: "Port echipamentul de protecție (PPE) obligatoriu." },
+    earlierVersion: false,
+  })
   await checkOutByHand(first.page)
   await expect(shown(first.page, "All synced")).toBeVisible()
   await appIsSaved(first.page)
@@ -94,16 +106,18 @@ test("from the poster's link to the roll call, then a check-in from a cold start
   await first.context.close()
 
   firm.setReachable(false)
-  const phone = await openBrowser({ offline: true })
+  const phone = await openBrowser({ offline: true, locale: "ro-RO" })
   const { page } = phone
   await page.goto("/")
-  await expect(siteStatus(page)).toContainText("Not on site")
+  await expect(siteStatus(page)).toContainText("Nu ești pe șantier")
   await scan(phone, posterLink)
   await button(page, /Working at height/).tap()
-  await expect(page.getByRole("region", { name: "Document pages" })).toContainText("Sample page 1")
+  await expect(page.getByRole("region", { name: "Paginile documentului" })).toContainText(
+    "Sample page 1",
+  )
   await button(page, "Back").tap()
   await declare(page)
-  await expect(shown(page, /^Keep this app open/)).toBeVisible()
+  await expect(shown(page, /^Ține aplicația deschisă până se trimite/)).toBeVisible()
   expect(await visits()).toHaveLength(1)
 
   firm.setReachable(true)

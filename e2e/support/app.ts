@@ -8,6 +8,7 @@ import { SITE_CENTRE } from "../../apps/backend/test/support/api"
 import { latestCode } from "../../apps/backend/test/support/sign-in"
 import { spawnStandIn } from "../../apps/backend/test/support/stand-in-process"
 import { BROWSER_OPTIONS, PHONE } from "./chromium"
+import { noteLocale, say } from "./words"
 
 export { expect }
 
@@ -51,6 +52,7 @@ export async function openPhone(
   const context = await (browser?.newContext(options) ??
     chromium.launchPersistentContext(profile, { ...launch, ...options }))
   context.setDefaultTimeout(30_000)
+  noteLocale(context, options.locale)
   const page = await context.newPage()
   const faults: string[] = []
   page.on("pageerror", (error) => faults.push(`Uncaught: ${error.message}`))
@@ -97,14 +99,17 @@ export const test = base.extend<{ phone: Phone }, { server: Server }>({
 })
 
 export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true })
+  page.getByRole("button", { name: typeof name === "string" ? say(page, name) : name, exact: true })
 export const siteStatus = (page: Page) => page.getByTestId("site-status")
-export const openTab = (page: Page, name: string) => page.getByRole("tab", { name }).tap()
+export const openTab = (page: Page, name: string) =>
+  page.getByRole("tab", { name: say(page, name) }).tap()
 export const shown = (page: Page, words: string | RegExp) =>
-  page.getByText(words, { exact: true }).filter({ visible: true })
+  page
+    .getByText(typeof words === "string" ? say(page, words) : words, { exact: true })
+    .filter({ visible: true })
 
 /** A list row, by the words that it starts with. */
-export const row = (page: Page, title: string) => button(page, new RegExp(`^${title}`))
+export const row = (page: Page, title: string) => button(page, new RegExp(`^${say(page, title)}`))
 
 /** The signal returns. Chromium raises no event of its own once a signature has been drawn. */
 export async function reconnect(page: Page) {
@@ -171,14 +176,14 @@ export async function drawSignature(page: Page, points = 30) {
 
 export async function scan({ page, pointCameraAt }: Phone, text: string | null) {
   await pointCameraAt(text)
-  await button(page, /^Scan/).tap()
+  await button(page, "Scan").or(button(page, "Scan to check in")).tap()
 }
 
 export async function confirmEveryItem(page: Page) {
-  await page.getByRole("switch", { name: "PPE" }).tap()
-  await page.getByRole("switch", { name: "RAMS acknowledged" }).tap()
-  await page.getByRole("radio", { name: "Yes" }).tap()
-  await page.getByRole("switch", { name: "Master safety agreement" }).tap()
+  await page.getByRole("switch", { name: say(page, "PPE") }).tap()
+  await page.getByRole("switch", { name: say(page, "RAMS acknowledged") }).tap()
+  await page.getByRole("radio", { name: say(page, "Yes") }).tap()
+  await page.getByRole("switch", { name: say(page, "Master safety agreement") }).tap()
 }
 
 export async function fillDeclaration(phone: Phone, site: { qrToken: string }) {
@@ -189,8 +194,11 @@ export async function fillDeclaration(phone: Phone, site: { qrToken: string }) {
 
 export async function checkOutByHand(page: Page) {
   await button(page, "Check out").tap()
-  await page.getByRole("alertdialog").getByRole("button", { name: "Check out" }).tap()
-  await expect(siteStatus(page)).toContainText("Not on site")
+  await page
+    .getByRole("alertdialog")
+    .getByRole("button", { name: say(page, "Check out") })
+    .tap()
+  await expect(siteStatus(page)).toContainText(say(page, "Not on site"))
 }
 
 export async function checkInAt(phone: Phone, site: { name: string; qrToken: string }) {

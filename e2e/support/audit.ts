@@ -84,10 +84,11 @@ function findCutText(): string[] {
 function findHiddenAnswers(): string[] {
   return [...document.querySelectorAll<HTMLElement>("[role=alertdialog] button")]
     .filter((answer) => {
-      const { x, width, top, bottom } = answer.getBoundingClientRect()
-      return [top + 2, bottom - 2].some(
-        (y) => !answer.contains(document.elementFromPoint(x + width / 2, y)),
-      )
+      const dialog = answer.closest("[role=alertdialog]")!
+      // Buttons that scroll with the question, such as a time's steps, aren't its answers.
+      if (dialog.querySelector("div[tabindex='0']")?.contains(answer)) return false
+      const edge = Math.min(innerHeight, dialog.getBoundingClientRect().bottom)
+      return answer.getBoundingClientRect().bottom > edge + 1
     })
     .map((answer) => `below the fold: ${answer.textContent}`)
 }
@@ -106,13 +107,15 @@ export async function withLargeText<T>(page: Page, look: () => Promise<T>): Prom
   return result
 }
 
+export const findCutOff = async (page: Page): Promise<string[]> => [
+  ...(await page.evaluate(findCutText)),
+  ...(await page.evaluate(findHiddenAnswers)),
+]
+
 export async function auditScreen(page: Page): Promise<string[]> {
   return [
     ...(await graveViolations(page)),
     ...(await page.evaluate(findSmallTargets)),
-    ...(await withLargeText(page, async () => [
-      ...(await page.evaluate(findCutText)),
-      ...(await page.evaluate(findHiddenAnswers)),
-    ])),
+    ...(await withLargeText(page, () => findCutOff(page))),
   ]
 }

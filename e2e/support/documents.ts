@@ -1,8 +1,9 @@
 import type { Page } from "@playwright/test"
 import { button, drawSignature, expect, shown } from "./app"
+import { say } from "./words"
 
 export async function scrollToEnd(page: Page) {
-  const pages = page.getByRole("region", { name: "Document pages" })
+  const pages = page.getByRole("region", { name: say(page, "Document pages") })
   await expect(pages.locator("canvas").first()).toBeVisible()
   await pages.evaluate((scroller) => scroller.scrollTo(0, scroller.scrollHeight))
 }

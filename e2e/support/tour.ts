@@ -1,6 +1,7 @@
 import { mkdtemp, rm } from "node:fs/promises"
 import { tmpdir } from "node:os"
 import { join } from "node:path"
+import { HOUR_MS } from "@cwc/domain"
 import { apiClient } from "../../apps/backend/test/support/api"
 import { spawnServer } from "../../apps/backend/test/support/stand-in-process"
 import {
@@ -9,33 +10,38 @@ import {
   drawSignature,
   expect,
   fillDeclaration,
-  openTab,
   openPhone,
+  openTab,
   type Phone,
   reconnect,
+  row,
   scan,
   siteStatus,
 } from "./app"
 import { scrollToEnd } from "./documents"
+import { like, say } from "./words"
 
 export type Stop = (name: string, page: Phone["page"]) => Promise<void>
 
 interface Tour extends Phone {
   admin: ReturnType<typeof apiClient>
-  /** Waits until these words are on the screen, then makes the stop. */
-  see(name: string, words: string | RegExp): Promise<void>
+  /** Waits until this phrase is on the screen, then makes the stop. */
+  see(name: string, words: string): Promise<void>
 }
 
 async function signInAsAlex({ page, see, context }: Tour, demoPage: Phone["page"]) {
   await page.goto("/")
   await see("sign-in", "E-mail or invite link")
-  await page.getByLabel("E-mail or invite link").fill("stranger@example.com")
+  await page.getByLabel(say(page, "E-mail or invite link")).fill("stranger@example.com")
   await button(page, "Continue").tap()
-  await see("no-invitation", "No invitation found")
-  await page.getByLabel("E-mail or invite link").fill("alex.demo@example.com")
+  await see("no-invitation", "No invitation found. Ask your employer to invite you.")
+  await page.getByLabel(say(page, "E-mail or invite link")).fill("alex.demo@example.com")
   await button(page, "Continue").tap()
   await expect(demoPage.locator("#code")).toHaveText(/\d{6}/)
-  await page.getByLabel("Code", { exact: true }).fill(await demoPage.locator("#code").innerText())
+  await see("code", "We sent a 6-digit code to {{address}}")
+  await page
+    .getByLabel(say(page, "Code"), { exact: true })
+    .fill(await demoPage.locator("#code").innerText())
   await button(page, "Sign in").tap()
   await see("location-prompt", "Confirm you're at the site")
   await button(page, "Not now").tap()
@@ -49,20 +55,20 @@ async function checkInAndOut(tour: Tour) {
   const { page, see, context, admin } = tour
   const { items } = await admin.get("/admin/sites")
   const wharf = items.find(({ name }: { name: string }) => name === "Example Wharf")
-  await see("home", "pending documents")
+  await see("home", "Waiting for your signature")
   await scan(tour, null)
-  await see("scan", "Point at the code")
+  await see("scan", "Point at the code on the site gate")
   await button(page, "Close").tap()
   await scan(tour, "https://example.com/menu")
-  await see("scan-rejected", "This code isn't for a site")
+  await see("scan-rejected", "This code isn't for a site you're assigned to.")
   await button(page, "Close").tap()
 
   await scan(tour, wharf.qrToken)
-  await see("declaration", "Still needed")
-  await page.getByRole("radio", { name: "No" }).tap()
-  await see("declaration-unfit", "Speak to the site manager")
+  await see("declaration", "Still needed: {{items}}")
+  await page.getByRole("radio", { name: say(page, "No") }).tap()
+  await see("declaration-unfit", "Speak to the site manager before entering.")
   await button(page, wharf.rams[0].title).tap()
-  await see("rams", "Page 1 of")
+  await see("rams", "Page {{page}} of {{pageCount}}")
   await button(page, "Back").tap()
   await confirmEveryItem(page)
   await drawSignature(page)
@@ -73,15 +79,15 @@ async function checkInAndOut(tour: Tour) {
 
   await context.setOffline(true)
   await button(page, "Submit").tap()
-  await see("home-saved", "Saved on this phone")
-  await button(page, "1 queued action").tap()
+  await see("home-saved", "Saved on this phone, not on the fire roll call yet")
+  await button(page, say(page, "{{count}} queued actions", { count: 1 })).tap()
   await see("sync", "Sync now")
   await button(page, "Close").tap()
   await scan(tour, wharf.qrToken)
   await see("already-on-site-unsent", "Already on site")
   await button(page, "Done").tap()
   await openTab(page, "Profile")
-  await button(page, /^Sign out/).tap()
+  await row(page, "Sign out").tap()
   await see("sign-out-on-site", "Check out and sign out")
   await button(page, "Sign out only").tap()
   await see("sign-out-unsent", "Not everything has been sent")
@@ -93,15 +99,27 @@ async function checkInAndOut(tour: Tour) {
   await see("already-on-site", "Already on site")
   await button(page, "Done").tap()
   await button(page, "Check out").tap()
-  await see("check-out", "Leaving Example Wharf?")
-  await page.getByRole("alertdialog").getByRole("button", { name: "Check out" }).tap()
-  await expect(siteStatus(page)).toContainText(/Checked out.*after/)
+  await see("check-out", "Leaving {{siteName}}?")
+  await button(page, "Stay on site").tap()
+  await page.clock.setSystemTime(Date.now() + 20 * HOUR_MS)
+  await button(page, "Check out").tap()
+  await see("check-out-forgotten", "When did you leave {{siteName}}?")
+  await button(page, "I left earlier").tap()
+  await see("left-earlier", "What time did you leave?")
+  await button(page, "Cancel").tap()
+  await page.clock.setSystemTime(Date.now())
+  await button(page, "Check out").tap()
+  await page
+    .getByRole("alertdialog")
+    .getByRole("button", { name: say(page, "Check out") })
+    .tap()
+  await expect(siteStatus(page)).toContainText(like(page, "{{ending}}, after {{duration}}."))
 
   await fillDeclaration(tour, wharf)
   await admin.post(`/admin/sites/${wharf.id}/rotate-qr`)
   await button(page, "Submit").tap()
-  await see("home-refused", "was not accepted")
-  await button(page, "1 not accepted").tap()
+  await see("home-refused", "Your check-in at {{siteName}} was not accepted")
+  await button(page, say(page, "{{count}} not accepted", { count: 1 })).tap()
   await see("sync-refused", "Dismiss")
   await button(page, "Dismiss").tap()
   await button(page, "Close").tap()
@@ -110,10 +128,8 @@ async function checkInAndOut(tour: Tour) {
 async function signADocument({ page, see }: Tour) {
   await openTab(page, "Documents")
   await see("documents", "To sign")
-  await button(page, /To sign/)
-    .first()
-    .tap()
-  await see("document", "Page 1 of")
+  await button(page, like(page, "To sign")).first().tap()
+  await see("document", "Read and sign")
   await scrollToEnd(page)
   await button(page, "Read and sign").tap()
   await drawSignature(page)
@@ -121,33 +137,35 @@ async function signADocument({ page, see }: Tour) {
   await button(page, "Continue").tap()
   await see("document-confirm", "Confirm and sign")
   await button(page, "Confirm and sign").tap()
-  await see("document-signed", /stamped copy/i)
+  await see("document-signed", "Stamped copy")
+  await button(page, "Stamped copy").tap()
+  await see("stamped-copy", "Save or share")
+  await button(page, "Back").tap()
   await button(page, "Back").tap()
 }
 
 async function reviewPay({ page, see }: Tour) {
   await openTab(page, "Pay")
   await see("hours", "Awaiting")
-  await button(page, /Awaiting/)
-    .first()
-    .tap()
+  await button(page, like(page, "Awaiting")).first().tap()
   await see("period", "Dispute")
+  await button(page, "Confirm").tap()
+  await see("confirm-hours", "Confirm and lock")
+  await button(page, "Cancel").tap()
   await button(page, "Dispute").tap()
   await button(page, "Send dispute").tap()
-  await see("dispute", "Enter the reason")
+  await see("dispute", "Enter the reason.")
   await button(page, "Back").tap()
   await button(page, "Back").tap()
   await openTab(page, "Expenses")
   await see("expenses", "Approved")
-  await button(page, /Approved/)
-    .first()
-    .tap()
+  await button(page, like(page, "Approved")).first().tap()
   await see("claim", "Submitted")
   await button(page, "Back").tap()
   await button(page, "New claim").tap()
   await see("claim-form", "Category")
   await button(page, "Submit claim").tap()
-  await see("claim-form-errors", "Add at least one receipt")
+  await see("claim-form-errors", "Add at least one receipt.")
   await button(page, "Add receipt").tap()
   await see("receipt-source", "Choose a PDF")
   await button(page, "Close").tap()
@@ -160,15 +178,28 @@ async function reviewProfile({ page, see }: Tour) {
   await see("profile", "All signing history")
   for (const [name, opener, words, closer] of [
     ["certification-form", "Add certification", "Save certification", "Back"],
-    ["signing-history", "All signing history", /Example Wharf/, "Back"],
-    ["your-data", /^Your data/, "Download my data", "Back"],
-    ["deletion", "Request data deletion", /keep some records by law/, "Cancel"],
-    ["sign-out", /^Sign out/, "Sign out?", "Stay signed in"],
+    ["signing-history", "All signing history", "Example Wharf", "Back"],
+    ["card", "CSCS", "Correct details", "Back"],
+    ["activity-log", "Activity log", "Share the log", "Close"],
+    ["deletion", "Request data deletion", "Ask for your data to be deleted?", "Cancel"],
+    ["sign-out", "Sign out", "Sign out?", "Stay signed in"],
   ] as const) {
-    await button(page, opener).tap()
+    await row(page, opener).tap()
     await see(name, words)
     await button(page, closer).tap()
   }
+  await see("settings", "Language")
+  await row(page, "CSCS").tap()
+  await button(page, "Remove").tap()
+  await see("card-remove", "Remove this card?")
+  await button(page, "Keep card").tap()
+  await button(page, "Back").tap()
+  await row(page, "Your data").tap()
+  await see("your-data", "Visitors' names")
+  await openTab(page, "Who looked")
+  await see("who-looked", "Owner")
+  await openTab(page, "Phones")
+  await see("phones", "This phone")
 }
 
 /** Walks the demo's worker through every screen, calling `stop` at each. */
@@ -183,7 +214,11 @@ export async function tourTheApp(stop: Stop, contextOptions = {}): Promise<void>
       ...phone,
       admin: apiClient(demo.url, await demoPage.locator("#admin-key").innerText()),
       async see(name, words) {
-        await phone.page.getByText(words).filter({ visible: true }).first().waitFor()
+        await phone.page
+          .getByText(like(phone.page, words))
+          .filter({ visible: true })
+          .first()
+          .waitFor()
         await stop(name, phone.page)
       },
     }

@@ -40,7 +40,7 @@ export function WithRollCallAlerts({ children }: { children: ReactNode }): React
     <View className="flex-1">
       {alert && (
         <View
-          className="max-h-[50%] gap-2 border-b border-divider px-4 pb-2"
+          className="max-h-[43%] gap-2 border-b border-divider px-4 pb-2"
           style={{ paddingTop: insets.top + 8 }}
         >
           <ScrollView tabIndex={0} persistentScrollbar>

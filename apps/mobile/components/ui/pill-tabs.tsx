@@ -11,6 +11,8 @@ interface PillTabsProps<Value extends string> {
 }
 
 const SLIDE_MS = 180
+/** Three tabs share a small phone's width, and larger words would break in the middle. */
+const LABEL_MAX_SCALE = 1.3
 
 export function PillTabs<Value extends string>(props: PillTabsProps<Value>): ReactElement {
   const { tabs, chosen, onChoose } = props
@@ -55,7 +57,8 @@ export function PillTabs<Value extends string>(props: PillTabsProps<Value>): Rea
           <AppText
             look="secondary"
             tone={value === chosen ? "neutral" : "muted"}
-            className="max-w-full text-center font-semibold"
+            maxFontSizeMultiplier={LABEL_MAX_SCALE}
+            className="max-w-full text-center font-semibold web:text-[min(0.875rem,18px)]"
           >
             {label}
           </AppText>

@@ -49,7 +49,7 @@ export function TextField({ label, error, hint, beside, ...input }: TextFieldPro
           className={classes(
             "min-h-14 min-w-0 flex-1 rounded-card border px-4 py-3 text-base text-foreground",
             error ? "border-danger" : "border-outline",
-            input.multiline && "min-h-28",
+            input.multiline && "min-h-28 web:min-h-[7rem]",
           )}
           {...input}
         />

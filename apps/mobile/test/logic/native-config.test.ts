@@ -13,7 +13,7 @@ import { tmpdir } from "node:os"
 import { join } from "node:path"
 import { fileURLToPath } from "node:url"
 import { promisify } from "node:util"
-import { APP_SCHEME } from "@cwc/domain"
+import { APP_SCHEME, LANGUAGE_FILES, LANGUAGES } from "@cwc/domain"
 import { afterAll, beforeAll, describe, expect, test } from "vitest"
 
 const require = createRequire(import.meta.url)
@@ -162,6 +162,13 @@ describe("a release build", () => {
       const excluded = Array.from(section.matchAll(/<exclude domain="(\w+)"/g), (match) => match[1])
       expect(excluded).toEqual(["root", "file", "database", "sharedpref", "external"])
     }
+  })
+
+  test.each(LANGUAGES.slice(1))("gives iOS each purpose of a release build in %s", (language) => {
+    const info = plist.parse(generated(`${IOS_APP}/Info.plist`))
+    const strings = generated(`${IOS_APP}/Supporting/${language}.lproj/InfoPlist.strings`)
+    for (const key of IOS_PURPOSES.filter((purpose) => !purpose.includes("LocalNetwork")))
+      expect(strings).toContain(`${key} = "${LANGUAGE_FILES[language].phrases[info[key]]}";`)
   })
 
   test("asks iOS for the listed permissions only, each in our own words", () => {

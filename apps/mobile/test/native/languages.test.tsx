@@ -59,7 +59,7 @@ test("a declaration made in Polish with no signal is recorded so, though the lan
   await press("Skanuj, aby wejść")
   await eventually(() => screen.getByTestId("camera"))
   await phone.showQr(site.qrToken)
-  await press("Przeczytaj całe porozumienie")
+  await press("Przeczytaj całą umowę")
   await see("Przestrzegaj zasad.")
   const ppe = "Mam na sobie wymagane środki ochrony (PPE)."
   await see(ppe)

@@ -21,7 +21,7 @@ export const pl: LanguageFile = {
     "A new version has just arrived.": "Właśnie pojawiła się nowa wersja.",
     "A new version is ready": "Nowa wersja jest gotowa",
     "A signed document": "Podpisany dokument",
-    "Accept the site's master safety agreement.": "Zaakceptuj ogólne porozumienie BHP tej budowy.",
+    "Accept the site's master safety agreement.": "Zaakceptuj ogólną umowę BHP tej budowy.",
     Accommodation: "Nocleg",
     "Acknowledge the site's RAMS.": "Potwierdź znajomość RAMS tej budowy.",
     "Activity log": "Dziennik działań",
@@ -36,7 +36,7 @@ export const pl: LanguageFile = {
     "Add {{type}}": "Dodanie karty {{type}}",
     "Added: “{{sentence}}”": "Dodano: „{{sentence}}”",
     "Adding…": "Dodawanie…",
-    agreement: "porozumienie",
+    agreement: "umowa",
     All: "Wszystkie",
     "All signing history": "Cała historia podpisów",
     "All synced": "Wszystko wysłane",
@@ -188,7 +188,7 @@ export const pl: LanguageFile = {
     "Discard this declaration?": "Odrzucić to oświadczenie?",
     "Discard what you entered?": "Odrzucić wpisane dane?",
     Dismiss: "Usuń z listy",
-    Dispute: "Zgłoś błąd",
+    Dispute: "Zastrzeżenie",
     "Dispute hours": "Zastrzeżenie do godzin",
     "Dispute hours for {{dates}}": "Zastrzeżenie do godzin za okres {{dates}}",
     Disputed: "Sporne",
@@ -255,15 +255,15 @@ export const pl: LanguageFile = {
     Home: "Start",
     Hours: "Godziny",
     "Hours corrected": "Poprawiono godziny",
-    "Hours to confirm": "Godziny do potwierdzenia",
-    "How long it is kept": "Jak długo dane są zapisane",
-    "I accept the site's master safety agreement.": "Akceptuję ogólne porozumienie BHP tej budowy.",
+    "Hours to confirm": "Potwierdź godziny",
+    "How long it is kept": "Kiedy dane są usuwane",
+    "I accept the site's master safety agreement.": "Akceptuję ogólną umowę BHP tej budowy.",
     "I am wearing the required PPE.": "Mam na sobie wymagane środki ochrony (PPE).",
     "I am well, rested and free of drink or drugs.":
       "Czuję się dobrze, jestem po odpoczynku i nie jestem pod wpływem alkoholu ani narkotyków.",
     "I don't remember": "Nie pamiętam",
     "I have read and will follow the site RAMS.":
-      "Dokumenty RAMS tej budowy zostały przeze mnie przeczytane i będę ich przestrzegać.",
+      "Potwierdzam przeczytanie dokumentów RAMS tej budowy i będę ich przestrzegać.",
     "I left at this time": "O tej godzinie",
     "I left earlier": "Wyjście było wcześniej",
     "I understand": "Rozumiem",
@@ -326,7 +326,8 @@ export const pl: LanguageFile = {
       "Rodzaj karty może mieć do {{max}} znaków.",
     "Keep this app open until everything has been sent":
       "Nie zamykaj aplikacji, dopóki wszystko się nie wyśle",
-    "Kept until your employer deletes your data.": "Do czasu, aż pracodawca usunie Twoje dane.",
+    "Kept until your employer deletes your data.":
+      "Zostaje, dopóki pracodawca nie usunie Twoich danych.",
     Language: "Język",
     "Last used {{date}}": "Ostatnie użycie: {{date}}",
     "Last valid day: {{date}}": "Ostatni dzień ważności: {{date}}",
@@ -342,13 +343,13 @@ export const pl: LanguageFile = {
     "Location isn't allowed all the time.": "Brak stałego dostępu do lokalizacji.",
     "Location isn't allowed for this app.": "Aplikacja nie ma dostępu do lokalizacji.",
     "Marked you in a fire roll call.": "Zaznaczono Cię na liście ewakuacyjnej.",
-    "Master safety agreement": "Ogólne porozumienie BHP",
+    "Master safety agreement": "Ogólna umowa BHP",
     Materials: "Materiały",
     "Method statement": "Instrukcja robót",
     "More than one has invited you. Each sees only your work for them.":
       "Masz zaproszenia od kilku pracodawców. Każdy widzi tylko Twoją pracę dla niego.",
     "Much of the agreement has changed. Read it again below.":
-      "Duża część porozumienia się zmieniła. Przeczytaj je ponownie poniżej.",
+      "Duża część umowy się zmieniła. Przeczytaj ją ponownie poniżej.",
     "name@company.co.uk": "imie@firma.co.uk",
     "New claim": "Nowy wniosek",
     "New version": "Nowa wersja",
@@ -448,7 +449,7 @@ export const pl: LanguageFile = {
     "RAMS and other documents appear here when your employer sends them.":
       "RAMS i inne dokumenty pojawią się tu, gdy pracodawca je wyśle.",
     "Read and sign": "Przeczytaj i podpisz",
-    "Read the full agreement": "Przeczytaj całe porozumienie",
+    "Read the full agreement": "Przeczytaj całą umowę",
     "Read to the end to sign": "Przeczytaj do końca, aby podpisać",
     "Ready to check in": "Można zarejestrować wejście",
     "Ready to sign": "Można podpisać",
@@ -678,11 +679,11 @@ export const pl: LanguageFile = {
       "Podpis to obraz progresywny (z przeplotem), który przekracza limit {{max}} megapikseli dla tego formatu. Zmniejsz go lub zapisz jako zwykły JPEG.",
     "That signature isn't a JPEG or PNG file.": "Podpis nie jest plikiem JPEG ani PNG.",
     "That version of the site's agreement doesn't exist. Scan again.":
-      "Taka wersja porozumienia tej budowy nie istnieje. Zeskanuj kod ponownie.",
+      "Taka wersja umowy tej budowy nie istnieje. Zeskanuj kod ponownie.",
     "That version of the site's RAMS doesn't exist. Scan again.":
       "Taka wersja RAMS tej budowy nie istnieje. Zeskanuj kod ponownie.",
     "That's too small. Sign your name.": "Podpis jest za mały. Podpisz się nazwiskiem.",
-    "The agreement has changed.": "Porozumienie się zmieniło.",
+    "The agreement has changed.": "Umowa się zmieniła.",
     "The amount must be from £0.01 to £10,000.00.": "Kwota musi wynosić od 0,01 £ do 10 000,00 £.",
     "The app can't read its storage": "Aplikacja nie może odczytać swoich danych",
     "The app closed while you were adding a receipt. Add any that is missing below.":
@@ -874,13 +875,13 @@ export const pl: LanguageFile = {
     "You're invited": "Zapraszamy",
     "Your answer was not accepted.": "Twoja odpowiedź nie została przyjęta.",
     "Your check-in at {{siteName}} was not accepted":
-      "Twoje wejście na budowę {{siteName}} nie zostało przyjęte",
+      "Nie przyjęto Twojego wejścia na budowę {{siteName}}",
     "Your check-in did arrive. Scan the code and check in again.":
       "Samo wejście zostało zapisane. Zeskanuj kod i zarejestruj wejście ponownie.",
     "Your check-in hasn't been sent, so you are not on the fire roll call. If you are staying on site, stay signed in until it has gone.":
-      "Twoje wejście nie zostało wysłane, więc nie ma Cię na liście ewakuacyjnej. Jeśli zostajesz na budowie, nie wylogowuj się, dopóki się nie wyśle.",
+      "Twoje wejście nie zostało wysłane, więc nie ma Cię na liście ewakua\u00adcyjnej. Jeśli zostajesz na budowie, nie wylogowuj się, dopóki się nie wyśle.",
     "Your check-out from {{siteName}} was not accepted":
-      "Twoje wyjście z budowy {{siteName}} nie zostało przyjęte",
+      "Nie przyjęto Twojego wyjścia z budowy {{siteName}}",
     "Your confirmation was not accepted": "Twoje potwierdzenie nie zostało przyjęte",
     "Your copy": "Twoja kopia",
     "Your data": "Twoje dane",
@@ -909,7 +910,7 @@ export const pl: LanguageFile = {
     "Your sign-in code is {{code}}": "Twój kod logowania to {{code}}",
     "Your signature": "Twój podpis",
     "Your signature for {{siteName}} was not accepted":
-      "Twój podpis dla budowy {{siteName}} nie został przyjęty",
+      "Nie przyjęto Twojego podpisu dla budowy {{siteName}}",
     "Your {{type}} expires soon": "{{type}}: ważność wkrótce mija",
     "Your {{type}} has run out": "{{type}}: ważność minęła",
     "Zoom in": "Powiększ",

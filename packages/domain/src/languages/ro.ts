@@ -48,7 +48,7 @@ export const ro: LanguageFile = {
       "Permite accesul din setările browserului pentru acest site.",
     "Allow location": "Permite locația",
     "Allow location all the time, and your phone tells the app when you leave the site, even when the app is closed. Without it, you check out yourself.":
-      "Permite locația tot timpul, iar telefonul va anunța aplicația când pleci de pe șantier, chiar dacă este închisă. Altfel, îți înregistrezi tu ieșirea.",
+      "Permite locația tot timpul, iar telefonul va anunța aplicația când pleci de pe șantier, chiar dacă aplicația este închisă. Altfel, îți înregistrezi tu ieșirea.",
     "Already on site": "Ești deja pe șantier",
     amount: "suma",
     "Amount (£)": "Suma (£)",
@@ -61,7 +61,7 @@ export const ro: LanguageFile = {
       "Locația aproximativă nu arată dacă ești pe șantier, așa că va trebui să îți înregistrezi tu ieșirea.",
     "Ask for your data to be deleted?": "Ceri ștergerea datelor tale?",
     "Ask the site manager to check, and tell them when you leave.":
-      "Roagă șeful de șantier să verifice și anunță-l când pleci.",
+      "Roagă-l pe șeful de șantier să verifice și anunță-l când pleci.",
     "Ask your site manager for a copy that does.":
       "Cere-i șefului de șantier o copie care se deschide.",
     "at {{siteName}} since {{time}}": "la {{siteName}}, intrare: {{time}}",
@@ -239,7 +239,7 @@ export const ro: LanguageFile = {
     "Fire roll calls": "Apeluri de evacuare",
     "Fire warden": "Responsabil cu evacuarea",
     "Fit for work": "În stare de lucru",
-    fitness: "aptitudine",
+    fitness: "stare de lucru",
     "Get the Android app": "Descarcă aplicația pentru Android",
     "Get the iPhone app": "Descarcă aplicația pentru iPhone",
     "Get the phone app": "Descarcă aplicația de telefon",
@@ -340,7 +340,7 @@ export const ro: LanguageFile = {
     "Location is off on this phone. You can still check in, but you would have to check out yourself.":
       "Locația este oprită pe acest telefon. Poți înregistra intrarea, dar va trebui să îți înregistrezi tu ieșirea.",
     "Location is read only when you check in and check out. You are never tracked, and nobody but your employer sees it.":
-      "Locația este citită doar la intrare și la ieșire. Nimeni nu te urmărește și doar angajatorul o vede.",
+      "Locația este citită doar la intrare și la ieșire. O vede doar angajatorul și nimeni nu te urmărește.",
     "Location is switched off on this phone.": "Locația este oprită pe acest telefon.",
     "Location isn't allowed all the time.": "Locația nu este permisă tot timpul.",
     "Location isn't allowed for this app.": "Aplicația nu are acces la locație.",
@@ -600,7 +600,7 @@ export const ro: LanguageFile = {
     "Submit claim": "Trimite decontul",
     Submitted: "Trimis",
     "Submitting…": "Se trimite…",
-    "Such as CSCS": "De exemplu CSCS",
+    "Such as CSCS": "De ex. CSCS",
     Summary: "Sumar",
     "Switch location on": "Activează locația",
     Sync: "Trimitere",
@@ -648,7 +648,7 @@ export const ro: LanguageFile = {
       "Aceasta nu este semnătura dată la intrare. Înregistrează intrarea din nou.",
     "That link is incomplete": "Linkul este incomplet",
     "That may have changed since. This phone checks again when it has signal.":
-      "Situația se poate să se fi schimbat. Telefonul verifică din nou când are semnal.",
+      "Este posibil ca situația să se fi schimbat. Telefonul verifică din nou când are semnal.",
     "That PDF is cut short. Save it again.": "PDF-ul este incomplet. Salvează-l din nou.",
     "That photo is cut short. Take or save it again.":
       "Poza este incompletă. Fă-o sau salveaz-o din nou.",
@@ -727,7 +727,7 @@ export const ro: LanguageFile = {
     "This card was not accepted": "Acest card nu a fost acceptat",
     "This claim was not accepted": "Acest decont nu a fost acceptat",
     "This code isn't for a site you're assigned to.":
-      "Acest cod nu este al unui șantier la care ai repartizare.",
+      "Acest cod nu este pentru unul dintre șantierele tale.",
     "This didn't load": "Nu s-a încărcat",
     "This doesn't cover their backups, or copies that they made earlier. Ask them about those.":
       "Ștergerea nu include copiile de rezervă ale angajatorului și nici copiile făcute anterior. Întreabă-l despre ele.",
@@ -876,14 +876,13 @@ export const ro: LanguageFile = {
     "You're already signed in": "Ești deja în cont",
     "You're invited": "Ai o invitație",
     "Your answer was not accepted.": "Răspunsul tău nu a fost acceptat.",
-    "Your check-in at {{siteName}} was not accepted":
-      "Intrarea ta la {{siteName}} nu a fost acceptată",
+    "Your check-in at {{siteName}} was not accepted": "Nu s-a acceptat intrarea ta la {{siteName}}",
     "Your check-in did arrive. Scan the code and check in again.":
       "Intrarea ta a ajuns totuși. Scanează codul și înregistrează intrarea din nou.",
     "Your check-in hasn't been sent, so you are not on the fire roll call. If you are staying on site, stay signed in until it has gone.":
       "Intrarea ta nu a fost trimisă, deci nu ești pe lista de evacuare. Dacă rămâi pe șantier, nu ieși din cont până nu se trimite.",
     "Your check-out from {{siteName}} was not accepted":
-      "Ieșirea ta de la {{siteName}} nu a fost acceptată",
+      "Nu s-a acceptat ieșirea ta de la {{siteName}}",
     "Your confirmation was not accepted": "Confirmarea ta nu a fost acceptată",
     "Your copy": "Copia ta",
     "Your data": "Datele tale",
@@ -912,7 +911,7 @@ export const ro: LanguageFile = {
     "Your sign-in code is {{code}}": "Codul tău de conectare este {{code}}",
     "Your signature": "Semnătura ta",
     "Your signature for {{siteName}} was not accepted":
-      "Semnătura ta pentru {{siteName}} nu a fost acceptată",
+      "Nu s-a acceptat semnătura ta pentru {{siteName}}",
     "Your {{type}} expires soon": "{{type}}: expiră în curând",
     "Your {{type}} has run out": "{{type}}: a expirat",
     "Zoom in": "Mărește",
