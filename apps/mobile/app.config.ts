@@ -1,8 +1,9 @@
+/// <reference types="node" />
+
 import type * as Domain from "@cwc/domain"
 import type { ExpoConfig } from "expo/config"
 import { withDangerousMod } from "expo/config-plugins"
 import { require as requireTypeScript } from "tsx/cjs/api"
-/// <reference types="node" />
 import manifest from "./package.json"
 import type * as ServerOrigin from "./services/device/server-origin"
 
