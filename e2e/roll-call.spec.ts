@@ -32,7 +32,10 @@ test("three wardens, one with no signal for a while, end with the same missing p
   await Promise.all([gate, north].map((phone) => press(phone, "Start roll call")))
   await box(north, "Ada Example").tap()
   await expect(box(south, "Ada Example")).toContainText(/Safe · \d\d:\d\d · Nia \(North\)/)
-  await box(south, "Pat").tap()
+  await expect(async () => {
+    await box(south, "Pat").tap()
+    expect(await box(south, "Pat").isChecked()).toBe(true)
+  }).toPass()
   await box(south, "Rae Mock").press("Enter")
   await press(south, "Not here today")
   for (const name of ["Dee", "Tom Test"]) await box(gate, name).press("Enter")
@@ -138,6 +141,26 @@ test("quick ticks move no row, and a second tap neither unticks nor ticks someon
   await expect(headline(page)).toHaveText("2 missing")
 })
 
+test("a tap that lands just as another warden's Start brings up the rows ticks nobody", async ({
+  page,
+  browser,
+  wharf,
+}) => {
+  const other = await (await browser.newContext(PHONE)).newPage()
+  for (const phone of [page, other]) await openReady(phone, wharf.link)
+  await page.evaluate(() =>
+    new MutationObserver((_, observer) => {
+      const row = document.querySelector<HTMLElement>("[role=checkbox]")
+      if (row) observer.disconnect()
+      row?.click()
+    }).observe(document.body, { subtree: true, childList: true }),
+  )
+  await press(other, "Start roll call")
+  await expect(headline(page)).toContainText("missing")
+  expect(await headline(page).textContent()).toBe("3 missing")
+  await other.context().close()
+})
+
 test("far down a long list the search is at hand, and namesakes can be told apart", async ({
   page,
   wharf: { company },
@@ -198,7 +221,7 @@ test("every screen passes the accessibility audit", async ({ page, context, whar
   await press(page, "Start roll call")
   await box(page, "Łukasz").tap()
   await context.setOffline(true)
-  await page.clock.fastForward(5 * 60_000)
+  await page.clock.fastForward(2 * 60_000)
   await audit()
   for (const [opener, closer] of [
     ["Other answers for Łukasz", "Cancel"],

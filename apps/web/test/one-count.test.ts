@@ -75,6 +75,7 @@ test("Start on yesterday's list never waits, and a fresh list counts who was on 
   pass(1)
   await checkOut(crew.Di, leaver)
   pass(20)
+  north.resume()
   await north.syncList()
   expect(north.statusByName()).toEqual({
     Ann: "notSeen",

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto"
 import { arrivalRequestSchema } from "@cwc/domain"
 import fc from "fast-check"
 import { afterAll, afterEach, expect, test, vi } from "vitest"
+import { checkOut } from "../../backend/test/support/check-in"
 import { gateEntry } from "../../backend/test/support/roll-call"
 import { startTestServer } from "../../backend/test/support/test-server"
 import { matcherFor } from "../src/warden/search"
@@ -68,6 +69,32 @@ test("a refresh with no change carries nobody, and one check-in carries only par
   expect(await bytesToRefresh()).toBeLessThan(whole / 3)
   expect(warden.view().standings).toHaveLength(40)
   expect(warden.lines().headline.text).toBe("1 on site")
+})
+
+test("each kind of change reaches a phone at its very next refresh", async () => {
+  const { admin, site, crew, visits, scan, addWarden } = await siteWith(server, ["Ann"], ["Bob"])
+  const warden = await addWarden("North")
+  const path = `/admin/sites/${site.id}`
+  const visit = gateEntry({ visitor: { fullName: "Dee Livery" } })
+  // All within one minute, since each new minute has the list read afresh anyway.
+  vi.setSystemTime(new Date().setSeconds(60, 0))
+  for (const change of [
+    () => admin.post(`${path}/arrivals`, gateEntry({ workerId: crew.Bob.id })),
+    () => scan("Bob"),
+    () => checkOut(crew.Ann, visits.Ann),
+    () => admin.post(`${path}/arrivals`, visit),
+    () => admin.post(`${path}/departures`, gateEntry({ visitorId: visit.clientId })),
+    () => admin.patch(`/admin/workers/${crew.Bob.id}`, { fullName: "Robert" }),
+    () => admin.post(`/admin/workers/${crew.Ann.id}/deactivate`),
+    () => admin.post(`/admin/workers/${crew.Ann.id}/erase`),
+  ]) {
+    pass(0.05)
+    await warden.syncList()
+    const before = warden.view().people
+    await change()
+    await warden.syncList()
+    expect(warden.view().people, String(change)).not.toEqual(before)
+  }
 })
 
 test("when a new list doesn't fit in storage, the phone says so, and the old one doesn't look fresh", async () => {

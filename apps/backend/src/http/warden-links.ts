@@ -3,6 +3,7 @@ import { and, eq, gt, sql } from "drizzle-orm"
 import { isoTime } from "../clock"
 import type { Db } from "../db/database"
 import { rollCallLinks } from "../db/schema/roll-call"
+import { writeAside } from "../db/write-aside"
 import type { NamedCaller } from "./callers"
 import { found } from "./refusals"
 
@@ -19,7 +20,11 @@ export async function findWarden(system: Db, hash: string): Promise<Warden | und
   // An open page asks every second, which is too often to write.
   if (!lastOpenedAt || now - Date.parse(lastOpenedAt) > MINUTE_MS) {
     const opened = { lastOpenedAt: isoTime(now) }
-    await system.update(rollCallLinks).set(opened).where(eq(rollCallLinks.id, id))
+    // If it fails, the next request tries again.
+    await writeAside(
+      () => system.update(rollCallLinks).set(opened).where(eq(rollCallLinks.id, id)).execute(),
+      () => {},
+    )
   }
   return {
     role: "warden",

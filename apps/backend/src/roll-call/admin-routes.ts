@@ -18,7 +18,7 @@ const showList = defineRoute({
   summary: "The fire roll call: who is on site, who may be, and who has not been seen",
   params: idParams,
   response: listSchema,
-  handle: ({ caller, params, transact }) => transact((db) => readList(db, caller, params.id)),
+  handle: (context) => readList(context, context.params.id),
 })
 
 const listReports = defineRoute({

@@ -10,6 +10,7 @@ import {
 import { and, eq, gte, isNull, lt, or, type SQL } from "drizzle-orm"
 import * as z from "zod"
 import { startOfUkDay } from "../attendance/uk-days"
+import { isoTime } from "../clock"
 import { newestFirst, pageQuerySchema, toPage } from "../db/paging"
 import { visitors } from "../db/schema/roll-call"
 import { found } from "../http/refusals"
@@ -125,7 +126,14 @@ const eraseVisitor = defineRoute({
   response: visitorSchema,
   async handle({ params, transact }) {
     const named = and(eq(visitors.siteId, params.id), eq(visitors.id, params.visitorId))
-    return found(await transact((db) => db.delete(visitors).where(named).returning()))
+    return transact(async (db) => {
+      const erased = found(await db.delete(visitors).where(named).returning())
+      const { id, companyId, siteId } = erased
+      const now = isoTime(Date.now())
+      const blank = { fullName: "", enteredBy: "", arrivedAt: now, leftAt: now }
+      await db.insert(visitors).values({ id, companyId, siteId, ...blank })
+      return erased
+    })
   },
 })
 

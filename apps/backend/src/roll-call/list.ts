@@ -1,10 +1,8 @@
 import { idSchema, instantSchema, leavingReasonSchema, standingsAt } from "@cwc/domain"
 import * as z from "zod"
-import { logAccess } from "../access-log/log-access"
 import { isoTime } from "../clock"
-import type { Db } from "../db/database"
-import type { NamedCaller } from "../http/callers"
 import { siteNameOf } from "../sites/records"
+import { type CallerContext, logAside } from "./log-aside"
 import { readPeople, workerIdsOf } from "./people"
 import type { RecordedStay } from "./stays"
 
@@ -52,13 +50,12 @@ export const wardenListSchema = listSchema.extend({
 })
 
 /** Who is on site now, with no regard to ticks. */
-export async function readList(db: Db, caller: NamedCaller, siteId: string): Promise<RollCallList> {
+export async function readList(context: CallerContext, siteId: string): Promise<RollCallList> {
   const now = Date.now()
-  const [siteName, people] = await Promise.all([
-    siteNameOf(db, siteId),
-    readPeople(db, siteId, { from: now }),
-  ])
-  await logAccess(db, caller, "roll_call.read", workerIdsOf(people))
+  const [siteName, people] = await context.transact((db) =>
+    Promise.all([siteNameOf(db, siteId), readPeople(db, siteId, { from: now })]),
+  )
+  await logAside(context, "roll_call.read", workerIdsOf(people))
 
   const list: RollCallList = {
     siteName,

@@ -21,6 +21,10 @@ export interface StoredMark extends Mark {
   listSize: number | null
 }
 
+export function workersTickedBy(stored: { workerId?: string | null }[]): string[] {
+  return stored.flatMap(({ workerId }) => workerId ?? [])
+}
+
 /** In order of arrival, which settles ties of time in the same way everywhere. */
 export function readMarks(db: Db, siteId: string, ...filters: SQL[]): Promise<StoredMark[]> {
   const { id, startClientId: startId, at, by, content, position, workerId, listSize } = marks

@@ -39,21 +39,16 @@ function assignedTo(db: Db, siteId: string, period: ListPeriod): SQL {
   return sql`(${workers.id} in ${ids}) is true`
 }
 
-async function readVisitors(
-  db: Db,
-  siteId: string,
-  { from, until }: ListPeriod,
-): Promise<Person[]> {
-  const rows = await db
-    .select()
-    .from(visitors)
-    .where(
-      and(
-        eq(visitors.siteId, siteId),
-        or(isNull(visitors.leftAt), gt(visitors.leftAt, isoTime(from))),
-        until === undefined ? undefined : lte(visitors.arrivedAt, isoTime(until)),
-      ),
-    )
+export function visitorsDuring(siteId: string, { from, until }: ListPeriod): SQL | undefined {
+  return and(
+    eq(visitors.siteId, siteId),
+    or(isNull(visitors.leftAt), gt(visitors.leftAt, isoTime(from))),
+    until === undefined ? undefined : lte(visitors.arrivedAt, isoTime(until)),
+  )
+}
+
+async function readVisitors(db: Db, siteId: string, period: ListPeriod): Promise<Person[]> {
+  const rows = await db.select().from(visitors).where(visitorsDuring(siteId, period))
   return rows.map(({ id, fullName, organisation, arrivedAt: since, enteredBy, leftAt: at }) => ({
     id,
     kind: "visitor",

@@ -106,36 +106,40 @@ async function withoutOvertaken(
   )
 }
 
-/** By worker, the visits that put them on site during the period, or may. */
+/** The visits that put someone on site during the period, or may. */
+export function visitsDuring(
+  siteId: string,
+  { from, until, begunAfter }: ListPeriod,
+): SQL | undefined {
+  return and(
+    eq(attendance.siteId, siteId),
+    until === undefined ? undefined : lte(startedAt, isoTime(until)),
+    begunAfter === undefined ? undefined : gt(startedAt, isoTime(begunAfter)),
+    or(
+      isNull(endedAt),
+      gte(endedAt, isoTime(from - JUST_LEFT_MS)),
+      and(wasAutomatic, gte(endedAt, startOfUkDay(londonDate(from)))),
+      and(arrivedLate, gte(syncedAt, isoTime(from - OVERDUE_AFTER_MS))),
+    ),
+  )
+}
+
+/** Those visits, by worker. */
 export async function readStays(
   db: Db,
   siteId: string,
-  { from, until, begunAfter }: ListPeriod,
+  period: ListPeriod,
 ): Promise<Map<string, RecordedStay[]>> {
-  const recently = isoTime(from - JUST_LEFT_MS)
-  const result = await db
-    .select({ visitRows })
-    .from(attendance)
-    .where(
-      and(
-        eq(attendance.siteId, siteId),
-        until === undefined ? undefined : lte(startedAt, isoTime(until)),
-        begunAfter === undefined ? undefined : gt(startedAt, isoTime(begunAfter)),
-        or(
-          isNull(endedAt),
-          gte(endedAt, recently),
-          and(wasAutomatic, gte(endedAt, startOfUkDay(londonDate(from)))),
-          and(arrivedLate, gte(syncedAt, isoTime(from - OVERDUE_AFTER_MS))),
-        ),
-      ),
-    )
+  const recently = isoTime(period.from - JUST_LEFT_MS)
+  const result = await db.select({ visitRows }).from(attendance).where(visitsDuring(siteId, period))
   const now = Date.now()
   const byWorker = new Map<string, RecordedStay[]>()
   for (const visit of await withoutOvertaken(db, siteId, onlyRow(result).visitRows, recently)) {
-    const stays = [...(byWorker.get(visit.workerId) ?? []), toStay(visit, now)]
+    const stay = toStay(visit, now)
+    const others = byWorker.get(visit.workerId)
     byWorker.set(
       visit.workerId,
-      stays.sort((a, b) => (a.key < b.key ? -1 : 1)),
+      others ? [...others, stay].sort((a, b) => (a.key < b.key ? -1 : 1)) : [stay],
     )
   }
   return byWorker

@@ -9,7 +9,6 @@ import {
   trueMarkTime,
 } from "@cwc/domain"
 import { and, eq, lt, max, sql } from "drizzle-orm"
-import { logAccess } from "../access-log/log-access"
 import { isoTime, type PhoneClock } from "../clock"
 import { type Db, onlyRow } from "../db/database"
 import { isAnyOf } from "../db/filters"
@@ -17,7 +16,7 @@ import { lockRecord } from "../db/locks"
 import { rollCallMarks, rollCallPeople, rollCallPhones, visitors } from "../db/schema/roll-call"
 import { workers } from "../db/schema/workers"
 import type { Warden } from "../http/warden-links"
-import { readMarks, readMarksAround } from "./marks"
+import { readMarks, readMarksAround, workersTickedBy } from "./marks"
 import { type Person, readPeople } from "./people"
 
 type Subject = { workerId?: string; visitorId?: string }
@@ -70,7 +69,7 @@ async function saveList(db: Db, warden: Warden, markId: string, people: Person[]
     from jsonb_array_elements(${JSON.stringify(people)}::text::jsonb) person`)
 }
 
-async function addMarks(db: Db, warden: Warden, marks: Mark[]): Promise<void> {
+async function addMarks(db: Db, warden: Warden, marks: Mark[]): Promise<string[]> {
   const { companyId, siteId } = warden
   const ids = marks.map(({ id }) => id)
   await lockRecord(db, siteId)
@@ -86,7 +85,7 @@ async function addMarks(db: Db, warden: Warden, marks: Mark[]): Promise<void> {
     .filter(({ id }, index) => ids.indexOf(id) === index && !repeated.some((one) => one.id === id))
     // A tick for someone since erased is dropped. Refusing it would hold up the rest.
     .filter((mark) => !isTick(mark) || subjects.has(mark.content.personId))
-  if (fresh.length === 0) return
+  if (fresh.length === 0) return []
 
   const lists = await listsToSave(db, siteId, fresh)
   const rows = fresh.map((mark, index) => ({
@@ -100,24 +99,28 @@ async function addMarks(db: Db, warden: Warden, marks: Mark[]): Promise<void> {
   }))
   await db.insert(rollCallMarks).values(rows)
   for (const [markId, people] of lists) await saveList(db, warden, markId, people)
-  const ticked = rows.flatMap(({ workerId }) => workerId ?? [])
-  await logAccess(db, warden, "roll_call.change", ticked)
+  return workersTickedBy(rows)
 }
 
-/** Safe to repeat. With no marks, it only says that the phone is still in the roll call. */
+/**
+ * Gives the ids of the workers newly ticked. It is safe to repeat. With no marks, it only says that
+ * the phone is still in the roll call.
+ */
 export async function storeMarks(
   db: Db,
   warden: Warden,
   request: MarksRequest,
   clock: PhoneClock,
-): Promise<void> {
+): Promise<string[]> {
   const { companyId, siteId, actor } = warden
   const name = signedAs(request.name, actor.name)
   const marks = request.marks.map((sent): Mark => {
     const { id, startId, content } = sent
-    return { id, startId, content, at: trueMarkTime(sent, clock.correctionMs, clock.now), by: name }
+    // A phone can claim anything of another warden's mark, so the record says who passed it on.
+    const by = sent.by && sent.by !== name ? `${sent.by}, via ${name}` : name
+    return { id, startId, content, at: trueMarkTime(sent, clock.correctionMs, clock.now), by }
   })
-  if (marks.length > 0) await addMarks(db, warden, marks)
+  const ticked = marks.length > 0 ? await addMarks(db, warden, marks) : []
 
   const heard = { name, lastHeardAt: isoTime(clock.now) }
   await db
@@ -126,4 +129,5 @@ export async function storeMarks(
     .onConflictDoUpdate({ target: [rollCallPhones.siteId, rollCallPhones.id], set: heard })
   const isLongGone = lt(rollCallPhones.lastHeardAt, isoTime(clock.now - DAY_MS))
   await db.delete(rollCallPhones).where(and(eq(rollCallPhones.siteId, siteId), isLongGone))
+  return ticked
 }

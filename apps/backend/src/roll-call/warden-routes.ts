@@ -5,20 +5,18 @@ import {
   marksUpdateSchema,
   peopleUpdateSchema,
   ROLL_CALL_PATH,
-  WARDEN_HISTORY_MS,
 } from "@cwc/domain"
 import { eq } from "drizzle-orm"
 import * as z from "zod"
-import { logAccess } from "../access-log/log-access"
 import { isoTime, phoneClockOf } from "../clock"
 import { sites } from "../db/schema/sites"
 import { found } from "../http/refusals"
 import { defineRoute } from "../http/route"
 import { readOwnLink } from "../http/warden-links"
 import { readList, wardenListSchema } from "./list"
-import { changedParts } from "./list-parts"
-import { readMarksUpdate } from "./marks"
-import { readPeople, workerIdsOf } from "./people"
+import { readChangedParts } from "./list-parts"
+import { logAside } from "./log-aside"
+import { readMarksUpdate, workersTickedBy } from "./marks"
 import { storeMarks } from "./store-marks"
 
 const alarmAt = instantSchema.optional().describe("When the phone's roll call started.")
@@ -30,11 +28,11 @@ const showList = defineRoute({
   operationId: "getWardenList",
   summary: "The roll call of the one site that a warden's link is for",
   response: wardenListSchema,
-  handle: ({ caller, transact }) =>
-    transact(async (db) => {
-      const link = await readOwnLink(db, caller)
-      return { ...(await readList(db, caller, caller.siteId)), linkExpiresAt: link.expiresAt }
-    }),
+  async handle(context) {
+    const { caller, transact } = context
+    const link = await transact((db) => readOwnLink(db, caller))
+    return { ...(await readList(context, caller.siteId)), linkExpiresAt: link.expiresAt }
+  },
 })
 
 const showPeople = defineRoute({
@@ -46,24 +44,25 @@ const showPeople = defineRoute({
   query: z.object({
     alarmAt,
     held: z.string().max(500).default("").describe("The versions of its parts, joined by dots."),
+    stamp: z.string().max(100).optional().describe("From the answer before."),
   }),
   response: peopleUpdateSchema,
-  handle: ({ caller, query, transact }) =>
-    transact(async (db) => {
-      const now = Date.now()
-      const wanted = Math.min(query.alarmAt ? Date.parse(query.alarmAt) : now, now)
-      const [link, named, people] = await Promise.all([
+  async handle(context) {
+    const { caller, query, transact } = context
+    const now = Date.now()
+    const [link, named, { parts, stamp, workerIds }] = await transact((db) =>
+      Promise.all([
         readOwnLink(db, caller),
         db
           .select({ name: sites.name, assemblyPoint: sites.assemblyPoint })
           .from(sites)
           .where(eq(sites.id, caller.siteId)),
-        readPeople(db, caller.siteId, { from: Math.max(wanted, now - WARDEN_HISTORY_MS) }),
-      ])
-      await logAccess(db, caller, "roll_call.read", workerIdsOf(people))
-      const parts = changedParts(people, query.held.split("."))
-      return { now: isoTime(now), site: found(named), link, parts }
-    }),
+        readChangedParts(db, caller.siteId, query, now),
+      ]),
+    )
+    await logAside(context, "roll_call.read", workerIds)
+    return { now: isoTime(now), site: found(named), link, parts, stamp }
+  },
 })
 
 const showMarks = defineRoute({
@@ -78,13 +77,12 @@ const showMarks = defineRoute({
     alarmAt,
   }),
   response: marksUpdateSchema,
-  handle: ({ caller, query, transact }) =>
-    transact(async (db) => {
-      const update = await readMarksUpdate(db, caller.siteId, query)
-      const ticked = update.marks.flatMap(({ workerId }) => workerId ?? [])
-      await logAccess(db, caller, "roll_call.read", ticked)
-      return update
-    }),
+  async handle(context) {
+    const { caller, query, transact } = context
+    const update = await transact((db) => readMarksUpdate(db, caller.siteId, query))
+    await logAside(context, "roll_call.read", workersTickedBy(update.marks))
+    return update
+  },
 })
 
 const addMarks = defineRoute({
@@ -95,9 +93,11 @@ const addMarks = defineRoute({
   summary: "Send a warden's Starts, ticks and Ends",
   body: marksRequestSchema,
   response: z.object({ receivedAt: instantSchema }),
-  async handle({ caller, body, request, transact }) {
+  async handle(context) {
+    const { caller, body, request, transact } = context
     const clock = phoneClockOf(request)
-    await transact((db) => storeMarks(db, caller, body, clock))
+    const ticked = await transact((db) => storeMarks(db, caller, body, clock))
+    await logAside(context, "roll_call.change", ticked)
     return { receivedAt: isoTime(clock.now) }
   },
 })

@@ -1,4 +1,4 @@
-import { type AlarmKind, reportOn } from "@cwc/domain"
+import { type AlarmKind, reportOn, ROLL_CALL_LAPSE_MS } from "@cwc/domain"
 import { type ReactElement, useMemo } from "react"
 import { Notice } from "./components/notice"
 import { Page } from "./components/page"
@@ -22,14 +22,15 @@ function problemOf({ linkDead, listUnreachable }: Troubles): string | undefined 
 export function App({ phone }: { phone: Phone }): ReactElement {
   const moment = usePhone(phone)
   const copy = useOfflineCopy()
-  const report = useOverlay<true>()
+  const report = useOverlay<{ until: number }>()
   const { people, rollCall, running } = moment.view
   const siteName = moment.state.list?.site.name
   const finished = useMemo(
     () => (rollCall && !running && siteName ? reportOn(rollCall, siteName, people) : undefined),
     [rollCall, running, siteName, people],
   )
-  const openReport = (): void => report.open(true)
+  // Left open in a pocket, a drill's "0 missing" would be the first thing seen at the next alarm.
+  const openReport = (): void => report.open({ until: moment.now + ROLL_CALL_LAPSE_MS })
 
   function end(kind: AlarmKind): void {
     phone.end(kind)
@@ -48,7 +49,7 @@ export function App({ phone }: { phone: Phone }): ReactElement {
   }
   if (running)
     return <CountingScreen {...moment} phone={phone} copy={copy} rollCall={running} onEnd={end} />
-  if (finished && report.shown)
+  if (finished && report.shown && moment.now < report.shown.until)
     return <ReportScreen {...moment} finished={finished} onClose={report.close} />
   return (
     <WaitingScreen

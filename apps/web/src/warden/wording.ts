@@ -13,7 +13,8 @@ import type { PhoneState } from "./phone/store"
 import type { View } from "./phone/view"
 
 const LIST_STALE_AFTER_MS = MINUTE_MS
-const MARKS_STALE_AFTER_MS = 15 * SECOND_MS
+/** In a roll call, the list and the ticks are both fetched several times within this. */
+const IN_TOUCH_MS = 15 * SECOND_MS
 
 export type Tone = "plain" | "success" | "warning" | "danger"
 
@@ -27,15 +28,16 @@ function elapsed(from: number, now: number): string {
   return ms < MINUTE_MS ? `${Math.floor(ms / SECOND_MS)} s` : formatElapsed(from, now)
 }
 
-export function listLine({ contact, gateEntries }: PhoneState, now: number): Line {
+export function listLine({ contact, gateEntries, notSaving }: PhoneState, now: number): Line {
   if (contact.guessedOffsetMs !== undefined)
     return { text: "List is old. Clock has changed.", tone: "danger" }
   const age = elapsed(contact.listAt, now)
   const unsent = gateEntries.filter(({ accepted }) => !accepted).length
   const waiting = unsent > 0 ? ` · ${unsent} to send` : ""
-  return now - contact.listAt > LIST_STALE_AFTER_MS
-    ? { text: `List is ${age} old${waiting || ": may miss people"}`, tone: "danger" }
-    : { text: `List updated ${age} ago${waiting}`, tone: unsent > 0 ? "warning" : "plain" }
+  if (now - contact.listAt > LIST_STALE_AFTER_MS)
+    return { text: `List is ${age} old${waiting || ": may miss people"}`, tone: "danger" }
+  if (notSaving) return { text: `Don't reload: not saved. List is ${age} old`, tone: "warning" }
+  return { text: `List updated ${age} ago${waiting}`, tone: unsent > 0 ? "warning" : "plain" }
 }
 
 /** How long ago this phone heard from the others, or the one that has been silent longest. */
@@ -45,7 +47,7 @@ export function wardensLine(state: PhoneState, now: number): Line {
   const waiting = unsentMarks.length > 0 ? ` · ${unsentMarks.length} to send` : ""
   const ago = `${elapsed(contact.marksAt, now)} ago${waiting}`
   if (contact.marksAt === 0) return { text: `No word from others${waiting}`, tone: "danger" }
-  if (now - contact.marksAt > MARKS_STALE_AFTER_MS)
+  if (now - contact.marksAt > IN_TOUCH_MS)
     return { text: `Others last heard ${ago}`, tone: "danger" }
 
   const [silent] = shared.others
@@ -72,6 +74,8 @@ export function headline(
   if (counts.missing > 0) return { text, tone: "danger" }
   const isConfirmed =
     state.unsentMarks.length === 0 &&
+    state.refusedEntries.length === 0 &&
+    now - state.contact.listAt <= IN_TOUCH_MS &&
     state.contact.listAlarmAt === running.startedAt &&
     [listLine(state, now), wardensLine(state, now)].every(({ tone }) => tone === "plain")
   return { text, tone: isConfirmed && counts.toCheck === 0 ? "success" : "warning" }

@@ -3,7 +3,6 @@ import { vi } from "vitest"
 import { checkInBody, hoursAgo } from "../../../backend/test/support/check-in"
 import { linkTo } from "../../../backend/test/support/roll-call"
 import { openPhone } from "../../src/warden/phone/phone"
-import { viewOf } from "../../src/warden/phone/view"
 import { headline, listLine, wardensLine } from "../../src/warden/wording"
 
 /** Moves true time on, for the phones and for the server in this process. */
@@ -12,8 +11,7 @@ export const pass = (minutes: number) => void vi.setSystemTime(Date.now() + minu
 export type Signal = "good" | "none" | "answers lost"
 
 /** The page's own code with no page, on a phone whose signal, clock and storage the test controls. */
-function wardenPhone(url: string, secret: string) {
-  const stored = new Map<string, string>()
+export function wardenPhone(url: string, secret: string, stored = new Map<string, string>()) {
   const device = {
     clockErrorMs: 0,
     signal: (_path: string): Signal => "good",
@@ -44,13 +42,10 @@ function wardenPhone(url: string, secret: string) {
     bytesFetched: 0,
     storedText: () => [...stored.values()].join(),
     reload: () => void Object.assign(warden, openPhone(secret, device)),
+    secondTab: (changes = {}) => openPhone(secret, { ...device, ...changes }),
     async sync() {
       await warden.syncList()
       await warden.syncMarks()
-    },
-    view() {
-      const now = warden.now()
-      return viewOf(warden.store.read(), now)
     },
     statusByName: () =>
       Object.fromEntries(

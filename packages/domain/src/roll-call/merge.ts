@@ -1,4 +1,4 @@
-import { ROLL_CALL_LAPSE_MS, ROLL_CALL_RESUME_MS } from "./limits"
+import { ROLL_CALL_LAPSE_MS, ROLL_CALL_REOPEN_MS, ROLL_CALL_RESUME_MS } from "./limits"
 import type { AlarmKind, Mark } from "./schemas"
 
 /** One alarm, however many wardens pressed Start. Its id is that of its first mark. */
@@ -22,32 +22,64 @@ const timeOf = (mark: Mark): number => Date.parse(mark.at)
 /** Times are all written alike, so they sort as text. Ties keep the order that they arrived in. */
 const byTime = (a: Mark, b: Mark): number => (a.at < b.at ? -1 : a.at > b.at ? 1 : 0)
 
-/** Only a warden's word carries a roll call across a long silence, so old ticks never count. */
-function splitAtSilences(marks: Mark[]): Marks[] {
-  const spells: Marks[] = []
+const citedBy = (marks: Mark[], type: "start" | "resume"): string[] =>
+  marks.flatMap(({ content }) => (content.type === type ? content.replaces : []))
+
+/** What follows a silence may be another alarm, at which the earlier ticks mustn't count. */
+function splitAtSilences(marks: Mark[]): Mark[][] {
+  const spells: Mark[][] = []
   let previousAt = -Infinity
   for (const mark of marks) {
-    const limit = mark.content.type === "resume" ? ROLL_CALL_RESUME_MS : ROLL_CALL_LAPSE_MS
     const at = timeOf(mark)
-    if (at - previousAt > limit) spells.push([mark])
+    if (at - previousAt > ROLL_CALL_LAPSE_MS) spells.push([mark])
     else spells[spells.length - 1]?.push(mark)
     previousAt = at
   }
   return spells
 }
 
-function standingEnds(marks: Mark[]): Mark[] {
-  const takenBack = marks.flatMap(({ content }) =>
-    content.type === "resume" ? content.replaces : [],
+/** A warden who knew of the earlier marks chose to start afresh, and nobody has overruled them. */
+function isNewAlarm(earlier: Mark[], later: Mark[]): boolean {
+  const earlierIds = new Set(earlier.map(({ id }) => id))
+  const overruled = citedBy(later, "resume")
+  const starts = later.filter(
+    ({ content }) => content.type === "start" && content.replaces.some((id) => earlierIds.has(id)),
   )
-  return marks.filter(({ id, content }) => content.type === "end" && !takenBack.includes(id))
+  return starts.length > 0 && !starts.some(({ id }) => overruled.includes(id))
+}
+
+/** Carrying a roll call on after a silence, or ending it, says that it was all one alarm. */
+function joinAcrossSilences(spells: Mark[][]): Mark[][] {
+  const joined: Mark[][] = []
+  for (const spell of spells) {
+    joined.push(spell)
+    for (const word of spell) {
+      if (word.content.type !== "resume" && word.content.type !== "end") continue
+      const isCarriedOn = (marks: Mark[]): boolean =>
+        marks.some(({ startId }) => startId === word.startId) &&
+        marks.some((mark) => timeOf(word) - timeOf(mark) <= ROLL_CALL_RESUME_MS)
+      const before = joined.slice(0, -1)
+      const from = before.map(isCarriedOn).lastIndexOf(true)
+      const earlier = before[from]
+      if (earlier && !isNewAlarm(earlier, joined.slice(from + 1).flat()))
+        joined.push(joined.splice(from).flat())
+    }
+  }
+  return joined
+}
+
+const endsAmong = (marks: Mark[]): Mark[] => marks.filter(({ content }) => content.type === "end")
+
+function standingEnds(marks: Mark[]): Mark[] {
+  return endsAmong(marks).filter(({ id }) => !citedBy(marks, "resume").includes(id))
 }
 
 function comesAfter(earlier: Mark[], opening: Mark): boolean {
-  const knownEnds = opening.content.type === "start" ? opening.content.replaces : []
+  const known = citedBy([opening], "start")
   const [end] = standingEnds(earlier)
   return (
-    earlier.some(({ id }) => knownEnds.includes(id)) || (end !== undefined && end.at < opening.at)
+    endsAmong(earlier).some(({ id }) => known.includes(id)) ||
+    (end !== undefined && end.at < opening.at)
   )
 }
 
@@ -84,7 +116,7 @@ function toRollCall(marks: Marks): RollCall {
 
 /** One site's roll calls, oldest first. Any two phones that hold the same marks get the same ones. */
 export function mergeMarks(marks: readonly Mark[]): RollCall[] {
-  return splitAtSilences([...marks].sort(byTime))
+  return joinAcrossSilences(splitAtSilences([...marks].sort(byTime)))
     .flatMap(splitAtEnds)
     .filter((group): group is Marks => group.length > 0)
     .map(toRollCall)
@@ -98,6 +130,6 @@ export function isRollCallRunning(rollCall: RollCall, now: number): boolean {
 }
 
 export function canResumeRollCall(rollCall: RollCall, now: number): boolean {
-  const limit = rollCall.ends.length > 0 ? ROLL_CALL_LAPSE_MS : ROLL_CALL_RESUME_MS
+  const limit = rollCall.ends.length > 0 ? ROLL_CALL_REOPEN_MS : ROLL_CALL_RESUME_MS
   return silenceOf(rollCall, now) < limit
 }

@@ -44,12 +44,19 @@ const alarmKindSchema = z.enum(["drill", "real"])
 export type AlarmKind = z.infer<typeof alarmKindSchema>
 
 const replaces = z.array(idSchema).max(MAX_CITED_PER_MARK)
-const knownEnds = replaces.describe("The end marks that the phone knew of.")
 
 const markContentSchema = z
   .discriminatedUnion("type", [
-    z.object({ type: z.literal("start"), replaces: knownEnds }),
-    z.object({ type: z.literal("resume"), replaces: knownEnds }),
+    z.object({
+      type: z.literal("start"),
+      replaces: replaces.describe(
+        "The first mark and the Ends of the last roll call that the phone knew of.",
+      ),
+    }),
+    z.object({
+      type: z.literal("resume"),
+      replaces: replaces.describe("The Ends, or the later Starts, that it takes back."),
+    }),
     z.object({ type: z.literal("end"), kind: alarmKindSchema }),
     z.object({ type: z.literal("add"), fullName: nameSchema("the person's name") }),
     z.object({
@@ -82,6 +89,9 @@ const sentMarkSchema = markSchema.pick({ id: true, startId: true, content: true 
   at: instantSchema.describe("By the phone's clock."),
   notBefore: instantSchema.optional().describe("The server's time when it was last heard."),
   notAfter: instantSchema.optional().describe("The server's time, as the phone reckoned it."),
+  by: lineSchema("who made it", 1000)
+    .optional()
+    .describe("For a mark that a restored backup lacks."),
 })
 export type SentMark = z.infer<typeof sentMarkSchema>
 
@@ -115,6 +125,9 @@ export const peopleUpdateSchema = z.object({
   parts: z
     .array(z.object({ index: z.int(), version: z.string(), people: z.array(listedPersonSchema) }))
     .describe("The parts of the list whose versions the phone doesn't hold."),
+  stamp: z
+    .string()
+    .describe("Sent back with the next request, it makes no change quicker to find."),
 })
 export type PeopleUpdate = z.infer<typeof peopleUpdateSchema>
 

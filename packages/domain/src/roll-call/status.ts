@@ -98,6 +98,25 @@ function standingOf(
   return status && { person, status, stay, tick, tickOverturned }
 }
 
+const lastCounts = new WeakMap<
+  ListedPerson,
+  { from: number; until: number; ticks?: Tick[]; standing: Standing | undefined }
+>()
+
+/** Every tap counts thousands of people again, and changes one. */
+const rememberedStandingOf: typeof standingOf = (person, from, until, ticks) => {
+  const last = lastCounts.get(person)
+  const isUnchanged =
+    last?.from === from &&
+    last.until === until &&
+    last.ticks?.length === ticks?.length &&
+    !ticks?.some((tick, at) => tick !== last.ticks?.[at])
+  if (isUnchanged) return last.standing
+  const standing = standingOf(person, from, until, ticks)
+  lastCounts.set(person, { from, until, ticks, standing })
+  return standing
+}
+
 const isListed = (standing: Standing | undefined): standing is Standing => standing !== undefined
 
 /** Where everyone would stand if the alarm went now. */
@@ -125,7 +144,7 @@ export function standingsIn(
   }
   const from = Date.parse(rollCall.startedAt)
   return [...added, ...people]
-    .map((person) => standingOf(person, from, until, ticksByPerson.get(person.id)))
+    .map((person) => rememberedStandingOf(person, from, until, ticksByPerson.get(person.id)))
     .filter(isListed)
 }
 

@@ -1,5 +1,5 @@
 import type { ListedPerson, MarkContent } from "@cwc/domain"
-import { getTableName, sql } from "drizzle-orm"
+import { getTableName, type SQL, sql } from "drizzle-orm"
 import {
   type AnyPgColumn,
   bigint,
@@ -36,8 +36,8 @@ const siteStaffMay = (...commands: Commands): PgPolicy[] => [
   ...ownerMay(...commands),
   ...allow("site_manager", managedSiteRows, ...commands),
 ]
-const wardenMay = (...commands: Commands): PgPolicy[] =>
-  allow("warden", sql`${companyRows} and ${wardenSiteRows}`, ...commands)
+const wardenRows = sql`${companyRows} and ${wardenSiteRows}`
+const wardenMay = (...commands: Commands): PgPolicy[] => allow("warden", wardenRows, ...commands)
 
 type OfSite = Record<"companyId" | "siteId", AnyPgColumn>
 
@@ -79,7 +79,12 @@ export const rollCallLinks = pgTable(
   ],
 )
 
-/** One row for each visit. Its id is the clientId of the arrival. */
+const notErased = (rows: SQL): SQL => sql`${rows} and full_name <> ''`
+
+/**
+ * One row for each visit. Its id is the clientId of the arrival. Erasing a visit leaves a blank row
+ * that no caller can read, so that a phone which sends the arrival again can't bring the name back.
+ */
 export const visitors = pgTable(
   "visitors",
   {
@@ -100,8 +105,11 @@ export const visitors = pgTable(
     belongsToSite(t),
     ...policies(
       ownerMay("delete"),
-      siteStaffMay("select", "insert", "update"),
-      wardenMay("select", "insert", "update"),
+      siteStaffMay("insert", "update"),
+      wardenMay("insert", "update"),
+      allow("owner", notErased(companyRows), "select"),
+      allow("site_manager", notErased(managedSiteRows), "select"),
+      allow("warden", notErased(wardenRows), "select"),
     ),
   ],
 )

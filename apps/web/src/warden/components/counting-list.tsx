@@ -2,12 +2,14 @@ import type { Standing } from "@cwc/domain"
 import { type ReactElement, type ReactNode, useCallback } from "react"
 import { ActionButton } from "../../shared/action-button"
 import { useSteadyOrder } from "../hooks/use-steady-order"
+import type { TapGuard } from "../hooks/use-tap-guard"
 import type { Phone } from "../phone/phone"
 import { BottomBar } from "./bottom-bar"
 import { Sections } from "./sections"
 
 interface CountingListProps {
   phone: Phone
+  guard: TapGuard
   standings: Standing[]
   today: number
   onOpen: (personId: string) => void
@@ -18,18 +20,19 @@ interface CountingListProps {
 
 export function CountingList({
   phone,
+  guard,
   standings,
   today,
   onOpen,
   onAdd,
   children,
 }: CountingListProps): ReactElement {
-  const { places, isOutOfOrder, regroup, hasJustMoved } = useSteadyOrder(standings)
+  const { places, isOutOfOrder, regroup } = useSteadyOrder(standings, guard.rowsMoved)
   const tickSafe = useCallback(
     (personId: string) => {
-      if (!hasJustMoved()) phone.tick(personId, "safe")
+      if (!guard.isTooSoon()) phone.tick(personId, "safe")
     },
-    [phone, hasJustMoved],
+    [phone, guard],
   )
 
   const unshown = standings.filter(

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react"
 import { ActionButton } from "../../shared/action-button"
 import type { Moment } from "../hooks/use-phone"
+import { personIdOf } from "../phone/gate-entries"
 import type { RefusedEntry } from "../phone/saved"
-import { personIdOf } from "../phone/view"
 import { Notice } from "./notice"
 
 /** Sign-ins and sign-outs that the server turned down, shown until they are acknowledged. */

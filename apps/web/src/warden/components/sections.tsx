@@ -1,4 +1,4 @@
-import { PERSON_STATUSES, type PersonStatus, type Standing } from "@cwc/domain"
+import { countStatuses, PERSON_STATUSES, type PersonStatus, type Standing } from "@cwc/domain"
 import { memo, type ReactElement, startTransition, useEffect, useState } from "react"
 import type { Places } from "../hooks/use-steady-order"
 import { sectionTitle } from "../wording"
@@ -94,6 +94,7 @@ export const Sections = memo(function Sections({
   }
   if (places) places.forEach((status, id) => rowsIn[status].push({ id, standing: byId.get(id) }))
   else byId.forEach((standing, id) => rowsIn[standing.status].push({ id, standing }))
+  const counts = countStatuses(standings)
   const drawn = useRowsDrawn(Math.max(...Object.values(rowsIn).map((rows) => rows.length)))
 
   function section(status: PersonStatus): ReactElement {
@@ -102,7 +103,7 @@ export const Sections = memo(function Sections({
     const blockCount = Math.ceil(Math.min(rows.length, drawn) / ROWS_PER_BLOCK)
     return (
       <section key={status} aria-label={title} className="mt-4">
-        <h2 className="text-lg font-bold">{`${title} (${standings.filter((one) => one.status === status).length})`}</h2>
+        <h2 className="text-lg font-bold">{`${title} (${counts[status]})`}</h2>
         {EXPLANATIONS[status] && (
           <p className="text-sm text-muted-foreground">{EXPLANATIONS[status]}</p>
         )}

@@ -11,6 +11,7 @@ export interface Search {
 export function useSearch(standings: Standing[]): Search {
   const [text, setText] = useState("")
   const found = useMemo(() => {
+    if (!text) return standings
     const matches = matcherFor(text)
     return standings.filter(({ person }) => matches(person))
   }, [standings, text])

@@ -1,9 +1,7 @@
 import { type PersonStatus, SECOND_MS, type Standing } from "@cwc/domain"
-import { useCallback, useEffect, useEffectEvent, useRef, useState } from "react"
+import { useEffect, useEffectEvent, useState } from "react"
 
 const HANDS_OFF_MS = 5 * SECOND_MS
-/** A thumb that lands sooner than this after the rows moved was aimed at someone else. */
-const REACTION_MS = 700
 const ACTIVITY = ["pointerdown", "pointerup", "keydown", "scroll"]
 
 /** The section that each person's row is in, in the order shown. */
@@ -16,16 +14,14 @@ export interface SteadyOrder {
   places: Places
   isOutOfOrder: boolean
   regroup: () => void
-  hasJustMoved: () => boolean
 }
 
 /**
  * Keeps every row where it is while the warden works. Rows are regrouped when asked, or by
  * themselves once the top of the list has been left untouched for a while.
  */
-export function useSteadyOrder(standings: Standing[]): SteadyOrder {
+export function useSteadyOrder(standings: Standing[], onMoved: () => void): SteadyOrder {
   const [places, setPlaces] = useState(() => placesOf(standings))
-  const movedAt = useRef(-Infinity)
   const isOutOfOrder =
     standings.length !== places.size ||
     standings.some(({ person, status }) => places.get(person.id) !== status)
@@ -33,7 +29,7 @@ export function useSteadyOrder(standings: Standing[]): SteadyOrder {
 
   const regroupIfAtTop = useEffectEvent(() => {
     if (scrollY > innerHeight / 4) return
-    movedAt.current = performance.now()
+    onMoved()
     regroup()
   })
 
@@ -52,6 +48,5 @@ export function useSteadyOrder(standings: Standing[]): SteadyOrder {
     }
   }, [isOutOfOrder, places])
 
-  const hasJustMoved = useCallback(() => performance.now() - movedAt.current < REACTION_MS, [])
-  return { places, isOutOfOrder, regroup, hasJustMoved }
+  return { places, isOutOfOrder, regroup }
 }

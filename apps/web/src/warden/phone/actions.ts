@@ -10,6 +10,7 @@ import {
   type TickAnswer,
 } from "@cwc/domain"
 import { isoTime, lastHeardAt, readServerTime } from "./clock"
+import { openStayOf } from "./gate-entries"
 import { newId } from "./ids"
 import type { GateRequest } from "./saved"
 import type { Store } from "./store"
@@ -19,6 +20,7 @@ import { ownName, type View, viewOf } from "./view"
 export interface Actions {
   start: () => void
   resume: () => void
+  countEarlierTicks: () => void
   end: (kind: AlarmKind) => void
   tick: (personId: string, answer: TickAnswer) => void
   add: (id: string, fullName: string, answer: TickAnswer) => void
@@ -28,7 +30,7 @@ export interface Actions {
   setName: (name: string | undefined) => void
 }
 
-const idsOf = (marks: { id: string }[] = []): string[] =>
+const idsOf = (marks: { id: string }[]): string[] =>
   marks.slice(-MAX_CITED_PER_MARK).map(({ id }) => id)
 
 export function openActions(store: Store, phoneNow: () => number): Actions {
@@ -56,8 +58,8 @@ export function openActions(store: Store, phoneNow: () => number): Actions {
     record({ type: "tick", personId, answer, replaces: idsOf(earlier), stayKeys }, running)
   }
 
-  function enter(request: GateRequest): void {
-    const entry = { ...request, madeAt: isoTime(now()) }
+  function enter(request: GateRequest, stayKey?: string): void {
+    const entry = { ...request, madeAt: isoTime(now()), stayKey }
     store.update("gateEntries", (entries) => [...entries, entry])
   }
   const stamp = (): { at: string; by?: string } => ({
@@ -69,12 +71,19 @@ export function openActions(store: Store, phoneNow: () => number): Actions {
     tick,
     start() {
       const { rollCall, running } = view()
-      if (!running) record({ type: "start", replaces: idsOf(rollCall?.ends) })
+      const known = rollCall ? [rollCall, ...rollCall.ends] : []
+      if (!running) record({ type: "start", replaces: idsOf(known) })
     },
     resume() {
       const { rollCall, running } = view()
       if (running || !rollCall || !canResumeRollCall(rollCall, now())) return
       record({ type: "resume", replaces: idsOf(rollCall.ends) }, rollCall)
+    },
+    countEarlierTicks() {
+      const { running, earlier } = view()
+      if (!running || !earlier) return
+      const starts = running.marks.filter(({ content }) => content.type === "start")
+      record({ type: "resume", replaces: idsOf(starts) }, earlier)
     },
     end(kind) {
       const { running } = view()
@@ -88,9 +97,11 @@ export function openActions(store: Store, phoneNow: () => number): Actions {
       tick(id, answer)
     },
     signIn: (clientId, who) => enter({ path: "arrivals", body: { clientId, ...stamp(), ...who } }),
-    signOut({ id, kind }) {
+    signOut(person) {
+      const { id, kind } = person
       const who = kind === "worker" ? { workerId: id } : { visitorId: id }
-      enter({ path: "departures", body: { clientId: newId(), ...stamp(), ...who } })
+      const body = { clientId: newId(), ...stamp(), ...who }
+      enter({ path: "departures", body }, openStayOf(person)?.key)
     },
     dismissRefusals: () => store.update("refusedEntries", () => []),
     setName: (name) => store.update("holder", (holder) => ({ ...holder, name })),

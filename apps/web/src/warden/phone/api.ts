@@ -19,6 +19,9 @@ export class Refused extends Error {
   }
 }
 
+export const isDeadLink = (error: unknown): boolean =>
+  error instanceof Refused && error.code === "unauthorized"
+
 export interface Device {
   now: () => number
   fetch: (path: string, init: RequestInit) => Promise<Response>
@@ -26,9 +29,10 @@ export interface Device {
 
 export interface Answer<Body> {
   body: Body
-  /** Both by this phone's clock. */
+  /** All by this phone's clock. */
   askedAt: number
   answeredAt: number
+  readAt: number
 }
 
 export interface Api {
@@ -57,7 +61,7 @@ export function openApi(secret: string, device: Device): Api {
       const body = (await response.json()) as Body & Partial<ErrorBody>
       if (body.error && VERDICTS.includes(body.error.code)) throw new Refused(body.error)
       if (!response.ok) throw new Error(`The server answered ${response.status}`)
-      return { body, askedAt, answeredAt }
+      return { body, askedAt, answeredAt, readAt: device.now() }
     } finally {
       clearTimeout(timer)
     }

@@ -2,8 +2,9 @@ import { SECOND_MS } from "@cwc/domain"
 import type { Phone } from "./phone"
 import type { PhoneState } from "./store"
 import { forgetIfExpired } from "./tidy"
-import { type View, viewOf } from "./view"
 
+/** A tap is painted before the request that it calls for is made. */
+const PAINT_FIRST_MS = 100
 const HIDDEN_PAUSE_MS = 10 * SECOND_MS
 
 /** Runs `work` again after each pause. The function returned cuts a pause short. */
@@ -26,13 +27,11 @@ function repeat(work: () => Promise<void>, pauseMs: () => number): () => void {
   }
 
   void run()
-  // Later, so that the tap which called for it is painted first.
-  return () => void setTimeout(run)
+  return () => void setTimeout(run, PAINT_FIRST_MS)
 }
 
 export function keepInTouch(phone: Phone): void {
-  const { store } = phone
-  const view = (): View => viewOf(store.read(), phone.now())
+  const { store, view } = phone
   const seconds = (counting: number, idle: number) => () =>
     document.hidden ? HIDDEN_PAUSE_MS : (view().running ? counting : idle) * SECOND_MS
 

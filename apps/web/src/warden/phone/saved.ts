@@ -6,14 +6,22 @@ export interface UnsentMark {
   mark: Mark
   phoneAt: string
   lastHeardAt?: string
+  /** The server once had it. It may be another warden's. */
+  again?: true
 }
 
 export type GateRequest =
   | { path: "arrivals"; body: ArrivalRequest }
   | { path: "departures"; body: DepartureRequest }
 
-/** Kept after it is accepted, until a list that holds it has arrived. */
-export type GateEntry = GateRequest & { madeAt: string; accepted?: boolean }
+export type GateEntry = GateRequest & {
+  madeAt: string
+  /** The stay that a departure ends. */
+  stayKey?: string
+  accepted?: boolean
+  /** The server once had it. */
+  again?: true
+}
 
 export interface RefusedEntry {
   entry: GateEntry
@@ -22,10 +30,13 @@ export interface RefusedEntry {
 
 /** What one link keeps. Each part has its own key, so that a tap never rewrites the whole list. */
 export interface Saved {
-  list: Omit<PeopleUpdate, "now"> | null
+  list: Omit<PeopleUpdate, "now" | "stamp"> | null
   shared: { cursor?: string; marks: Mark[]; others: NonNullable<MarksUpdate["others"]> }
   unsentMarks: UnsentMark[]
+  /** Each stays here until a list fetched after its acceptance has arrived. */
   gateEntries: GateEntry[]
+  /** Then it moves here, in case the server is restored from a backup that lacks it. */
+  listedEntries: GateEntry[]
   refusedEntries: RefusedEntry[]
   holder: { phoneId: string; name?: string }
   /** Times are by the server's clock. */
@@ -37,6 +48,7 @@ export interface Saved {
     listAt: number
     /** The roll call that the list was fetched for. */
     listAlarmAt?: string
+    listStamp?: string
     marksAt: number
   }
 }
@@ -47,6 +59,7 @@ export function nothingSaved(): Saved {
     shared: { marks: [], others: [] },
     unsentMarks: [],
     gateEntries: [],
+    listedEntries: [],
     refusedEntries: [],
     holder: { phoneId: newId() },
     contact: { offsetMs: 0, listAt: 0, marksAt: 0 },

@@ -1,6 +1,10 @@
 import { nothingSaved, type Saved } from "./saved"
 
 const KEY_PREFIX = "roll-call:2:"
+const SERVER_COPIES: Partial<Record<keyof Saved, keyof Saved>> = {
+  unsentMarks: "shared",
+  gateEntries: "list",
+}
 
 /** A function, because merely naming localStorage throws where the browser blocks it. */
 export type OpenStorage = () => Pick<Storage, "getItem" | "setItem" | "removeItem">
@@ -23,7 +27,7 @@ export interface Store {
   update<Part extends keyof Saved>(part: Part, change: (value: Saved[Part]) => Saved[Part]): void
   report(troubles: Troubles): void
   /** Takes in what another tab has saved. */
-  reload(): void
+  reload(parts?: (keyof Saved)[]): void
   /** Drops all that came from the server. Unsent work stays, since the link may be renewed. */
   forget(): void
 }
@@ -38,7 +42,10 @@ export function openStore(secret: string, storage: OpenStorage): Store {
   let state: PhoneState = empty
 
   function publish(change: Partial<PhoneState>): void {
-    state = { ...state, ...change, notSaving: onlyInMemory.size > 0 }
+    const next = { ...state, ...change, notSaving: onlyInMemory.size > 0 }
+    const names = Object.keys(next) as (keyof PhoneState)[]
+    if (names.every((name) => next[name] === state[name])) return
+    state = next
     for (const listener of listeners) listener()
   }
 
@@ -52,6 +59,14 @@ export function openStore(secret: string, storage: OpenStorage): Store {
     } catch {
       return state[part]
     }
+  }
+
+  /** What has been sent stays in storage for as long as the server's copy of it doesn't fit. */
+  function withSent(part: keyof Saved, value: unknown): unknown {
+    const copy = SERVER_COPIES[part]
+    if (!copy || !onlyInMemory.has(copy)) return value
+    const stored = JSON.parse(texts.get(part) ?? "[]") as unknown[]
+    return [...new Map(stored.concat(value).map((item) => [JSON.stringify(item), item])).values()]
   }
 
   function save(part: keyof Saved, value: unknown): void {
@@ -72,7 +87,8 @@ export function openStore(secret: string, storage: OpenStorage): Store {
     }
   }
 
-  const reload = (): void => publish(Object.fromEntries(parts.map((part) => [part, latest(part)])))
+  const reload = (wanted = parts): void =>
+    publish(Object.fromEntries(wanted.map((part) => [part, latest(part)])))
   reload()
 
   return {
@@ -83,7 +99,7 @@ export function openStore(secret: string, storage: OpenStorage): Store {
     },
     update(part, change) {
       const value = change(latest(part))
-      save(part, value)
+      save(part, withSent(part, value))
       publish({ [part]: value })
     },
     report: publish,

@@ -1,22 +1,21 @@
 import {
+  canResumeRollCall,
   inNameOrder,
   isRollCallRunning,
-  JUST_LEFT_MS,
+  isTick,
   type ListedPerson,
   type Mark,
   mergeMarks,
-  type PeopleUpdate,
   type RollCall,
   SECOND_MS,
   signedAs,
   type Standing,
   standingsAt,
   standingsIn,
-  stayKeyOf,
   UNLABELLED_WARDEN,
   WARDEN_HISTORY_MS,
 } from "@cwc/domain"
-import { isoTime } from "./clock"
+import { withEntries } from "./gate-entries"
 import type { GateEntry, Saved, UnsentMark } from "./saved"
 
 const RECOUNT_EVERY_MS = 10 * SECOND_MS
@@ -27,6 +26,8 @@ export interface View {
   /** The latest roll call, running or not. */
   rollCall: RollCall | undefined
   running: RollCall | undefined
+  /** One that lapsed shortly before the running one began, and may have been the same alarm. */
+  earlier?: RollCall
   standings: Standing[]
 }
 
@@ -45,62 +46,31 @@ export function ownName({ holder, list }: Saved): string {
   return signedAs(holder.name, list?.link.label ?? UNLABELLED_WARDEN)
 }
 
-export const isSignedIn = ({ stays }: ListedPerson): boolean => stays.some(({ left }) => !left)
-
-export function personIdOf(entry: GateEntry): string {
-  const visitorId = entry.path === "departures" ? entry.body.visitorId : undefined
-  return entry.body.workerId ?? visitorId ?? entry.body.clientId
-}
-
-function afterEntry(person: ListedPerson, entry: GateEntry, enteredBy: string): ListedPerson {
-  const { madeAt: at } = entry
-  if (entry.path === "arrivals") {
-    const key = stayKeyOf(entry.body.clientId)
-    if (isSignedIn(person) || person.stays.some((stay) => stay.key === key)) return person
-    return { ...person, stays: [...person.stays, { key, since: at, enteredBy }] }
-  }
-  const inDoubtUntil = isoTime(Date.parse(at) + (person.kind === "worker" ? JUST_LEFT_MS : 0))
-  const left = { at, reason: "checked_out" as const, inDoubtUntil }
-  const stays = person.stays.map((stay) =>
-    stay.left || stay.since > at ? stay : { ...stay, left },
-  )
-  return { ...person, stays }
-}
-
-function newVisitor(entry: GateEntry): ListedPerson | undefined {
-  if (entry.path !== "arrivals" || !entry.body.visitor) return undefined
-  const { fullName, organisation: detail = "" } = entry.body.visitor
-  return { id: entry.body.clientId, kind: "visitor", fullName, detail, inCrew: false, stays: [] }
-}
-
-const peopleOf = rememberLast(
-  (parts: PeopleUpdate["parts"] | undefined, entries: GateEntry[], enteredBy: string) => {
-    const people = new Map(parts?.flatMap((part) => part.people).map((one) => [one.id, one]))
-    for (const entry of entries) {
-      const person = people.get(personIdOf(entry)) ?? newVisitor(entry)
-      if (person) people.set(person.id, afterEntry(person, entry, enteredBy))
-    }
-    return [...people.values()].sort(inNameOrder)
-  },
+const peopleOf = rememberLast((list: Saved["list"], entries: GateEntry[], enteredBy: string) =>
+  withEntries(list, entries, enteredBy).sort(inNameOrder),
 )
 
-const latestRollCall = rememberLast((shared: Mark[], unsent: UnsentMark[]) => {
-  const arrived = new Set(shared.map(({ id }) => id))
-  const own = unsent.map(({ mark }) => mark).filter(({ id }) => !arrived.has(id))
-  return mergeMarks([...shared, ...own]).pop()
+const rollCallsNewestFirst = rememberLast((shared: Mark[], unsent: UnsentMark[]) => {
+  const own = new Map(unsent.map(({ mark }) => [mark.id, mark]))
+  for (const { id } of shared) own.delete(id)
+  return mergeMarks([...shared, ...own.values()]).reverse()
 })
+
+const mayBeSameAlarm = (earlier: RollCall, now: number): boolean =>
+  earlier.ends.length === 0 && canResumeRollCall(earlier, now) && earlier.marks.some(isTick)
 
 const countedStandings = rememberLast(standingsIn)
 const uncountedStandings = rememberLast(standingsAt)
 
 export function viewOf(saved: Saved, now: number): View {
-  const people = peopleOf(saved.list?.parts, saved.gateEntries, ownName(saved))
-  const latest = latestRollCall(saved.shared.marks, saved.unsentMarks)
+  const people = peopleOf(saved.list, saved.gateEntries, ownName(saved))
+  const [latest, earlier] = rollCallsNewestFirst(saved.shared.marks, saved.unsentMarks)
   if (latest && isRollCallRunning(latest, now)) {
     return {
       people,
       rollCall: latest,
       running: latest,
+      earlier: earlier && mayBeSameAlarm(earlier, now) ? earlier : undefined,
       standings: countedStandings(latest, people),
     }
   }

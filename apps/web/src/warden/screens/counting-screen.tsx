@@ -1,5 +1,5 @@
 import { type AlarmKind, countStatuses, londonTime, type RollCall } from "@cwc/domain"
-import { type ReactElement, useCallback, useEffect, useState } from "react"
+import { type ReactElement, useCallback, useEffect, useLayoutEffect, useRef, useState } from "react"
 import { ActionButton } from "../../shared/action-button"
 import { AddSheet } from "../components/add-sheet"
 import { CountingList } from "../components/counting-list"
@@ -12,11 +12,13 @@ import { PaperList } from "../components/paper-list"
 import { PersonSheet } from "../components/person-sheet"
 import { Readiness } from "../components/readiness"
 import { RefusedEntries } from "../components/refused-entries"
+import { SameAlarmSheet } from "../components/same-alarm-sheet"
 import { SignInSheet } from "../components/sign-in-sheet"
 import type { OfflineCopy } from "../hooks/use-offline-copy"
 import { useOverlay } from "../hooks/use-overlay"
 import type { Moment } from "../hooks/use-phone"
 import { useSearch } from "../hooks/use-search"
+import { useTapGuard } from "../hooks/use-tap-guard"
 import type { Phone } from "../phone/phone"
 import { ownName } from "../phone/view"
 
@@ -34,24 +36,38 @@ export function CountingScreen({
   onEnd,
   ...moment
 }: CountingScreenProps): ReactElement {
-  const { state, view, today } = moment
-  const { standings } = view
+  const { state, view, now, today } = moment
+  const { standings, earlier } = view
   const search = useSearch(standings)
   const { shown, open, close } = useOverlay<
-    "end" | "add" | "name" | "signIn" | { personId: string }
+    "end" | "earlier" | "add" | "name" | "signIn" | { personId: string }
   >()
   const openPerson = useCallback((personId: string) => open({ personId }), [open])
   const opened =
     typeof shown === "object" && standings.find(({ person }) => person.id === shown.personId)
-  const [additions, setAdditions] = useState(0)
+  const [regroupings, setRegroupings] = useState(0)
   useEffect(() => void scrollTo(0, 0), [])
 
-  function showAddition(): void {
+  // Rows move when a notice comes or goes, and when another warden's Start brings this screen up.
+  const guard = useTapGuard()
+  const notices = `${state.refusedEntries.length} ${Boolean(earlier)}`
+  const noticesBefore = useRef(state.unsentMarks.length > 0 ? notices : undefined)
+  useLayoutEffect(() => {
+    if (notices !== noticesBefore.current) guard.rowsMoved()
+    noticesBefore.current = notices
+  }, [notices, guard])
+
+  function countEarlierTicks(): void {
+    phone.countEarlierTicks()
+    showRegrouped()
+  }
+
+  function showRegrouped(): void {
     search.setText("")
-    setAdditions(additions + 1)
+    setRegroupings(regroupings + 1)
     close()
   }
-  const adding = { phone, standings, searched: search.text, onDone: showAddition, onClose: close }
+  const adding = { phone, standings, searched: search.text, onDone: showRegrouped, onClose: close }
 
   return (
     <Page
@@ -65,10 +81,17 @@ export function CountingScreen({
       <div className="flex min-h-screen flex-col print:hidden">
         <ListHead {...moment} search={search} />
         <RefusedEntries {...moment} onDismiss={phone.dismissRefusals} />
+        {earlier && (
+          <ActionButton size="small" className="mt-2" onClick={() => open("earlier")}>
+            {`Same alarm as at ${londonTime(earlier.startedAt)}?`}
+            <span className="block text-sm font-normal">Those ticks are not being counted.</span>
+          </ActionButton>
+        )}
         {/* A new key regroups the rows. */}
         <CountingList
-          key={`${additions} ${search.text}`}
+          key={`${regroupings} ${search.text}`}
           phone={phone}
+          guard={guard}
           standings={search.found}
           today={today}
           onOpen={openPerson}
@@ -94,6 +117,15 @@ export function CountingScreen({
       <PaperList {...moment} />
       {shown === "end" && (
         <EndSheet counts={countStatuses(standings)} onEnd={onEnd} onClose={close} />
+      )}
+      {shown === "earlier" && earlier && (
+        <SameAlarmSheet
+          lapsed={earlier}
+          now={now}
+          onSame={countEarlierTicks}
+          onNew={close}
+          onClose={close}
+        />
       )}
       {shown === "add" && <AddSheet {...adding} />}
       {shown === "signIn" && <SignInSheet {...adding} />}

@@ -1,5 +1,5 @@
 import { canResumeRollCall, type FinishedRollCall } from "@cwc/domain"
-import { type ReactElement, useCallback } from "react"
+import { type ReactElement, useCallback, useState } from "react"
 import { ActionButton } from "../../shared/action-button"
 import { BottomBar } from "../components/bottom-bar"
 import { Footer } from "../components/footer"
@@ -11,6 +11,7 @@ import { PaperList } from "../components/paper-list"
 import { PersonSheet } from "../components/person-sheet"
 import { Readiness } from "../components/readiness"
 import { RefusedEntries } from "../components/refused-entries"
+import { SameAlarmSheet } from "../components/same-alarm-sheet"
 import { Sections } from "../components/sections"
 import { SignInSheet } from "../components/sign-in-sheet"
 import type { OfflineCopy } from "../hooks/use-offline-copy"
@@ -43,6 +44,8 @@ export function WaitingScreen({
     typeof shown === "object" && standings.find(({ person }) => person.id === shown.personId)
   const canSignIn = state.list?.link.canSignIn
   const canResume = rollCall && canResumeRollCall(rollCall, now)
+  const [questionClosed, setQuestionClosed] = useState(false)
+  const isAsking = canResume && rollCall.ends.length === 0 && !questionClosed && !shown
 
   function showSignedIn(): void {
     search.setText("")
@@ -92,6 +95,15 @@ export function WaitingScreen({
         </BottomBar>
       </div>
       <PaperList {...moment} />
+      {isAsking && (
+        <SameAlarmSheet
+          lapsed={rollCall}
+          now={now}
+          onSame={phone.resume}
+          onNew={phone.start}
+          onClose={() => setQuestionClosed(true)}
+        />
+      )}
       {shown === "name" && <NameSheet phone={phone} onClose={close} />}
       {shown === "signIn" && (
         <SignInSheet
