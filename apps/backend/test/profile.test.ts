@@ -67,7 +67,9 @@ test("a certification is stored once, and only its holder's employer verifies it
   await verify(admin)
   const expected = [{ ...card, verified: true }]
   expect((await worker.api.get("/certifications")).items).toEqual(expected)
-  expect((await admin.get(`/admin/certifications?workerId=${worker.id}`)).items).toEqual(expected)
+  expect((await admin.get(`/admin/certifications?workerId=${worker.id}`)).items).toEqual([
+    { ...expected[0], fullName: worker.fullName, trade: worker.trade },
+  ])
 
   const colleague = await company.addWorker()
   expect((await colleague.api.send("POST", "/certifications", request)).status).toBe(422)
@@ -81,7 +83,10 @@ test("a removed certification stays removed when its request arrives again", asy
   const path = `/admin/certifications/${card.id}`
   expect((await admin.send("DELETE", path)).body).toEqual({ id: card.id })
 
-  expect(await worker.api.post("/certifications", request)).toEqual(card)
+  expect(await worker.api.post("/certifications", request)).toEqual({
+    ...card,
+    removedAt: expect.any(String),
+  })
   expect(await badge(worker)).toBe("compliant")
   expect((await worker.api.get("/certifications")).items).toEqual([])
   expect((await admin.get(`/admin/certifications?workerId=${worker.id}`)).items).toEqual([])
