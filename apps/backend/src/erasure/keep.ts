@@ -98,7 +98,7 @@ export const keptRecordsSweep: Sweep = {
       await transact(async (db) => {
         const stillDue = and(eq(workers.id, worker.id), isDue)
         const [kept] = await readWorkers(db, oneRow(stillDue))
-        // The office may have logged hours for them since.
+        // Hours that were being sent just as they were erased may be unsettled.
         if (!kept || (await findObstacles(db, kept)).length > 0) return
         await db.delete(workers).where(stillDue)
         await forgetAnswers(db, worker.companyId)

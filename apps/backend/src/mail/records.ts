@@ -1,8 +1,7 @@
 import { DAY_MS, HOUR_MS, idSchema, instantSchema, type StaffRole } from "@cwc/domain"
-import { and, desc, eq, lt, ne, sql } from "drizzle-orm"
+import { and, lt, ne, sql } from "drizzle-orm"
 import * as z from "zod"
 import type { Db } from "../db/database"
-import { isAnyOf } from "../db/filters"
 import { MAIL_CAUSES, MAIL_KINDS, MAIL_STATUSES, type MailCause } from "../db/mail-states"
 import type { PageWindow } from "../db/paging"
 import { mailOutbox } from "../db/schema/jobs"
@@ -56,19 +55,6 @@ export async function readMail(
     .orderBy(...window.orderBy)
     .limit(window.limit)
   return rows.map(inWords)
-}
-
-/** Each worker's newest invitation, by worker id. */
-export async function latestInvitations(
-  db: Db,
-  workerIds: string[],
-): Promise<Map<string | null, MailRecord>> {
-  const rows = await db
-    .selectDistinctOn([workerId], columns)
-    .from(mailOutbox)
-    .where(and(isAnyOf(workerId, workerIds), eq(kind, "invitation")))
-    .orderBy(workerId, desc(queuedAt))
-  return new Map(rows.map((row) => [row.workerId, inWords(row)]))
 }
 
 export const oldMailSweep: Sweep = {
