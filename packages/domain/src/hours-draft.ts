@@ -35,11 +35,17 @@ function minutesOf({ startedAt, endedAt }: VisitToPay): number {
 }
 
 /** Clocks differ a little, so a check-out may seem to come just after the next check-in. */
-function overlap(one: VisitToPay, other: VisitToPay): boolean {
-  if (one === other || !one.endedAt || !other.endedAt || one.endGuessed || other.endGuessed)
-    return false
-  const from = Math.max(Date.parse(one.startedAt), Date.parse(other.startedAt))
-  return Math.min(Date.parse(one.endedAt), Date.parse(other.endedAt)) - from > MINUTE_MS
+function overlapping(visits: readonly VisitToPay[]): VisitToPay[] {
+  const spans = visits.flatMap((visit) =>
+    visit.endedAt && !visit.endGuessed
+      ? { visit, from: Date.parse(visit.startedAt), to: Date.parse(visit.endedAt) }
+      : [],
+  )
+  return spans
+    .filter((a) =>
+      spans.some((b) => a !== b && Math.min(a.to, b.to) - Math.max(a.from, b.from) > MINUTE_MS),
+    )
+    .map(({ visit }) => visit)
 }
 
 function doubtsAbout(visit: VisitToPay, all: readonly VisitToPay[]): Doubt[] {
@@ -52,7 +58,6 @@ function doubtsAbout(visit: VisitToPay, all: readonly VisitToPay[]): Doubt[] {
   // A review gives no time, so it can't settle these.
   if (visit.endGuessed) doubts.add("missed_check_out")
   if (visit.endedAt && isOverdue(visit.startedAt, visit.endedAt)) doubts.add("too_long")
-  if (all.some((other) => overlap(visit, other))) doubts.add("overlaps")
   const sameDay = all.filter((other) => other.date === visit.date)
   const minutesThatDay = sameDay.reduce((sum, other) => sum + minutesOf(other), 0)
   if (asHours(minutesThatDay) > HOURS_IN_A_DAY) doubts.add("too_long")
@@ -70,9 +75,11 @@ export function draftHours(
 ): { entries: PayPeriod["entries"]; held: HeldVisit[] } {
   const worked = new Map<string, { visit: VisitToPay; minutes: number }>()
   const held: HeldVisit[] = []
+  const overlaps = overlapping([...earlier, ...visits])
   for (const visit of visits) {
     const decided = decidedHours.get(visit.attendanceId)
-    const doubts = doubtsAbout(visit, [...earlier, ...visits])
+    const doubts = doubtsAbout(visit, visits)
+    if (overlaps.includes(visit)) doubts.push("overlaps")
     if (decided === undefined && doubts.length > 0) {
       held.push({ ...visit, hours: visit.endedAt ? asHours(minutesOf(visit)) : null, doubts })
       continue

@@ -20,7 +20,7 @@ import { workerNameFields } from "../workers/named-records"
 import { type Dates, readOverlapping } from "./new-periods"
 
 /** Few enough that working on their visits keeps no other request waiting. */
-const WORKERS_AT_ONCE = 50
+const WORKERS_AT_ONCE = 125
 
 export const hoursDraftSchema = payPeriodSchema
   .pick({ entries: true, totalHours: true })
@@ -77,7 +77,7 @@ async function readVisits(db: Db, ids: string[]): Promise<(VisitToPay & { worker
     reviewed: sql<boolean>`${attendance.reviewedAt} is not null`,
   })
   const rows = await db.select({ visits }).from(attendance).where(isAnyOf(attendance.id, ids))
-  return rows.flatMap((row) => row.visits).sort((a, b) => a.startedAt.localeCompare(b.startedAt))
+  return rows.flatMap((row) => row.visits).sort((a, b) => (a.startedAt < b.startedAt ? -1 : 1))
 }
 
 function statusOf({
