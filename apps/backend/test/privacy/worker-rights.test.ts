@@ -45,7 +45,6 @@ const IN_EXPORT: Record<string, ((data: any) => unknown[]) | string> = {
   hours_entries: (data) => data.payPeriods.flatMap((period: any) => period.entries),
   pay_periods: (data) => data.payPeriods,
   period_steps: (data) => data.payPeriodSteps,
-  sign_in_attempts: "Lasts only while a sign-in is under way, and holds only keyed hashes.",
   site_workers: (data) => data.sites,
   worker_tokens: (data) => data.devices,
 }
