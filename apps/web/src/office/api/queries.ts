@@ -53,6 +53,10 @@ async function read<Data>(path: ReadPath, params: AnyParams = {}, paging = {}): 
   return (await sendRequest(new Request(address))).json()
 }
 
+export function readRecord<P extends ReadPath>(path: P, params?: ParamsOf<P>): Promise<Answer<P>> {
+  return read(path, params)
+}
+
 export async function readWholeList<P extends ReadPath>(
   path: P,
   params?: ParamsOf<P>,
@@ -74,7 +78,7 @@ export function useRecord<P extends ReadPath>(
 ): UseQueryResult<Answer<P>> {
   return useQuery({
     queryKey: [path, params],
-    queryFn: () => read<Answer<P>>(path, params),
+    queryFn: () => readRecord(path, params),
     ...options,
   })
 }

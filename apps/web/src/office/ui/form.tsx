@@ -1,5 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod"
-import { type ReactElement, type ReactNode, type SyntheticEvent, useEffect } from "react"
+import { useQueryClient } from "@tanstack/react-query"
+import { type ReactElement, type ReactNode, type SyntheticEvent, useEffect, useRef } from "react"
 import {
   type DefaultValues,
   type FieldValues,
@@ -11,10 +12,15 @@ import { useBeforeUnload, useBlocker } from "react-router"
 import type * as z from "zod"
 import { isRefusal } from "../api/client"
 import { useTask } from "../api/use-task"
+import { isSame, mergeEdits } from "../lib/merge-edits"
 import { PushButton } from "./buttons"
 import { Notice } from "./status"
 
 const DISCARD_QUESTION = "Leave without saving what you have entered?"
+const MERGED =
+  "Not saved yet: this record has changed since you opened it. The form now shows those changes with yours. Check it, then save again."
+const CLASHED =
+  "Not saved yet: someone has changed the same thing since you opened it. Cancel to see their change, or save again to replace theirs."
 
 function LeavingGuard(): null {
   useBeforeUnload((event) => event.preventDefault())
@@ -35,6 +41,8 @@ export function mayDiscard(holder: Element | null): boolean {
 export interface FormProps<Input extends FieldValues, Output, Result> {
   schema: z.ZodType<Output, Input>
   values: NoInfer<DefaultValues<Input>>
+  /** For an edit: reads `values` afresh before saving, so that nobody's change is undone unseen. */
+  reread?: () => Promise<NoInfer<Input>>
   submitLabel: string
   onSubmit: (values: Output) => Promise<Result>
   done?: string | ((result: Result) => string)
@@ -55,7 +63,19 @@ export function Form<Input extends FieldValues, Output extends FieldValues, Resu
     resolver: zodResolver(props.schema),
     defaultValues: props.values,
   })
-  const task = useTask({ run: props.onSubmit, done: props.done })
+  const cache = useQueryClient()
+  const lastRead = useRef<FieldValues>(props.values)
+  async function submitUnlessChanged(values: Output): Promise<Result> {
+    const [start, theirs] = [lastRead.current, await props.reread?.()]
+    const mine = form.getValues()
+    if (!theirs || isSame(theirs, start) || isSame(theirs, mine)) return props.onSubmit(values)
+    const { merged, hasClash } = mergeEdits(start, mine, theirs)
+    lastRead.current = theirs
+    form.reset(merged, { keepDefaultValues: true })
+    void cache.invalidateQueries()
+    throw new Error(hasClash ? CLASHED : MERGED)
+  }
+  const task = useTask({ run: submitUnlessChanged, done: props.done })
   const { isDirty, isSubmitting } = form.formState
   const unsaved = isDirty && !isSubmitting && !task.isSuccess && !props.disposable
 

@@ -2,7 +2,7 @@ import { formatInstant, inviteeEmailSchema, lineSchema, type StaffMember } from 
 import type { ReactElement } from "react"
 import * as z from "zod"
 import { api, byId } from "../../api/client"
-import { useList } from "../../api/queries"
+import { readWholeList, useList } from "../../api/queries"
 import { ConfirmButton, FormButton } from "../../ui/dialogs"
 import { Field } from "../../ui/fields"
 import { Muted } from "../../ui/layout"
@@ -17,14 +17,22 @@ const memberSchema = z.object({
 })
 const newMemberSchema = memberSchema.extend({ email: inviteeEmailSchema })
 
-function memberActions({ id, fullName, role, siteIds }: StaffMember): ReactElement {
+function valuesOf({ fullName, role, siteIds }: StaffMember): z.input<typeof memberSchema> {
+  return { fullName, access: { role, siteIds } }
+}
+
+function memberActions(shown: StaffMember): ReactElement {
+  const { id, fullName } = shown
   return (
     <>
       <FormButton
         label="Edit"
         title={`Edit ${fullName}`}
         schema={memberSchema}
-        values={{ fullName, access: { role, siteIds } }}
+        values={valuesOf(shown)}
+        reread={async () =>
+          valuesOf((await readWholeList("/admin/staff")).find((other) => other.id === id) ?? shown)
+        }
         submitLabel="Save"
         done="Saved."
         onSubmit={({ access, ...member }) =>

@@ -10,6 +10,7 @@ import type { ReactElement } from "react"
 import { useFieldArray } from "react-hook-form"
 import * as z from "zod"
 import { answerOf, api, byId, type Schemas } from "../../api/client"
+import { readRecord } from "../../api/queries"
 import { orBlank } from "../../lib/optional"
 import { typedHoursSchema } from "../../lib/typed-hours"
 import { daysAfter, formatDay } from "../../lib/uk-calendar"
@@ -100,6 +101,10 @@ export function CorrectHours({ period }: { period: Period }): ReactElement {
     entries: entriesSchema,
     adminNote: isDisputed ? adminNoteSchema : orBlank(adminNoteSchema),
   })
+  const valuesOf = ({ entries }: Period): z.input<typeof schema> => ({
+    entries: entries.map(asTyped),
+    adminNote: "",
+  })
 
   async function save({ entries: typed, adminNote }: z.output<typeof schema>): Promise<void> {
     // A field shows whole minutes, so an entry that was left alone keeps its exact hours.
@@ -128,7 +133,10 @@ export function CorrectHours({ period }: { period: Period }): ReactElement {
       label={isDisputed ? "Settle the dispute" : "Correct the hours"}
       weight="main"
       schema={schema}
-      values={{ entries: period.entries.map(asTyped), adminNote: "" }}
+      values={valuesOf(period)}
+      reread={() =>
+        readRecord("/admin/pay-periods/{id}", { path: { id: period.id } }).then(valuesOf)
+      }
       submitLabel="Send to the worker"
       onSubmit={save}
       done="Sent to the worker to confirm."

@@ -16,7 +16,7 @@ import { typedHoursSchema } from "../../lib/typed-hours"
 import { daysAfter, formatDates, formatDay, mondayOf, ukToday } from "../../lib/uk-calendar"
 import { PushButton } from "../../ui/buttons"
 import { ConfirmButton, FormButton } from "../../ui/dialogs"
-import { DateFilter, Filters } from "../../ui/filters"
+import { DateFilter, Filters, TypedControl } from "../../ui/filters"
 import { Muted, Row } from "../../ui/layout"
 import { Loaded } from "../../ui/loaded"
 import { Notice, Pill, type Standing } from "../../ui/status"
@@ -135,7 +135,12 @@ export function DraftPage(): ReactElement {
       }
     >
       <Filters>
-        <DateFilter name="start" label="From" value={start} />
+        <TypedControl
+          type="date"
+          label="From"
+          value={start}
+          onChange={(typed) => setFilters({ start: typed, end: "" })}
+        />
         <DateFilter name="end" label="To" value={end} />
         <Row>
           <PushButton onClick={() => move(-7)}>Week before</PushButton>

@@ -1,8 +1,9 @@
 import { formatDate } from "@cwc/domain"
 import type { ReactElement } from "react"
 import { Link } from "react-router"
+import type * as z from "zod"
 import { answerOf, api, byId, type Schemas } from "../../api/client"
-import { useList, useRecord } from "../../api/queries"
+import { readRecord, useList, useRecord } from "../../api/queries"
 import { useRecordId } from "../../lib/address"
 import { useShares } from "../../session/caller"
 import { LinkButton, TaskButton } from "../../ui/buttons"
@@ -22,14 +23,24 @@ import { WorkerPhones } from "./phones"
 
 type Person = Schemas["WorkerView"]
 
+function valuesOf({
+  fullName,
+  email = "",
+  trade,
+  requiredCertTypes = [],
+}: Person): z.input<typeof workerFormSchema> {
+  return { fullName, email, trade, requiredCertTypes: requiredCertTypes.join(", ") }
+}
+
 function EditWorker({ worker }: { worker: Person }): ReactElement {
-  const { id, fullName, email, trade, requiredCertTypes = [] } = worker
+  const { id, fullName, email } = worker
   return (
     <FormButton
       label="Edit"
       title={`Edit ${fullName}`}
       schema={workerFormSchema}
-      values={{ fullName, email, trade, requiredCertTypes: requiredCertTypes.join(", ") }}
+      values={valuesOf(worker)}
+      reread={() => readRecord("/admin/workers/{id}", { path: { id } }).then(valuesOf)}
       submitLabel="Save"
       refusedField="email"
       done="Saved."

@@ -11,7 +11,7 @@ import {
 import type { ReactElement } from "react"
 import * as z from "zod"
 import { api, byId } from "../../api/client"
-import { useRecord } from "../../api/queries"
+import { readRecord, useRecord } from "../../api/queries"
 import { useRecordId } from "../../lib/address"
 import { orBlank } from "../../lib/optional"
 import { ukClockSchema, ukClockValue } from "../../lib/uk-calendar"
@@ -67,6 +67,10 @@ function ifChanged(typed: string, shown: Instant): string | undefined {
   return ukClockValue(typed) === ukClockValue(shown) ? undefined : typed
 }
 
+function timesAsTyped(startedAt: Instant, endedAt: Instant): z.input<typeof timesSchema> {
+  return { startedAt: ukClockValue(startedAt), endedAt: ukClockValue(endedAt), reason: "" }
+}
+
 function CorrectTimes({
   visit: { id, startedAt },
   endedAt,
@@ -88,7 +92,11 @@ function CorrectTimes({
     <FormButton
       label="Correct the times"
       schema={schema}
-      values={{ startedAt: ukClockValue(startedAt), endedAt: ukClockValue(endedAt), reason: "" }}
+      values={timesAsTyped(startedAt, endedAt)}
+      reread={async () => {
+        const held = await readRecord("/admin/attendance/{id}", { path: { id } })
+        return timesAsTyped(held.startedAt, held.endedAt ?? endedAt)
+      }}
       submitLabel="Save the correction"
       done="Corrected."
       onSubmit={(body) => api.PATCH("/admin/attendance/{id}", { ...byId(id), body })}

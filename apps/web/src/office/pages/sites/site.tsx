@@ -3,7 +3,7 @@ import type { ReactElement } from "react"
 import type { FieldValues } from "react-hook-form"
 import * as z from "zod"
 import { api, byId } from "../../api/client"
-import { useWholeList } from "../../api/queries"
+import { readRecord, useWholeList } from "../../api/queries"
 import { TaskButton } from "../../ui/buttons"
 import { ConfirmButton, FormButton } from "../../ui/dialogs"
 import { LongField, TickField, TicksField } from "../../ui/fields"
@@ -24,12 +24,22 @@ interface PartProps {
 const changeSite = ({ id }: OfficeSite, body: SiteChanges): Promise<unknown> =>
   api.PATCH("/admin/sites/{id}", { ...byId(id), body })
 
+function editOf<Values>(
+  site: OfficeSite,
+  valuesOf: (site: OfficeSite) => Values,
+): { values: Values; reread: () => Promise<Values> } {
+  return {
+    values: valuesOf(site),
+    reread: () => readRecord("/admin/sites/{id}", { path: { id: site.id } }).then(valuesOf),
+  }
+}
+
 const boundaryFormSchema = z.object({ boundary: boundaryInputSchema })
 const ramsSchema = newSiteSchema.pick({ ramsDocIds: true })
 const TRANSLATED = LANGUAGES.filter((language) => language !== "en")
 
 function Details({ site }: PartProps): ReactElement {
-  const { name, assemblyPoint, requiredPpe } = site
+  const { assemblyPoint, requiredPpe } = site
   return (
     <Section
       title="Details"
@@ -37,7 +47,11 @@ function Details({ site }: PartProps): ReactElement {
         <FormButton
           label="Edit the details"
           schema={siteDetailsSchema}
-          values={{ name, assemblyPoint: assemblyPoint ?? "", requiredPpe }}
+          {...editOf(site, (held) => ({
+            name: held.name,
+            assemblyPoint: held.assemblyPoint ?? "",
+            requiredPpe: held.requiredPpe,
+          }))}
           submitLabel="Save"
           onSubmit={(body) => changeSite(site, body)}
           done="Saved. Print the poster again to show the change."
@@ -88,7 +102,7 @@ function Rams({ site }: PartProps): ReactElement {
           <FormButton
             label="Choose RAMS"
             schema={ramsSchema}
-            values={{ ramsDocIds: site.ramsDocIds }}
+            {...editOf(site, ({ ramsDocIds }) => ({ ramsDocIds }))}
             submitLabel="Save"
             onSubmit={(body) => changeSite(site, body)}
             done="Saved."
@@ -130,11 +144,10 @@ function agreementSchemaFor(site: OfficeSite): z.ZodType<SiteChanges, FieldValue
 }
 
 function Agreement({ site }: PartProps): ReactElement {
-  const { masterAgreementText } = site
-  const agreementTranslations = Object.fromEntries(
-    TRANSLATED.map((language) => [language, site.agreementTranslations[language] ?? ""]),
-  )
-  const texts: Record<string, string> = { en: masterAgreementText, ...agreementTranslations }
+  const texts: Record<string, string> = {
+    en: site.masterAgreementText,
+    ...site.agreementTranslations,
+  }
   return (
     <Section
       title="Master safety agreement"
@@ -143,7 +156,13 @@ function Agreement({ site }: PartProps): ReactElement {
         <FormButton
           label="Edit the agreement"
           schema={agreementSchemaFor(site)}
-          values={{ masterAgreementText, agreementTranslations, translationsHold: false }}
+          {...editOf(site, ({ masterAgreementText, agreementTranslations }) => ({
+            masterAgreementText,
+            agreementTranslations: Object.fromEntries(
+              TRANSLATED.map((language) => [language, agreementTranslations[language] ?? ""]),
+            ),
+            translationsHold: false,
+          }))}
           submitLabel="Save"
           onSubmit={(body) => changeSite(site, body)}
           done="Saved."

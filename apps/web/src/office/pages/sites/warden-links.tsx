@@ -2,7 +2,7 @@ import { DAY_MS, formatDate, formatInstant, lineSchema, londonDate } from "@cwc/
 import type { ReactElement } from "react"
 import * as z from "zod"
 import { answerOf, api, byId, type Schemas } from "../../api/client"
-import { type PagedList, useList } from "../../api/queries"
+import { type PagedList, readWholeList, useList } from "../../api/queries"
 import { useRecordId } from "../../lib/address"
 import { TaskButton } from "../../ui/buttons"
 import { ConfirmButton, FormButton } from "../../ui/dialogs"
@@ -62,7 +62,12 @@ function expiryCell({ expiresAt }: WardenLink): ReactElement {
   )
 }
 
-function linkActions({ id, siteId, label, canSignIn }: WardenLink): ReactElement {
+function valuesOf({ label, canSignIn }: WardenLink): z.input<typeof linkSchema> {
+  return { label: label ?? "", canSignIn }
+}
+
+function linkActions(link: WardenLink): ReactElement {
+  const { id, siteId } = link
   const params = { path: { id: siteId, linkId: id } }
   return (
     <>
@@ -76,7 +81,14 @@ function linkActions({ id, siteId, label, canSignIn }: WardenLink): ReactElement
         label="Edit"
         title="Edit the link"
         schema={linkSchema}
-        values={{ label: label ?? "", canSignIn }}
+        values={valuesOf(link)}
+        reread={async () => {
+          const links = await readWholeList("/admin/sites/{id}/roll-call-links", {
+            path: { id: siteId },
+            query: { includeExpired: "true" },
+          })
+          return valuesOf(links.find((other) => other.id === id) ?? link)
+        }}
         submitLabel="Save"
         done="Saved."
         onSubmit={(body) =>
