@@ -113,3 +113,22 @@ test("a new first day of the draft moves its last day too", async ({ page, serve
   await expect(field(page, "To")).toHaveValue("2026-07-19")
   await expect(rows(page, "Draft hours")).toHaveText([/Ada/])
 })
+
+test("payroll enters hours for a worker with no visit", async ({ page, server }) => {
+  const { company, bo, yard } = await arrangeFirm(server)
+  await openOffice(page, server, company, { role: "payroll" })
+  await page.goto(`/office/people/${bo.id}`)
+  async function enter() {
+    await press(page, "Enter hours")
+    await fill(page, { Day: "2026-07-15", Hours: "7:30" })
+    await field(page, "Site").selectOption(yard.id)
+    await press(page, "Send to the worker")
+  }
+  await enter()
+  await expect(dialog(page)).toBeHidden()
+  await enter()
+  await expect(dialog(page).getByRole("alert")).toContainText("already has hours")
+  expect((await bo.api.get("/pay-periods")).items).toMatchObject([
+    { start: "2026-07-13", end: "2026-07-19", entries: [{ date: "2026-07-15", siteId: yard.id, hours: 7.5 }] },
+  ])
+})

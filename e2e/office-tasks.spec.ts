@@ -299,3 +299,18 @@ test("an owner manages staff, keys and retention, by keyboard too", async ({ pag
   await submit(page, "Set the period")
   expect((await company.admin.get("/admin/retention")).days.positions).toBe(30)
 })
+
+test("Today counts visitors, and warns of a site where no warden has a link", async ({ page, server }) => {
+  const { company, wharf, yard } = await arrangeFirm(server)
+  await linkTo(company.admin, wharf)
+  await company.admin.post(`/admin/sites/${yard.id}/arrivals`, { clientId: randomUUID(), at: new Date().toISOString(), visitor: { fullName: "Vic Sample" } })
+  await openOffice(page, server, company, { role: "site_manager", siteIds: [wharf.id, yard.id] })
+  await expect(rows(page, "Sites")).toHaveText([
+    "Example Wharf1 workerAda Sample",
+    "Example Yard0 workers and 1 visitor",
+  ])
+  await expect(page.getByText(/^No fire warden/)).toHaveText([/Example Yard/])
+  await expect(page.getByText("Nothing needs attention")).toBeHidden()
+  await follow(page, "Give a warden a link")
+  await expect(page).toHaveURL(`/office/sites/${yard.id}/wardens`)
+})

@@ -110,6 +110,8 @@ export const siteSummarySchema = z
     onSite: z.int().describe("Workers with an open visit, overdue ones included."),
     overdue: z.int(),
     flagged: z.int().describe("Visits with doubts that nobody has reviewed."),
+    visitors: z.int().optional().describe("Those not signed out. Left out for payroll."),
+    wardenLinks: z.int().optional().describe("Those that still work. Left out for payroll."),
   })
   .meta({ id: "SiteSummary" })
 export type SiteSummary = z.infer<typeof siteSummarySchema>

@@ -1,7 +1,8 @@
 import type { SiteSummary, StaffRole } from "@cwc/domain"
-import { count, type SQL, sql } from "drizzle-orm"
+import { and, count, eq, gt, isNull, type SQL, sql } from "drizzle-orm"
 import type { Db } from "../db/database"
 import { attendance } from "../db/schema/attendance"
+import { rollCallLinks, visitors } from "../db/schema/roll-call"
 import { sites } from "../db/schema/sites"
 import { awaitingReview, isOpen, isOverdueNow } from "./record-filters"
 
@@ -14,6 +15,10 @@ export async function readSiteSummaries(db: Db, role: StaffRole): Promise<SiteSu
       id: sites.id,
       name: sites.name,
       active: sql<boolean>`${sites.deactivatedAt} is null`,
+      ...(role !== "payroll" && {
+        visitors: db.$count(visitors, and(eq(visitors.siteId, sites.id), isNull(visitors.leftAt))),
+        wardenLinks: db.$count(rollCallLinks, and(eq(rollCallLinks.siteId, sites.id), gt(rollCallLinks.expiresAt, sql`now()`))),
+      }),
     })
     .from(sites)
     .orderBy(sites.name, sites.id)

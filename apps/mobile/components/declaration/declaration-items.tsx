@@ -7,6 +7,7 @@ import {
 } from "@cwc/domain"
 import type { ReactElement, ReactNode } from "react"
 import { Row, RowGroup } from "@/components/ui/row"
+import { useAssignments } from "@/hooks/use-assignments"
 import { t } from "@/lib/words"
 import type { Answers } from "@/services/attendance/declaration-form"
 import { AgreementText } from "./agreement-text"
@@ -42,6 +43,10 @@ export function DeclarationItems({
   onOpenRams,
 }: DeclarationItemsProps): ReactElement {
   const statements = statementsIn(language)
+  const assignments = useAssignments() ?? []
+  // A RAMS that was revised overnight must not look like the one read yesterday.
+  const isUnsigned = ({ id, version }: SafetyDocument): boolean =>
+    assignments.some(({ state, document }) => document.id === id && (state === "pending" || document.version < version))
   const toggle = (
     item: Exclude<keyof Answers, "fitForWork">,
     title: string,
@@ -61,7 +66,7 @@ export function DeclarationItems({
       {toggle("ppe", t("PPE"), <PpePictures items={site.requiredPpe} />)}
       {toggle("ramsAck", t("RAMS acknowledged"))}
       {site.rams.map((rams) => (
-        <Row key={rams.id} glyph="file-text" title={rams.title} onPress={() => onOpenRams(rams)} />
+        <Row key={rams.id} glyph="file-text" title={rams.title} detail={isUnsigned(rams) ? t("Waiting for your signature") : null} onPress={() => onOpenRams(rams)} />
       ))}
       <YesNoRow
         title={t("Fit for work")}

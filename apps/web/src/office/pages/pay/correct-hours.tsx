@@ -1,18 +1,15 @@
 import {
   adminNoteSchema,
-  calendarDateSchema,
   daysBetween,
   formatHours,
   type HoursEntry,
   hoursEntrySchema,
 } from "@cwc/domain"
 import type { ReactElement } from "react"
-import { useFieldArray } from "react-hook-form"
 import * as z from "zod"
 import { answerOf, api, byId, type Schemas } from "../../api/client"
 import { readRecord } from "../../api/queries"
 import { orBlank } from "../../lib/optional"
-import { typedHoursSchema } from "../../lib/typed-hours"
 import { daysAfter, formatDay } from "../../lib/uk-calendar"
 import { PushButton, TaskButton } from "../../ui/buttons"
 import { FormButton } from "../../ui/dialogs"
@@ -20,17 +17,9 @@ import { LongField, MenuField } from "../../ui/fields"
 import { Prose, Row } from "../../ui/layout"
 import { Notice } from "../../ui/status"
 import { useSiteNames } from "../sites/site-names"
-import { HoursField } from "./hours-field"
+import { entriesSchema, EntryRows, useEntries } from "./entry-rows"
 
 type Period = Schemas["NamedPayPeriod"]
-
-const entriesSchema = z.array(
-  z.object({
-    date: calendarDateSchema,
-    siteId: z.string().min(1, "Choose a site."),
-    hours: typedHoursSchema,
-  }),
-)
 
 const asTyped = ({ date, siteId, hours }: HoursEntry): z.input<typeof entriesSchema>[number] => ({
   date,
@@ -40,9 +29,7 @@ const asTyped = ({ date, siteId, hours }: HoursEntry): z.input<typeof entriesSch
 
 function Entries({ period }: { period: Period }): ReactElement {
   const { start, end, workerId } = period
-  const { fields, append, replace } = useFieldArray<{ entries: z.input<typeof entriesSchema> }>({
-    name: "entries",
-  })
+  const { fields, append, replace } = useEntries()
   const sites = useSiteNames()
   const dates = Array.from({ length: daysBetween(start, end) + 1 }, (_, day) =>
     daysAfter(start, day),
@@ -64,18 +51,7 @@ function Entries({ period }: { period: Period }): ReactElement {
   }
   return (
     <>
-      {fields.map(({ id }, index) => (
-        <div
-          key={id}
-          role="group"
-          aria-label={`Entry ${index + 1}`}
-          className="grid grid-cols-2 gap-2 border-b border-divider pb-3 sm:grid-cols-3"
-        >
-          <MenuField name={`entries.${index}.date`} label="Day" options={days} />
-          <MenuField name={`entries.${index}.siteId`} label="Site" options={sites} />
-          <HoursField name={`entries.${index}.hours`} label="Hours" />
-        </div>
-      ))}
+<EntryRows rows={fields} dayField={(name) => <MenuField name={name} label="Day" options={days} />} />
       <Row>
         <PushButton
           onClick={() =>

@@ -57,7 +57,7 @@ function Outcomes({ report }: { report: Report }): ReactElement {
         keyOf={({ line }) => line}
         empty={["Nobody is listed", "Put one worker on each line below the header."]}
         columns={{
-          Line: ({ line }) => `Line ${line}`,
+          Line: ({ line }) => <span className="whitespace-nowrap">Line {line}</span>,
           Name: ({ values, workerId }) =>
             workerId ? <Link to={`/people/${workerId}`}>{values.fullName}</Link> : values.fullName,
           "E-mail": ({ values }) => values.email,

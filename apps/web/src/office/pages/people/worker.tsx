@@ -14,6 +14,7 @@ import { Pill } from "../../ui/status"
 import { PagedTable } from "../../ui/table"
 import { COMPLIANCE_STANDINGS, INVITATION_STANDINGS } from "../../wording"
 import { documentCell, signedCopiesCell, signOffStanding } from "../documents/cells"
+import { EnterHours } from "../pay/enter-hours"
 import { VisitTable } from "../records/visit-table"
 import { useSiteNames } from "../sites/site-names"
 import { CardTable } from "./cards"
@@ -184,7 +185,7 @@ export function WorkerPage(): ReactElement {
           title={worker.fullName}
           about={worker.trade}
           parent={{ title: "People", to: "/people" }}
-          actions={shares.company && !worker.erasedAt && <OwnerActions worker={worker} />}
+          actions={!worker.erasedAt && (<>{shares.company && <OwnerActions worker={worker} />}{shares.pay && worker.active && <EnterHours workerId={id} />}</>)}
         >
           {worker.deletionRequestedAt && !worker.erasedAt && (
             <DeletionRequestNotice id={id} requestedAt={worker.deletionRequestedAt} />

@@ -1,4 +1,4 @@
-import type { Page } from "@cwc/domain"
+import type { Page, SiteSummary } from "@cwc/domain"
 import type { UseQueryResult } from "@tanstack/react-query"
 import clsx from "clsx"
 import { ChevronRight } from "lucide-react"
@@ -7,9 +7,10 @@ import { Link } from "react-router"
 import { LIVE, useRecord } from "../../api/queries"
 import { daysAfter, ukToday } from "../../lib/uk-calendar"
 import { useShares } from "../../session/caller"
+import { LinkButton } from "../../ui/buttons"
 import { PANEL, Section } from "../../ui/layout"
 import { Loaded } from "../../ui/loaded"
-import { Nothing, Pill, type Tone } from "../../ui/status"
+import { Nothing, Notice, Pill, type Tone } from "../../ui/status"
 import { UNSIGNED_RAMS } from "../documents/documents"
 import { cardQuery } from "../people/cards"
 import { WORKER_VIEWS } from "../people/workers"
@@ -119,7 +120,8 @@ function useMatters(): Matter[] {
   return matters.filter(({ list }) => list.isEnabled)
 }
 
-export function Attention(): ReactElement {
+export function Attention({ sites }: { sites: SiteSummary[] }): ReactElement {
+  const withoutWarden = sites.filter(({ active, wardenLinks }) => active && wardenLinks === 0)
   const matters = useMatters()
   const lists = matters.map(({ list }) => list)
   // "Nothing needs attention" is said only once every list has answered.
@@ -127,6 +129,11 @@ export function Attention(): ReactElement {
   const open = matters.filter(({ list }) => list.data?.items.length)
   return (
     <Section title="Needs attention">
+{withoutWarden.map(({ id, name }) => (
+<Notice key={id} tone="warning" action={<LinkButton to={`/sites/${id}/wardens`}>Give a warden a link</LinkButton>}>
+No fire warden can open the roll call at {name}.
+</Notice>
+))}
       {open.length > 0 && (
         <ul className="grid gap-2 md:grid-cols-2">
           {open.map(({ title, to, tone, list: { data } }) => (
@@ -147,7 +154,7 @@ export function Attention(): ReactElement {
         </ul>
       )}
       {weakest && <Loaded query={weakest}>{() => null}</Loaded>}
-      {!weakest && open.length === 0 && (
+      {!weakest && open.length + withoutWarden.length === 0 && (
         <Nothing title="Nothing needs attention">
           Anything that needs a decision will appear here.
         </Nothing>

@@ -25,6 +25,7 @@ function SiteNow({ site }: { site: SiteSummary }): ReactElement {
         to={shares.sites ? `/sites/${site.id}/on-site` : `/records?siteId=${site.id}&show=on_site`}
       >
         {counted(site.onSite, "worker")}
+{site.visitors ? ` and ${counted(site.visitors, "visitor")}` : ""}
       </Link>
       <Muted>
         {names.join(", ")}
@@ -59,7 +60,7 @@ export function TodayPage(): ReactElement {
           )}
         </Loaded>
       </Section>
-      <Attention />
+      <Attention sites={sites.data?.items ?? []} />
     </Screen>
   )
 }
