@@ -1,4 +1,4 @@
-import { type ErrorBody, errorBodySchema } from "@cwc/domain"
+import { errorBodySchema } from "@cwc/domain"
 import createClient from "openapi-fetch"
 import { currentToken, markLapsed } from "../session/store"
 import type { components, paths } from "./openapi"
@@ -6,16 +6,10 @@ import type { components, paths } from "./openapi"
 export type Schemas = components["schemas"]
 
 const NO_ANSWER = "The server didn't answer. Check your connection, then try again."
+const LAPSED = "That didn't go through, because your sign-in had ended. Try again."
 
 /** The server's verdict on a request. Sending the same again would get the same. */
-class Refusal extends Error {
-  readonly code: string
-
-  constructor({ code, message }: ErrorBody["error"]) {
-    super(message)
-    this.code = code
-  }
-}
+class Refusal extends Error {}
 
 export const isRefusal = (error: unknown): error is Refusal => error instanceof Refusal
 
@@ -42,7 +36,8 @@ export async function sendRequest(request: Request): Promise<Response> {
   const token = currentToken()
   if (token) request.headers.set("authorization", `Bearer ${token}`)
   request.headers.set("x-device-time", new Date().toISOString())
-  const isChange = request.method !== "GET" && new URL(request.url).pathname.startsWith("/admin/")
+  const { pathname } = new URL(request.url)
+  const isChange = request.method !== "GET" && pathname.startsWith("/admin/")
   if (isChange && request.method === "POST") await addIdempotencyKey(request)
   let response: Response
   try {
@@ -57,10 +52,14 @@ export async function sendRequest(request: Request): Promise<Response> {
     if (isChange) unanswered.clear()
     return response
   }
-  if (response.status === 401 && token) markLapsed(token)
+  if (response.status === 401 && token && !pathname.startsWith("/auth/")) {
+    markLapsed(token)
+    // The sign-in page covers this, so it is read only after signing in again.
+    throw new Error(LAPSED)
+  }
   const { data } = errorBodySchema.safeParse(await response.json().catch(() => null))
   throw data && response.status < 500
-    ? new Refusal(data.error)
+    ? new Refusal(data.error.message)
     : new Error(data?.error.message ?? NO_ANSWER)
 }
 

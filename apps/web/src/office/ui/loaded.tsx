@@ -17,7 +17,7 @@ interface LoadedProps<Data> {
 /** Shows what was read, or that it is on its way, or why it isn't. Old data shows its age. */
 export function Loaded<Data>({ query, children }: LoadedProps<Data>): ReactElement {
   const { error } = query
-  const data = isRefusal(error) && error.code !== "unauthorized" ? undefined : query.data
+  const data = isRefusal(error) ? undefined : query.data
   if (data === undefined && !error) {
     return (
       <div role="progressbar" aria-label="Loading" className="flex flex-col gap-2">
