@@ -129,6 +129,10 @@ test("payroll enters hours for a worker with no visit", async ({ page, server })
   await enter()
   await expect(dialog(page).getByRole("alert")).toContainText("already has hours")
   expect((await bo.api.get("/pay-periods")).items).toMatchObject([
-    { start: "2026-07-13", end: "2026-07-19", entries: [{ date: "2026-07-15", siteId: yard.id, hours: 7.5 }] },
+    {
+      start: "2026-07-13",
+      end: "2026-07-19",
+      entries: [{ date: "2026-07-15", siteId: yard.id, hours: 7.5 }],
+    },
   ])
 })

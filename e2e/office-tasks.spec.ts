@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto"
 import { apiClient, boundaryAround } from "../apps/backend/test/support/api"
 import { claimRequest } from "../apps/backend/test/support/records"
-import { holdDrill, linkTo } from "../apps/backend/test/support/roll-call"
+import { gateEntry, holdDrill, linkTo } from "../apps/backend/test/support/roll-call"
 import { samplePdf, signaturePng } from "../apps/backend/test/support/sample-files"
 import { addStaff } from "../apps/backend/test/support/staff"
 import { addHours } from "../apps/backend/test/support/work-history"
@@ -77,6 +77,7 @@ test("a form outlives a lost answer, a stray click and a lapsed sign-in, and mak
   await press(page, "Add the site")
   await signInByCode(page, server, email)
   await expect(dialog(page)).toBeHidden()
+  await expect(page.getByRole("alert")).toContainText("your sign-in had ended. Try again.")
   await page.getByRole("button", { name: "Add the site" }).dblclick()
   await expect(page.getByRole("status")).toHaveText("Site added.")
   expect((await company.admin.get("/admin/sites")).items).toHaveLength(1)
@@ -300,10 +301,16 @@ test("an owner manages staff, keys and retention, by keyboard too", async ({ pag
   expect((await company.admin.get("/admin/retention")).days.positions).toBe(30)
 })
 
-test("Today counts visitors, and warns of a site where no warden has a link", async ({ page, server }) => {
+test("Today counts visitors, and warns of a site where no warden has a link", async ({
+  page,
+  server,
+}) => {
   const { company, wharf, yard } = await arrangeFirm(server)
   await linkTo(company.admin, wharf)
-  await company.admin.post(`/admin/sites/${yard.id}/arrivals`, { clientId: randomUUID(), at: new Date().toISOString(), visitor: { fullName: "Vic Sample" } })
+  await company.admin.post(
+    `/admin/sites/${yard.id}/arrivals`,
+    gateEntry({ visitor: { fullName: "Vic Sample" } }),
+  )
   await openOffice(page, server, company, { role: "site_manager", siteIds: [wharf.id, yard.id] })
   await expect(rows(page, "Sites")).toHaveText([
     "Example Wharf1 workerAda Sample",
@@ -313,4 +320,20 @@ test("Today counts visitors, and warns of a site where no warden has a link", as
   await expect(page.getByText("Nothing needs attention")).toBeHidden()
   await follow(page, "Give a warden a link")
   await expect(page).toHaveURL(`/office/sites/${yard.id}/wardens`)
+})
+
+test("a leaver's last week reaches the payroll file, and is marked paid", async ({
+  page,
+  server,
+}) => {
+  const { company, bo, yard } = await arrangeFirm(server)
+  await addHours(company, bo, yard, "2026-07-14", false)
+  await company.admin.post(`/admin/workers/${bo.id}/deactivate`)
+  await openOffice(page, server, company, { role: "payroll" })
+  await page.goto("/office/pay/hours")
+  expect(await savedText(page, "Save CSV for payroll")).toMatch(/Bo <b>.*,8,awaiting/)
+  await follow(page, bo.fullName)
+  await press(page, "Mark as paid")
+  await submit(page, "Mark as paid")
+  expect((await company.admin.get("/admin/pay-periods")).items).toMatchObject([{ state: "paid" }])
 })

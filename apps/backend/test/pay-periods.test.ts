@@ -261,3 +261,32 @@ test("many are marked paid together or not at all, and a paid one can't be voide
   ])
   expect((await move(periods[0], "void", "Too late")).status).toBe(409)
 })
+
+test("a leaver's hours are paid without their confirmation, unless they disputed them", async () => {
+  const leaver = await company.addWorker()
+  const [one, two, disputed] = [
+    await addPeriod(leaver),
+    await addPeriod(leaver),
+    await addPeriod(leaver),
+  ]
+  await leaver.api.post(`/pay-periods/${disputed.id}/dispute`, {
+    clientId: randomUUID(),
+    revision: 1,
+    reason,
+  })
+  const payable = async () =>
+    (await admin.get(`/admin/pay-periods?workerId=${leaver.id}&payable=true`)).items
+  const payMany = ({ id }) => admin.send("POST", "/admin/pay-periods/mark-paid", { ids: [id] })
+  expect(await payable()).toEqual([])
+  expect((await move(one, "paid")).status).toBe(409)
+
+  await admin.post(`/admin/workers/${leaver.id}/deactivate`)
+  expect(await payable()).toMatchObject([{ id: one.id }, { id: two.id }])
+  expect((await move(disputed, "paid")).status).toBe(409)
+  expect((await payMany(disputed)).status).toBe(409)
+  await move(one, "paid")
+  await payMany(two)
+  for (const { id } of [one, two])
+    expect(states(await admin.get(`/admin/pay-periods/${id}`))).toEqual(["awaiting", "paid"])
+  expect(await payable()).toEqual([])
+})

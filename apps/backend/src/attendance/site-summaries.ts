@@ -17,7 +17,10 @@ export async function readSiteSummaries(db: Db, role: StaffRole): Promise<SiteSu
       active: sql<boolean>`${sites.deactivatedAt} is null`,
       ...(role !== "payroll" && {
         visitors: db.$count(visitors, and(eq(visitors.siteId, sites.id), isNull(visitors.leftAt))),
-        wardenLinks: db.$count(rollCallLinks, and(eq(rollCallLinks.siteId, sites.id), gt(rollCallLinks.expiresAt, sql`now()`))),
+        wardenLinks: db.$count(
+          rollCallLinks,
+          and(eq(rollCallLinks.siteId, sites.id), gt(rollCallLinks.expiresAt, sql`now()`)),
+        ),
       }),
     })
     .from(sites)

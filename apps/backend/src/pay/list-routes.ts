@@ -36,6 +36,10 @@ const listPeriods = defineRoute({
   summary: "Pay periods, latest first. Void ones are listed only when asked for by state.",
   query: payQuerySchema.extend({
     state: payPeriodStateSchema.optional(),
+    payable: z
+      .stringbool()
+      .optional()
+      .describe("If true, only those that are confirmed, or that await a deactivated worker."),
     siteId: idSchema.optional().describe("Only periods with hours at this site."),
   }),
   response: pageSchema(namedPeriodSchema),

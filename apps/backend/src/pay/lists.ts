@@ -1,7 +1,7 @@
 import type { Claim, ClaimState, Page, PayPeriod, PayPeriodState } from "@cwc/domain"
-import { gte, lte, ne, sql } from "drizzle-orm"
+import { and, gte, lte, ne, sql } from "drizzle-orm"
 import type { Db } from "../db/database"
-import { eqIfGiven } from "../db/filters"
+import { eqIfGiven, isAnyOf } from "../db/filters"
 import { newestFirst, toPage } from "../db/paging"
 import { claims, payPeriods } from "../db/schema/pay"
 import { type NamedListQuery, ofMatchingWorker } from "../workers/named-records"
@@ -13,12 +13,32 @@ type DatedQuery = NamedListQuery & { from?: string; to?: string }
 export const periodState = sql<PayPeriodState>`(select step.state from period_steps step
   where step.period_id = pay_periods.id order by step.position desc limit 1)`
 
+/** A leaver can't sign in to confirm, and their last week must still be paid. */
+const payablePeriod = and(
+  unsettledPeriod,
+  sql`(${periodState} = 'confirmed' or (${periodState} = 'awaiting' and exists (select from workers
+    where workers.id = pay_periods.worker_id and workers.deactivated_at is not null)))`,
+)
+
+export async function payableAmong(db: Db, periodIds: string[]): Promise<Set<string>> {
+  const rows = await db
+    .select({ id: payPeriods.id })
+    .from(payPeriods)
+    .where(and(isAnyOf(payPeriods.id, periodIds), payablePeriod))
+  return new Set(rows.map(({ id }) => id))
+}
+
 const claimState = sql`coalesce((select decision.state from claim_decisions decision
   where decision.claim_id = claims.id order by decision.position desc limit 1), 'submitted')`
 
 export async function readPeriodPage(
   db: Db,
-  query: DatedQuery & { state?: PayPeriodState; siteId?: string; includeVoid?: boolean },
+  query: DatedQuery & {
+    state?: PayPeriodState
+    siteId?: string
+    includeVoid?: boolean
+    payable?: boolean
+  },
 ): Promise<Page<PayPeriod>> {
   const { state, siteId, from, to } = query
   const atSite = sql`exists (select from hours_entries entry
@@ -30,6 +50,7 @@ export async function readPeriodPage(
     eqIfGiven(periodState, state),
     state || query.includeVoid ? undefined : ne(periodState, "void"),
     state && state !== "paid" && state !== "void" ? unsettledPeriod : undefined,
+    query.payable ? payablePeriod : undefined,
     siteId ? atSite : undefined,
     from ? gte(payPeriods.end, from) : undefined,
     to ? lte(payPeriods.start, to) : undefined,

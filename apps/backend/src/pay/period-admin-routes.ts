@@ -17,6 +17,7 @@ import { requireIds } from "../http/require-ids"
 import { defineRoute, idParams } from "../http/route"
 import { requireNotErased } from "../workers/not-erased"
 import { entryListSchema, replaceHours, requirePossibleHours } from "./hours"
+import { payableAmong } from "./lists"
 import { markPaidAnswerSchema, markPaidSchema } from "./mark-paid"
 import { addPeriods, readOverlapping } from "./new-periods"
 import { addStep, addSteps, holdLastStep, lockPayRecords, readLastSteps } from "./period-steps"
@@ -91,7 +92,7 @@ const movePeriod = defineRoute({
   url: "/admin/pay-periods/:id/state",
   callers: ["owner", "payroll"],
   operationId: "setPayPeriodState",
-  summary: "Resolve a disputed period, mark a confirmed one paid, or void one that is not yet paid",
+  summary: "Resolve a disputed period, mark a payable one paid, or void one that is not yet paid",
   params: idParams,
   body: z
     .object({ state: payPeriodStateSchema, adminNote: adminNoteSchema.nullish() })
@@ -104,7 +105,11 @@ const movePeriod = defineRoute({
     transact(async (db) => {
       await lockPayRecords(db, caller.companyId)
       const last = await holdLastStep(db, params.id)
-      if (!adminCanMovePayPeriod(last.state, body.state)) {
+      const isAllowed =
+        body.state === "paid"
+          ? (await payableAmong(db, [params.id])).size > 0
+          : adminCanMovePayPeriod(last.state, body.state)
+      if (!isAllowed) {
         throw new Refusal(
           "wrong_state",
           `A period that is ${last.state} can't be marked ${body.state}.`,
@@ -124,17 +129,18 @@ const markPaid = defineRoute({
   url: "/admin/pay-periods/mark-paid",
   callers: ["owner", "payroll"],
   operationId: "markPayPeriodsPaid",
-  summary: "Mark many confirmed periods paid: all or none. Those already paid are unaffected.",
+  summary: "Mark many payable periods paid: all or none. Those already paid are unaffected.",
   bodyLimit: 128 * 1024,
   body: markPaidSchema,
   response: markPaidAnswerSchema,
   handle: ({ caller, body: { ids, adminNote }, transact }) =>
     transact(async (db) => {
       await requireIds(db, "pay period", payPeriods.id, ids)
-      // Only the office can move a confirmed period, so this one lock covers them all.
+      // Only the office can move a payable period, so this one lock covers them all.
       await lockPayRecords(db, caller.companyId)
       const unpaid = (await readLastSteps(db, ids)).filter((last) => last.state !== "paid")
-      const unready = unpaid.find((last) => !adminCanMovePayPeriod(last.state, "paid"))
+      const payable = await payableAmong(db, ids)
+      const unready = unpaid.find((last) => !payable.has(last.periodId))
       if (unready) {
         throw new Refusal(
           "wrong_state",

@@ -46,7 +46,10 @@ export function DeclarationItems({
   const assignments = useAssignments() ?? []
   // A RAMS that was revised overnight must not look like the one read yesterday.
   const isUnsigned = ({ id, version }: SafetyDocument): boolean =>
-    assignments.some(({ state, document }) => document.id === id && (state === "pending" || document.version < version))
+    assignments.some(
+      ({ state, document }) =>
+        document.id === id && (state === "pending" || document.version < version),
+    )
   const toggle = (
     item: Exclude<keyof Answers, "fitForWork">,
     title: string,
@@ -66,7 +69,13 @@ export function DeclarationItems({
       {toggle("ppe", t("PPE"), <PpePictures items={site.requiredPpe} />)}
       {toggle("ramsAck", t("RAMS acknowledged"))}
       {site.rams.map((rams) => (
-        <Row key={rams.id} glyph="file-text" title={rams.title} detail={isUnsigned(rams) ? t("Waiting for your signature") : null} onPress={() => onOpenRams(rams)} />
+        <Row
+          key={rams.id}
+          glyph="file-text"
+          title={rams.title}
+          detail={isUnsigned(rams) ? t("Waiting for your signature") : null}
+          onPress={() => onOpenRams(rams)}
+        />
       ))}
       <YesNoRow
         title={t("Fit for work")}

@@ -56,6 +56,17 @@ test("a gate link shows the site's PPE, and the record keeps what was shown thro
   expect(JSON.stringify(signed)).toContain(DECLARATION_STATEMENTS.fitForWork)
 })
 
+test("the declaration marks a RAMS that the worker has not signed", async () => {
+  const { company, worker, site } = await seed()
+  const rams = await company.addDocument(await sampleFiles().samplePdf(1))
+  await company.admin.patch(`/admin/sites/${site.id}`, { ramsDocIds: [rams.id] })
+  await reachHome(worker)
+  await scan(site.qrToken)
+  await eventually(() =>
+    expect(button(/^Working at height/)).toHaveTextContent(/Waiting for your signature/),
+  )
+})
+
 test("an agreement or RAMS replaced under an open form is shown and asked again, and Submit doesn't wait", async () => {
   const { company, worker, site } = await seed()
   const pdf = await sampleFiles().samplePdf(1)

@@ -8,7 +8,7 @@ interface TickProps {
 
 export function Tick({ checked, onChange, children }: TickProps): ReactElement {
   return (
-    <label className="flex min-h-12 cursor-pointer items-center gap-3 md:pointer-fine:min-h-10">
+    <label className="flex min-h-12 cursor-pointer items-center gap-3 py-1.5 md:pointer-fine:min-h-10">
       <input
         type="checkbox"
         className="size-5 shrink-0"

@@ -51,7 +51,10 @@ function Entries({ period }: { period: Period }): ReactElement {
   }
   return (
     <>
-<EntryRows rows={fields} dayField={(name) => <MenuField name={name} label="Day" options={days} />} />
+      <EntryRows
+        rows={fields}
+        dayField={(name) => <MenuField name={name} label="Day" options={days} />}
+      />
       <Row>
         <PushButton
           onClick={() =>

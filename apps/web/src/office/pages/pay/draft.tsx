@@ -147,7 +147,10 @@ export function DraftPage(): ReactElement {
           <PushButton onClick={() => move(7)}>Week after</PushButton>
         </Row>
       </Filters>
-      <Muted>Hours run from check-in to check-out. No break is taken off. For someone with no visits, choose Enter hours on their page under People.</Muted>
+      <Muted>
+        Hours run from check-in to check-out. No break is taken off. For someone with no visits,
+        choose Enter hours on their page under People.
+      </Muted>
       {held.length > 0 && (
         <Notice tone="warning">
           {counted(held.length, "worker")} held until you decide about a doubtful visit.

@@ -2,12 +2,12 @@ import type { ReactElement } from "react"
 import * as z from "zod"
 import { api } from "../../api/client"
 import { daysAfter, mondayOf } from "../../lib/uk-calendar"
+import { PushButton } from "../../ui/buttons"
 import { FormButton } from "../../ui/dialogs"
 import { Field } from "../../ui/fields"
+import { Row } from "../../ui/layout"
 import { onlySiteOf, useSiteNames } from "../sites/site-names"
 import { entriesSchema, EntryRows, useEntries } from "./entry-rows"
-import { PushButton } from "../../ui/buttons"
-import { Row } from "../../ui/layout"
 
 const hoursSchema = z.object({ entries: entriesSchema })
 
@@ -18,7 +18,9 @@ function Entries({ siteId }: { siteId: string }): ReactElement {
       <EntryRows rows={fields} dayField={(name) => <Field name={name} type="date" label="Day" />} />
       <Row>
         <PushButton onClick={() => append({ date: "", siteId, hours: "" })}>Add a day</PushButton>
-        {fields.length > 1 && <PushButton onClick={() => remove(fields.length - 1)}>Remove the last day</PushButton>}
+        {fields.length > 1 && (
+          <PushButton onClick={() => remove(fields.length - 1)}>Remove the last day</PushButton>
+        )}
       </Row>
     </>
   )
@@ -43,7 +45,8 @@ export function EnterHours({ workerId }: { workerId: string }): ReactElement {
       done="Sent to the worker to confirm."
     >
       <p>
-        These become their hours for the whole week, Monday to Sunday. If they also checked in that week, send it from Pay instead, then correct it.
+        These become their hours for the whole week, Monday to Sunday. If they also checked in that
+        week, send it from Pay instead, then correct it.
       </p>
       <Entries siteId={siteId} />
     </FormButton>

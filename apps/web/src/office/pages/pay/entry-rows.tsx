@@ -9,7 +9,7 @@ import { HoursField } from "./hours-field"
 
 export const entriesSchema = z.array(
   z.object({
-    date: calendarDateSchema,
+    date: z.string().min(1, "Choose a day.").pipe(calendarDateSchema),
     siteId: z.string().min(1, "Choose a site."),
     hours: typedHoursSchema,
   }),
@@ -20,13 +20,26 @@ export function useEntries(): UseFieldArrayReturn<{ entries: z.input<typeof entr
 }
 
 /** A form's `entries`: a day, a site and hours on each row. */
-export function EntryRows({ rows, dayField }: { rows: { id: string }[]; dayField: (name: string) => ReactElement }): ReactElement[] {
+export function EntryRows({
+  rows,
+  dayField,
+}: {
+  rows: { id: string }[]
+  dayField: (name: string) => ReactElement
+}): ReactElement[] {
   const sites = { "": "Choose…", ...useSiteNames() }
   return rows.map(({ id }, index) => (
-    <div key={id} role="group" aria-label={`Entry ${index + 1}`} className="grid grid-cols-2 gap-2 border-b border-divider pb-3 sm:grid-cols-3">
+    <div
+      key={id}
+      role="group"
+      aria-label={`Entry ${index + 1}`}
+      className="grid grid-cols-2 gap-2 border-b border-divider pb-3 sm:grid-cols-3"
+    >
       {dayField(`entries.${index}.date`)}
-      <MenuField name={`entries.${index}.siteId`} label="Site" options={sites} />
       <HoursField name={`entries.${index}.hours`} label="Hours" />
+      <div className="max-sm:col-span-2">
+        <MenuField name={`entries.${index}.siteId`} label="Site" options={sites} />
+      </div>
     </div>
   ))
 }

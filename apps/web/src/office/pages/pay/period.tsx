@@ -7,7 +7,7 @@ import {
 import type { ReactElement } from "react"
 import { Link } from "react-router"
 import { api, byId, type Schemas } from "../../api/client"
-import { useRecord } from "../../api/queries"
+import { useRecord, useWholeList } from "../../api/queries"
 import { useRecordId } from "../../lib/address"
 import { formatDates, formatDay } from "../../lib/uk-calendar"
 import { ConfirmButton, FormButton } from "../../ui/dialogs"
@@ -39,6 +39,9 @@ function stepsOf({ history }: Period): HistoryStep[] {
 }
 
 function PeriodActions({ period }: { period: Period }): ReactElement {
+  const payable = useWholeList("/admin/pay-periods", {
+    query: { workerId: period.workerId, payable: "true" },
+  })
   const move = (state: PayPeriodState, adminNote?: string): Promise<unknown> =>
     api.POST("/admin/pay-periods/{id}/state", { ...byId(period.id), body: { state, adminNote } })
   return (
@@ -63,14 +66,17 @@ function PeriodActions({ period }: { period: Period }): ReactElement {
       {(period.state === "awaiting" || period.state === "disputed") && (
         <CorrectHours period={period} />
       )}
-      {adminCanMovePayPeriod(period.state, "paid") && (
+      {payable.data?.some(({ id }) => id === period.id) && (
         <ConfirmButton
           label="Mark as paid"
           weight="main"
           done="Marked as paid."
           run={() => move("paid")}
         >
-          {period.fullName} will see these hours as paid. It can't be undone.
+          {period.state === "awaiting"
+            ? `${period.fullName} has left, so can't confirm these hours.`
+            : `${period.fullName} will see these hours as paid.`}{" "}
+          It can't be undone.
         </ConfirmButton>
       )}
     </>

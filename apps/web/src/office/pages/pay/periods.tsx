@@ -24,24 +24,23 @@ const STATES = {
 export function PeriodsPage(): ReactElement {
   const query = { ...usePayFilters(), state: useChoice("state", STATES) }
   const list = useList("/admin/pay-periods", { query })
+  const payable = { ...query, state: undefined, payable: "true" }
   async function readPayable(): Promise<[string, string][]> {
-    const periods = await readWholeList("/admin/pay-periods", {
-      query: { ...query, state: "confirmed" },
-    })
+    const periods = await readWholeList("/admin/pay-periods", { query: payable })
     return periods.map((period) => [
       period.id,
-      `${period.fullName}, ${formatDates(period)}: ${formatHours(period.totalHours)}`,
+      `${period.fullName}, ${formatDates(period)}: ${formatHours(period.totalHours)}${period.state === "awaiting" ? " (a leaver, not confirmed)" : ""}`,
     ])
   }
-  const saveCsv = (state: typeof query.state): Promise<void> =>
-    saveAnswer("/admin/pay-periods", { query: { ...query, state, format: "csv" } })
+  const saveCsv = (filters: typeof query): Promise<void> =>
+    saveAnswer("/admin/pay-periods", { query: { ...filters, format: "csv" } })
   return (
     <PayScreen
       actions={
         <>
-          <TaskButton run={() => saveCsv(query.state)}>Save this list</TaskButton>
+          <TaskButton run={() => saveCsv(query)}>Save this list</TaskButton>
           <PayrollButtons
-            savePayable={() => saveCsv("confirmed")}
+            savePayable={() => saveCsv(payable)}
             route="/admin/pay-periods/mark-paid"
             readPayable={readPayable}
             whenNone="Nothing here is ready to pay. Workers confirm their hours first."

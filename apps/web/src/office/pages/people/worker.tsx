@@ -78,7 +78,7 @@ function OwnerActions({ worker }: { worker: Person }): ReactElement {
           run={() => api.POST("/admin/workers/{id}/deactivate", byId(id))}
         >
           They are signed out of the app and can't check in. Their records stay, and you can
-          reactivate them.
+          reactivate them. Their last hours can be paid without their confirmation.
         </ConfirmButton>
       ) : (
         <TaskButton
@@ -185,7 +185,14 @@ export function WorkerPage(): ReactElement {
           title={worker.fullName}
           about={worker.trade}
           parent={{ title: "People", to: "/people" }}
-          actions={!worker.erasedAt && (<>{shares.company && <OwnerActions worker={worker} />}{shares.pay && worker.active && <EnterHours workerId={id} />}</>)}
+          actions={
+            !worker.erasedAt && (
+              <>
+                {shares.company && <OwnerActions worker={worker} />}
+                {shares.pay && <EnterHours workerId={id} />}
+              </>
+            )
+          }
         >
           {worker.deletionRequestedAt && !worker.erasedAt && (
             <DeletionRequestNotice id={id} requestedAt={worker.deletionRequestedAt} />

@@ -129,11 +129,15 @@ export function Attention({ sites }: { sites: SiteSummary[] }): ReactElement {
   const open = matters.filter(({ list }) => list.data?.items.length)
   return (
     <Section title="Needs attention">
-{withoutWarden.map(({ id, name }) => (
-<Notice key={id} tone="warning" action={<LinkButton to={`/sites/${id}/wardens`}>Give a warden a link</LinkButton>}>
-No fire warden can open the roll call at {name}.
-</Notice>
-))}
+      {withoutWarden.map(({ id, name }) => (
+        <Notice
+          key={id}
+          tone="warning"
+          action={<LinkButton to={`/sites/${id}/wardens`}>Give a warden a link</LinkButton>}
+        >
+          No fire warden can open the roll call at {name}.
+        </Notice>
+      ))}
       {open.length > 0 && (
         <ul className="grid gap-2 md:grid-cols-2">
           {open.map(({ title, to, tone, list: { data } }) => (

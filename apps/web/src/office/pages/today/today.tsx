@@ -25,7 +25,7 @@ function SiteNow({ site }: { site: SiteSummary }): ReactElement {
         to={shares.sites ? `/sites/${site.id}/on-site` : `/records?siteId=${site.id}&show=on_site`}
       >
         {counted(site.onSite, "worker")}
-{site.visitors ? ` and ${counted(site.visitors, "visitor")}` : ""}
+        {site.visitors ? ` and ${counted(site.visitors, "visitor")}` : ""}
       </Link>
       <Muted>
         {names.join(", ")}
