@@ -9,7 +9,7 @@ import { runSql } from "./support/temp-postgres"
 import { startTestServer } from "./support/test-server"
 
 const MIGRATION = new URL(
-  "../migrations/0008_mark_hand_assignments_and_settled_periods.sql",
+  "../migrations/0006_mark_hand_assignments_and_settled_periods.sql",
   import.meta.url,
 )
 

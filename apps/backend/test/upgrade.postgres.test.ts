@@ -24,17 +24,18 @@ async function restore(version) {
   const dump = join(RELEASES, `${version}.dump`)
   execFileSync(postgresProgram("pg_restore"), ["--no-owner", "--dbname", url, dump])
   await runSql(url, "update worker_tokens set last_used_at = now()")
-  // The backup holds only the hash of its link's secret, which both releases made in this way.
-  await runSql(
-    url,
-    `update roll_call_links set expires_at = now() + '1 day', secret_hash = encode(sha256('${LINK_SECRET}'), 'hex')`,
-  )
+  await runSql(url, "update roll_call_links set expires_at = now() + '1 day'")
   return url
 }
 
 test.each(versions)("the database of release %s opens whole, and carries on", async (version) => {
   const before = JSON.parse(readFileSync(join(RELEASES, `${version}.json`), "utf8"))
   const STAND_IN_DATABASE_URL = await restore(version)
+  if (!before.wardenSecret) {
+    // The first two releases' answers lack their link's secret. Both hashed it in this way.
+    const hash = `encode(sha256('${LINK_SECRET}'), 'hex')`
+    await runSql(STAND_IN_DATABASE_URL, `update roll_call_links set secret_hash = ${hash}`)
+  }
   const server = await spawnStandIn({ STAND_IN_DATABASE_URL })
   onTestFinished(() => server.stop())
   const admin = apiClient(server.url, before.adminKey)
@@ -49,13 +50,17 @@ test.each(versions)("the database of release %s opens whole, and carries on", as
     expect(sha256Of(await api.get(url)), url).toBe(sha256)
   }
 
+  for (const [path, answer] of Object.entries<object>(before.adminAnswers ?? {})) {
+    expect(await admin.get(path), path).toMatchObject(answer)
+  }
+
   const { invitationState } = await admin.get(`/admin/workers/${before.exported.worker.id}`)
   expect(invitationState).toBe("signed_in")
 
-  const [{ id: oldVisit, siteName }] = before.exported.attendance
+  const [{ id: oldVisit, siteName, checkOutSource = "phone" }] = before.exported.attendance
   await admin.patch(`/admin/sites/${before.site.id}`, { name: "Renamed" })
   expect(await admin.get(`/admin/attendance/${oldVisit}`)).toMatchObject({
-    checkOutSource: "phone",
+    checkOutSource,
   })
   expect(await admin.get(`/admin/attendance/${oldVisit}/declaration`)).toMatchObject({
     siteName,
@@ -68,7 +73,9 @@ test.each(versions)("the database of release %s opens whole, and carries on", as
   const { id } = await checkIn({ api, upload }, before.site)
   const { onSite } = await admin.get(`/admin/sites/${before.site.id}/roll-call`)
   expect(onSite).toMatchObject([{ attendanceId: id }])
-  const wardensList = await apiClient(server.url, LINK_SECRET).get("/roll-call/list")
+  const wardensList = await apiClient(server.url, before.wardenSecret ?? LINK_SECRET).get(
+    "/roll-call/list",
+  )
   expect(wardensList.onSite).toMatchObject([{ fullName: before.exported.worker.fullName }])
 })
 

@@ -83,8 +83,7 @@ function scopeOf({ role, actsFor }: Caller): Scope {
 }
 
 test("the sample has rows in every table, so the checks below have something to miss", () => {
-  const inUse = Object.keys(contents).filter((name) => !name.startsWith("sign_in_"))
-  expect(inUse.filter((name) => contents[name]!.length === 0)).toEqual([])
+  expect(Object.keys(contents).filter((name) => contents[name]!.length === 0)).toEqual([])
 })
 
 describe.each(callers.filter(({ role }) => role).map((caller) => [caller.name, caller] as const))(

@@ -10,6 +10,9 @@ import { addStaff } from "../support/staff"
 import { spawnStandIn } from "../support/stand-in-process"
 import { createDatabase, postgresProgram, startTempPostgres } from "../support/temp-postgres"
 
+// These fields change as time passes.
+const CHANGING = ["exportedAt", "lastUsedAt", "mail"]
+
 const cluster = await startTempPostgres()
 const { url } = await createDatabase(cluster.superuserUrl)
 const server = await spawnStandIn({ STAND_IN_DATABASE_URL: url })
@@ -24,7 +27,7 @@ try {
   for (const list of lists)
     adminAnswers[`/admin/${list}`] = await company.admin.get(`/admin/${list}`)
 
-  const { exportedAt: _, ...exported } = await worker.api.get("/me/export")
+  const exported = await worker.api.get("/me/export")
   const sha256ByFile = {}
   for (const file of exported.files)
     sha256ByFile[file.url] = sha256Of(await worker.api.get(file.url))
@@ -36,7 +39,10 @@ try {
   }
   const name = join(import.meta.dirname, version)
   const answers = { ...credentials, site, sha256ByFile, exported, adminAnswers }
-  writeFileSync(`${name}.json`, JSON.stringify(answers, null, 2))
+  writeFileSync(
+    `${name}.json`,
+    JSON.stringify(answers, (key, value) => (CHANGING.includes(key) ? undefined : value), 2),
+  )
   const dump = ["--enable-row-security", "--format", "custom", "--file", `${name}.dump`, url]
   execFileSync(postgresProgram("pg_dump"), dump)
 } finally {
