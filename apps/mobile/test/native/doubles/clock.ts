@@ -1,14 +1,9 @@
+import { shiftDate } from "../support/shift-date"
 import { state } from "./state"
 
 /** Gives the phone a clock that can be wrong, and timers that can be hurried and die with the app. */
 export function installClock() {
-  const TrueDate = Date
-  const now = () => TrueDate.now() + state.clockOffsetMs
-  globalThis.Date = new Proxy(TrueDate, {
-    construct: (target, given, newTarget) =>
-      Reflect.construct(target, given.length > 0 ? given : [now()], newTarget),
-    get: (target, name) => (name === "now" ? now : Reflect.get(target, name)),
-  })
+  shiftDate(() => state.clockOffsetMs)
 
   for (const [startName, stopName] of [
     ["setTimeout", "clearTimeout"],

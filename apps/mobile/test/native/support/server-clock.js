@@ -1,0 +1,1 @@
+require("./shift-date").shiftDate()
