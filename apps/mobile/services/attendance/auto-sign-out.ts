@@ -87,6 +87,8 @@ export function startAutoSignOut(attendance: AttendanceService, note: NoteDecisi
 
   /** Gives what stopped it, or null once the fence is registered. */
   async function arm(visit: Visit): Promise<string | null> {
+    // Someone else signed them in, most likely because this phone isn't with them.
+    if (visit.checkInSource === "entered") return "signed-in-by-another"
     const site = attendance.siteOf(visit)
     if (!site) return "no-boundary"
     if ((await undecidedExits(visit)).count >= MAX_UNDECIDED_EXITS) return "too-many-exits"
@@ -156,7 +158,9 @@ export function startAutoSignOut(attendance: AttendanceService, note: NoteDecisi
 
   function fenceKey(): string {
     const visit = attendance.openVisit()
-    return JSON.stringify(visit && [visit.clientId, attendance.siteOf(visit)?.boundary])
+    return JSON.stringify(
+      visit && [visit.clientId, visit.checkInSource, attendance.siteOf(visit)?.boundary],
+    )
   }
 
   let registeredFor = fenceKey()

@@ -8,6 +8,7 @@ import {
   outsideBy,
   phone,
   press,
+  restart,
   scan,
   see,
   seeStatus,
@@ -181,5 +182,21 @@ test("an exit still waiting for its fix can't end a visit that began after it", 
   await exit
   await queue.sync()
   expect(await visitsOf(worker)).toMatchObject([{ state: "on_site" }, { checkOutMethod: "manual" }])
+  await fenceIsUp()
+})
+
+test("a phone left at home doesn't sign out a worker whom someone else signed in", async () => {
+  const { company, worker, site } = await atTheGate()
+  phone.position = outsideBy(5000)
+  const arrival = { clientId: worker.id, at: new Date().toISOString(), workerId: worker.id }
+  await company.admin.post(`/admin/sites/${site.id}/arrivals`, arrival)
+  await restart()
+  await seeReminder()
+  expect(await phone.leaveGeofence()).toBe(false)
+  expect(phone.locationReads).toBe(0)
+
+  phone.position = ON_SITE
+  await checkInAt(site)
+  await see("All synced")
   await fenceIsUp()
 })
