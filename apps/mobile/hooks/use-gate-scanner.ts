@@ -10,6 +10,7 @@ import {
 import { mayBeForgotten, type Visit } from "@/services/attendance/visit"
 import { haptics } from "@/services/device/haptics"
 import { useAccount } from "./use-account"
+import { useMe } from "./use-me"
 
 /** A camera reports the same code many times a second. A rejected one is judged again after this. */
 const REJECTION_REST_MS = 5 * SECOND_MS
@@ -45,6 +46,7 @@ export function useGateScanner(
   isShowing: () => boolean,
 ): GateScanner {
   const { records, attendance } = useAccount()
+  const me = useMe()
   const [state, setState] = useState<ScanState>({ is: "looking" })
   const latched = useRef(false)
   const lastRejected = useRef({ text: "", at: 0 })
@@ -66,9 +68,10 @@ export function useGateScanner(
   async function judge(text: string): Promise<void> {
     const match = await matchGateCode(records, text)
     if (!isShowing()) return
-    if (match.is === "site") return admit(match.pass)
+    if (match.is === "site" && !me?.deletionRequestedAt) return admit(match.pass)
     lastRejected.current = { text, at: Date.now() }
-    reject(t(WORDING.wrongSite), likelyCause(match))
+    if (match.is === "site") reject(t(WORDING.deletionStopsCheckIn))
+    else reject(t(WORDING.wrongSite), likelyCause(match))
   }
 
   function handleScan(text: string): void {

@@ -76,3 +76,13 @@ test("the invitation's own address signs the worker in from a cold start", async
   await passLocationPrompts()
   await seeStatus(/^Not on site/)
 })
+
+test("a poster's link opens no declaration for a worker who has asked for deletion", async () => {
+  const { worker, site } = await seed()
+  await worker.api.post("/me/deletion", { clientId: worker.id })
+  await reachHome(worker)
+  await phone.openLink(posterLink(site))
+  await eventually(() => screen.getByTestId("camera"))
+  await see(WORDING.deletionStopsCheckIn)
+  expect(screen.queryByText("Safety declaration")).toBeNull()
+})
