@@ -26,6 +26,16 @@ export interface HeldCard extends Pick<
   standing: CardStanding | "replaced"
 }
 
+const sentPhoto = (url: string): AnyFile => ({ url, type: "image/jpeg" })
+
+export function queuedPhoto(
+  { clientId, payload, attachments: [photo] }: Action<"addCertification">,
+  fileName: Queue["fileName"],
+): AnyFile | undefined {
+  if (photo) return { fileName: fileName(clientId, photo), type: photo.type }
+  return payload.photoUrl ? sentPhoto(payload.photoUrl) : undefined
+}
+
 /** The server's cards and the queued ones: soonest to expire first, replaced ones last. */
 export function heldCards(
   stored: readonly Certification[],
@@ -37,12 +47,12 @@ export function heldCards(
     .filter(
       ({ refused, clientId }) => !refused && !stored.some((card) => card.clientId === clientId),
     )
-    .map(({ clientId, payload, attachments: [photo] }) => ({
-      ...payload,
-      clientId,
+    .map((action) => ({
+      ...action.payload,
+      clientId: action.clientId,
       verified: false,
       queued: true,
-      photo: photo && { fileName: fileName(clientId, photo), type: photo.type },
+      photo: queuedPhoto(action, fileName),
     }))
   const gone = ofKind(actions, "addCertification", "removeCertification")
     .filter((action) => !action.refused)
@@ -56,7 +66,7 @@ export function heldCards(
     .map((card) => ({
       ...card,
       queued: false,
-      photo: { url: card.photoUrl, type: "image/jpeg" as const },
+      photo: sentPhoto(card.photoUrl),
     }))
   // Oldest first, so that of two with the same expiry date the later addition stands.
   const cards = [...sent.reverse(), ...queued].filter((card) => !gone.includes(card.clientId))

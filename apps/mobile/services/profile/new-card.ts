@@ -9,7 +9,7 @@ import type { CacheFolder } from "@/services/records/cache-folder"
 import type { AnyFile } from "@/services/records/downloads"
 import type { Account } from "@/services/session/account"
 import { type CardForm, type CardPhoto, keepCardPhoto } from "./card-form"
-import type { HeldCard } from "./cards"
+import { type HeldCard, queuedPhoto } from "./cards"
 
 export interface NewCard {
   payload: PayloadOf<"addCertification">
@@ -103,10 +103,10 @@ async function filledForm(
 /** The form as it was when a refused card was saved. The refusal stays until it is replaced. */
 export async function formCorrecting(
   { cache, queue }: Account,
-  { clientId, payload, attachments: [photo] }: Action<"addCertification">,
+  action: Action<"addCertification">,
 ): Promise<CardForm> {
-  const file = photo && { fileName: queue.fileName(clientId, photo), type: photo.type }
-  return { ...(await filledForm(cache, payload, file)), corrects: clientId }
+  const file = queuedPhoto(action, queue.fileName)
+  return { ...(await filledForm(cache, action.payload, file)), corrects: action.clientId }
 }
 
 /** A held card's details, to be put right and saved in its place. */

@@ -54,7 +54,7 @@ test("a second card of a type asks whether it replaces the first, and then the t
   await expectOnServer([{ expiresOn: "2098-03-31" }, { expiresOn: "2021-03-31" }])
 })
 
-test("with no signal a card is corrected, keeping its photo, and then removed", async () => {
+test("with no signal a card is corrected twice, keeping its photo, and then removed", async () => {
   const expectOnServer = await withMistypedCard()
   await phone.setAirplaneMode(true)
   await press(/^CSCS card/)
@@ -64,8 +64,13 @@ test("with no signal a card is corrected, keeping its photo, and then removed", 
   await see("Wednesday 31 March 2021")
   await press("Save certification")
   await see("CSCS card expired on 31 Mar 2021.")
+  await press(/^CSCS card/)
+  await press("Correct details")
+  await type("Expiry date", "03/22")
+  await press("Save certification")
+  await see("CSCS card expired on 31 Mar 2022.")
   await phone.setAirplaneMode(false)
-  await expectOnServer([{ expiresOn: "2021-03-31" }])
+  await expectOnServer([{ expiresOn: "2022-03-31" }])
 
   await phone.setAirplaneMode(true)
   await press(/^CSCS card/)
