@@ -11,7 +11,7 @@ interface CheckOutDialogProps {
   visit: Visit
   /** The other site whose code the worker has just scanned. */
   nextSiteName?: string
-  onDone: () => void
+  onDone: () => void | Promise<void>
   onCancel: () => void
 }
 
@@ -28,7 +28,7 @@ export function CheckOutDialog(props: CheckOutDialogProps): ReactElement {
     if (nextSiteName) await attendance.checkOut(visit, "manual", null)
     else await checkOutByHand(attendance, visit)
     haptics.success()
-    onDone()
+    await onDone()
   }
 
   if (leftEarlier) return <LeftEarlierDialog visit={visit} onDone={onDone} onCancel={onCancel} />

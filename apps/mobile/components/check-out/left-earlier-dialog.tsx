@@ -20,7 +20,7 @@ const steps = (): { earlier: string; later: string; ms: number }[] => [
 
 interface LeftEarlierDialogProps {
   visit: Visit
-  onDone: () => void
+  onDone: () => void | Promise<void>
   onCancel: () => void
 }
 
@@ -41,7 +41,7 @@ export function LeftEarlierDialog({
   async function checkOut(at: number | null): Promise<void> {
     await attendance.checkOutLate(visit, at)
     haptics.success()
-    onDone()
+    await onDone()
   }
 
   const stepButton = (label: string, ms: number): ReactElement => (

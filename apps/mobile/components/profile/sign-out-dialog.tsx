@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from "react"
+import { CheckOutDialog } from "@/components/check-out/check-out-dialog"
 import { ConfirmDialog, type DialogAnswer } from "@/components/ui/confirm-dialog"
 import { Notice } from "@/components/ui/notice"
 import { useAccount } from "@/hooks/use-account"
@@ -6,7 +7,7 @@ import { useDrafts } from "@/hooks/use-drafts"
 import { useVisit } from "@/hooks/use-visit"
 import { t } from "@/lib/words"
 import { checkOutByHand } from "@/services/attendance/attendance"
-import { type Visit, whileOnSite } from "@/services/attendance/visit"
+import { mayBeForgotten, type Visit, whileOnSite } from "@/services/attendance/visit"
 import { syncBeforeLeaving } from "@/services/profile/leaving"
 import { signOut } from "@/services/session/session"
 
@@ -23,16 +24,23 @@ function signingOut(label: string, run: DialogAnswer["run"]): DialogAnswer {
 export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { attendance, queue } = useAccount()
   const { drafts } = useDrafts()
+  const [now] = useState(Date.now)
   const [visit] = useState(attendance.openVisit)
   const isCheckInUnsent = whileOnSite(useVisit().visit)?.reported === false
   const [unsent, setUnsent] = useState<string[]>([])
+  const [isAskingWhen, setIsAskingWhen] = useState(false)
 
-  async function leave(visitToEnd: Visit | null): Promise<void> {
-    if (visitToEnd) await checkOutByHand(attendance, visitToEnd)
+  async function leave(): Promise<void> {
     const left = await syncBeforeLeaving(queue)
     if (drafts.length > 0) left.push(t("{{count}} draft claims", { count: drafts.length }))
     if (left.length > 0) setUnsent(left)
     else await signOut()
+  }
+
+  async function checkOutAndLeave(open: Visit): Promise<void> {
+    if (mayBeForgotten(open, now)) return setIsAskingWhen(true)
+    await checkOutByHand(attendance, open)
+    await leave()
   }
 
   const dialog = { cancelLabel: t("Stay signed in"), onCancel: onClose }
@@ -58,6 +66,8 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElemen
       </ConfirmDialog>
     )
   }
+  if (visit && isAskingWhen)
+    return <CheckOutDialog visit={visit} onDone={leave} onCancel={onClose} />
   if (visit) {
     return (
       <ConfirmDialog
@@ -71,8 +81,11 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElemen
               )
         }
         answers={[
-          { ...signingOut(t("Check out and sign out"), () => leave(visit)), weight: "main" },
-          signingOut(t("Sign out only"), () => leave(null)),
+          {
+            ...signingOut(t("Check out and sign out"), () => checkOutAndLeave(visit)),
+            weight: "main",
+          },
+          signingOut(t("Sign out only"), leave),
         ]}
       />
     )
@@ -84,7 +97,7 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElemen
       message={t(
         "Your records are removed from this phone. To sign in again you need signal and a code sent to your e-mail.",
       )}
-      answers={[signingOut(t("Sign out"), () => leave(null))]}
+      answers={[signingOut(t("Sign out"), leave)]}
     />
   )
 }

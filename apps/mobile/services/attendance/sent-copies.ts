@@ -12,14 +12,17 @@ const KEPT_FOR_MS = 7 * DAY_MS
 
 export const sentCopySchema = z.object({
   action: actionSchema,
-  signature: z.array(z.number()),
-  /** Sent again, and not yet seen on the server. It isn't repeated, so no answer can start a loop. */
-  resent: z.boolean(),
+  /** The PNG in base64, or empty for a check-out. */
+  signature: z.string(),
+  /** Refused, or sent again and not yet seen. Its absence starts no resend, so there is no loop. */
+  tried: z.boolean(),
 })
 export type SentCopy = z.infer<typeof sentCopySchema>
 
+const isRefusedOutright = (action: Action): boolean => action.refused && action.stepsDone === 0
+
 export const isRefusedCheckIn = (action: Action): boolean =>
-  action.kind === "checkIn" && action.refused && action.stepsDone === 0
+  action.kind === "checkIn" && isRefusedOutright(action)
 
 /** Adds what has been queued since, and drops what is old or was never accepted. */
 export async function updatedCopies(
@@ -33,12 +36,15 @@ export async function updatedCopies(
     if (stepsDone > 0 || copies.some((copy) => copy.action.clientId === clientId)) continue
     const bytes = attachments[0]
       ? await files.read(fileName(clientId, attachments[0])).catch(() => null)
-      : []
-    if (bytes) updated.push({ action, signature: [...bytes], resent: false })
+      : new Uint8Array()
+    if (bytes) updated.push({ action, signature: z.util.uint8ArrayToBase64(bytes), tried: false })
   }
-  const refused = actions.filter(isRefusedCheckIn).map(({ clientId }) => clientId)
+  const wasRefused = ({ action: { clientId } }: SentCopy): boolean =>
+    actions.some((action) => action.clientId === clientId && isRefusedOutright(action))
+  // A refused check-out is kept, since the cause may be that the server has lost its check-in.
   return updated
-    .filter(({ action }) => !refused.includes(action.clientId))
+    .filter((copy) => copy.action.kind === "checkOut" || !wasRefused(copy))
+    .map((copy) => (!copy.tried && wasRefused(copy) ? { ...copy, tried: true } : copy))
     .filter(({ action }) => Date.now() - Date.parse(action.createdAt) < KEPT_FOR_MS)
     .slice(-MOST_COPIES)
 }
@@ -66,17 +72,13 @@ export async function resendForgotten(
   if (queued.some((action) => !action.refused)) return held
 
   const copies = held.map((copy) =>
-    copy.resent && !isAbsent(copy.action, page) ? { ...copy, resent: false } : copy,
+    copy.tried && !isAbsent(copy.action, page) ? { ...copy, tried: false } : copy,
   )
-  const wasRefused = ({ clientId }: Action): boolean =>
-    queued.some((action) => action.clientId === clientId && action.stepsDone === 0)
-  const first = copies.findIndex(
-    ({ action, resent }) => !resent && isAbsent(action, page) && !wasRefused(action),
-  )
+  const first = copies.findIndex(({ action, tried }) => !tried && isAbsent(action, page))
   if (first < 0) return copies
   for (const { action, signature } of copies.slice(first)) {
-    const bytes = new Uint8Array(signature)
+    const bytes = z.util.base64ToUint8Array(signature)
     await queue.add({ ...action, files: action.attachments.map((file) => ({ ...file, bytes })) })
   }
-  return copies.map((copy, index) => (index < first ? copy : { ...copy, resent: true }))
+  return copies.map((copy, index) => (index < first ? copy : { ...copy, tried: true }))
 }

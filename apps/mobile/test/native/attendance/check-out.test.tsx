@@ -4,8 +4,12 @@ import {
   checkInAt,
   checkOut,
   fillDeclaration,
+  intercept,
+  openTab,
   phone,
   press,
+  refuse,
+  restart,
   scan,
   see,
   seeStatus,
@@ -38,7 +42,8 @@ async function sendToday() {
 test("the second tap of a double tap answers no dialog", async () => {
   const seeded = await onSite()
   await press("Check out")
-  await see(/^Leaving /)
+  // Nothing is awaited between the taps, so no timer can fire however slow the machine is.
+  expect(screen.getByText(/^Leaving /)).toBeOnTheScreen()
   await fireEvent.press(screen.getAllByRole("button", { name: "Check out" }).at(-1)!)
   await settle()
   await press("Stay on site")
@@ -144,4 +149,34 @@ test("another site's code asks before checking out, and going back changes nothi
     checkOutSource: "phone",
   })
   expect(before.checkOutAt < now.checkInAt).toBe(true)
+})
+
+test("checking out and signing out the next day asks when they left", async () => {
+  const { company } = await checkedInAt(7, 5)
+  await sendToday()
+  await openTab("Profile")
+  await press(/^Sign out/)
+  await press("Check out and sign out")
+  await press("I left earlier")
+  await press("I left at this time")
+  await screen.findByLabelText("E-mail or invite link")
+  const [record] = await officeRecords(company)
+  expect(record.checkOutSource).toBe("stated")
+  expect(new Date(record.endedAt).toTimeString()).toMatch(/^15:00/)
+})
+
+test("a refused check-out isn't sent again behind the worker's back once they have acknowledged it", async () => {
+  await onSite()
+  intercept(/check-out$/, refuse(400))
+  await press("Check out")
+  await see(/^Leaving /)
+  await press("Check out")
+  await press("I understand")
+  await see("All synced")
+  await restart()
+  const { records, rollCall, queue } = await require("@/services/session/session").currentAccount()
+  await records.refresh("attendance")
+  await rollCall.settled()
+  await queue.sync()
+  expect(phone.sent.filter(({ path }) => path.endsWith("/check-out")).length).toBe(1)
 })
