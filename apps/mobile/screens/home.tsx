@@ -5,6 +5,7 @@ import { useStore } from "zustand"
 import { CheckOutDialog } from "@/components/check-out/check-out-dialog"
 import { BrowserNotices } from "@/components/device/browser-parts"
 import { CheckOutReminder } from "@/components/home/check-out-reminder"
+import { LostWorkNotice } from "@/components/home/lost-work-notice"
 import { Reminders } from "@/components/home/reminders"
 import { StatusCard } from "@/components/home/status-card"
 import { DeletionCancelled } from "@/components/profile/deletion"
@@ -81,6 +82,7 @@ export function HomeScreen({ navigation }: TabProps<"Home">): ReactElement {
           />
         )}
         <DeletionCancelled />
+        <LostWorkNotice />
         {inviteIgnored && (
           <Notice
             tone="info"

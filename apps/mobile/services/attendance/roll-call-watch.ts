@@ -3,9 +3,7 @@ import pLimit from "p-limit"
 import * as z from "zod"
 import { createStore, type StoreApi } from "zustand/vanilla"
 import { shallow } from "zustand/vanilla/shallow"
-import { parseJson } from "@/lib/parse-json"
 import type { NoteDecision } from "@/services/decision-log"
-import { files } from "@/services/device/files"
 import type { Tabs } from "@/services/device/other-tabs"
 import type { Action } from "@/services/queue/action"
 import type { Queue } from "@/services/queue/queue"
@@ -67,8 +65,7 @@ export async function watchRollCall(options: WatchOptions): Promise<RollCallWatc
   }))
 
   async function load(): Promise<void> {
-    const bytes = await files.read(cache.pathTo(FILE)).catch(() => undefined)
-    state.setState(parseJson(watchedSchema, new TextDecoder().decode(bytes)) ?? {})
+    state.setState((await cache.readJson(FILE, watchedSchema)) ?? {})
   }
 
   async function change(changes: Partial<Watched>): Promise<void> {
@@ -80,7 +77,7 @@ export async function watchRollCall(options: WatchOptions): Promise<RollCallWatc
       return
     state.setState(after)
     // With a full disk, this launch still knows.
-    await cache.write(FILE, new TextEncoder().encode(JSON.stringify(after))).catch(() => {})
+    await cache.writeJson(FILE, after).catch(() => {})
     tabs.announce("changed")
   }
 

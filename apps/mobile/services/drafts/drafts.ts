@@ -3,6 +3,7 @@ import pLimit from "p-limit"
 import { createStore, type StoreApi } from "zustand/vanilla"
 import { parseJson } from "@/lib/parse-json"
 import { messageOf, t } from "@/lib/words"
+import type { Tabs } from "@/services/device/other-tabs"
 import { diskFull } from "@/services/disk-full"
 import type { Storage } from "@/services/queue/action-store"
 import { blankDraft, type Draft, type DraftReceipt, draftSchema } from "./draft"
@@ -36,7 +37,10 @@ export interface Drafts {
   fileName(id: string, receipt: DraftReceipt): string
 }
 
-export async function openDrafts({ keyValue, files }: Storage, workerId: string): Promise<Drafts> {
+export async function openDrafts(
+  { keyValue, files, tabs }: Storage & { tabs: Tabs },
+  workerId: string,
+): Promise<Drafts> {
   const root = `drafts/${workerId}`
   // A draft's key and its folder have the same name.
   const placeOf = (id: string): string => `${root}/${id}`
@@ -57,16 +61,21 @@ export async function openDrafts({ keyValue, files }: Storage, workerId: string)
     }
   }
 
-  async function load(): Promise<void> {
+  /** Gives the files and folders that are in use. A change that isn't on disk yet is kept. */
+  async function load(): Promise<string[]> {
     const inUse: string[] = []
+    const loaded: DraftsState = { held: {}, unreadableCount: 0 }
     for (const key of await keyValue.keys()) {
       if (!key.startsWith(`${root}/`)) continue
       const draft = parseJson(draftSchema, await keyValue.get(key).catch(() => null))
-      if (draft) hold(draft, { is: "saved" })
-      else state.setState(({ unreadableCount }) => ({ unreadableCount: unreadableCount + 1 }))
+      if (draft) loaded.held[draft.id] = { draft, saving: { is: "saved" } }
+      else loaded.unreadableCount++
       inUse.push(...(draft?.receipts.map((receipt) => fileName(draft.id, receipt)) ?? [`${key}/`]))
     }
-    await removeStrayFiles(inUse).catch(() => {})
+    for (const [id, held] of Object.entries(state.getState().held))
+      if (held?.saving.is !== "saved") loaded.held[id] = held
+    state.setState(loaded)
+    return inUse
   }
 
   async function change(id: string, changes: Partial<Draft>): Promise<void> {
@@ -84,7 +93,9 @@ export async function openDrafts({ keyValue, files }: Storage, workerId: string)
     }
   }
 
-  await load()
+  await removeStrayFiles(await load()).catch(() => {})
+  // The browser tab in use is the sender, so becoming it means that another has been in use.
+  tabs.isSender.subscribe((isSender) => void (isSender && oneAtATime(load).catch(() => {})))
 
   return {
     state,

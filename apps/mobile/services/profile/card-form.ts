@@ -1,7 +1,6 @@
 import { extensionOf, fileTypeSchema } from "@cwc/domain"
 import pLimit from "p-limit"
 import * as z from "zod"
-import { parseJson } from "@/lib/parse-json"
 import { newId } from "@/services/device/crypto"
 import { files } from "@/services/device/files"
 import type { Picked } from "@/services/device/pickers"
@@ -42,8 +41,7 @@ export const BLANK_CARD_FORM: CardForm = {
 const oneAtATime = pLimit(1)
 
 export function keepCardForm(cache: CacheFolder, form: CardForm): Promise<void> {
-  const bytes = new TextEncoder().encode(JSON.stringify(form))
-  return oneAtATime(() => cache.write(FIELDS_FILE, bytes)).catch(diskFull)
+  return oneAtATime(() => cache.writeJson(FIELDS_FILE, form)).catch(diskFull)
 }
 
 export async function keepCardPhoto(
@@ -56,8 +54,7 @@ export async function keepCardPhoto(
 }
 
 export async function keptCardForm(cache: CacheFolder): Promise<CardForm> {
-  const bytes = await oneAtATime(() => files.read(cache.pathTo(FIELDS_FILE))).catch(() => undefined)
-  return parseJson(cardFormSchema, new TextDecoder().decode(bytes)) ?? BLANK_CARD_FORM
+  return (await oneAtATime(() => cache.readJson(FIELDS_FILE, cardFormSchema))) ?? BLANK_CARD_FORM
 }
 
 export function forgetCardForm(cache: CacheFolder): void {

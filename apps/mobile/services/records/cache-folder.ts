@@ -1,4 +1,6 @@
 import pLimit from "p-limit"
+import type * as z from "zod"
+import { parseJson } from "@/lib/parse-json"
 import { files } from "@/services/device/files"
 
 const ROOT = "cache"
@@ -11,16 +13,25 @@ export interface CacheFolder {
   pathTo(name: string): string
   /** Does nothing once the worker has signed out. */
   write(name: string, bytes: Uint8Array): Promise<void>
+  writeJson(name: string, value: unknown): Promise<void>
+  /** Null if the file is missing, or doesn't fit the schema. */
+  readJson<T>(name: string, schema: z.ZodType<T>): Promise<T | null>
 }
 
 export function cacheFolderOf(workerId: string, signedOut: AbortSignal): CacheFolder {
   const pathTo = (name: string): string => `${ROOT}/${workerId}/${name}`
+  const write: CacheFolder["write"] = (name, bytes) =>
+    oneAtATime(async () => {
+      if (!signedOut.aborted) await files.write(pathTo(name), bytes)
+    })
   return {
     pathTo,
-    write: (name, bytes) =>
-      oneAtATime(async () => {
-        if (!signedOut.aborted) await files.write(pathTo(name), bytes)
-      }),
+    write,
+    writeJson: (name, value) => write(name, new TextEncoder().encode(JSON.stringify(value))),
+    async readJson(name, schema) {
+      const bytes = await files.read(pathTo(name)).catch(() => undefined)
+      return parseJson(schema, new TextDecoder().decode(bytes))
+    },
   }
 }
 

@@ -1,6 +1,5 @@
 import { MEGABYTE } from "@cwc/domain"
 import * as z from "zod"
-import { parseJson } from "@/lib/parse-json"
 import { files } from "@/services/device/files"
 import type { CacheFolder } from "./cache-folder"
 
@@ -11,8 +10,7 @@ const listSchema = z.array(z.object({ name: z.string(), size: z.number() }))
 
 /** The downloads that the worker has opened, latest first. */
 export async function openedFiles(folder: CacheFolder): Promise<z.infer<typeof listSchema>> {
-  const bytes = await files.read(folder.pathTo(LIST_FILE)).catch(() => undefined)
-  return parseJson(listSchema, new TextDecoder().decode(bytes)) ?? []
+  return (await folder.readJson(LIST_FILE, listSchema)) ?? []
 }
 
 /** Puts a file at the head of the list, and drops from its tail whatever is past the limit. */
@@ -23,5 +21,5 @@ export async function noteOpened(folder: CacheFolder, name: string): Promise<voi
   const kept = [{ name, size }, ...earlier.filter((file) => file.name !== name)].filter(
     (file) => (total += file.size) <= MAX_KEPT_BYTES,
   )
-  await folder.write(LIST_FILE, new TextEncoder().encode(JSON.stringify(kept)))
+  await folder.writeJson(LIST_FILE, kept)
 }

@@ -2,8 +2,6 @@ import { type Page, pageSchema, SECOND_MS } from "@cwc/domain"
 import { hashKey, QueryClient, type QueryFunctionContext } from "@tanstack/react-query"
 import pLimit from "p-limit"
 import * as z from "zod"
-import { parseJson } from "@/lib/parse-json"
-import { files } from "@/services/device/files"
 import type { CacheFolder } from "./cache-folder"
 import { type RecordOf, RESOURCE_NAMES, type ResourceName, RESOURCES } from "./resources"
 
@@ -25,7 +23,7 @@ export interface Records {
   /** Hears how each read from the server ends: with its page, or with null if it failed. */
   onRead<Name extends ResourceName>(
     name: Name,
-    listener: (page: Page<RecordOf<Name>> | null) => void,
+    listener: (page: Page<RecordOf<Name>> | null, heldBefore: RecordOf<Name>[]) => void,
   ): void
   /** Takes in what another browser tab has saved since. */
   reload(): Promise<void>
@@ -52,6 +50,7 @@ export async function openRecords(
   })
   const cached = <Name extends ResourceName>(name: Name): Page<RecordOf<Name>> | undefined =>
     client.getQueryData([name])
+  const read: Records["read"] = (name) => cached(name)?.items ?? []
   const heardAt = (name: ResourceName): number => client.getQueryState([name])?.dataUpdatedAt ?? 0
 
   const unsaved = new Set<ResourceName>()
@@ -62,15 +61,13 @@ export async function openRecords(
     page: Page<unknown> | undefined,
     savedAt: number,
   ): Promise<void> {
-    const text = JSON.stringify({ format: FORMAT, savedAt, page })
-    return folder.write(`${name}.json`, new TextEncoder().encode(text))
+    return folder.writeJson(`${name}.json`, { format: FORMAT, savedAt, page })
   }
 
   async function restore<Name extends ResourceName>(name: Name): Promise<void> {
-    const bytes = await files.read(folder.pathTo(`${name}.json`)).catch(() => undefined)
     const page = pageSchema(RESOURCES[name].schema)
     const schema = z.object({ format: z.literal(FORMAT), savedAt: z.number(), page })
-    const saved = parseJson(schema, new TextDecoder().decode(bytes))
+    const saved = await folder.readJson(`${name}.json`, schema)
     if (!saved || saved.savedAt <= heardAt(name)) return
     await client.cancelQueries({ queryKey: [name], exact: true })
     client.setQueryData([name], saved.page, { updatedAt: saved.savedAt })
@@ -96,15 +93,18 @@ export async function openRecords(
   return {
     client,
     query,
-    read: (name) => cached(name)?.items ?? [],
+    read,
     reload,
     refresh: (name) => client.prefetchQuery({ ...query(name), staleTime: 0 }),
     onRead(name, listener) {
+      let held = read(name)
       client.getQueryCache().subscribe((event) => {
         if (event.type !== "updated" || event.query.queryHash !== hashKey([name])) return
         const { action } = event
-        if (action.type === "error") listener(null)
-        if (action.type === "success" && !action.manual) listener(cached(name) ?? null)
+        const before = held
+        held = read(name)
+        if (action.type === "error") listener(null, before)
+        if (action.type === "success" && !action.manual) listener(cached(name) ?? null, before)
       })
     },
     async accept(name, record) {

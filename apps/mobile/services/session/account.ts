@@ -17,6 +17,7 @@ import { sendWhenServerReturns } from "@/services/queue/server-return"
 import { cacheFolderOf, type CacheFolder } from "@/services/records/cache-folder"
 import { createDownloads, type Downloads } from "@/services/records/downloads"
 import { fetchRecords } from "@/services/records/fetch-records"
+import { type LostWork, watchForLostWork } from "@/services/records/lost-work"
 import { openRecords, type ReadFromServer, type Records } from "@/services/records/records"
 
 /** Everything that belongs to the signed-in worker. Screens and background tasks share the one. */
@@ -31,6 +32,7 @@ export interface Account {
   drafts: Drafts
   attendance: AttendanceService
   rollCall: RollCallWatch
+  lostWork: LostWork
   autoSignOut: AutoSignOut
   close(): Promise<void>
 }
@@ -57,8 +59,8 @@ export async function openAccount(workerId: string, api: Api): Promise<Account> 
       ? fetchRecords(api, name, cancelled)
       : givingWay(queue.state, cancelled, (signal) => fetchRecords(api, name, signal))
   const records = await openRecords(fromServer, cache)
-  const drafts = await openDrafts({ keyValue, files }, workerId)
   const tabs = joinTabs(workerId)
+  const drafts = await openDrafts({ keyValue, files, tabs }, workerId)
   const queue = await openQueue({
     workerId,
     api,
@@ -80,6 +82,7 @@ export async function openAccount(workerId: string, api: Api): Promise<Account> 
   await dropSubmittedDrafts(drafts, queue, records)
   sendWhenServerReturns(queue, records)
   const rollCall = await watchRollCall({ queue, records, cache, tabs, note: log.note })
+  const lostWork = await watchForLostWork({ queue, records, cache, tabs })
   const attendance = createAttendanceService(queue, records)
   const autoSignOut = startAutoSignOut(attendance, log.note)
   const download = (url: string): Promise<Uint8Array> =>
@@ -96,6 +99,7 @@ export async function openAccount(workerId: string, api: Api): Promise<Account> 
     drafts,
     attendance,
     rollCall,
+    lostWork,
     autoSignOut,
     async close() {
       closing.abort()

@@ -268,6 +268,8 @@ export const pl: LanguageFile = {
     "I left earlier": "Wyjście było wcześniej",
     "I understand": "Rozumiem",
     "I'm leaving now": "Wychodzę teraz",
+    "If it is still needed, do it again or ask your employer:":
+      "Jeśli to nadal potrzebne, wyślij ponownie lub zapytaj pracodawcę:",
     "If that invitation was for someone else, or from another employer, sign out in Profile and open it again.":
       "Jeśli to zaproszenie jest dla kogoś innego lub od innego pracodawcy, wyloguj się w Profilu i otwórz je ponownie.",
     "If the app says you are not on it yet, or you can't check in, tell the site manager before entering.":
@@ -709,6 +711,8 @@ export const pl: LanguageFile = {
     "The server couldn't sign this phone out just now.":
       "Serwer nie mógł teraz wylogować tego telefonu.",
     "The server isn't answering.": "Serwer nie odpowiada.",
+    "The server no longer has something that you sent":
+      "Na serwerze brakuje czegoś, co zostało przez Ciebie wysłane",
     "The server no longer has your check-in at {{siteName}}":
       "Na serwerze nie ma już Twojego wejścia na budowę {{siteName}}",
     "The sign-in page couldn't open. Check that this phone has a browser.":

@@ -269,6 +269,8 @@ export const ro: LanguageFile = {
     "I left earlier": "Am plecat mai devreme",
     "I understand": "Am înțeles",
     "I'm leaving now": "Plec acum",
+    "If it is still needed, do it again or ask your employer:":
+      "Dacă mai este nevoie, trimite din nou sau întreabă angajatorul:",
     "If that invitation was for someone else, or from another employer, sign out in Profile and open it again.":
       "Dacă invitația era pentru altcineva sau de la alt angajator, ieși din cont din Profil și deschide-o din nou.",
     "If the app says you are not on it yet, or you can't check in, tell the site manager before entering.":
@@ -711,6 +713,7 @@ export const ro: LanguageFile = {
     "The server couldn't sign this phone out just now.":
       "Serverul nu a putut scoate acum acest telefon din cont.",
     "The server isn't answering.": "Serverul nu răspunde.",
+    "The server no longer has something that you sent": "Serverul nu mai are ceva ce ai trimis",
     "The server no longer has your check-in at {{siteName}}":
       "Serverul nu mai are intrarea ta la {{siteName}}",
     "The sign-in page couldn't open. Check that this phone has a browser.":
