@@ -6,6 +6,19 @@ import { useNow } from "@/hooks/use-now"
 import { formatRecent, t } from "@/lib/words"
 import type { EndedSession } from "@/services/session/ended-session"
 
+function labelOf({ kind, siteName = "" }: EndedSession["unsent"][number]): string {
+  const labels: Record<string, string> = {
+    checkIn: t("Check in at {{siteName}}", { siteName }),
+    checkOut: t("Check out of {{siteName}}", { siteName }),
+    signDocument: t("A signed document"),
+    confirmHours: t("An answer about your hours"),
+    disputeHours: t("An answer about your hours"),
+    submitClaim: t("An expense claim"),
+    addCertification: t("A certification"),
+  }
+  return labels[kind] ?? t("A change to your profile")
+}
+
 /** The server doesn't say why it ended a sign-in, so this promises nothing about the next one. */
 export function EndedSessionNotices({
   employerName,
@@ -14,7 +27,7 @@ export function EndedSessionNotices({
 }: EndedSession): ReactElement {
   const now = useNow(MINUTE_MS)
   const employer = employerName ?? t("your employer")
-  const list = unsent.map(({ label, createdAt }) => `${label}, ${formatRecent(createdAt, now)}`)
+  const list = unsent.map((action) => `${labelOf(action)}, ${formatRecent(action.createdAt, now)}`)
   return (
     <View className="gap-2">
       {rollCall === "not-on-it" && (
