@@ -32,14 +32,18 @@ export function useHistory<Name extends ResourceName>(
   const { data, error, isFetchNextPageError, isFetching, dataUpdatedAt, fetchNextPage, refetch } =
     useInfiniteQuery({
       queryKey: [name, "older"],
-      queryFn: ({ pageParam, signal }) => fetchRecords(api, name, signal, pageParam || firstCursor),
+      queryFn: async ({ pageParam, signal }) => ({
+        ...(await fetchRecords(api, name, signal, pageParam || firstCursor)),
+        firstPageAt: query.dataUpdatedAt,
+      }),
       initialPageParam: "",
       getNextPageParam: (page) => page.nextCursor,
       enabled: false,
     })
 
   // A new record pushes one off the first page, so the older pages follow each refresh of it.
-  const refreshedAt = data && query.dataUpdatedAt > dataUpdatedAt ? query.dataUpdatedAt : 0
+  const isBehind = data && data.pages[0]?.firstPageAt !== query.dataUpdatedAt
+  const refreshedAt = isBehind ? Math.max(query.dataUpdatedAt, dataUpdatedAt) : 0
   useEffect(() => {
     if (refreshedAt) void refetch({ cancelRefetch: false })
   }, [refreshedAt, refetch])
