@@ -194,7 +194,7 @@ test("the form survives reading the RAMS, and a dot is not a signature", async (
 
   await button(page, "Read the full agreement").tap()
   await expect(page.getByText(site.masterAgreementText)).toBeVisible()
-  await button(page, rams.title).tap()
+  await page.getByRole("button", { name: rams.title }).tap()
   await expect(page.getByText("Page 1 of 3")).toBeVisible()
   await button(page, "Back").tap()
   await expect(button(page, "Submit")).toBeEnabled()

@@ -67,7 +67,7 @@ async function checkInAndOut(tour: Tour) {
   await see("declaration", "Still needed: {{items}}")
   await page.getByRole("radio", { name: say(page, "No") }).tap()
   await see("declaration-unfit", "Speak to the site manager before entering.")
-  await button(page, wharf.rams[0].title).tap()
+  await page.getByRole("button", { name: wharf.rams[0].title }).tap()
   await see("rams", "Page {{page}} of {{pageCount}}")
   await button(page, "Back").tap()
   await confirmEveryItem(page)
