@@ -12,7 +12,7 @@ import {
   rows,
   submit,
   test,
-} from "./office-support"
+} from "./support/office"
 
 test("no form undoes what someone else changed while it was open", async ({ page, server }) => {
   const { company, ada, wharf, yard, visit } = await arrangeFirm(server)

@@ -21,7 +21,7 @@ import {
   signInByCode,
   submit,
   test,
-} from "./office-support"
+} from "./support/office"
 
 const fileOf = (name: string, content: string | Uint8Array) => ({
   name,

@@ -6,6 +6,8 @@ import { claimRequest } from "../apps/backend/test/support/records"
 import { holdDrill, linkTo } from "../apps/backend/test/support/roll-call"
 import { samplePdf, signaturePng } from "../apps/backend/test/support/sample-files"
 import { addHours } from "../apps/backend/test/support/work-history"
+import { checkInAt, signIn } from "./support/app"
+import { graveViolations } from "./support/audit"
 import {
   arrangeFirm,
   dialog,
@@ -23,9 +25,7 @@ import {
   submit,
   test,
   workShift,
-} from "./office-support"
-import { checkInAt, signIn } from "./support/app"
-import { graveViolations } from "./support/audit"
+} from "./support/office"
 
 async function addCard(worker: any, type: string, daysLeft: number) {
   await worker.api.post("/certifications", {

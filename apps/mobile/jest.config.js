@@ -36,6 +36,6 @@ module.exports = {
   projects: ["ios", "android"].map(project),
   globalSetup: "<rootDir>/test/native/support/start-server.js",
   globalTeardown: "<rootDir>/test/native/support/stop-server.js",
-  maxWorkers: 2,
+  maxWorkers: 3,
   testTimeout: 120_000,
 }

@@ -107,7 +107,7 @@ export async function invite(
   return invitations
 }
 
-/** Makes a company's re-invitations take turns, so that a worker's newest mail holds the live link. */
+/** Runs a company's re-invitations one at a time, so that a worker's newest mail holds the live link. */
 export function lockInvitations(db: Db, companyId: string): Promise<void> {
   return lockRecord(db, companyId)
 }

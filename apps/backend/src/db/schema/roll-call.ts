@@ -120,7 +120,7 @@ export const rollCallMarks = pgTable(
   {
     id: uuid().notNull(),
     ...siteColumns,
-    /** The order of arrival. One site's writers take turns, so none commits behind a later one. */
+    /** The order of arrival. One site's writers share a lock, so none commits behind a later one. */
     position: bigint({ mode: "number" }).notNull(),
     startClientId: uuid().notNull(),
     at: instant().notNull(),

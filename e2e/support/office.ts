@@ -2,9 +2,9 @@ import { randomUUID } from "node:crypto"
 import { readFile } from "node:fs/promises"
 import { OFFICE_SESSION_KEY } from "@cwc/domain"
 import type { Locator, Page } from "@playwright/test"
-import { checkIn, checkOut, hoursAgo } from "../apps/backend/test/support/check-in"
-import { addStaff } from "../apps/backend/test/support/staff"
-import { test as base, expect, type Server } from "./support/app"
+import { checkIn, checkOut, hoursAgo } from "../../apps/backend/test/support/check-in"
+import { addStaff } from "../../apps/backend/test/support/staff"
+import { test as base, expect, type Server } from "./app"
 
 export { expect }
 
