@@ -1,6 +1,6 @@
 import { PDF } from "@libpdf/core"
 import sharp from "sharp"
-import { giveDocument } from "../apps/backend/test/support/records"
+import { certificationRequest, giveDocument } from "../apps/backend/test/support/records"
 import { samplePdf } from "../apps/backend/test/support/sample-files"
 import { button, expect, openTab, reachHome, row, shown, test } from "./support/app"
 
@@ -43,6 +43,24 @@ test("field case: a PDF with a byte-order mark and padding is shown, with its wh
   await button(page, "Zoom out").tap()
   await expect(shown(page, "Page 2 of 3")).toBeVisible()
   await expect(button(page, "Read and sign")).toBeDisabled()
+})
+
+test("a card's photo gets larger on zoom, and goes back", async ({ phone: { page }, server }) => {
+  const { worker } = await employ(server)
+  await worker.api.post("/certifications", await certificationRequest(worker))
+  await reachHome(page, server, worker.email)
+  await openTab(page, "Profile")
+  await row(page, "CSCS").tap()
+  const photo = page.getByRole("img", { name: "CSCS" }).first()
+  await expect(photo).toBeVisible()
+  const size = async () => (await photo.boundingBox())!
+  const fitted = await size()
+
+  await button(page, "Zoom in").tap()
+  await expect.poll(async () => (await size()).width).toBeGreaterThan(1.5 * fitted.width)
+  expect((await size()).height).toBeGreaterThan(1.5 * fitted.height)
+  await button(page, "Zoom out").tap()
+  await expect.poll(async () => (await size()).width).toBe(fitted.width)
 })
 
 test("a receipt is photographed in the app, a see-through one gets white behind it, and a bad PDF says why", async ({
