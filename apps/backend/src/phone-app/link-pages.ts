@@ -136,7 +136,7 @@ export function gatePageRoutes(settings: PhoneAppSettings): Route[] {
         { app: APP_NAME },
       ),
       html`<p id="rejection" class="notice danger" role="alert" hidden>${t(WORDING.wrongSite)}</p>
-        <a id="open-app" class="button" href="${APP_SCHEME}://">Open the app</a>
+        <a id="open-app" class="button" href="${APP_SCHEME}://">${t("Open the app")}</a>
         ${storeButtons(t, settings)}
         <script defer src="${GATE_SCRIPT_PATH}"></script>`,
     )
