@@ -74,7 +74,7 @@ export function SignInScreen({
           value={typed}
           onChangeText={onType}
           onSubmitEditing={submit}
-          placeholder={t("name@company.co.uk")}
+          placeholder={t("you@firm.co.uk")}
           inputMode="email"
           autoComplete="email"
           autoCapitalize="none"

@@ -1,4 +1,5 @@
 body {
+  container-type: inline-size;
   max-width: 48rem;
   margin: 0 auto;
   padding: 1rem;
@@ -23,6 +24,13 @@ dl {
   grid-template-columns: minmax(7rem, 1fr) 2fr;
   gap: 0.25rem 1rem;
   margin: 0 0 1rem;
+}
+
+/* Large text on a small phone leaves no room for a second column. */
+@container (width < 16rem) {
+  dl {
+    display: block;
+  }
 }
 
 dd dl {

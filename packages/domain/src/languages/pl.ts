@@ -352,7 +352,7 @@ export const pl: LanguageFile = {
       "Masz zaproszenia od kilku pracodawców. Każdy widzi tylko Twoją pracę dla niego.",
     "Much of the agreement has changed. Read it again below.":
       "Duża część umowy się zmieniła. Przeczytaj ją ponownie poniżej.",
-    "name@company.co.uk": "imie@firma.co.uk",
+    "you@firm.co.uk": "imie@firma.co.uk",
     "New claim": "Nowy wniosek",
     "New version": "Nowa wersja",
     "Next page": "Następna strona",

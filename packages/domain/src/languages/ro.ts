@@ -354,7 +354,7 @@ export const ro: LanguageFile = {
       "Te-au invitat mai mulți angajatori. Fiecare vede doar ce lucrezi pentru el.",
     "Much of the agreement has changed. Read it again below.":
       "O mare parte din acord s-a schimbat. Citește-l din nou mai jos.",
-    "name@company.co.uk": "nume@firma.co.uk",
+    "you@firm.co.uk": "tu@firma.co.uk",
     "New claim": "Decont nou",
     "New version": "Versiune nouă",
     "Next page": "Pagina următoare",
