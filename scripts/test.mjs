@@ -1,7 +1,6 @@
 import { execSync } from "node:child_process"
 import { basename } from "node:path"
-import { ensureBuilt } from "./build/apps.mjs"
-import { announce, ROOT, succeeds } from "./commands.mjs"
+import { announce, ROOT, runStep, succeeds } from "./commands.mjs"
 
 /** @type {Record<string, string>} */
 const SKIPPED_WITHOUT = {
@@ -28,7 +27,8 @@ function allTestsBut(prefixes) {
   return [...names].filter((name) => !prefixes.some((prefix) => name.startsWith(prefix))).join(" ")
 }
 
-await ensureBuilt()
+// In its own process, because Vite sets NODE_ENV and the tests would inherit it.
+runStep("Building", `"${process.execPath}" scripts/build.mjs`)
 // Only now is there a tsx, to read the tests' own TypeScript for finding their programs.
 const { register } = await import("tsx/esm/api")
 register()
@@ -43,9 +43,9 @@ if (unavailable.includes("poppler-utils")) playwright += " --grep-invert documen
 if (unavailable.includes("postgresql")) vitest += ' --project "!server-postgres"'
 
 const suites = {
-  "Rules, server and app logic": vitest,
   "The app under the iOS and Android presets": "npm run test:native -w apps/mobile",
   "The app and pages in Chromium": playwright,
+  "Rules, server and app logic": vitest,
 }
 const results = Object.entries(suites).map(([name, command]) => {
   announce(name)
