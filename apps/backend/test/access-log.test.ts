@@ -61,7 +61,8 @@ test("a worker sees who opened their record, as one line, and nothing about a co
 test("a repeated read is written once an hour, a new worker at once, and every change", async () => {
   const company = await companyWithReader()
   const [first, second] = [await company.addWorker(), await company.addWorker()]
-  vi.useFakeTimers({ toFake: ["Date"] })
+  // PGlite shares this clock, and the hour must not cross midnight.
+  vi.useFakeTimers({ toFake: ["Date"], now: Date.parse("2026-07-01T12:00:00Z") })
   await company.log("roll_call.read", [first])
   await company.log("roll_call.read", [first])
   expect(await company.entryCount()).toBe(1)
