@@ -257,3 +257,19 @@ test("a deletion request is confirmed first, then shows as pending and stops che
   await openTab(page, "Home")
   await expect(button(page, "Scan to check in")).toBeDisabled()
 })
+
+test("a keyboard can't reach a tab that has been left", async ({ phone: { page }, server }) => {
+  const { worker } = await employ(server)
+  await reachHome(page, server, worker.email)
+  await openTab(page, "Profile")
+  await expect(row(page, "Sign out")).toBeVisible()
+  await openTab(page, "Home")
+
+  const reached: string[] = []
+  for (let press = 0; press < 30; press++) {
+    await page.keyboard.press("Tab")
+    reached.push(await page.evaluate(() => document.querySelector(":focus")?.textContent ?? ""))
+  }
+  expect(reached.join()).toContain("Scan to check in")
+  expect(reached.join()).not.toContain("Sign out")
+})

@@ -5,6 +5,7 @@ import {
 import type { ReactElement } from "react"
 import { Platform } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { enableScreens } from "react-native-screens"
 import { Glyph, type GlyphName } from "@/components/ui/glyph"
 import { AboveTabBar } from "@/components/ui/page"
 import { useColour } from "@/hooks/use-colour"
@@ -16,6 +17,9 @@ import { ProfileScreen } from "@/screens/profile"
 import type { TabRoutes } from "./routes"
 import { useGateLink } from "./use-gate-link"
 import { useInterruptedForm } from "./use-interrupted-form"
+
+// Otherwise a tab that has been left stays behind the open one, where a keyboard can reach it.
+if (Platform.OS === "web") enableScreens()
 
 const Tab = createBottomTabNavigator<TabRoutes>()
 const BAR_HEIGHT = 60
