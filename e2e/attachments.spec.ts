@@ -104,3 +104,35 @@ test("a receipt is photographed in the app, a see-through one gets white behind 
     .toBuffer()
   expect(Math.min(...pixels)).toBe(255)
 })
+
+test("a camera that is slow to start takes no photo until it has a picture, and then a full-size one", async ({
+  phone: { page },
+  server,
+}) => {
+  await page.addInitScript(() => {
+    const source = Object.getOwnPropertyDescriptor(HTMLMediaElement.prototype, "srcObject")!
+    Object.defineProperty(HTMLMediaElement.prototype, "srcObject", {
+      ...source,
+      set(stream) {
+        setTimeout(() => source.set!.call(this, stream), 1500)
+      },
+    })
+  })
+  const { worker } = await employ(server)
+  await reachHome(page, server, worker.email)
+  await openTab(page, "Pay")
+  await openTab(page, "Expenses")
+  await button(page, "New claim").tap()
+  await page.getByRole("radio", { name: "Travel" }).tap()
+  await page.getByRole("textbox", { name: "Amount" }).fill("4")
+  await page.getByRole("textbox", { name: "Description" }).fill("Bus")
+  for (const name of ["Add receipt", "Take a photo", "Take photo", "Use photo"])
+    await button(page, name).tap()
+  await expect(button(page, "Remove Photo.jpg")).toBeVisible()
+  await button(page, "Submit claim").tap()
+  await expect(page.getByTestId("pay-status")).toHaveText("Submitted")
+
+  const [claim] = (await worker.api.get("/claims")).items
+  const photo = await sharp(await worker.api.get(claim.receiptUrls[0])).metadata()
+  expect([photo.width, photo.height]).toEqual([1280, 720])
+})

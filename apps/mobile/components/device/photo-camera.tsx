@@ -2,7 +2,7 @@ import { CameraView } from "expo-camera"
 import { type ReactElement, type Ref, useImperativeHandle, useRef } from "react"
 import { StyleSheet } from "react-native"
 import { t } from "@/lib/words"
-import { raiseCameraResolution } from "@/services/device/camera-resolution"
+import { preparePreview } from "@/services/device/photo-preview"
 
 export interface PhotoCameraHandle {
   /** The uri of the photo, in the cache. */
@@ -37,7 +37,7 @@ export function PhotoCamera({ ref, torch, onReady, onError }: PhotoCameraProps):
       style={StyleSheet.absoluteFill}
       facing="back"
       enableTorch={torch}
-      onCameraReady={() => void raiseCameraResolution().then(onReady)}
+      onCameraReady={() => void preparePreview().then(onReady)}
       onMountError={() => onError()}
     />
   )

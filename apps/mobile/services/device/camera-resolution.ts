@@ -1,2 +1,0 @@
-/** On a phone, expo-camera already takes photos at full size. */
-export async function raiseCameraResolution(): Promise<void> {}
