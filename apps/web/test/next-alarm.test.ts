@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto"
 import { MINUTE_MS, ROLL_CALL_LAPSE_MS } from "@cwc/domain"
 import { afterAll, afterEach, expect, test, vi } from "vitest"
 import { startTestServer } from "../../backend/test/support/test-server"
@@ -61,6 +62,70 @@ test("a warden who starts late with no signal is in the one report", async () =>
   north.end("real")
   await syncAll(north, south)
   expect((await reports()).map(statusesIn)).toEqual([{ Ann: "safe", Bob: "safe" }])
+})
+
+/** Nobody here has checked in, so only North's word puts them in the count. */
+async function reportedByNorth() {
+  const world = await siteWith(server, [], ["Cy", "Found"])
+  const [north, south] = [await world.addWarden("North"), await world.addWarden("South")]
+  const [driverId, mistakeId] = [randomUUID(), randomUUID()]
+  north.start()
+  for (const name of ["Cy", "Found"]) north.tick(world.crew[name].id, "missing")
+  north.tick(world.crew.Found.id, "absent")
+  north.add(driverId, "Driver", "missing")
+  north.add(randomUUID(), "Surveyor", "safe")
+  north.add(mistakeId, "Mistake", "missing")
+  north.tick(mistakeId, "undone")
+  await north.sync()
+  return { ...world, north, south, driverId }
+}
+
+test("people added or reported missing stay in the count after later Starts, until answered for", async () => {
+  const { crew, north, south, driverId, reports } = await reportedByNorth()
+  const sought = { Cy: "missing", Driver: "missing", Surveyor: "missing", Found: "notSeen" }
+  for (const starter of [south, north]) {
+    pass(10)
+    starter.start()
+    await syncAll(south, north)
+    for (const warden of [north, south]) expect(warden.statusByName()).toEqual(sought)
+  }
+  south.tick(crew.Cy.id, "absent")
+  south.tick(driverId, "safe")
+  south.end("real")
+  await south.sync()
+  expect((await reports()).map(statusesIn)).toEqual([
+    { ...sought, Cy: "absent", Driver: "safe" },
+    sought,
+    { ...sought, Surveyor: "safe", Found: "absent" },
+  ])
+})
+
+test.each(["was ended", "is hours old"])(
+  "nobody is carried over from a roll call that %s",
+  async (state) => {
+    const { north, south } = await reportedByNorth()
+    if (state === "was ended") north.end("drill")
+    pass(state === "was ended" ? 10 : 121)
+    south.start()
+    await syncAll(north, south)
+    expect(south.statusByName()).toEqual({ Cy: "notSeen", Found: "notSeen" })
+  },
+)
+
+test("a report of missing from a phone that never heard the End counts in the next roll call", async () => {
+  const { crew, addWarden } = await siteWith(server, [], ["Cy"])
+  const [north, south] = [await addWarden("North"), await addWarden("South")]
+  north.start()
+  await syncAll(north, south)
+  north.end("drill")
+  pass(1)
+  north.start()
+  pass(1)
+  south.tick(crew.Cy.id, "missing")
+  south.add(randomUUID(), "Driver", "missing")
+  await syncAll(north, south)
+  for (const warden of [north, south])
+    expect(warden.statusByName()).toEqual({ Cy: "missing", Driver: "missing" })
 })
 
 test("a Start on a phone that has only lost its signal wipes nobody's ticks", async () => {

@@ -13,6 +13,8 @@ export interface RollCall {
   kind: AlarmKind | null
   /** In order of time. */
   marks: Mark[]
+  /** The one before, if it could still be carried on when this one began. */
+  previous?: RollCall
 }
 
 type Marks = [Mark, ...Mark[]]
@@ -116,10 +118,16 @@ function toRollCall(marks: Marks): RollCall {
 
 /** One site's roll calls, oldest first. Any two phones that hold the same marks get the same ones. */
 export function mergeMarks(marks: readonly Mark[]): RollCall[] {
-  return joinAcrossSilences(splitAtSilences([...marks].sort(byTime)))
+  const rollCalls = joinAcrossSilences(splitAtSilences([...marks].sort(byTime)))
     .flatMap(splitAtEnds)
     .filter((group): group is Marks => group.length > 0)
     .map(toRollCall)
+  rollCalls.forEach((rollCall, at) => {
+    const before = rollCalls[at - 1]
+    if (before && canResumeRollCall(before, Date.parse(rollCall.startedAt)))
+      rollCall.previous = before
+  })
+  return rollCalls
 }
 
 const silenceOf = (rollCall: RollCall, now: number): number =>

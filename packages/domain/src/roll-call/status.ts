@@ -124,6 +124,28 @@ export function standingsAt(people: readonly ListedPerson[], now: number): Stand
   return people.map((person) => standingOf(person, now, Infinity)).filter(isListed)
 }
 
+/** The marks that add a person or report one missing, unless taken back or closed by a later End. */
+function reasonsToLook(rollCall: RollCall): Mark[] {
+  const marks = marksCountedIn(rollCall)
+  const endedAt = rollCall.ends[0]?.at ?? ""
+  const ticks = marks.filter(isTick)
+  const replaced = new Set(ticks.flatMap(({ content }) => content.replaces))
+  const open = ticks.filter(({ id, at }) => at > endedAt && !replaced.has(id))
+  function isStillListed({ id, at }: Mark): boolean {
+    const answers = open.flatMap(({ content }) => (content.personId === id ? content.answer : []))
+    return answers.length > 0 ? answers.some((answer) => answer !== "undone") : at > endedAt
+  }
+  return [
+    ...marks.filter((mark) => mark.content.type === "add" && isStillListed(mark)),
+    ...open.filter(({ content }) => content.answer === "missing"),
+  ]
+}
+
+/** Starting again sets aside who was accounted for, but not who has to be looked for. */
+export function marksCountedIn({ marks, previous }: RollCall): Mark[] {
+  return previous ? [...reasonsToLook(previous), ...marks] : marks
+}
+
 /** Counts who was on site at the alarm or came in before `until`. Leaving makes nobody safe. */
 export function standingsIn(
   rollCall: RollCall,
@@ -132,7 +154,7 @@ export function standingsIn(
 ): Standing[] {
   const ticksByPerson = new Map<string, Tick[]>()
   const added: ListedPerson[] = []
-  for (const mark of rollCall.marks) {
+  for (const mark of marksCountedIn(rollCall)) {
     const { id, content } = mark
     if (isTick(mark)) {
       const { personId } = mark.content

@@ -5,6 +5,7 @@ import {
   isTick,
   type ListedPerson,
   type MarkContent,
+  marksCountedIn,
   MAX_CITED_PER_MARK,
   type RollCall,
   type TickAnswer,
@@ -51,7 +52,7 @@ export function openActions(store: Store, phoneNow: () => number): Actions {
     const { running, standings } = view()
     const standing = standings.find(({ person }) => person.id === personId)
     if (!running || !standing || standing.tick?.content.answer === answer) return
-    const earlier = running.marks.filter(
+    const earlier = marksCountedIn(running).filter(
       (mark) => isTick(mark) && mark.content.personId === personId,
     )
     const stayKeys = standing.person.stays.slice(-MAX_CITED_PER_MARK).map(({ key }) => key)
