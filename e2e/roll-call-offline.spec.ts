@@ -144,6 +144,31 @@ test("an expired link wipes the phone's copy even with no signal", async ({
   expect(await stored(page)).toBe("{}")
 })
 
+test("a link that expires during a roll call keeps its list, through a reload, until after the End", async ({
+  page,
+  context,
+  wharf,
+}) => {
+  await page.clock.install()
+  await openReady(page, wharf.link)
+  await context.setOffline(true)
+  await page.clock.setSystemTime(Date.parse(wharf.link.expiresAt) - 2 * 60_000)
+  await press(page, "Start roll call")
+  await page.clock.fastForward(3 * 60_000)
+  await page.reload()
+  await expect(headline(page)).toHaveText("3 missing")
+  await expect(
+    page.getByText("This link has expired, and stops after this roll call."),
+  ).toBeVisible()
+
+  await press(page, "End roll call")
+  await press(page, "End: it was a drill")
+  await expect(page.getByText("Result: 3 missing")).toBeVisible()
+  await page.clock.fastForward(31 * 60_000)
+  await expect(page.getByText(/expired, been revoked/)).toBeVisible()
+  expect(await stored(page)).not.toContain("Ada Example")
+})
+
 test("a browser that keeps nothing says that it isn't ready, and still runs a roll call", async ({
   page,
   wharf,

@@ -27,7 +27,9 @@ export function Footer({
           ))}
         {list?.site.assemblyPoint && <p>{`Assembly point: ${list.site.assemblyPoint}`}</p>}
         <p>Anyone who neither scanned nor was signed in is not counted.</p>
-        {list && <p>{`This link works until ${formatInstant(list.link.expiresAt)}.`}</p>}
+        {list && now < Date.parse(list.link.expiresAt) && (
+          <p>{`This link works until ${formatInstant(list.link.expiresAt)}.`}</p>
+        )}
       </div>
     </footer>
   )

@@ -14,6 +14,11 @@ const SHORTFALLS = {
 const NOT_SAVING =
   "Not ready to work offline: this browser isn't saving the list. Don't reload the page."
 
+function expiryLine(expiresAt: string, now: number): string {
+  if (now < Date.parse(expiresAt)) return `This link stops on ${formatInstant(expiresAt)}.`
+  return "This link has expired, and stops after this roll call."
+}
+
 export function Readiness({ state, now, copy }: Moment & { copy: OfflineCopy }): ReactElement {
   const shortfall = state.notSaving ? NOT_SAVING : SHORTFALLS[copy]
   const expiresAt = state.list?.link.expiresAt
@@ -30,7 +35,7 @@ export function Readiness({ state, now, copy }: Moment & { copy: OfflineCopy }):
         </p>
       )}
       {expiresAt && Date.parse(expiresAt) - now < EXPIRY_NOTICE_MS && (
-        <Notice tone="warning">{`This link stops on ${formatInstant(expiresAt)}. Ask the site manager to renew it.`}</Notice>
+        <Notice tone="warning">{`${expiryLine(expiresAt, now)} Ask the site manager to renew it.`}</Notice>
       )}
     </>
   )

@@ -19,7 +19,7 @@ export class Refused extends Error {
   }
 }
 
-export const isDeadLink = (error: unknown): boolean =>
+export const isDeadLink = (error: unknown): error is Refused & { code: "unauthorized" } =>
   error instanceof Refused && error.code === "unauthorized"
 
 export interface Device {

@@ -1,7 +1,7 @@
 import { SECOND_MS } from "@cwc/domain"
+import { forgetIfExpired } from "./dead-link"
 import type { Phone } from "./phone"
 import type { PhoneState } from "./store"
-import { forgetIfExpired } from "./tidy"
 
 /** A tap is painted before the request that it calls for is made. */
 const PAINT_FIRST_MS = 100

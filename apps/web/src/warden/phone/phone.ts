@@ -1,6 +1,7 @@
 import { type Actions, openActions } from "./actions"
 import { type Device, openApi } from "./api"
 import { readServerTime } from "./clock"
+import { forgetIfRefused } from "./dead-link"
 import { type OpenStorage, openStore, type Store } from "./store"
 import { syncList } from "./sync-list"
 import { openMarksSync } from "./sync-marks"
@@ -22,12 +23,14 @@ export function openPhone(secret: string, device: Device & { storage: OpenStorag
   const api = openApi(secret, device)
   const now = (): number => readServerTime(store, device.now())
   const view = (): View => viewOf(store.read(), now())
+  const syncMarks = openMarksSync(store, api, view, device.now)
+  const onFailure = (error: unknown): void => forgetIfRefused(store, error, now())
   return {
     store,
     now,
     view,
-    syncList: () => syncList(store, api, view),
-    syncMarks: openMarksSync(store, api, view, device.now),
+    syncList: () => syncList(store, api, view).catch(onFailure),
+    syncMarks: () => syncMarks().catch(onFailure),
     ...openActions(store, device.now),
   }
 }

@@ -87,7 +87,7 @@ export async function syncList(store: Store, api: Api, view: () => View): Promis
   // They are tried again next time, and mustn't keep the list from being refreshed.
   await sendEntries(store, api).catch(() => {})
   await fetchList(store, api, view().rollCall?.startedAt).catch((error: unknown) => {
-    if (isDeadLink(error)) store.forget()
-    else store.report({ listUnreachable: true })
+    store.report({ listUnreachable: true })
+    throw error
   })
 }

@@ -7,7 +7,7 @@ import {
   type SentMark,
   WARDEN_HISTORY_MS,
 } from "@cwc/domain"
-import { type Api, isDeadLink, Refused } from "./api"
+import { type Api, Refused } from "./api"
 import { isoTime } from "./clock"
 import { noteContact, toSent } from "./contact"
 import type { Saved, UnsentMark } from "./saved"
@@ -94,9 +94,6 @@ export function openMarksSync(
   }
 
   return async () => {
-    if (store.read().linkDead) return
-    await fetchMarks(await sendMarks()).catch((error: unknown) => {
-      if (isDeadLink(error)) store.forget()
-    })
+    if (!store.read().linkDead) await fetchMarks(await sendMarks())
   }
 }

@@ -1,11 +1,7 @@
 import { readServerTime } from "./clock"
-import { openStore, type Store } from "./store"
+import { forgetIfExpired } from "./dead-link"
+import { openStore } from "./store"
 import { type Format1, FORMAT_1_PREFIX, upgradeFormat1 } from "./upgrade"
-
-export function forgetIfExpired(store: Store, now: number): void {
-  const { list } = store.read()
-  if (list && now >= Date.parse(list.link.expiresAt)) store.forget()
-}
 
 function tidyLink(secret: string): void {
   const store = openStore(secret, () => localStorage)

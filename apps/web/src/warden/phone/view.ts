@@ -56,6 +56,9 @@ const rollCallsNewestFirst = rememberLast((shared: Mark[], unsent: UnsentMark[])
   return mergeMarks([...shared, ...own.values()]).reverse()
 })
 
+export const rollCallsIn = ({ shared, unsentMarks }: Saved): RollCall[] =>
+  rollCallsNewestFirst(shared.marks, unsentMarks)
+
 const mayBeSameAlarm = (earlier: RollCall, now: number): boolean =>
   earlier.ends.length === 0 && canResumeRollCall(earlier, now) && earlier.marks.some(isTick)
 
@@ -64,7 +67,7 @@ const uncountedStandings = rememberLast(standingsAt)
 
 export function viewOf(saved: Saved, now: number): View {
   const people = peopleOf(saved.list, saved.gateEntries, ownName(saved))
-  const [latest, earlier] = rollCallsNewestFirst(saved.shared.marks, saved.unsentMarks)
+  const [latest, earlier] = rollCallsIn(saved)
   if (latest && isRollCallRunning(latest, now)) {
     return {
       people,
