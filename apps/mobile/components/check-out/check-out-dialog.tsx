@@ -1,3 +1,4 @@
+import { looksForgotten } from "@cwc/domain"
 import { type ReactElement, useState } from "react"
 import { ConfirmDialog, type DialogAnswer } from "@/components/ui/confirm-dialog"
 import { useAccount } from "@/hooks/use-account"
@@ -42,7 +43,8 @@ export function CheckOutDialog(props: CheckOutDialogProps): ReactElement {
     label: t("I left earlier"),
     run: async () => setLeftEarlier(true),
   }
-  if (mayBeForgotten(visit, now)) {
+  // A night shift ends on its own site, not at another's gate.
+  if (nextSiteName ? mayBeForgotten(visit, now) : looksForgotten(checkInAt, now)) {
     return (
       <ConfirmDialog
         title={t("When did you leave {{siteName}}?", { siteName })}

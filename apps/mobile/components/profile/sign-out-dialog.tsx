@@ -1,3 +1,4 @@
+import { looksForgotten } from "@cwc/domain"
 import { type ReactElement, useState } from "react"
 import { CheckOutDialog } from "@/components/check-out/check-out-dialog"
 import { ConfirmDialog, type DialogAnswer } from "@/components/ui/confirm-dialog"
@@ -7,7 +8,7 @@ import { useDrafts } from "@/hooks/use-drafts"
 import { useVisit } from "@/hooks/use-visit"
 import { t } from "@/lib/words"
 import { checkOutByHand } from "@/services/attendance/attendance"
-import { mayBeForgotten, type Visit, whileOnSite } from "@/services/attendance/visit"
+import { type Visit, whileOnSite } from "@/services/attendance/visit"
 import { syncBeforeLeaving } from "@/services/profile/leaving"
 import { signOut } from "@/services/session/session"
 
@@ -38,7 +39,7 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElemen
   }
 
   async function checkOutAndLeave(open: Visit): Promise<void> {
-    if (mayBeForgotten(open, now)) return setIsAskingWhen(true)
+    if (looksForgotten(open.checkInAt, now)) return setIsAskingWhen(true)
     await checkOutByHand(attendance, open)
     await leave()
   }

@@ -70,6 +70,43 @@ test("Check out the next morning asks when they left, and the record says that i
   expect(phone.locationReads).toBe(1)
 })
 
+test("a night shift checks out in the same two taps as a day shift, and isn't flagged", async () => {
+  const { company } = await checkedInAt(22, 0)
+  setClock(1, 6, 0)
+  await checkOut()
+  await sendToday()
+  expect(await officeRecords(company)).toMatchObject([{ checkOutSource: "phone", reviewFlags: [] }])
+})
+
+test("a night shift checks out and signs out with no further question", async () => {
+  await checkedInAt(22, 0)
+  setClock(1, 6, 0)
+  await openTab("Profile")
+  await press(/^Sign out/)
+  await press("Check out and sign out")
+  await see(/Check out of Example Wharf/)
+})
+
+test("in at 17:30 and Check out at 07:00 asks when they left, and is flagged if they say now", async () => {
+  const { company } = await checkedInAt(17, 30)
+  setClock(1, 7, 0)
+  await press("Check out")
+  await see("When did you leave Example Wharf?")
+  await press("I'm leaving now")
+  await seeStatus(/^Not on site/)
+  await sendToday()
+  expect(await officeRecords(company)).toMatchObject([{ reviewFlags: ["missed_check_out"] }])
+})
+
+test("in at 19:00 and another site's code at 07:00 asks when they left the first", async () => {
+  const { company, worker } = await checkedInAt(19, 0)
+  const second = await company.addSite([worker], { name: "Second Street" })
+  await sendToday()
+  setClock(1, 7, 0)
+  await scan(second.qrToken)
+  await see("When did you leave Example Wharf?")
+})
+
 test("in at 17:30 and a scan at 07:00 is a new declaration, and the guessed end is marked", async () => {
   const { company, site } = await checkedInAt(17, 30)
   setClock(1, 7, 0)

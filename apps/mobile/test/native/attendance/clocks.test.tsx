@@ -6,7 +6,6 @@ import {
   intercept,
   listOn,
   phone,
-  press,
   restart,
   see,
   seeStatus,
@@ -20,12 +19,6 @@ import {
   setClock,
   visitsOf,
 } from "../support/attendance"
-
-async function endNightShift() {
-  await press("Check out")
-  await press("I'm leaving now")
-  await seeStatus(/^Not on site/)
-}
 
 test("field case: a clock 2 h slow, and set back again mid-shift, keeps order and is flagged", async () => {
   const seeded = await atTheGate()
@@ -70,7 +63,7 @@ test("field case: in at 18:30 and out at 07:10 is one record, and Home says sinc
 
   await phone.setAirplaneMode(true)
   setClock(1, 7, 10)
-  await endNightShift()
+  await checkOut()
   phone.clockOffsetMs = 0
   await phone.setAirplaneMode(false)
   await see("All synced")
@@ -113,7 +106,7 @@ test("field case: a night shift across a clock change shows its true length", as
   await restart()
   await checkInAt(site)
   phone.clockOffsetMs += Date.parse("2025-10-26T06:01:00+00:00") - Date.now()
-  await endNightShift()
+  await checkOut()
   phone.clockOffsetMs = 0
   await phone.setAirplaneMode(false)
   await seeStatus(/06:01, after 9 h [01] min/)
