@@ -318,3 +318,46 @@ test("a dialog ignores a click that comes as it opens", async ({ phone, server }
   await expect(page.getByText("All synced")).toBeVisible()
   expect(await records()).toMatchObject([{ state: "on_site" }])
 })
+
+/** Safari reports location as "prompt" even after the worker has allowed it. */
+function reportLocationAsSafariDoes() {
+  const query = navigator.permissions.query.bind(navigator.permissions)
+  navigator.permissions.query = async (asked) =>
+    asked.name === "geolocation" ? ({ state: "prompt" } as PermissionStatus) : query(asked)
+}
+
+for (const [answer, stored] of [
+  ["Allow location", { checkInLat: SITE_CENTRE.lat, reviewFlags: [] }],
+  ["Not now", { checkInLat: null, reviewFlags: ["no_fix"] }],
+] as const) {
+  test(`"${answer}" holds at the next launch, in a browser that never reports it`, async ({
+    phone,
+    server,
+  }) => {
+    const { page } = phone
+    const { worker, site, records } = await employ(server)
+    await page.addInitScript(reportLocationAsSafariDoes)
+    await signIn(page, server, worker.email)
+    await button(page, answer).tap()
+    await expect(button(page, "Scan to check in")).toBeVisible()
+    await page.reload()
+    await checkInAt(phone, site)
+    await expect(page.getByText("All synced")).toBeVisible()
+    expect(await records()).toMatchObject([stored])
+    await expect(page.getByText("Set up location")).toHaveCount(stored.checkInLat ? 0 : 1)
+  })
+}
+
+test("in that browser, a later refusal of location shows on Home", async ({ phone, server }) => {
+  const { page, context } = phone
+  const { worker, site } = await employ(server)
+  await page.addInitScript(reportLocationAsSafariDoes)
+  await signIn(page, server, worker.email)
+  await button(page, "Allow location").tap()
+  await expect(button(page, "Scan to check in")).toBeVisible()
+  await context.clearPermissions()
+  await context.grantPermissions(["camera"])
+  await checkInAt(phone, site)
+  await page.reload()
+  await expect(page.getByText("Set up location")).toBeVisible()
+})

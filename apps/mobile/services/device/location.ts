@@ -21,8 +21,7 @@ export interface TimedFix {
 /** Halfway round the world, so that a fix of unknown accuracy can never prove that someone left. */
 const UNKNOWN_ACCURACY_M = 20_000_000
 
-// A browser reports background location as granted, and has none.
-const hasBackgroundLocation = Platform.OS !== "web"
+const isBrowser = Platform.OS === "web"
 
 const FRESH_FIX: Location.LocationOptions & PositionOptions = {
   accuracy: Location.Accuracy.High,
@@ -32,6 +31,20 @@ const FRESH_FIX: Location.LocationOptions & PositionOptions = {
 }
 
 const ASKED_FOR_BACKGROUND_KEY = "background-location-asked"
+const ALLOWED_IN_BROWSER_KEY = "location-allowed-in-browser"
+/** GeolocationPositionError.PERMISSION_DENIED */
+const REFUSED_IN_BROWSER = 1
+
+/** Safari reports "undetermined" even after a yes, as other browsers do once a yes has lapsed. */
+async function foregroundAccess(): Promise<Pick<LocationAccess, "foreground" | "precise">> {
+  const reported = await Location.getForegroundPermissionsAsync()
+  const wasAllowed =
+    isBrowser && reported.status === "undetermined" && (await keyValue.get(ALLOWED_IN_BROWSER_KEY))
+  const foreground = wasAllowed ? "granted" : permissionFrom(reported)
+  const approximate =
+    reported.ios?.accuracy === "reduced" || reported.android?.accuracy === "coarse"
+  return { foreground, precise: foreground === "granted" && !approximate }
+}
 
 /** iOS asks only once, but after a restart it reports a refusal as "undetermined". */
 async function backgroundPermission(): Promise<Permission> {
@@ -43,29 +56,25 @@ async function backgroundPermission(): Promise<Permission> {
 /** Reads no position. */
 export async function locationAccess(): Promise<LocationAccess> {
   const [foreground, background, servicesOn] = await Promise.all([
-    Location.getForegroundPermissionsAsync(),
-    hasBackgroundLocation ? backgroundPermission() : ("unsupported" as const),
+    foregroundAccess(),
+    // A browser reports background location as granted, and has none.
+    isBrowser ? ("unsupported" as const) : backgroundPermission(),
     Location.hasServicesEnabledAsync(),
   ])
-  const approximate =
-    foreground.ios?.accuracy === "reduced" || foreground.android?.accuracy === "coarse"
-  return {
-    foreground: permissionFrom(foreground),
-    background,
-    precise: foreground.granted && !approximate,
-    servicesOn,
-  }
+  return { ...foreground, background, servicesOn }
 }
 
 export async function requestForegroundLocation(): Promise<void> {
-  await Location.requestForegroundPermissionsAsync()
+  const { status } = await Location.requestForegroundPermissionsAsync()
+  if (isBrowser && status === "granted")
+    await keyValue.set(ALLOWED_IN_BROWSER_KEY, "yes").catch(() => {})
   // iOS repeats this question after "Allow once" or a reset, and may then ask the second one too.
   await keyValue.remove(ASKED_FOR_BACKGROUND_KEY)
 }
 
 /** Android 11 and later answer this in Settings: read `locationAccess` again on return. */
 export async function requestBackgroundLocation(): Promise<void> {
-  if (!hasBackgroundLocation) return
+  if (isBrowser) return
   await Location.requestBackgroundPermissionsAsync()
   // A full disk must not hide the answer that was just given.
   await keyValue.set(ASKED_FOR_BACKGROUND_KEY, "yes").catch(() => {})
@@ -77,10 +86,16 @@ function accuracyInMetres(reported: number | null): number {
   return unknown ? UNKNOWN_ACCURACY_M : reported
 }
 
+async function noteRefusal(error: { code?: unknown }): Promise<never> {
+  if (isBrowser && error.code === REFUSED_IN_BROWSER) await keyValue.remove(ALLOWED_IN_BROWSER_KEY)
+  throw error
+}
+
 async function readIfAllowed(): Promise<TimedFix | null> {
   // Asking a browser for a position would raise its permission prompt.
-  if (!(await Location.getForegroundPermissionsAsync()).granted) return null
-  const { coords, mocked, timestamp } = await Location.getCurrentPositionAsync(FRESH_FIX)
+  if ((await foregroundAccess()).foreground !== "granted") return null
+  const { coords, mocked, timestamp } =
+    await Location.getCurrentPositionAsync(FRESH_FIX).catch(noteRefusal)
   return {
     fix: {
       lat: coords.latitude,
@@ -92,7 +107,10 @@ async function readIfAllowed(): Promise<TimedFix | null> {
   }
 }
 
-/** Never throws and never opens a dialog. The system may hand back an old fix: check `takenAt`. */
+/**
+ * Never throws. The only dialog that it can open is a browser's, asking again after an earlier yes.
+ * The system may hand back an old fix: check `takenAt`.
+ */
 export function readOneFix(timeoutMs: number): Promise<TimedFix | null> {
   return withinTime(timeoutMs, readIfAllowed()).catch(() => null)
 }
