@@ -361,3 +361,25 @@ test("in that browser, a later refusal of location shows on Home", async ({ phon
   await page.reload()
   await expect(page.getByText("Set up location")).toBeVisible()
 })
+
+const NEWER_SCRIPT =
+  `AbortSignal.any requestIdleCallback URL.canParse URL.parse Object.groupBy Map.groupBy Array.fromAsync
+  Promise.withResolvers Promise.try Set.prototype.union Set.prototype.difference Iterator.prototype.toArray
+  Blob.prototype.bytes Response.prototype.bytes Element.prototype.checkVisibility`.split(/\s+/)
+
+test("the gate needs nothing that Safari 16.4 or Chrome 111 lacks", async ({ phone, server }) => {
+  const { page } = phone
+  const { worker, rams, site } = await employ(server)
+  await page.addInitScript(NEWER_SCRIPT.map((name) => `delete globalThis.${name}`).join("\n"))
+  await signIn(page, server, worker.email)
+  await expect(siteStatus(page)).toContainText("Not on site")
+  await scan(phone, site.qrToken)
+  await page.getByRole("button", { name: rams.title }).tap()
+  await expect(page.getByText(/^Page 1 of /)).toBeVisible()
+  await button(page, "Back").tap()
+  await confirmEveryItem(page)
+  await drawSignature(page)
+  await button(page, "Submit").tap()
+  await expect(siteStatus(page)).toContainText("On the fire roll call")
+  await checkOutByHand(page)
+})

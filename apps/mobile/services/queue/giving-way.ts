@@ -26,13 +26,18 @@ export async function givingWay<T>(
   for (;;) {
     while (isSendingFromGate(state.getState())) await nextChange(state)
     const attempt = new AbortController()
-    const stop = state.subscribe((now) => isSendingFromGate(now) && attempt.abort())
+    const abort = (): void => attempt.abort()
+    const stop = state.subscribe((now) => isSendingFromGate(now) && abort())
+    // AbortSignal.any needs Safari 17.4 or Chrome 116.
+    cancelled.addEventListener("abort", abort)
+    if (cancelled.aborted) abort()
     try {
-      return await request(AbortSignal.any([attempt.signal, cancelled]))
+      return await request(attempt.signal)
     } catch (error) {
-      if (!attempt.signal.aborted) throw error
+      if (cancelled.aborted || !attempt.signal.aborted) throw error
     } finally {
       stop()
+      cancelled.removeEventListener("abort", abort)
     }
   }
 }
