@@ -362,6 +362,21 @@ test("in that browser, a later refusal of location shows on Home", async ({ phon
   await expect(page.getByText("Set up location")).toBeVisible()
 })
 
+test("a browser that has blocked location says where to allow it", async ({ phone, server }) => {
+  const { page, context } = phone
+  const { worker } = await employ(server)
+  await context.clearPermissions()
+  await context.grantPermissions(["camera"])
+  await signIn(page, server, worker.email)
+  await button(page, "Allow location").tap()
+  await button(page, /^Set up location/).tap()
+  await expect(page.getByText("Allow it in your browser's site settings.")).toBeVisible()
+  await context.grantPermissions(["geolocation"])
+  await button(page, "Allow location").tap()
+  await expect(button(page, "Scan to check in")).toBeVisible()
+  await expect(page.getByText("Set up location")).toHaveCount(0)
+})
+
 const NEWER_SCRIPT =
   `AbortSignal.any requestIdleCallback URL.canParse URL.parse Object.groupBy Map.groupBy Array.fromAsync
   Promise.withResolvers Promise.try Set.prototype.union Set.prototype.difference Iterator.prototype.toArray

@@ -92,6 +92,9 @@ export function LocationPromptScreen({
           tone="info"
           {...prompts()[lacks]}
         >
+          {access.foreground === "denied" && !openAppSettings && (
+            <Notice tone="neutral" title={t("Allow it in your browser's site settings.")} />
+          )}
           {lacks === "background" && !canAsk && (
             <Notice
               tone="neutral"
