@@ -118,6 +118,36 @@ test("pay goes with its receipts, counting from when it was settled", async () =
   expect(await inDump(settled)).toEqual([])
 })
 
+test("a visit that outlives its paid hours can't be paid again", async () => {
+  const { company, admin, worker, site } = await addFirm()
+  const visit = await addVisit(worker, site)
+  const date = londonDate(visit.checkInAt)
+  const dates = { start: date, end: date }
+  const voided = await addHours(company, worker, site, date, false)
+  await admin.post(`/admin/pay-periods/${voided.id}/state`, { state: "void", adminNote: "Wrong." })
+  const paid = await addHours(company, worker, site, date)
+  await apply30Days(admin, "pay", daysOn(31), [2, 0])
+
+  const decisions = [{ attendanceId: visit.id, hours: 8 }]
+  expect(await admin.post("/admin/pay-drafts/send", { ...dates, decisions })).toMatchObject({
+    sent: [],
+    skipped: [{ status: "already_sent" }],
+  })
+  const entered = { ...dates, workerId: worker.id, entries: [] }
+  expect((await admin.send("POST", "/admin/pay-periods", entered)).status).toBe(409)
+
+  expect((await admin.send("GET", `/admin/pay-periods/${paid.id}`)).status).toBe(404)
+  expect((await worker.api.get("/pay-periods?includeVoid=true")).items).toEqual([])
+  expect((await worker.api.get("/me/export")).payPeriods).toEqual([])
+  await apply30Days(admin, "pay", daysOn(31), [0, 0])
+  expect(await inDump([voided.id])).toEqual([])
+  const gone = await apply30Days(admin, "attendance", daysOn(31), [1, 0])
+  expect(gone.filter((row) => row.includes(paid.id))).toEqual([
+    expect.stringMatching(/^pay_periods/),
+  ])
+  expect(await inDump([paid.id])).toEqual([])
+})
+
 test("a visitor who has left goes from roll calls too, and roll calls go with attendance", async () => {
   const { admin, worker, site } = await addFirm()
   const { api: warden } = await linkTo(admin, site, { canSignIn: true })

@@ -32,7 +32,7 @@ export const hoursDraftSchema = payPeriodSchema
       .array(
         payPeriodSchema.pick({ id: true, start: true, end: true, state: true, totalHours: true }),
       )
-      .describe("Already sent, for some of these dates."),
+      .describe("Already sent, for some of these dates, and not yet deleted by retention."),
     status: z.enum(["ready", "held", "already_sent", "no_hours"]),
   })
   .meta({ id: "HoursDraft" })
@@ -80,12 +80,10 @@ async function readVisits(db: Db, ids: string[]): Promise<(VisitToPay & { worker
   return rows.flatMap((row) => row.visits).sort((a, b) => (a.startedAt < b.startedAt ? -1 : 1))
 }
 
-function statusOf({
-  periods,
+function unsentStatus({
   held,
   entries,
-}: Pick<HoursDraft, "periods" | "held" | "entries">): HoursDraft["status"] {
-  if (periods.length > 0) return "already_sent"
+}: Pick<HoursDraft, "held" | "entries">): HoursDraft["status"] {
   if (held.length > 0) return "held"
   return entries.length > 0 ? "ready" : "no_hours"
 }
@@ -112,16 +110,15 @@ export async function* readDrafts(
       const visits = visitsOf(person.workerId).filter(({ date }) => date >= dates.start)
       const earlier = visitsOf(person.workerId).filter(({ date }) => date < dates.start)
       if (visits.length === 0 && !workerIds) return []
-      const draft = {
-        ...draftHours(visits, decidedHours, earlier),
-        periods: periodsOf(person.workerId),
-      }
+      const draft = draftHours(visits, decidedHours, earlier)
+      const sent = periodsOf(person.workerId)
       return {
         ...person,
         ...draft,
         visits,
         totalHours: totalHours(draft.entries),
-        status: statusOf(draft),
+        periods: sent.filter((period) => period.state !== null),
+        status: sent.length > 0 ? "already_sent" : unsentStatus(draft),
       }
     })
   }

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto"
 import type { HoursEntry, PayPeriod } from "@cwc/domain"
-import { and, gte, lte, ne, sql } from "drizzle-orm"
+import { and, gte, lte, sql } from "drizzle-orm"
 import type { Db } from "../db/database"
 import { isAnyOf } from "../db/filters"
 import { hoursEntries, payPeriods, periodSteps } from "../db/schema/pay"
@@ -13,6 +13,7 @@ export interface Dates {
 }
 
 type LoggedPeriod = Pick<PayPeriod, "id" | "workerId" | "start" | "end" | "state" | "totalHours">
+type EmptiedPeriod = Dates & { workerId: string; state: null }
 
 const totalHours = sql`(select round(coalesce(sum(entry.hours), 0)::numeric, 2)
   from hours_entries entry where entry.period_id = pay_periods.id)`.mapWith(Number)
@@ -22,7 +23,7 @@ export function readOverlapping(
   db: Db,
   workerIds: readonly string[],
   dates: Dates,
-): Promise<LoggedPeriod[]> {
+): Promise<(LoggedPeriod | EmptiedPeriod)[]> {
   const { id, workerId, start, end } = payPeriods
   return db
     .select({ id, workerId, start, end, state: periodState, totalHours })
@@ -32,7 +33,7 @@ export function readOverlapping(
         isAnyOf(workerId, workerIds),
         lte(start, dates.end),
         gte(end, dates.start),
-        ne(periodState, "void"),
+        sql`${periodState} is distinct from 'void'`,
       ),
     )
     .orderBy(start)

@@ -46,9 +46,11 @@ const addPeriod = defineRoute({
       await lockPayRecords(db, caller.companyId)
       const [other] = await readOverlapping(db, [workerId], dates)
       if (other) {
+        const taken = `${formatDate(other.start)} to ${formatDate(other.end)}`
+        if (!other.state) throw new Refusal("already_exists", `That worker was paid for ${taken}.`)
         throw new Refusal(
           "already_exists",
-          `That worker already has hours for ${formatDate(other.start)} to ${formatDate(other.end)} (period ${other.id}). Correct that period, or void it first.`,
+          `That worker already has hours for ${taken} (period ${other.id}). Correct that period, or void it first.`,
           other.id,
         )
       }

@@ -1,5 +1,5 @@
 import { type Claim, type PayPeriod, totalHours } from "@cwc/domain"
-import { eq, getTableColumns, inArray } from "drizzle-orm"
+import { and, eq, getTableColumns, inArray, not } from "drizzle-orm"
 import { type Db, onlyRow } from "../db/database"
 import { oneRow, type PageWindow } from "../db/paging"
 import { files } from "../db/schema/files"
@@ -15,6 +15,7 @@ import { sites } from "../db/schema/sites"
 import { fileUrl } from "../files/urls"
 import { groupBy } from "../group-by"
 import { found } from "../http/refusals"
+import { emptiedPeriod } from "./emptied"
 import { claimHistory, periodHistory } from "./timeline"
 
 export type ClaimRecord = Claim & { createdAt: string }
@@ -23,7 +24,7 @@ export async function readPayPeriods(db: Db, window: PageWindow): Promise<PayPer
   const rows = await db
     .select()
     .from(payPeriods)
-    .where(window.where)
+    .where(and(window.where, not(emptiedPeriod)))
     .orderBy(...window.orderBy)
     .limit(window.limit)
   const ids = rows.map((row) => row.id)

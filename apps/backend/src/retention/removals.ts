@@ -51,10 +51,16 @@ export async function removeVisits(db: Db, which: SQL): Promise<string[]> {
   return signed.map(({ fileId }) => fileId)
 }
 
-export async function removePayPeriods(db: Db, which: SQL): Promise<void> {
+/** Leaves only whose they were, and their dates. Gives their ids. */
+export async function emptyPayPeriods(db: Db, which: SQL): Promise<string[]> {
   const ids = await idsOf(db, payPeriods.id, which)
   await db.delete(hoursEntries).where(isAnyOf(hoursEntries.periodId, ids))
   await db.delete(periodSteps).where(isAnyOf(periodSteps.periodId, ids))
+  return ids
+}
+
+export async function removePayPeriods(db: Db, which: SQL): Promise<void> {
+  const ids = await emptyPayPeriods(db, which)
   await db.delete(payPeriods).where(isAnyOf(payPeriods.id, ids))
 }
 

@@ -8,8 +8,11 @@ import { attendance } from "../db/schema/attendance"
 import { files } from "../db/schema/files"
 import { claims, payPeriods } from "../db/schema/pay"
 import { rollCallMarks, rollCallPhones, visitors } from "../db/schema/roll-call"
+import { emptiedPeriod, periodHasVisits } from "../pay/emptied"
+import { periodState } from "../pay/lists"
 import { unsettledClaim, unsettledPeriod } from "../pay/unsettled"
 import {
+  emptyPayPeriods,
   hasPosition,
   removeClaims,
   removePayPeriods,
@@ -99,8 +102,11 @@ export const RETENTION_RULES: Record<RetentionKind, RetentionRule[]> = {
       table: attendance,
       batchedBy: attendance.workerId,
       isExpired: (cutOff) => sql`${endedBefore(cutOff)} and not ${isEvidenceForUnsettledPay}`,
-      remove: async (db, batch) =>
-        removeFiles(db, batch, "signature", await removeVisits(db, batch.which)),
+      async remove(db, batch) {
+        await removeFiles(db, batch, "signature", await removeVisits(db, batch.which))
+        const theirs = eq(payPeriods.workerId, batch.key)
+        await removePayPeriods(db, sql`${theirs} and ${emptiedPeriod} and not ${periodHasVisits}`)
+      },
     },
     {
       records: "rollCallMarks",
@@ -122,11 +128,12 @@ export const RETENTION_RULES: Record<RetentionKind, RetentionRule[]> = {
       records: "payPeriods",
       table: payPeriods,
       batchedBy: payPeriods.workerId,
-      isExpired: (
-        cutOff,
-      ) => sql`not (${unsettledPeriod}) and not exists (select from period_steps step
-        where step.period_id = pay_periods.id and step.at >= ${cutOff})`,
-      remove: (db, { which }) => removePayPeriods(db, which),
+      isExpired: (cutOff) => sql`not (${unsettledPeriod}) and (select max(step.at)
+        from period_steps step where step.period_id = pay_periods.id) < ${cutOff}`,
+      async remove(db, { which }) {
+        await emptyPayPeriods(db, sql`${which} and ${periodState} = 'paid' and ${periodHasVisits}`)
+        await removePayPeriods(db, which)
+      },
     },
     {
       records: "claims",

@@ -103,7 +103,8 @@ function notesCell({ status, held, periods, totalHours: recorded }: Draft): Reac
       {period.totalHours !== recorded && ", which differs from the gate"}
     </p>
   ))
-  return status === "held" ? visits : status === "already_sent" && sent
+  if (status !== "already_sent") return status === "held" && visits
+  return sent.length > 0 ? sent : "Paid. Hours this old are no longer kept."
 }
 
 export function DraftPage(): ReactElement {
