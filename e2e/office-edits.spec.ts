@@ -1,3 +1,4 @@
+import type { Page } from "@playwright/test"
 import { samplePdf } from "../apps/backend/test/support/sample-files"
 import { addStaff } from "../apps/backend/test/support/staff"
 import { addHours } from "../apps/backend/test/support/work-history"
@@ -7,6 +8,7 @@ import {
   expect,
   field,
   fill,
+  newAddress,
   openOffice,
   press,
   rows,
@@ -103,6 +105,104 @@ test("no form undoes what someone else changed while it was open", async ({ page
   })
   await saveAfterWarning("Send to the worker", "replace theirs")
   expect((await admin.get(`/admin/pay-periods/${id}`)).entries[0].hours).toBe(9)
+})
+
+test.describe("a change that lands while a save is on its way", () => {
+  const beforeNextSave = (page: Page, change: () => Promise<unknown>) => {
+    let changed: Promise<unknown>
+    return page.route("/admin/**", async (route) => {
+      if (route.request().method() === "PATCH") await (changed ??= change())
+      await route.continue()
+    })
+  }
+  async function refused(page: Page, button: string, warning: string) {
+    await press(dialog(page), button)
+    await expect(dialog(page)).toContainText(warning)
+  }
+
+  test("stays in a site's lists", async ({ page, server }) => {
+    const { company, wharf } = await arrangeFirm(server)
+    const { admin } = company
+    const path = `/admin/sites/${wharf.id}`
+    const buffer = Buffer.from(await samplePdf())
+    const theirRams = await company.addDocument(buffer)
+    await admin.patch(path, { requiredPpe: [] })
+    await openOffice(page, server, company)
+    await page.goto(`/office/sites/${wharf.id}`)
+
+    await press(page, "Upload a RAMS")
+    await fill(page, { Title: "Roofing" })
+    await field(page, "PDF").setInputFiles({ name: "a.pdf", mimeType: "application/pdf", buffer })
+    await beforeNextSave(page, () => admin.patch(path, { ramsDocIds: [theirRams.id] }))
+    await refused(page, "Upload", "just changed")
+    await submit(page, "Upload")
+    expect((await admin.get(path)).rams).toMatchObject([{ id: theirRams.id }, { title: "Roofing" }])
+
+    await press(page, "Edit the details")
+    await field(page, "Hard hat").check()
+    await beforeNextSave(page, () => admin.patch(path, { requiredPpe: ["gloves"] }))
+    await refused(page, "Save", "just changed")
+    await refused(page, "Save", "with yours")
+    await submit(page, "Save")
+    expect((await admin.get(path)).requiredPpe.sort()).toEqual(["gloves", "hard_hat"])
+  })
+
+  test("stays in a worker's hours", async ({ page, server }) => {
+    const { company, ada, wharf } = await arrangeFirm(server)
+    const { id } = await addHours(company, ada, wharf, "2026-07-14", false)
+    const path = `/admin/pay-periods/${id}`
+    await openOffice(page, server, company)
+    await page.goto(`/office/pay/hours/${id}`)
+    await press(page, "Correct the hours")
+    await field(page, "Hours").first().fill("9")
+    const entries = [{ date: "2026-07-14", siteId: wharf.id, hours: 4 }]
+    await beforeNextSave(page, () => company.admin.patch(path, { entries }))
+    await refused(page, "Send to the worker", "just changed")
+    await refused(page, "Send to the worker", "replace theirs")
+    expect((await company.admin.get(path)).entries).toMatchObject(entries)
+  })
+
+  test("stays on a worker, a member of staff and a warden's link", async ({ page, server }) => {
+    const { company, ada, wharf } = await arrangeFirm(server)
+    const { admin } = company
+    const links = `/admin/sites/${wharf.id}/roll-call-links`
+    const link = await admin.post(links, { label: "Gate", canSignIn: true })
+    const pat = await admin.post("/admin/staff", {
+      fullName: "Pat Demo",
+      email: newAddress(),
+      role: "owner",
+    })
+    await openOffice(page, server, company)
+
+    await page.goto(`/office/people/${ada.id}`)
+    await press(page, "Edit")
+    const worker = `/admin/workers/${ada.id}`
+    await beforeNextSave(page, () => admin.patch(worker, { requiredCertTypes: ["IPAF"] }))
+    await submit(page, "Save", { Trade: "Roofer" })
+
+    await page.goto("/office/company")
+    await press(rows(page, "Staff").filter({ hasText: "Pat Demo" }), "Edit")
+    await beforeNextSave(page, () => admin.patch(`/admin/staff/${pat.id}`, { role: "payroll" }))
+    await submit(page, "Save", { "Full name": "Pat Sample" })
+
+    await page.goto(`/office/sites/${wharf.id}/wardens`)
+    await press(page, "Edit")
+    await beforeNextSave(page, () => admin.patch(`${links}/${link.id}`, { canSignIn: false }))
+    await submit(page, "Save", { "Whose link is it?": "North gate" })
+    await expect(rows(page, "Warden links")).toContainText(["North gate"])
+    await press(page, "Edit")
+    await submit(page, "Save")
+
+    expect([
+      await admin.get(worker),
+      (await admin.get("/admin/staff")).items.find(({ id }: any) => id === pat.id),
+      ...(await admin.get(links)).items,
+    ]).toMatchObject([
+      { trade: "Roofer", requiredCertTypes: ["IPAF"] },
+      { fullName: "Pat Sample", role: "payroll" },
+      { label: "North gate", canSignIn: false },
+    ])
+  })
 })
 
 test("a new first day of the draft moves its last day too", async ({ page, server }) => {

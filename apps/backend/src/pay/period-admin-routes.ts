@@ -67,13 +67,26 @@ const correctHours = defineRoute({
   operationId: "correctHours",
   summary: "Replace the hours of a period that is awaiting or disputed",
   params: idParams,
-  body: z.object({ entries: entryListSchema, adminNote: adminNoteSchema.nullish() }),
+  body: z.object({
+    entries: entryListSchema,
+    adminNote: adminNoteSchema.nullish(),
+    expectedRevision: z
+      .int()
+      .optional()
+      .describe("As last read. If it has risen since, the answer is 409."),
+  }),
   response: payPeriodSchema,
-  handle: ({ caller, params, body: { entries, adminNote }, transact }) =>
+  handle: ({ caller, params, body: { entries, adminNote, expectedRevision }, transact }) =>
     transact(async (db) => {
       const last = await holdLastStep(db, params.id)
       if (last.state !== "awaiting" && last.state !== "disputed") {
         throw new Refusal("wrong_state", `Those hours are ${last.state}, so they can't be changed.`)
+      }
+      if (expectedRevision !== undefined && expectedRevision !== last.revision) {
+        throw new Refusal(
+          "wrong_state",
+          "Not saved: someone has just changed these hours. Try again.",
+        )
       }
       const before = await readPayPeriod(db, params.id)
       await requirePossibleHours(db, before, entries)

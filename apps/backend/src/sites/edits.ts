@@ -80,6 +80,18 @@ async function lockSite(db: Db, siteId: string): Promise<typeof sites.$inferSele
   return found(await db.select().from(sites).where(eq(sites.id, siteId)).for("no key update"))
 }
 
+/** Refuses an edit that was worked out from values which the site no longer has. */
+export async function requireUnchanged(
+  db: Db,
+  siteId: string,
+  expected: Record<string, unknown>,
+): Promise<void> {
+  await lockSite(db, siteId)
+  const site = await readAdminSite(db, siteId)
+  if (!isDeepStrictEqual(site, { ...site, ...expected }))
+    throw new Refusal("wrong_state", "Not saved: someone has just changed this site. Try again.")
+}
+
 export async function issueGateCode(db: Db, site: SiteKey): Promise<void> {
   await lockSite(db, site.siteId)
   await db

@@ -9,6 +9,7 @@ import {
   siteSchema,
 } from "@cwc/domain"
 import { and, eq, inArray, isNull, or } from "drizzle-orm"
+import * as z from "zod"
 import { logAccess } from "../access-log/log-access"
 import type { Db } from "../db/database"
 import { newestFirst, pageQuerySchema, toPage } from "../db/paging"
@@ -16,7 +17,7 @@ import { attendance } from "../db/schema/attendance"
 import { sites, siteWorkers } from "../db/schema/sites"
 import type { NamedCaller } from "../http/callers"
 import { defineRoute, idParams } from "../http/route"
-import { changeCrew, changeSite, createSite, issueGateCode } from "./edits"
+import { changeCrew, changeSite, createSite, issueGateCode, requireUnchanged } from "./edits"
 import { gatePoster } from "./poster"
 import { readAdminSite, readAdminSites, readSites } from "./records"
 
@@ -116,10 +117,16 @@ const editSite = defineRoute({
   summary: "Change a site. A list replaces the old one; new agreement text is a new version",
   params: idParams,
   bodyLimit: MEGABYTE,
-  body: siteChangesSchema,
+  body: siteChangesSchema.safeExtend({
+    expected: z
+      .partialRecord(siteChangesSchema.keyof(), z.unknown())
+      .optional()
+      .describe("Fields as they were last read. If any has changed since, the answer is 409."),
+  }),
   response: adminSiteSchema,
-  handle: ({ caller, params: { id: siteId }, body, transact }) =>
+  handle: ({ caller, params: { id: siteId }, body: { expected, ...body }, transact }) =>
     transact(async (db) => {
+      if (expected) await requireUnchanged(db, siteId, expected)
       const moved = await changeSite(db, { companyId: caller.companyId, siteId }, body)
       return showToStaff(db, caller, siteId, moved)
     }),

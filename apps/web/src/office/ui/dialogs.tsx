@@ -66,8 +66,8 @@ export function DialogForm<Input extends FieldValues, Output extends FieldValues
   ...form
 }: FormDialogProps<Input, Output, Result> & { close: () => void }): ReactElement {
   const [shown, setShown] = useState<ReactNode>()
-  async function submit(values: Output): Promise<Result> {
-    const result = await onSubmit(values)
+  async function submit(values: Output, changes: Partial<Output>): Promise<Result> {
+    const result = await onSubmit(values, changes)
     if (outcome) setShown(outcome(result))
     else close()
     return result

@@ -44,7 +44,8 @@ export interface FormProps<Input extends FieldValues, Output, Result> {
   /** For an edit: reads `values` afresh before saving, so that nobody's change is undone unseen. */
   reread?: () => Promise<NoInfer<Input>>
   submitLabel: string
-  onSubmit: (values: Output) => Promise<Result>
+  /** `changes` leaves out the fields that are still as `reread` found them. */
+  onSubmit: (values: Output, changes: Partial<Output>) => Promise<Result>
   done?: string | ((result: Result) => string)
   /** The field that the server's refusals are about, once the schema has passed the rest. */
   refusedField?: NoInfer<Path<Input>>
@@ -68,7 +69,11 @@ export function Form<Input extends FieldValues, Output extends FieldValues, Resu
   async function submitUnlessChanged(values: Output): Promise<Result> {
     const [start, theirs] = [lastRead.current, await props.reread?.()]
     const mine = form.getValues()
-    if (!theirs || isSame(theirs, start) || isSame(theirs, mine)) return props.onSubmit(values)
+    if (!theirs || isSame(theirs, start) || isSame(theirs, mine)) {
+      const changes: Partial<Output> = { ...values }
+      for (const name in theirs) if (isSame(mine[name], theirs[name])) delete changes[name]
+      return props.onSubmit(values, changes)
+    }
     const { merged, hasClash } = mergeEdits(start, mine, theirs)
     lastRead.current = theirs
     form.reset(merged, { keepDefaultValues: true })

@@ -35,7 +35,7 @@ function memberActions(shown: StaffMember): ReactElement {
         }
         submitLabel="Save"
         done="Saved."
-        onSubmit={({ access, ...member }) =>
+        onSubmit={(_, { access, ...member }) =>
           api.PATCH("/admin/staff/{id}", { ...byId(id), body: { ...member, ...access } })
         }
       >

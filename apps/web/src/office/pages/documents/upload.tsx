@@ -45,7 +45,7 @@ export function UploadDocument({ ramsFor }: { ramsFor?: string }): ReactElement 
       const { ramsDocIds } = await answerOf(api.GET("/admin/sites/{id}", byId(body.siteId)))
       await api.PATCH("/admin/sites/{id}", {
         ...byId(body.siteId),
-        body: { ramsDocIds: [...ramsDocIds, id] },
+        body: { ramsDocIds: [...ramsDocIds, id], expected: { ramsDocIds } },
       })
     }
     if (!ramsFor) await navigate(`/documents/${id}`)

@@ -5,7 +5,7 @@ import {
   type HoursEntry,
   hoursEntrySchema,
 } from "@cwc/domain"
-import type { ReactElement } from "react"
+import { type ReactElement, useRef } from "react"
 import * as z from "zod"
 import { answerOf, api, byId, type Schemas } from "../../api/client"
 import { readRecord } from "../../api/queries"
@@ -85,6 +85,13 @@ export function CorrectHours({ period }: { period: Period }): ReactElement {
     adminNote: "",
   })
 
+  const lastRevision = useRef(period.revision)
+  async function reread(): Promise<z.input<typeof schema>> {
+    const held = await readRecord("/admin/pay-periods/{id}", { path: { id: period.id } })
+    lastRevision.current = held.revision
+    return valuesOf(held)
+  }
+
   async function save({ entries: typed, adminNote }: z.output<typeof schema>): Promise<void> {
     // A field shows whole minutes, so an entry that was left alone keeps its exact hours.
     const entries = typed.map(
@@ -97,6 +104,7 @@ export function CorrectHours({ period }: { period: Period }): ReactElement {
       const body = {
         entries: entries.map((entry) => hoursEntrySchema.parse(entry)),
         adminNote: isDisputed ? undefined : adminNote,
+        expectedRevision: lastRevision.current,
       }
       await api.PATCH("/admin/pay-periods/{id}", { ...byId(period.id), body })
     }
@@ -113,9 +121,7 @@ export function CorrectHours({ period }: { period: Period }): ReactElement {
       weight="main"
       schema={schema}
       values={valuesOf(period)}
-      reread={() =>
-        readRecord("/admin/pay-periods/{id}", { path: { id: period.id } }).then(valuesOf)
-      }
+      reread={reread}
       submitLabel="Send to the worker"
       onSubmit={save}
       done="Sent to the worker to confirm."

@@ -34,7 +34,7 @@ function valuesOf({
 }
 
 function EditWorker({ worker }: { worker: Person }): ReactElement {
-  const { id, fullName, email } = worker
+  const { id, fullName } = worker
   return (
     <FormButton
       label="Edit"
@@ -45,12 +45,7 @@ function EditWorker({ worker }: { worker: Person }): ReactElement {
       submitLabel="Save"
       refusedField="email"
       done="Saved."
-      onSubmit={(details) =>
-        api.PATCH("/admin/workers/{id}", {
-          ...byId(id),
-          body: { ...details, email: details.email === email ? undefined : details.email },
-        })
-      }
+      onSubmit={(_, body) => api.PATCH("/admin/workers/{id}", { ...byId(id), body })}
     >
       <WorkerFields isAddressFixed={worker.invitationState === "signed_in"} />
     </FormButton>

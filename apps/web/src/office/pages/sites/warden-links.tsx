@@ -91,9 +91,10 @@ function linkActions(link: WardenLink): ReactElement {
         }}
         submitLabel="Save"
         done="Saved."
-        onSubmit={(body) =>
-          api.PATCH("/admin/sites/{id}/roll-call-links/{linkId}", { params, body })
-        }
+        onSubmit={async (_, body) => {
+          if (Object.keys(body).length === 0) return
+          await api.PATCH("/admin/sites/{id}/roll-call-links/{linkId}", { params, body })
+        }}
       >
         <LinkFields />
       </FormButton>
