@@ -44,7 +44,8 @@ export async function readLines(
           .where(eq(accessLogWorkers.workerId, workerId)),
       )
     : undefined
-  // Filtering and ordering by day lets the index stop the grouping once the page is full.
+  // Filtering by company and day lets their index stop the grouping once the page is full.
+  const isOwnCompany = eq(accessLog.companyId, reader.companyId)
   const isUpToCursor = query.cursor && lte(day, sql`${query.cursor[0]}::date + 1`)
   const lines = await db
     .select({
@@ -61,7 +62,7 @@ export async function readLines(
       entryIds,
     })
     .from(accessLog)
-    .where(and(isAboutWorker, isUpToCursor))
+    .where(and(isOwnCompany, isAboutWorker, isUpToCursor))
     .groupBy(day, actorId, actorName, issuedBy, role, action, eachChangeApart)
     .having(page.where)
     .orderBy(desc(day), ...page.orderBy)
