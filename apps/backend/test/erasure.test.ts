@@ -149,6 +149,20 @@ test("a faulty request to keep records erases nothing", async () => {
   expect((await admin.get(path)).erasedAt).toBeNull()
 })
 
+test("erasing again can move the end date, but not keep records that have gone", async () => {
+  const path = `/admin/workers/${(await company.inviteWorker()).id}`
+  await admin.post(`${path}/deactivate`)
+  const keep = { records: ["safety"], reason: "Insurance.", until: "2090-01-01" }
+  await admin.post(`${path}/erase`, { keep: { ...keep, until: "2080-01-01" } })
+  await admin.post(`${path}/erase`, { keep })
+
+  for (const records of [["pay"], ["safety", "pay"]]) {
+    const { status } = await admin.send("POST", `${path}/erase`, { keep: { ...keep, records } })
+    expect(status).toBe(409)
+  }
+  expect((await admin.get(path)).kept).toEqual(keep)
+})
+
 test("owners are mailed once about a request, and the worker once about its cancellation", async () => {
   const firm = await server.addCompany()
   await firm.admin.post("/admin/staff", {

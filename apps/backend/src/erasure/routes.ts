@@ -61,6 +61,8 @@ const eraseWorker = defineRoute({
       if (obstacles.length > 0) {
         throw new Refusal("wrong_state", obstacles.map(({ message }) => message).join(" "))
       }
+      const gone = keep?.records.find((records) => worker.kept?.records.includes(records) === false)
+      if (gone) throw new Refusal("wrong_state", `Their ${gone} records have already been erased.`)
 
       const languages = await languagesReadBy(db, id)
       if (keep) await asSystem(db, caller, () => eraseAllBut(db, id, keep))
