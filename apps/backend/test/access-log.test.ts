@@ -78,6 +78,26 @@ test("a repeated read is written once an hour, a new worker at once, and every c
   expect(actions.sort()).toEqual(["hours.change", "hours.change", "roll_call.read"])
 })
 
+test("a request that leaves a profile as it was is logged as a read, not a change", async () => {
+  const company = await server.addCompany()
+  const { id, email } = await company.inviteWorker()
+  const olive = await addStaff(server, company)
+  const path = `/admin/workers/${id}`
+  for (const request of [
+    () => olive.api.patch(path, { email, trade: "Joiner", requiredCertTypes: ["CSCS"] }),
+    () => olive.api.patch(path, { email: `new.${email}` }),
+    () => olive.api.post(`${path}/deactivate`),
+    () => olive.api.post(`${path}/reactivate`),
+  ]) {
+    await request()
+    await request()
+  }
+
+  const { items } = await company.admin.get(`/admin/access-log?workerId=${id}`)
+  const kinds = items.filter(({ actorId }) => actorId === olive.id).map(({ kind }) => kind)
+  expect(kinds.sort()).toEqual(["change", "change", "change", "change", "read"])
+})
+
 test("a read whose transaction failed does not hide the next one", async () => {
   const company = await companyWithReader()
   const worker = await company.addWorker()

@@ -14,13 +14,13 @@ const deactivateWorker = defineRoute({
   response: workerRecordSchema,
   handle: ({ caller, params, transact }) =>
     transact(async (db) => {
-      await lockWorker(db, params.id)
+      const { active } = await lockWorker(db, params.id)
       await db
         .update(workers)
         .set({ deactivatedAt: sql`now()` })
         .where(and(eq(workers.id, params.id), isNull(workers.deactivatedAt)))
       await db.delete(workerTokens).where(eq(workerTokens.workerId, params.id))
-      await logAccess(db, caller, "profile.change", [params.id])
+      await logAccess(db, caller, active ? "profile.change" : "profile.read", [params.id])
       return readWorker(db, params.id)
     }),
 })
@@ -35,9 +35,9 @@ const reactivateWorker = defineRoute({
   response: workerRecordSchema,
   handle: ({ caller, params, transact }) =>
     transact(async (db) => {
-      await lockWorker(db, params.id)
+      const { active } = await lockWorker(db, params.id)
       await db.update(workers).set({ deactivatedAt: null }).where(eq(workers.id, params.id))
-      await logAccess(db, caller, "profile.change", [params.id])
+      await logAccess(db, caller, active ? "profile.read" : "profile.change", [params.id])
       return readWorker(db, params.id)
     }),
 })

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from "node:util"
 import { newWorkerSchema, pageSchema, STAFF_ROLES } from "@cwc/domain"
 import { and, asc, count, eq, type SQL, sql } from "drizzle-orm"
 import * as z from "zod"
@@ -123,12 +124,13 @@ const editWorker = defineRoute({
       if (active !== undefined && active !== worker.active) {
         throw new Refusal("invalid", "Use /deactivate or /reactivate to change a worker's access.")
       }
-      if (email && email !== worker.email) {
-        await correctAddress(db, caller, services, { ...worker, ...changes }, email)
-      }
-      if (Object.keys(changes).length > 0)
-        await db.update(workers).set(changes).where(eq(workers.id, id))
-      await logAccess(db, caller, "profile.change", [id])
+      const edited = { ...worker, ...changes }
+      const hasNewAddress = email && email !== worker.email
+      const hasNewDetails = !isDeepStrictEqual(edited, worker)
+      if (hasNewAddress) await correctAddress(db, caller, services, edited, email)
+      if (hasNewDetails) await db.update(workers).set(changes).where(eq(workers.id, id))
+      const action = hasNewAddress || hasNewDetails ? "profile.change" : "profile.read"
+      await logAccess(db, caller, action, [id])
       return readWorker(db, id)
     }),
 })
