@@ -9,7 +9,9 @@ const companyLineSchema = accessLogLineSchema
     actorId: idSchema.describe("The person, key or link. It stays the same if they are renamed."),
     workers: z
       .array(z.object({ id: idSchema, fullName: z.string() }))
-      .describe(`Up to ${NAMES_PER_LINE} of the workers concerned. Erased workers are left out.`),
+      .describe(
+        `Up to ${NAMES_PER_LINE} of the workers concerned. Anyone wholly erased is left out.`,
+      ),
     hasMoreWorkers: z.boolean(),
   })
   .meta({ id: "CompanyAccessLogLine" })
