@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto"
 import type { Page } from "@playwright/test"
 import { samplePdf } from "../apps/backend/test/support/sample-files"
 import { addStaff } from "../apps/backend/test/support/staff"
@@ -12,6 +13,7 @@ import {
   openOffice,
   press,
   rows,
+  savedText,
   submit,
   test,
 } from "./support/office"
@@ -235,4 +237,23 @@ test("payroll enters hours for a worker with no visit", async ({ page, server })
       entries: [{ date: "2026-07-15", siteId: yard.id, hours: 7.5 }],
     },
   ])
+})
+
+test("hours confirmed while the payroll file is being saved are marked paid with it", async ({
+  page,
+  server,
+}) => {
+  const { company, ada, bo, wharf } = await arrangeFirm(server)
+  async function confirmHours(worker: any) {
+    const { id } = await addHours(company, worker, wharf, "2026-07-14", false)
+    await worker.api.post(`/pay-periods/${id}/confirm`, { clientId: randomUUID(), revision: 1 })
+  }
+  await confirmHours(ada)
+  await openOffice(page, server, company, { role: "payroll" })
+  await page.goto("/office/pay/hours")
+  await page.route(/format=csv/, (route) => confirmHours(bo).then(() => route.continue()))
+  expect(await savedText(page, "Save CSV for payroll")).toContain(bo.id)
+  await press(page, "Mark many paid")
+  await submit(page, "Mark as paid")
+  expect((await company.admin.get("/admin/pay-periods?payable=true")).items).toEqual([])
 })

@@ -6,6 +6,7 @@ import type { Named } from "../workers/named-records"
 
 interface Sheet<Row> {
   filename: string
+  /** The record's id comes last, where the office reads it to tick what was paid. */
   columns: CsvColumns<Row>
 }
 

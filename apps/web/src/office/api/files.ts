@@ -3,17 +3,19 @@ import { sendRequest } from "./client"
 import { addressOf, type ParamsOf, type ReadPath } from "./queries"
 
 /** Files need the bearer token, so a plain link can't fetch them. */
-export async function saveFile(address: string, name?: string): Promise<void> {
+export async function saveFile(address: string, name?: string): Promise<Blob> {
   const response = await sendRequest(new Request(address))
+  const file = await response.blob()
   const link = document.createElement("a")
-  link.href = URL.createObjectURL(await response.blob())
+  link.href = URL.createObjectURL(file)
   link.download =
     name ?? /filename="(.+)"/.exec(response.headers.get("content-disposition") ?? "")?.[1] ?? ""
   link.click()
   setTimeout(() => URL.revokeObjectURL(link.href), MINUTE_MS)
+  return file
 }
 
-export function saveAnswer<P extends ReadPath>(path: P, params: ParamsOf<P>): Promise<void> {
+export function saveAnswer<P extends ReadPath>(path: P, params: ParamsOf<P>): Promise<Blob> {
   return saveFile(addressOf(path, params))
 }
 

@@ -40,7 +40,7 @@ export function ClaimsPage(): ReactElement {
       `${claim.fullName}, ${formatDate(claim.date)}: ${formatPence(claim.amountPence)}`,
     ])
   }
-  const saveCsv = (state: typeof query.state): Promise<void> =>
+  const saveCsv = (state: typeof query.state): Promise<Blob> =>
     saveAnswer("/admin/claims", { query: { ...query, state, format: "csv" } })
   return (
     <PayScreen

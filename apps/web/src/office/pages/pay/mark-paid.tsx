@@ -25,6 +25,8 @@ interface MarkPaidProps {
   whenNone: string
 }
 
+const ID_IN_LAST_COLUMN = /[\da-f-]{36}(?=\r\n)/g
+
 const savedIdsKey = (route: string): string => `cwc.office.last-payroll-file:${route}`
 
 function Payable({
@@ -93,11 +95,12 @@ function Payable({
 export function PayrollButtons({
   savePayable,
   ...props
-}: MarkPaidProps & { savePayable: () => Promise<void> }): ReactElement {
+}: MarkPaidProps & { savePayable: () => Promise<Blob> }): ReactElement {
   async function save(): Promise<number> {
-    const ids = (await props.readPayable()).map(([id]) => id)
-    if (ids.length === 0) throw new Error(props.whenNone)
-    await savePayable()
+    if ((await props.readPayable()).length === 0) throw new Error(props.whenNone)
+    const file = await savePayable()
+    // From the file itself, since more can have become payable while it was being fetched.
+    const ids = (await file.text()).match(ID_IN_LAST_COLUMN) ?? []
     localStorage.setItem(savedIdsKey(props.route), ids.join())
     return ids.length
   }

@@ -32,7 +32,7 @@ export function PeriodsPage(): ReactElement {
       `${period.fullName}, ${formatDates(period)}: ${formatHours(period.totalHours)}${period.state === "awaiting" ? " (a leaver, not confirmed)" : ""}`,
     ])
   }
-  const saveCsv = (filters: typeof query): Promise<void> =>
+  const saveCsv = (filters: typeof query): Promise<Blob> =>
     saveAnswer("/admin/pay-periods", { query: { ...filters, format: "csv" } })
   return (
     <PayScreen
