@@ -1,6 +1,6 @@
 import { randomBytes, randomUUID } from "node:crypto"
 import { PDF } from "@libpdf/core"
-import sharp from "sharp"
+import sharp, { type Sharp } from "sharp"
 import { afterAll, expect, test } from "vitest"
 import { form } from "./support/api"
 import { samplePdf } from "./support/sample-files"
@@ -61,6 +61,16 @@ test("a 48-megapixel progressive JPEG is refused from its header, and a small on
   jpeg.writeUInt16BE(6000, frameHeader + 5)
   jpeg.writeUInt16BE(8000, frameHeader + 7)
   expect((await sendReceipt(jpeg)).body.error?.message).toMatch(/progressive.* 25 megapixel/)
+})
+
+test("a large photo is kept upright at four megapixels, and a long receipt keeps its width", async () => {
+  const keptSize = async (sent: Sharp) => {
+    const url = await worker.upload("receipt", await sent.jpeg().toBuffer())
+    const { width, height } = await sharp(await worker.api.get(url)).metadata()
+    return [width, height]
+  }
+  expect(await keptSize(picture(4000, 3000).withMetadata({ orientation: 6 }))).toEqual([1732, 2309])
+  expect(await keptSize(picture(600, 6000))).toEqual([600, 6000])
 })
 
 test("a see-through picture is put on white, so that it shows on any background", async () => {

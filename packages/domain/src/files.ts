@@ -29,6 +29,15 @@ export const FILE_RULES: Record<FilePurpose, FileRule> = {
   document: { noun: "document", maxBytes: 25 * MEGABYTE, types: ["application/pdf"] },
 }
 
+/** The width at which a photo is kept. By area, so that a long till receipt stays legible. */
+export function keptWidth(
+  { width, height }: { width: number; height: number },
+  maxPixels = 4_000_000,
+): number {
+  const scale = Math.min(1, Math.sqrt(maxPixels / (width * height)))
+  return Math.max(1, Math.floor(width * scale))
+}
+
 const FORMATS: Record<FileType, { name: string; opensWith: string }> = {
   "image/png": { name: "PNG", opensWith: "\x89PNG\r\n\x1a\n" },
   "image/jpeg": { name: "JPEG", opensWith: "\xff\xd8\xff" },

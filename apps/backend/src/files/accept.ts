@@ -1,4 +1,11 @@
-import { FILE_RULES, type FilePurpose, type FileType, inspectFile, phrase } from "@cwc/domain"
+import {
+  FILE_RULES,
+  type FilePurpose,
+  type FileType,
+  inspectFile,
+  keptWidth,
+  phrase,
+} from "@cwc/domain"
 import pLimit from "p-limit"
 import sharp, { type Metadata } from "sharp"
 import { Refusal } from "../http/refusals"
@@ -49,7 +56,10 @@ async function reEncode(purpose: FilePurpose, type: FileType, sent: Buffer): Pro
     throw new Refusal("bad_file", phrase(`That ${noun} is damaged or cut short.`))
   }
   const image = sharp(sent, { limitInputPixels: false, autoOrient: true, failOn: "error" })
-  requireSmallEnough(purpose, await image.metadata().catch(refuseAsDamaged))
+  const header = await image.metadata().catch(refuseAsDamaged)
+  requireSmallEnough(purpose, header)
+  // As the app does. Every check-in's commit waits behind the bytes that a photo writes.
+  image.resize({ width: keptWidth(header.autoOrient) })
   // Dark print on a see-through ground would vanish in dark mode.
   if (purpose !== "signature") image.flatten({ background: "white" })
   // Optimised coding would hold the whole picture in memory, to save a few per cent.

@@ -1,9 +1,8 @@
+import { keptWidth } from "@cwc/domain"
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator"
 import { discardPickerCopy, readPickerCopy } from "./picker-cache"
 
-/** By area, so that a long till receipt stays legible. Even pure noise then fits the size limit. */
-const MAX_PIXELS = 4_000_000
-/** At four bytes a pixel, a PNG of this many fits it too. */
+/** At four bytes a pixel, a PNG of this many fits the size limit. */
 const MAX_PNG_PIXELS = 2_500_000
 const JPEG_QUALITY = 0.7
 
@@ -15,10 +14,10 @@ export async function redrawPhoto(
   const isPng = type === "image/png"
   const context = ImageManipulator.manipulate(uri)
   let image = await context.renderAsync()
-  const scale = Math.sqrt((isPng ? MAX_PNG_PIXELS : MAX_PIXELS) / (image.width * image.height))
-  if (scale < 1) {
+  const width = isPng ? keptWidth(image, MAX_PNG_PIXELS) : keptWidth(image)
+  if (width < image.width) {
     const fullSize = image
-    image = await context.resize({ width: Math.floor(fullSize.width * scale) }).renderAsync()
+    image = await context.resize({ width }).renderAsync()
     fullSize.release()
   }
   const saved = await image.saveAsync(
