@@ -2,6 +2,7 @@ import { afterAll, expect, test } from "vitest"
 import { checkIn, checkOut, hoursAgo, slowClock } from "./support/check-in"
 import { gateEntry, holdDrill, linkTo, namesIn } from "./support/roll-call"
 import { startTestServer } from "./support/test-server"
+import { atTime } from "./support/time-travel"
 
 const server = await startTestServer()
 afterAll(() => server.stop())
@@ -148,4 +149,22 @@ test("finished roll calls come newest first, a page at a time", async () => {
     cursor = page.nextCursor
   } while (cursor)
   expect(pages).toEqual([ids.slice(0, 2), ids.slice(2, 4), ids.slice(4)])
+})
+
+test("a day after leaving the crew, a worker can't be signed in here and so out of another site", async () => {
+  const { worker, gate, path } = await openGate()
+  const elsewhere = await company.addSite([worker])
+  await admin.post(`${path}/crew`, { remove: [worker.id] })
+  await checkIn(worker, elsewhere)
+  const signIn = (details = {}) =>
+    gate.send("POST", "/roll-call/arrivals", gateEntry({ workerId: worker.id, ...details }))
+  const whileStillListed = hoursAgo(-23)
+
+  await atTime(hoursAgo(-25), async () => {
+    expect((await signIn()).status).toBe(404)
+    expect((await admin.get(`/admin/sites/${elsewhere.id}/roll-call`)).onSite).toHaveLength(1)
+    expect((await signIn({ at: whileStillListed })).status).toBe(200)
+    await gate.post("/roll-call/departures", gateEntry({ workerId: worker.id }))
+    expect((await gate.get("/roll-call/list")).onSite).toEqual([])
+  })
 })

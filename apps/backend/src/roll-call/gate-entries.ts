@@ -12,6 +12,7 @@ import { Refusal } from "../http/refusals"
 import { readOwnLink } from "../http/warden-links"
 import type { Services } from "../services"
 import { siteNameOf } from "../sites/records"
+import { inCrewLately } from "./people"
 
 interface GateContext<Body> {
   caller: NamedCaller
@@ -35,6 +36,7 @@ export type Entered = { workerId: string } | { visitorId: string }
 async function admit(
   context: GateContext<ArrivalRequest | DepartureRequest>,
   siteId: string,
+  direction: "in" | "out",
 ): Promise<Entry> {
   const { caller, body, transact, request } = context
   const at = trueTime(body.at, phoneClockOf(request))
@@ -44,7 +46,12 @@ async function admit(
       throw new Refusal("forbidden", "This link can't sign people in or out. Ask the site manager.")
     }
     if (!body.workerId) return
-    const assigned = and(eq(siteWorkers.siteId, siteId), eq(siteWorkers.workerId, body.workerId))
+    const assigned = and(
+      eq(siteWorkers.siteId, siteId),
+      eq(siteWorkers.workerId, body.workerId),
+      // An arrival closes their visit elsewhere, which a site that they have left must not do.
+      direction === "in" ? inCrewLately({ from: at.at }) : undefined,
+    )
     const notErased = and(eq(workers.id, body.workerId), isNull(workers.erasedAt))
     if (!(await db.$count(siteWorkers, assigned)) || !(await db.$count(workers, notErased))) {
       throw new Refusal("not_found", "That worker isn't in this site's crew.")
@@ -59,7 +66,7 @@ export async function enterArrival(
   context: GateContext<ArrivalRequest>,
   siteId: string,
 ): Promise<Entered> {
-  const entry = await admit(context, siteId)
+  const entry = await admit(context, siteId, "in")
   const { clientId: id, workerId, visitor } = context.body
   if (workerId) await context.services.enteredVisits.arrive({ ...entry, workerId })
   if (visitor) {
@@ -74,7 +81,7 @@ export async function enterDeparture(
   context: GateContext<DepartureRequest>,
   siteId: string,
 ): Promise<Entered> {
-  const entry = await admit(context, siteId)
+  const entry = await admit(context, siteId, "out")
   const { workerId, visitorId = "" } = context.body
   if (workerId) {
     await context.services.enteredVisits.depart({ ...entry, workerId })

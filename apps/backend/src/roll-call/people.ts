@@ -28,13 +28,16 @@ async function readWorkers(db: Db, wanted: SQL): Promise<Worker[]> {
   return onlyRow(await db.select({ workerRows }).from(workers).where(listed)).workerRows
 }
 
-function assignedTo(db: Db, siteId: string, period: ListPeriod): SQL {
+export function inCrewLately(period: ListPeriod): SQL | undefined {
   const { withdrawnAt } = siteWorkers
-  const lately = or(isNull(withdrawnAt), gt(withdrawnAt, cutOffOf(period)))
+  return or(isNull(withdrawnAt), gt(withdrawnAt, cutOffOf(period)))
+}
+
+function assignedTo(db: Db, siteId: string, period: ListPeriod): SQL {
   const ids = db
     .select({ id: siteWorkers.workerId })
     .from(siteWorkers)
-    .where(and(eq(siteWorkers.siteId, siteId), lately))
+    .where(and(eq(siteWorkers.siteId, siteId), inCrewLately(period)))
   // "is true" keeps this from being planned as a join.
   return sql`(${workers.id} in ${ids}) is true`
 }
