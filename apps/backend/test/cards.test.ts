@@ -2,6 +2,7 @@ import { DAY_MS, londonDate } from "@cwc/domain"
 import { afterAll, expect, test } from "vitest"
 import { certifications } from "../src/db/schema/certifications"
 import { certificationRequest } from "./support/records"
+import { keyFor } from "./support/roll-call"
 import { startTestServer } from "./support/test-server"
 
 const server = await startTestServer()
@@ -42,6 +43,16 @@ test("a worker removes their own card, and can neither alter it nor touch a coll
   const { body } = await remove(worker)
   expect((await remove(worker)).body).toEqual({ ...body, removedAt: expect.any(String) })
   expect(await cardsOf(worker)).toEqual([])
+})
+
+test("a removed card's photo is closed to the site manager", async () => {
+  const worker = await company.addWorker()
+  const site = await company.addSite([worker])
+  const manager = await keyFor(server, company.admin, "site_manager", [site.id])
+  const { id, photoUrl } = await addCard(worker)
+  expect((await manager.send("GET", photoUrl)).status).toBe(200)
+  await worker.api.post(`/certifications/${id}/remove`)
+  expect((await manager.send("GET", photoUrl)).status).toBe(404)
 })
 
 test('a "CSCS card" meets a requirement for "CSCS"', async () => {

@@ -18,10 +18,12 @@ const citedIn = (table: string, columns: string): SQL =>
 export const repairedFileId = (originalId: SQL | string): SQL =>
   sql`md5('repaired ' || ${originalId}::text)::uuid`
 
+const PHOTO_UNLESS_REMOVED = "case when c.removed_at is null then c.photo_file_id end"
+
 const citedAtManagedSite = sql`${companyRows} and case purpose
   when 'document' then id in (select unnest(array[v.file_id, ${repairedFileId(sql`v.file_id`)}])
     from document_versions v)
-  when 'certification' then ${citedIn("certifications", "c.photo_file_id")}
+  when 'certification' then ${citedIn("certifications", PHOTO_UNLESS_REMOVED)}
   else ${citedIn("document_signatures", "c.signature_file_id, c.stamped_file_id")}
     or ${citedIn("declarations", "c.signature_file_id")} end`
 
