@@ -18,6 +18,8 @@ const MAX_SIGNATURE_PIXELS = 4_000_000
 
 // Each image is decoded once, so a cache would only hold people's photos in memory.
 sharp.cache(false)
+// A photo must not take every core from check-ins.
+sharp.concurrency(1)
 
 // Even a small file can unpack to hundreds of megabytes. Signatures can't, and never wait here.
 const onePhotoAtATime = pLimit(1)
@@ -59,11 +61,11 @@ async function reEncode(purpose: FilePurpose, type: FileType, sent: Buffer): Pro
   const header = await image.metadata().catch(refuseAsDamaged)
   requireSmallEnough(purpose, header)
   // As the app does. Every check-in's commit waits behind the bytes that a photo writes.
-  image.resize({ width: keptWidth(header.autoOrient) })
+  image.resize({ width: keptWidth(header.autoOrient), kernel: "linear" })
   // Dark print on a see-through ground would vanish in dark mode.
   if (purpose !== "signature") image.flatten({ background: "white" })
   // Optimised coding would hold the whole picture in memory, to save a few per cent.
-  const jpeg = { quality: 88, optimiseCoding: false }
+  const jpeg = { quality: 80, optimiseCoding: false }
   return (type === "image/png" ? image.png() : image.jpeg(jpeg)).toBuffer().catch(refuseAsDamaged)
 }
 
