@@ -46,7 +46,7 @@ const upload = defineRoute({
 
     async function store(): Promise<string> {
       const { type, content } = await acceptFile(purpose, sent)
-      if (type === "application/pdf") await context.services.stamping.tryOn(content)
+      if (type === "application/pdf") await context.services.stamping.tryOpening(content)
       const accepted = { companyId, workerId, clientId, purpose, sent, type, content }
       const id = await storeUpload(context, accepted)
       if (!id) throw new Refusal("already_exists")

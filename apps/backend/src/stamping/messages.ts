@@ -25,10 +25,16 @@ export interface StampedCopy {
 
 export type Flaw = "locked" | "no_pages" | "damaged" | "too_complex"
 
+export type PdfTask = { kind: "open" } | { kind: "stamp"; stamp: Stamp; withOriginal: boolean }
+
 export type PdfWorkerRequest =
   | { kind: "begin"; size: number }
   | { kind: "slice"; offset: number; bytes: Uint8Array }
-  | { kind: "stamp"; stamp: Stamp; withOriginal: boolean }
+  | PdfTask
 
 /** `repaired` is the original written out afresh. Nothing was stamped: ask again with these bytes. */
-export type PdfWorkerReply = { copy: StampedCopy } | { repaired: Uint8Array } | { flaw: Flaw }
+export type PdfWorkerReply =
+  | { copy: StampedCopy }
+  | { repaired: Uint8Array }
+  | { opened: true }
+  | { flaw: Flaw }

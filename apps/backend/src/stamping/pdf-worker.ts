@@ -4,7 +4,7 @@ import { setTimeout as sleep } from "node:timers/promises"
 import { MINUTE_MS, SECOND_MS } from "@cwc/domain"
 import pLimit from "p-limit"
 import { builtFolder } from "../paths"
-import type { PdfWorkerReply, PdfWorkerRequest, Stamp } from "./messages"
+import type { PdfTask, PdfWorkerReply, PdfWorkerRequest, Stamp } from "./messages"
 
 const PROGRAM = join(builtFolder("backend"), "pdf-worker.js")
 // One thread, since on Linux a lowered priority applies only to the thread that asked for it.
@@ -31,6 +31,7 @@ export interface Original {
  * However slow or hungry a file turns out to be, it can't hold up or bring down the server.
  */
 export interface PdfWorker {
+  open(original: Original): Promise<PdfWorkerReply>
   stamp(original: Original | null, stamp: Stamp): Promise<PdfWorkerReply>
   close(): Promise<void>
 }
@@ -72,7 +73,7 @@ async function load(running: Running, original: Original): Promise<void> {
 async function exchange(
   running: Running,
   original: Original | null,
-  stamp: Stamp,
+  task: PdfTask,
 ): Promise<PdfWorkerReply> {
   if (original && (!original.fileId || original.fileId !== running.heldFileId)) {
     await load(running, original)
@@ -81,7 +82,7 @@ async function exchange(
   const overtime = setTimeout(() => child.kill("SIGKILL"), TIME_LIMIT_MS)
   try {
     const replied = new Promise<PdfWorkerReply>((resolve) => child.once("message", resolve))
-    void send(running, { kind: "stamp", stamp, withOriginal: original !== null })
+    void send(running, task)
     const outcome = await Promise.race([replied, ended])
     if (outcome && typeof outcome === "object") return outcome
     // Out of time, or out of memory.
@@ -105,19 +106,21 @@ export function createPdfWorker(): PdfWorker {
     await ending?.ended
   }
 
-  async function work(original: Original | null, stamp: Stamp): Promise<PdfWorkerReply> {
+  async function work(original: Original | null, task: PdfTask): Promise<PdfWorkerReply> {
     if (closed) throw new Error("The server is closing")
     clearTimeout(idle)
     if (!running?.child.connected) running = start()
     try {
-      return await exchange(running, original, stamp)
+      return await exchange(running, original, task)
     } finally {
       idle = setTimeout(rest, IDLE_LIMIT_MS).unref()
     }
   }
 
   return {
-    stamp: (original, stamp) => oneAtATime(() => work(original, stamp)),
+    open: (original) => oneAtATime(() => work(original, { kind: "open" })),
+    stamp: (original, stamp) =>
+      oneAtATime(() => work(original, { kind: "stamp", stamp, withOriginal: original !== null })),
     close() {
       closed = true
       return rest()

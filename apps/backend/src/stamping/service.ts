@@ -19,6 +19,8 @@ const FLAW_MESSAGES: Record<Flaw, string> = {
 }
 
 export interface Stamping {
+  /** Refuses, with the cause, a PDF that is locked or damaged. */
+  tryOpening(pdf: Buffer): Promise<void>
   /** Refuses, with the cause, a PDF that could not be stamped once signed. */
   tryOn(pdf: Buffer): Promise<void>
   /** Says that there is a new signature, so that it need not wait for the next poll. */
@@ -79,6 +81,10 @@ export function startStamping(jobs: JobRunner, database: Database): Stamping {
   })
 
   return {
+    async tryOpening(pdf) {
+      const reply = await pdfWorker.open({ size: pdf.length, slices: inSlices(pdf) })
+      if ("flaw" in reply) throw new Refusal("bad_file", FLAW_MESSAGES[reply.flaw])
+    },
     async tryOn(pdf) {
       let reply = await trial(pdf)
       if ("repaired" in reply) reply = await trial(reply.repaired)

@@ -53,12 +53,21 @@ async function addSignaturePage(
   return { copy: { content: whole.slice(originalSize), sha256: hash("sha256", whole) } }
 }
 
-async function stampOriginal(original: Uint8Array, stamp: Stamp): Promise<PdfWorkerReply> {
+async function load(original: Uint8Array): Promise<{ pdf: PDF; headerAt: number; flaw?: Flaw }> {
   const bytes = Buffer.from(original.buffer, original.byteOffset, original.length)
   // Readers count offsets from the header, whatever comes before it, such as a byte order mark.
   const headerAt = Math.max(bytes.subarray(0, HEADER_WITHIN_BYTES).indexOf("%PDF-"), 0)
   const pdf = await PDF.load(original.subarray(headerAt))
-  const flaw = flawIn(pdf, bytes)
+  return { pdf, headerAt, flaw: flawIn(pdf, bytes) }
+}
+
+export async function openPdf(original: Uint8Array): Promise<PdfWorkerReply> {
+  const { flaw } = await load(original).catch(() => ({ flaw: "damaged" as const }))
+  return flaw ? { flaw } : { opened: true }
+}
+
+async function stampOriginal(original: Uint8Array, stamp: Stamp): Promise<PdfWorkerReply> {
+  const { pdf, headerAt, flaw } = await load(original)
   if (flaw) return { flaw }
   if (headerAt === 0 && pdf.canSaveIncrementally() === null) {
     return addSignaturePage(pdf, stamp, original.length)
