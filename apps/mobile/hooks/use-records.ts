@@ -12,6 +12,6 @@ export function useRecords<Name extends ResourceName>(
 ): UseQueryResult<Page<RecordOf<Name>>> {
   const { records } = useAccount()
   // Deferred, so that the screen is drawn before its requests are made.
-  const enabled = useDeferredValue(useIsFocused())
+  const enabled = useDeferredValue(useIsFocused(), false)
   return useQuery({ ...records.query(name), enabled, refetchInterval })
 }
