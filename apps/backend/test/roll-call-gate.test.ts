@@ -1,4 +1,4 @@
-import { afterAll, expect, test } from "vitest"
+import { afterAll, expect, onTestFinished, test, vi } from "vitest"
 import { checkIn, checkOut, hoursAgo, slowClock } from "./support/check-in"
 import { gateEntry, holdDrill, linkTo, namesIn } from "./support/roll-call"
 import { startTestServer } from "./support/test-server"
@@ -36,6 +36,9 @@ test("a visitor sent three times is on both lists once, until they are signed ou
 })
 
 test("a worker signed in at the gate is listed once when their own check-in arrives, and leaves with it", async () => {
+  // Clear of 03:00, when a second sighting would be of a new working day.
+  vi.setSystemTime(new Date().setUTCHours(24 + 12))
+  onTestFinished(() => void vi.useRealTimers())
   const { worker, site, gate } = await openGate()
   for (const hours of [2, 1.9]) {
     await gate.post("/roll-call/arrivals", gateEntry({ workerId: worker.id, at: hoursAgo(hours) }))
